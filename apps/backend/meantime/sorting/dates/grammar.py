@@ -1,0 +1,160 @@
+"""A small pattern grammar over tokens.
+
+A pattern is a list of elements separated by spaces:
+
+| Element     | Matches                                                           |
+|-------------|-------------------------------------------------------------------|
+| `by|before` | one token with either key                                         |
+| `{weekday}` | a match of that symbol, whose value is passed to the action       |
+| `{#number}` | one token of that kind, which is passed to the action             |
+| `the?`      | the element or nothing; an absent `{symbol}?` is passed as `None` |
+
+An action receives the `Context` and the values, and returns the value of the match, or `None` to
+reject it. No symbol may refer to itself, directly or indirectly. A match therefore has a bounded
+length, and parsing takes time linear in the number of tokens.
+"""
+
+from collections import defaultdict
+from collections.abc import Callable, Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from typing import NamedTuple, TypeVar
+
+from meantime.sorting.dates.reading import Context
+from meantime.sorting.dates.tokens import Token
+
+Action = Callable[..., object]
+ActionT = TypeVar("ActionT", bound=Action)
+
+
+class Match(NamedTuple):
+    end_index: int
+    value: object
+
+
+@dataclass(frozen=True)
+class Element:
+    keys: frozenset[str]
+    symbol: str | None
+    is_optional: bool
+
+
+@dataclass(frozen=True)
+class Rule:
+    symbol: str
+    elements: tuple[Element, ...]
+    action: Action
+
+
+class RuleSet:
+    def __init__(self) -> None:
+        self.rules: list[Rule] = []
+
+    def define(self, symbol: str, *patterns: str) -> Callable[[ActionT], ActionT]:
+        """Register the decorated function as the action of each pattern of `symbol`."""
+
+        def register_action(action: ActionT) -> ActionT:
+            for pattern in patterns:
+                elements = tuple(map(_parse_element, pattern.split()))
+                self.rules.append(Rule(symbol, elements, action))
+            return action
+
+        return register_action
+
+    def define_constants(self, symbol: str, values_by_pattern: Mapping[str, object]) -> None:
+        for pattern, value in values_by_pattern.items():
+            self.define(symbol, pattern)(lambda _context, constant=value: constant)
+
+    def define_aliases(self, symbol: str, *patterns: str) -> None:
+        """Register patterns whose value is that of their only symbol."""
+        self.define(symbol, *patterns)(lambda _context, value: value)
+
+
+def _parse_element(source: str) -> Element:
+    body = source.removesuffix("?")
+    if body.startswith("{"):
+        return Element(frozenset(), body[1:-1], is_optional=body != source)
+    return Element(frozenset(body.split("|")), None, is_optional=body != source)
+
+
+class Grammar:
+    """Rules, indexed by their symbol and the key of their first token."""
+
+    def __init__(self, rule_sets: Iterable[RuleSet]) -> None:
+        self._rules_by_symbol: dict[str, list[Rule]] = defaultdict(list)
+        self._index: dict[str, dict[str, list[Rule]]] = {}
+        for rule_set in rule_sets:
+            for rule in rule_set.rules:
+                self._rules_by_symbol[rule.symbol].append(rule)
+
+    def get_rules_by_first_key(self, symbol: str) -> Mapping[str, Sequence[Rule]]:
+        if symbol not in self._index:
+            if symbol not in self._rules_by_symbol:
+                raise KeyError(f"The grammar has no rule for symbol {symbol!r}.")
+            rules_by_key: dict[str, list[Rule]] = {}
+            for rule in self._rules_by_symbol[symbol]:
+                for key in self._find_first_keys(rule):
+                    rules_by_key.setdefault(key, []).append(rule)
+            self._index[symbol] = rules_by_key
+        return self._index[symbol]
+
+    def _find_first_keys(self, rule: Rule) -> set[str]:
+        keys: set[str] = set()
+        for element in rule.elements:
+            if element.symbol is None:
+                keys.update(element.keys)
+            elif element.symbol.startswith("#"):
+                keys.add(element.symbol)
+            else:
+                keys.update(self.get_rules_by_first_key(element.symbol))
+            if not element.is_optional:
+                break
+        return keys
+
+
+class Parser:
+    """Matches symbols in one list of tokens, each at most once at each index."""
+
+    def __init__(self, grammar: Grammar, tokens: Sequence[Token], context: Context) -> None:
+        self._grammar = grammar
+        self._tokens = tokens
+        self._keys = [*(token.key for token in tokens), ""]
+        self._context = context
+        self._matches: dict[tuple[str, int], Sequence[Match]] = {}
+
+    def match_symbol(self, symbol: str, index: int) -> Sequence[Match]:
+        """Return every match of `symbol` that starts at token `index`, in the order of rules."""
+        matches = self._matches.get((symbol, index))
+        if matches is None:
+            matches = self._matches[symbol, index] = self._find_matches(symbol, index)
+        return matches
+
+    def _find_matches(self, symbol: str, index: int) -> Sequence[Match]:
+        key = self._keys[index]
+        if symbol.startswith("#"):
+            return [Match(index + 1, self._tokens[index])] if key == symbol else ()
+        matches: list[Match] = []
+        for rule in self._grammar.get_rules_by_first_key(symbol).get(key, ()):
+            for end_index, values in self._match_elements(rule.elements, index):
+                value = rule.action(self._context, *values)
+                if value is not None and (end_index, value) not in matches:
+                    matches.append(Match(end_index, value))
+        return matches
+
+    def _match_elements(
+        self, elements: Sequence[Element], start_index: int
+    ) -> list[tuple[int, tuple[object, ...]]]:
+        states: list[tuple[int, tuple[object, ...]]] = [(start_index, ())]
+        for element in elements:
+            next_states = []
+            for index, values in states:
+                if element.symbol is not None:
+                    for end_index, value in self.match_symbol(element.symbol, index):
+                        next_states.append((end_index, (*values, value)))
+                elif self._keys[index] in element.keys:
+                    next_states.append((index + 1, values))
+                if element.is_optional:
+                    next_states.append((index, (*values, None) if element.symbol else values))
+            if not next_states:
+                return []
+            states = next_states
+        return states
