@@ -1,0 +1,43 @@
+"""The connection pool and its sessions."""
+
+from psycopg import AsyncConnection
+from sqlalchemy import Table, exc
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from meantime.settings import DatabaseSettings
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+"""Raised when the database is down or overloaded, so the same work may succeed later."""
+
+
+async def open_connection(database_url: str) -> AsyncConnection:
+    """Connect through libpq, so `database_url` means exactly what it means to psql."""
+    return await AsyncConnection.connect(
+        database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS, options="-c timezone=UTC"
+    )
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+psycopg://",
+        async_creator=lambda: open_connection(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Statement parameters hold users' text, which must stay out of logged exceptions.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+def get_table(model: type[SQLModel]) -> Table:
+    return SQLModel.metadata.tables[str(model.__tablename__)]

@@ -1,0 +1,55 @@
+"""Settings, read from environment variables of the same names in upper case."""
+
+from typing import Annotated, Literal, TypeVar
+
+from pydantic import Field, PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that migrations and operator commands need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern="^postgres(ql)?://", repr=False)
+    database_pool_size: PositiveInt = 10
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: SecretStr = Field(min_length=32)
+    token_lifetime_days: PositiveInt = 90
+    bcrypt_rounds: int = Field(default=12, ge=4, le=20)
+
+    api_host: str = "127.0.0.1"
+    api_port: int = Field(default=8000, ge=1, le=65_535)
+    cors_origins: Annotated[list[str], NoDecode] = []
+    cors_origin_regex: str | None = None
+
+    smtp_host: str = "localhost"
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str = "Meantime <meantime@localhost>"
+
+    rate_limit_multiplier: PositiveInt = 1
+    capture_lease_seconds: PositiveInt = 60
+
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_origins(cls, value: object) -> object:
+        if isinstance(value, str):
+            return [origin.strip().rstrip("/") for origin in value.split(",") if origin.strip()]
+        return value
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line that names each missing or invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        raise SystemExit(f"Invalid configuration. {'; '.join(problems)}.") from None
