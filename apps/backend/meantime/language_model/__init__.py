@@ -1,0 +1,1 @@
+"""Access to a self-hosted language model. See docs/language-models.md."""
