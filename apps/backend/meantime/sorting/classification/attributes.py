@@ -1,0 +1,112 @@
+"""Decides the fields that do not depend on the user's records."""
+
+from datetime import date
+from typing import get_args
+
+from meantime.fields import HIGHEST_PRIORITY, LOWEST_PRIORITY, Energy, ItemKind
+from meantime.sorting.classification.evidence import Evidence
+from meantime.sorting.classification.model import compute_probabilities
+
+_KINDS: tuple[ItemKind, ...] = get_args(ItemKind)
+_HIGH_PRIORITY = 2
+_NORMAL_PRIORITY = 3
+
+# Pick never offers a goal or an idea, so a doubtful item stays a task, above all a dated one.
+_TASK_BIAS = 0.3
+_DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
+
+_MIN_LOW_ENERGY_PROBABILITY = 0.5
+_MIN_HIGH_ENERGY_PROBABILITY = 0.5
+_MIN_HIGH_PRIORITY_PROBABILITY = 0.45
+_MIN_LOWEST_PRIORITY_PROBABILITY = 0.65
+_NEAR_DEADLINE_DAYS = 31
+
+# Work that leads up to its date, and so can be done on any earlier day.
+_PREPARATORY_ACTIONS = frozenset(
+    {"book", "buy", "cancel", "compose", "finish", "fix", "form", "learn", "order", "pack", "pay"}
+    | {"plan", "prepare", "renew", "research", "return", "review", "send", "study"}
+)
+_DELIVERABLE_TOPICS = frozenset({"bill", "coursework", "deliverable", "paperwork", "tax"})
+_APPOINTMENT_ACTIONS = frozenset({"attend", "meet"})
+_APPOINTMENT_TOPICS = frozenset(
+    {"bins", "celebration", "class", "clinician", "exam", "grooming", "journey", "meeting"}
+    | {"appointment", "outing", "school_event", "sport", "vet"}
+)
+
+
+def decide_kind(evidence: Evidence) -> ItemKind:
+    scores = {kind: evidence.title.scores["kind"][kind] for kind in _KINDS}
+    scores["task"] += _TASK_BIAS
+    for cue in evidence.cues:
+        for kind, score in cue.kind_scores.items():
+            scores[kind] += score
+    if evidence.item.deadline_day:
+        for kind, penalty in _DEADLINE_PENALTIES.items():
+            scores[kind] -= penalty
+    return max(scores, key=scores.__getitem__)
+
+
+def decide_priority(evidence: Evidence, kind: ItemKind, today: date) -> int:
+    """Return the priority that the user stated, or else the one that kind and stakes imply."""
+    stated_priority = next((cue.priority for cue in evidence.cues if cue.priority), None)
+    if stated_priority in (HIGHEST_PRIORITY, LOWEST_PRIORITY):
+        return stated_priority
+    if kind == "idea":
+        return LOWEST_PRIORITY
+
+    priority = stated_priority or _estimate_priority(evidence, kind)
+    if evidence.item.deadline_day is None or kind == "goal":
+        return priority
+    remaining_days = (evidence.item.deadline_day - today).days
+    if remaining_days <= 0:
+        return _HIGH_PRIORITY if priority == LOWEST_PRIORITY else HIGHEST_PRIORITY
+    if remaining_days == 1 and priority == _HIGH_PRIORITY:
+        return HIGHEST_PRIORITY
+    if remaining_days <= _NEAR_DEADLINE_DAYS:
+        return max(priority - 1, _HIGH_PRIORITY)
+    return min(priority, _NORMAL_PRIORITY)
+
+
+def _estimate_priority(evidence: Evidence, kind: ItemKind) -> int:
+    if kind == "goal":
+        return _NORMAL_PRIORITY
+    probabilities = compute_probabilities(evidence.title.scores["priority"])
+    if probabilities[str(_HIGH_PRIORITY)] >= _MIN_HIGH_PRIORITY_PROBABILITY:
+        return _HIGH_PRIORITY
+    if probabilities[str(LOWEST_PRIORITY)] >= _MIN_LOWEST_PRIORITY_PROBABILITY:
+        return LOWEST_PRIORITY
+    return _NORMAL_PRIORITY
+
+
+def find_stated_energy(evidence: Evidence) -> Energy | None:
+    return next((cue.energy for cue in evidence.cues if cue.energy), None)
+
+
+def estimate_energy(evidence: Evidence, kind: ItemKind) -> Energy:
+    probabilities = compute_probabilities(evidence.title.scores["energy"])
+    if probabilities["high"] >= _MIN_HIGH_ENERGY_PROBABILITY:
+        return "high"
+    if probabilities["low"] >= _MIN_LOW_ENERGY_PROBABILITY and kind != "project":
+        return "low"
+    return "medium"
+
+
+def is_fixed_to_day(evidence: Evidence, kind: ItemKind) -> bool:
+    """Return whether the item happens on its deadline's day, as opposed to by that day."""
+    if evidence.item.deadline_day is None or kind != "task":
+        return False
+    stated_values = {cue.is_fixed_to_day for cue in evidence.cues}
+    title = evidence.title.parsed
+    if False in stated_values or title.action in _PREPARATORY_ACTIONS:
+        return False
+    if title.action in _APPOINTMENT_ACTIONS:
+        return True
+    if _DELIVERABLE_TOPICS.intersection(title.topics[:1]) and "meeting" not in title.topics:
+        return False
+    subject_is_appointment = bool(_APPOINTMENT_TOPICS.intersection(title.topics))
+    if "for" in title.words[1:] and title.action not in (None, "escort"):
+        # In "bake a cake for the party on Saturday" the date belongs to the party.
+        return evidence.item.has_deadline_time and not subject_is_appointment
+    if evidence.item.has_deadline_time or True in stated_values or "bins" in title.topics:
+        return True
+    return subject_is_appointment and title.action in (None, "escort", "exercise", "go")

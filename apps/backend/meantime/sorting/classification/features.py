@@ -1,0 +1,51 @@
+"""Turns a title into the sparse feature values that the linear models read."""
+
+from functools import lru_cache
+from itertools import pairwise
+from math import sqrt
+
+from meantime.sorting.classification.lexicon import ParsedTitle, load_topics
+
+_NGRAM_LENGTH = 4
+_MAX_LENGTH_BUCKET = 8
+
+_WORD_WEIGHT = 1.0
+_BIGRAM_WEIGHT = 0.6
+_NGRAM_WEIGHT = 0.7
+_TOPIC_WEIGHT = 1.0
+_MINOR_WEIGHT = 0.4
+
+
+def extract_features(title: ParsedTitle) -> dict[str, float]:
+    stems = ["0" if stem[0].isdigit() else stem for stem in title.stems]
+    topics = load_topics()
+    action = title.action or "none"
+    domains = [topics[topic].category for topic in title.topics]
+    places = [topics[topic].place for topic in title.topics]
+    feature_groups = [
+        (_WORD_WEIGHT, [f"word:{stem}" for stem in stems]),
+        (_BIGRAM_WEIGHT, [f"bigram:{left} {right}" for left, right in pairwise(["^", *stems])]),
+        (_NGRAM_WEIGHT, [ngram for word in title.words for ngram in _extract_ngrams(word)]),
+        (_TOPIC_WEIGHT, [f"topic:{topic}" for topic in title.topics]),
+        (_MINOR_WEIGHT, [f"first topic:{topic}" for topic in title.topics[:1]]),
+        (_MINOR_WEIGHT, [f"domain:{domain}" for domain in domains]),
+        (_MINOR_WEIGHT, [f"place:{place}" for place in places]),
+        (_MINOR_WEIGHT, [f"action:{action}"]),
+        (_MINOR_WEIGHT, [f"action topic:{action} {topic}" for topic in title.topics or ["none"]]),
+        (_MINOR_WEIGHT, [f"action domain:{action} {domain}" for domain in domains]),
+        (_MINOR_WEIGHT, [f"later action:{later_action}" for later_action in title.later_actions]),
+        (_MINOR_WEIGHT / 2, [f"length:{min(len(stems), _MAX_LENGTH_BUCKET)}"]),
+    ]
+    features: dict[str, float] = {}
+    for weight, names in feature_groups:
+        if names:
+            # Every group has the same norm in a long title as in a short one.
+            features.update(dict.fromkeys(names, weight / sqrt(len(set(names)))))
+    return features
+
+
+@lru_cache(maxsize=20_000)
+def _extract_ngrams(word: str) -> tuple[str, ...]:
+    padded_word = f"<{word}>"
+    start_indexes = range(len(padded_word) - _NGRAM_LENGTH + 1)
+    return tuple(padded_word[index : index + _NGRAM_LENGTH] for index in start_indexes)

@@ -1,0 +1,88 @@
+"""The vocabulary: which action a verb expresses, and which topic a noun belongs to."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from meantime.sorting.classification.data_files import read_sections
+from meantime.sorting.classification.words import (
+    PhraseIndex,
+    Words,
+    singularize_word,
+    split_singulars,
+    split_stems,
+    split_words,
+    stem_word,
+)
+
+NO_LABEL = "-"
+
+
+@dataclass(frozen=True)
+class Topic:
+    name: str
+    category: str
+    """The default category of a title that is only one of `terms`, or `NO_LABEL`."""
+    place: str
+    terms: Sequence[str]
+
+
+@dataclass(frozen=True)
+class ParsedTitle:
+    words: Words
+    stems: Words
+    action: str | None
+    """The class of the leading verb: a section name in `actions.txt`."""
+    later_actions: Sequence[str]
+    topics: Sequence[str]
+    """The topics of the words after the leading verb, in order of appearance."""
+
+
+@cache
+def load_topics() -> dict[str, Topic]:
+    return {
+        name: Topic(name, category, place, body.split())
+        for (name, category, place), body in read_sections("topics/*.txt")
+    }
+
+
+@cache
+def _build_topic_index() -> PhraseIndex:
+    return PhraseIndex(
+        (split_singulars(term), topic.name)
+        for topic in load_topics().values()
+        for term in topic.terms
+    )
+
+
+@cache
+def _build_action_index() -> PhraseIndex:
+    return PhraseIndex(
+        (split_stems(verb), action)
+        for (action,), body in read_sections("actions.txt")
+        for verb in body.split()
+    )
+
+
+def parse_title(title: str) -> ParsedTitle:
+    words = split_words(title)
+    stems = tuple(map(stem_word, words))
+    singulars = tuple(map(singularize_word, words))
+    verbs = _build_action_index().find_matches(stems)
+    nouns = _build_topic_index().find_matches(singulars)
+
+    leading_verb = verbs[0] if verbs and verbs[0].start_index == 0 else None
+    if leading_verb and nouns and nouns[0].start_index == 0:
+        # "Book club" starts with a noun phrase, "book flights" with a verb.
+        if nouns[0].end_index > leading_verb.end_index:
+            leading_verb = None
+        elif leading_verb.end_index < len(words):
+            nouns = nouns[1:]
+
+    return ParsedTitle(
+        words=words,
+        stems=stems,
+        action=leading_verb.labels[0] if leading_verb else None,
+        later_actions=[verb.labels[0] for verb in verbs if verb.start_index > 0],
+        topics=[topic for noun in nouns for topic in noun.labels],
+    )
