@@ -1,0 +1,1 @@
+"""The daily plan: choosing items, giving them time blocks, and storing one plan per date."""
