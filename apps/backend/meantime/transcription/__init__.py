@@ -1,0 +1,1 @@
+"""Speech to text. Audio is held only for the duration of a request."""
