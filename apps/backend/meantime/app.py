@@ -15,10 +15,12 @@ from meantime.database import create_engine, create_session_factory
 from meantime.dependencies import AppContext
 from meantime.error_handlers import add_error_handlers
 from meantime.errors import ErrorResponse
+from meantime.planning.router import router as planning_router
 from meantime.services import Services
 from meantime.settings import Settings
 from meantime.sync.notices import ChangeListener
 from meantime.sync.router import router as sync_router
+from meantime.transcription.router import router as transcription_router
 
 API_TITLE = "Meantime API"
 API_VERSION = "1.0.0"
@@ -32,6 +34,8 @@ api_router.include_router(health.router)
 api_router.include_router(accounts_router)
 api_router.include_router(sync_router)
 api_router.include_router(captures_router)
+api_router.include_router(planning_router)
+api_router.include_router(transcription_router)
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
@@ -42,6 +46,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
         async with change_listener.run_in_background():
             yield
+        await services.transcriber.close()
         await engine.dispose()
 
     # The documentation pages are off because they load their scripts from a third party.

@@ -35,6 +35,13 @@ class Settings(DatabaseSettings):
     rate_limit_multiplier: PositiveInt = 1
     capture_lease_seconds: PositiveInt = 60
 
+    transcription_base_url: str | None = Field(default=None, pattern="^https?://")
+    transcription_model: str = "whisper-1"
+    transcription_api_key: SecretStr = SecretStr("")
+    transcription_timeout_seconds: PositiveInt = 120
+    transcription_process_count: PositiveInt = 2
+    transcription_max_concurrency: PositiveInt = 8
+
     @field_validator("cors_origins", mode="before")
     @classmethod
     def split_origins(cls, value: object) -> object:

@@ -86,8 +86,7 @@ def _build_candidate(item: EligibleItem, plan_input: PlanInput) -> Candidate:
 def _get_urgency(item: EligibleItem, now: datetime) -> Urgency:
     if item.deadline_date is not None:
         deadline_day = item.deadline_date
-    elif item.deadline is None or item.deadline - now > 2 * SOON_PERIOD:
-        # Converting a deadline in the year 9999 to another timezone can overflow.
+    elif item.deadline is None:
         return Urgency.NONE
     elif item.deadline < now:
         return Urgency.OVERDUE

@@ -45,6 +45,10 @@ def get_minute_of_day(clock_time: datetime | time) -> int:
     return clock_time.hour * 60 + clock_time.minute
 
 
+def format_minute_of_day(minute: int) -> str:
+    return f"{minute // 60:02}:{minute % 60:02}"
+
+
 def build_day(plan_input: PlanInput) -> Day:
     """A plan requested during the night starts at 07:00, or at an earlier `morning_plan_time`."""
     now = plan_input.now

@@ -9,7 +9,6 @@ import av
 
 from meantime.transcription.errors import AudioTooLongError, InvalidAudioError
 
-MAX_AUDIO_BYTES = 25 * 1024 * 1024
 MAX_AUDIO_SECONDS = 180
 AUDIO_TOLERANCE_SECONDS = 5
 

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from openai import APIError, AsyncOpenAI
 from pydantic import BaseModel, ValidationError
 
+from meantime.language_model.client import PLACEHOLDER_API_KEY
 from meantime.transcription.audio import encode_wav
 from meantime.transcription.errors import RecognitionError
 from meantime.transcription.pipeline import Transcriber
@@ -26,7 +27,10 @@ class SpeechServerTranscriber(Transcriber):
         super().__init__(max_concurrency)
         self._model = model
         self._client = AsyncOpenAI(
-            base_url=base_url, api_key=api_key, timeout=timeout_seconds, max_retries=0
+            base_url=base_url,
+            api_key=api_key or PLACEHOLDER_API_KEY,
+            timeout=timeout_seconds,
+            max_retries=0,
         )
 
     async def close(self) -> None:
