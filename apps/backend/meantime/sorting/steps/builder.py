@@ -1,0 +1,109 @@
+"""Chooses the steps for an item, taking account of the steps that it already has."""
+
+import re
+from collections.abc import Sequence
+
+import snowballstemmer
+
+from meantime.sorting.contract import StepsInput, SuggestedStep
+from meantime.sorting.steps.candidates import fill_fallbacks, generate_candidates
+from meantime.sorting.steps.fitting import SITTING_PREFIXES, fit_steps_to_gap
+from meantime.sorting.steps.library import load_library
+
+_MIN_SHARED_STEM_RATIO = 0.75
+_WORD = re.compile(r"\w+")
+
+
+def build_steps(steps_input: StepsInput) -> list[SuggestedStep]:
+    """Return at least one step, none of them longer than `usual_gap_minutes`."""
+    candidates = generate_candidates(steps_input.title, steps_input.kind)
+    if steps_input.replaced_steps:
+        alternatives = [_adapt_steps(steps, steps_input) for steps in candidates]
+        steps = _select_next_alternative(alternatives, steps_input.replaced_steps)
+    else:
+        steps = _adapt_steps(next(candidates), steps_input)
+    if steps:
+        return steps
+    wrap_up_steps = fill_fallbacks("wrap_up", {"title": steps_input.title})[0]
+    return fit_steps_to_gap(wrap_up_steps, steps_input.usual_gap_minutes)
+
+
+def estimate_total_minutes(steps_input: StepsInput) -> int:
+    """Return the duration of the whole item, which fitted steps can understate at a short gap."""
+    steps = next(generate_candidates(steps_input.title, steps_input.kind))
+    return steps_input.estimated_minutes or sum(step.minutes for step in steps)
+
+
+def _adapt_steps(steps: Sequence[SuggestedStep], steps_input: StepsInput) -> list[SuggestedStep]:
+    gap_minutes = steps_input.usual_gap_minutes
+    if steps_input.estimated_minutes:
+        steps = _scale_steps(steps, steps_input.estimated_minutes, steps_input.title)
+    else:
+        steps = [_round_down_to_gap(step, gap_minutes) for step in steps]
+    open_steps = _remove_kept_steps(steps, steps_input.kept_steps)
+    fitted_steps = fit_steps_to_gap(open_steps, gap_minutes)
+    return [step for step in fitted_steps if step.text not in steps_input.kept_steps]
+
+
+def _round_down_to_gap(step: SuggestedStep, gap_minutes: int) -> SuggestedStep:
+    """Library durations are approximate, so a step just over the gap is not worth splitting."""
+    tolerance_minutes = max(5, gap_minutes // 3)
+    if gap_minutes < step.minutes <= gap_minutes + tolerance_minutes:
+        return SuggestedStep(step.text, gap_minutes)
+    return step
+
+
+def _scale_steps(
+    steps: Sequence[SuggestedStep], total_minutes: int, title: str
+) -> list[SuggestedStep]:
+    """Make `steps` add up to `total_minutes`, or use `title` alone if they need far longer."""
+    library_minutes = sum(step.minutes for step in steps)
+    if len(steps) > 1 and total_minutes < max(library_minutes / 2, 3 * len(steps)):
+        steps = fill_fallbacks("single_step", {"title": title.strip() or "…"})[0]
+    # Preparation takes as long as it does; extra time goes to the main step.
+    factor = min(total_minutes / library_minutes, 1)
+    minutes = [max(int(step.minutes * factor), 1) for step in steps]
+    minutes[minutes.index(max(minutes))] += total_minutes - sum(minutes)
+    return [SuggestedStep(step.text, value) for step, value in zip(steps, minutes, strict=True)]
+
+
+def _remove_kept_steps(
+    steps: Sequence[SuggestedStep], kept_texts: Sequence[str]
+) -> list[SuggestedStep]:
+    """Remove the step closest to each kept text, if it is close enough to be the same step."""
+    completed_texts = [text for text in kept_texts if not text.startswith(SITTING_PREFIXES)]
+    if not completed_texts:
+        return list(steps)
+    step_stems = [_extract_stems(step.text) for step in steps]
+    kept_indexes = set()
+    for kept_stems in map(_extract_stems, completed_texts):
+        index = max(
+            range(len(steps)),
+            key=lambda index: (len(step_stems[index] & kept_stems), -len(step_stems[index])),
+        )
+        shared_count = len(step_stems[index] & kept_stems)
+        smaller_count = min(len(step_stems[index]), len(kept_stems))
+        if shared_count >= max(_MIN_SHARED_STEM_RATIO * smaller_count, 1):
+            kept_indexes.add(index)
+    return [step for index, step in enumerate(steps) if index not in kept_indexes]
+
+
+def _extract_stems(text: str) -> set[str]:
+    grammar = load_library().grammar
+    stop_words = grammar["determiners"] | grammar["prepositions"] | {"and", "or", "of"}
+    words = [word for word in _WORD.findall(text.lower()) if word not in stop_words]
+    # A stemmer instance is not thread-safe, so none is shared between calls.
+    return set(snowballstemmer.stemmer("english").stemWords(words))
+
+
+def _select_next_alternative(
+    alternatives: Sequence[list[SuggestedStep]], replaced_texts: Sequence[str]
+) -> list[SuggestedStep]:
+    """Return the alternative after the replaced one, so that repeated requests cycle."""
+    replaced = set(replaced_texts)
+    overlaps = [sum(step.text in replaced for step in steps) for steps in alternatives]
+    start = overlaps.index(max(overlaps)) + 1 if any(overlaps) else 0
+    for steps in list(alternatives[start:]) + list(alternatives[:start]):
+        if any(step.text not in replaced for step in steps):
+            return steps
+    return []

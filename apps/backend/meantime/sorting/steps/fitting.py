@@ -1,0 +1,107 @@
+"""Makes steps fit the user's gap without misstating how long the work takes."""
+
+import math
+from collections.abc import Sequence
+
+from meantime.fields import MAX_STEP_LENGTH, MIN_STEP_MINUTES
+from meantime.sorting.contract import SuggestedStep
+from meantime.sorting.steps.inflection import build_gerund
+from meantime.sorting.steps.library import load_library
+
+MAX_STEP_COUNT = 12
+SITTING_PREFIXES = ("Start ", "Continue ", "Keep ", "Set aside ")
+
+_MAX_SITTING_COUNT = 4
+_SCHEDULING_MINUTES = 2
+
+
+def fit_steps_to_gap(steps: Sequence[SuggestedStep], gap_minutes: int) -> list[SuggestedStep]:
+    """Return `steps` with none longer than `gap_minutes` or `MAX_STEP_LENGTH`.
+
+    A long step becomes up to four sittings, or one repeatable sitting if it needs more or the
+    result would exceed `MAX_STEP_COUNT`. A long step that cannot be interrupted, such as an
+    appointment, becomes a step that reserves time for it. Blank steps are dropped.
+    """
+    clean_steps = [
+        SuggestedStep(" ".join(step.text.split()), max(step.minutes, MIN_STEP_MINUTES))
+        for step in steps
+        if step.text.strip()
+    ]
+    spare_step_count = max(MAX_STEP_COUNT - len(clean_steps), 0)
+    fitted_steps = []
+    for step in clean_steps:
+        sittings = _fit_step(step, gap_minutes, min(_MAX_SITTING_COUNT, spare_step_count + 1))
+        spare_step_count -= len(sittings) - 1
+        fitted_steps += sittings
+    return [SuggestedStep(_truncate_text(step.text), step.minutes) for step in fitted_steps]
+
+
+def _fit_step(step: SuggestedStep, gap_minutes: int, max_sitting_count: int) -> list[SuggestedStep]:
+    if step.minutes <= gap_minutes:
+        return [step]
+    text = step.text.rstrip(".")
+    if _is_indivisible(text):
+        scheduling_text = (
+            f"Set aside {_format_duration(step.minutes)} to {text[0].lower()}{text[1:]}"
+        )
+        return [SuggestedStep(scheduling_text, min(_SCHEDULING_MINUTES, gap_minutes))]
+    sitting_count = math.ceil(step.minutes / gap_minutes)
+    if sitting_count > max_sitting_count:
+        return [SuggestedStep(f"{text}, {_format_duration(gap_minutes)} at a time", gap_minutes)]
+    minutes, remainder = divmod(step.minutes, sitting_count)
+    first_text, *middle_texts, last_text = _build_sitting_texts(text)
+    texts = [first_text, *middle_texts[: sitting_count - 2], last_text]
+    return [SuggestedStep(text, minutes + (index < remainder)) for index, text in enumerate(texts)]
+
+
+def _is_indivisible(text: str) -> bool:
+    words = text.lower().split()
+    grammar = load_library().grammar
+    phrases = {" ".join(words[:1]), " ".join(words[:2])}
+    return bool(phrases & grammar["indivisible_verbs"]) and not phrases & grammar["divisible_verbs"]
+
+
+def _build_sitting_texts(text: str) -> list[str]:
+    activity = _convert_to_gerund(text)
+    if activity is None:
+        stages = ("make a start", "pick up where you stopped", "keep going", "finish the rest")
+        return [f"{text}: {stage}" for stage in stages]
+    return [
+        f"Start {activity}",
+        f"Continue {activity}",
+        f"Keep {activity} until the end is in sight",
+        f"Finish {activity}",
+    ]
+
+
+def _convert_to_gerund(text: str) -> str | None:
+    """Turn "Wash and dry the car" into "washing and drying the car"; None if that is unsafe."""
+    library = load_library()
+    words = text.split()
+    first_word = words[0].lower() if words else ""
+    if first_word not in library.verbs or first_word in library.grammar["aspect_verbs"]:
+        return None
+    words[0] = build_gerund(first_word)
+    for index in range(1, len(words)):
+        is_coordinated = words[index - 1] in ("and", "or", "then") or words[index - 1][-1] == ","
+        if not is_coordinated or words[index] not in library.verbs:
+            continue
+        next_word = words[index + 1] if index + 1 < len(words) else ""
+        if index != 2 and next_word not in library.grammar["verb_followers"]:
+            return None
+        words[index] = build_gerund(words[index])
+    return " ".join(words)
+
+
+def _format_duration(minutes: int) -> str:
+    if minutes == 60:
+        return "an hour"
+    if minutes > 60 and minutes % 60 == 0:
+        return f"{minutes // 60} hours"
+    return f"{minutes} minutes"
+
+
+def _truncate_text(text: str) -> str:
+    if len(text) <= MAX_STEP_LENGTH:
+        return text
+    return text[: MAX_STEP_LENGTH - 1].rsplit(" ", 1)[0] + "…"

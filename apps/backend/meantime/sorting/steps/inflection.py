@@ -1,0 +1,41 @@
+"""English word forms."""
+
+import re
+
+_SINGLE_SYLLABLE_WITH_SHORT_VOWEL = re.compile(r"(?:qu|[^aeiouy])*[aeiou][^aeiouwxy]")
+_STRESSED_FINAL_SYLLABLES = (
+    *("mit", "begin", "forget", "refer", "transfer", "reset", "repot", "debug", "format"),
+    *("unplug", "unclog", "unwrap", "program", "control", "rerun"),
+)
+
+
+def normalize_word(word: str) -> str:
+    """Return the lookup key of `word`: lower case, singular and without a possessive ending."""
+    key = word.lower().replace("’", "'").removesuffix("'s").rstrip("'.")
+    if len(key) <= 3 or key.endswith("ss"):
+        return key
+    if key.endswith(("ches", "shes", "sses", "xes", "toes")):
+        return key[:-2]
+    # "cookie" and "cookies" must share a key, as must "battery" and "batteries".
+    key = key.removesuffix("s")
+    return key[:-2] + "y" if key.endswith("ie") else key
+
+
+def normalize_phrase(phrase: str) -> str:
+    return " ".join(normalize_word(word) for word in phrase.split())
+
+
+def build_gerund(verb: str) -> str:
+    """Return the -ing form of the lower-case, single-word `verb`."""
+    if verb.endswith("ie"):
+        return verb[:-2] + "ying"
+    if verb.endswith("e") and not verb.endswith(("ee", "ye")) and verb != "be":
+        return verb[:-1] + "ing"
+    is_stressed = verb.endswith(_STRESSED_FINAL_SYLLABLES) and verb != "limit"
+    if is_stressed or _SINGLE_SYLLABLE_WITH_SHORT_VOWEL.fullmatch(verb):
+        return verb + verb[-1] + "ing"
+    return verb + "ing"
+
+
+def capitalize_first_letter(text: str) -> str:
+    return text[:1].upper() + text[1:]

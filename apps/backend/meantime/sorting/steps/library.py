@@ -1,0 +1,153 @@
+"""Loads the recipes and word classes in `data/`. The file format is in docs/sorting.md."""
+
+import re
+import tomllib
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+from typing import NotRequired, TypedDict
+
+from meantime.sorting.contract import SuggestedStep
+from meantime.sorting.steps.inflection import build_gerund, normalize_phrase, normalize_word
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+ANY_OBJECT = "*"
+NO_OBJECT = ""
+
+_CLASS_PREFIX = "@"
+_LOWER_CASE_WORD = re.compile(r"\b[a-z]+\b")
+
+
+@dataclass(frozen=True, eq=False)
+class Recipe:
+    """Step templates for one kind of item, and the titles that they apply to."""
+
+    steps: Sequence[SuggestedStep]
+    verbs: frozenset[str]
+    default_verb: str
+    """The verb assumed for a title that has none; empty if the recipe requires a verb."""
+    objects: frozenset[str]
+    context: frozenset[str]
+    """If not empty, one of these phrases must occur somewhere in the title."""
+
+
+@dataclass(frozen=True)
+class Library:
+    recipes: Sequence[Recipe]
+    recipes_by_object: Mapping[str, Sequence[Recipe]]
+    fallbacks: Mapping[str, Sequence[Sequence[SuggestedStep]]]
+    grammar: Mapping[str, frozenset[str]]
+    """Closed word classes, in lower case and not normalized."""
+    nouns: Mapping[str, frozenset[str]]
+    """Noun classes, as lookup keys."""
+    verbs: frozenset[str]
+    verbs_by_gerund: Mapping[str, str]
+    verbs_by_action_noun: Mapping[str, str]
+    abbreviations: Mapping[str, str]
+    common_words: frozenset[str]
+    """Lookup keys of every word in the library that is not a proper noun."""
+    spellings_by_initial: Mapping[str, Sequence[str]]
+    """The words that a typo can be corrected to, grouped by first letter."""
+
+
+class _RecipeTable(TypedDict):
+    verbs: NotRequired[list[str]]
+    default_verb: NotRequired[str]
+    objects: NotRequired[list[str]]
+    context: NotRequired[list[str]]
+    steps: list[tuple[int, str]]
+
+
+@cache
+def load_library() -> Library:
+    vocabulary = tomllib.loads((DATA_DIRECTORY / "vocabulary.toml").read_text("utf-8"))
+    noun_lists = tomllib.loads((DATA_DIRECTORY / "nouns.toml").read_text("utf-8"))
+    fallbacks = tomllib.loads((DATA_DIRECTORY / "fallbacks.toml").read_text("utf-8"))
+    nouns = {name: _expand_nouns(words, noun_lists) for name, words in noun_lists.items()}
+    recipes = [
+        _build_recipe(table, vocabulary["verbs"], nouns)
+        for path in sorted((DATA_DIRECTORY / "recipes").glob("*.toml"))
+        for table in tomllib.loads(path.read_text("utf-8"))["recipes"]
+    ]
+    recipes_by_object = _index_by_object(recipes)
+    grammar = {name: frozenset(words) for name, words in vocabulary["grammar"].items()}
+    verbs = frozenset(verb for recipe in recipes for verb in recipe.verbs)
+    verbs |= grammar["other_verbs"] | grammar["indivisible_verbs"]
+    spellings = {word for phrase in (*recipes_by_object, *verbs) for word in phrase.split()}
+    step_text = " ".join(step.text for recipe in recipes for step in recipe.steps)
+    step_words = {normalize_word(word) for word in set(_LOWER_CASE_WORD.findall(step_text))}
+    function_words = grammar["determiners"] | grammar["prepositions"] | grammar["modifiers"]
+    return Library(
+        recipes=recipes,
+        recipes_by_object=recipes_by_object,
+        fallbacks={
+            name: [_build_steps(table["steps"]) for table in tables]
+            for name, tables in fallbacks.items()
+        },
+        grammar=grammar,
+        nouns=nouns,
+        verbs=verbs,
+        verbs_by_gerund={build_gerund(verb): verb for verb in verbs if " " not in verb},
+        verbs_by_action_noun=vocabulary["action_nouns"],
+        abbreviations=vocabulary["abbreviations"],
+        common_words=(function_words | spellings | step_words) - nouns["proper_noun"],
+        spellings_by_initial=_group_by_initial(spellings),
+    )
+
+
+def _expand_classes(entries: Iterable[str], classes: Mapping[str, Iterable[str]]) -> list[str]:
+    """Return `entries` with each "@name" replaced by the members of that class."""
+    phrases = []
+    for entry in entries:
+        if entry.startswith(_CLASS_PREFIX):
+            phrases += _expand_classes(classes[entry.removeprefix(_CLASS_PREFIX)], classes)
+        else:
+            phrases.append(entry)
+    return phrases
+
+
+def _expand_nouns(entries: Iterable[str], classes: Mapping[str, Iterable[str]]) -> frozenset[str]:
+    return frozenset(map(_normalize_noun, _expand_classes(entries, classes)))
+
+
+@cache
+def _normalize_noun(noun: str) -> str:
+    return normalize_phrase(noun)
+
+
+def _build_steps(rows: Iterable[tuple[int, str]]) -> list[SuggestedStep]:
+    return [SuggestedStep(text, minutes) for minutes, text in rows]
+
+
+def _build_recipe(
+    table: _RecipeTable,
+    verb_classes: Mapping[str, Iterable[str]],
+    noun_classes: Mapping[str, Iterable[str]],
+) -> Recipe:
+    default_verb = table.get("default_verb", "")
+    return Recipe(
+        steps=_build_steps(table["steps"]),
+        verbs=frozenset(_expand_classes([default_verb, *table.get("verbs", [])], verb_classes))
+        - {""},
+        default_verb=default_verb,
+        objects=_expand_nouns(table.get("objects", [NO_OBJECT]), noun_classes),
+        context=_expand_nouns(table.get("context", []), noun_classes),
+    )
+
+
+def _index_by_object(recipes: Iterable[Recipe]) -> dict[str, list[Recipe]]:
+    """Group `recipes` by object. In each group, a recipe with fewer objects comes first."""
+    index = defaultdict(list)
+    for recipe in sorted(recipes, key=lambda recipe: len(recipe.objects)):
+        for object_key in recipe.objects:
+            index[object_key].append(recipe)
+    return dict(index)
+
+
+def _group_by_initial(words: Iterable[str]) -> dict[str, list[str]]:
+    groups = defaultdict(list)
+    for word in sorted(words):
+        groups[word[0]].append(word)
+    return dict(groups)

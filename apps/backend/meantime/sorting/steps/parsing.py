@@ -1,0 +1,127 @@
+"""Parses a title into a verb, its object and the words that follow the object."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from meantime.sorting.steps.library import load_library
+from meantime.sorting.steps.tokens import Token
+
+_MAX_VERB_WORD_COUNT = 4
+_LABEL_SEPARATORS = (":", "-", "–", "—")
+CONJUNCTIONS = ("and", "or", ",")
+
+
+@dataclass(frozen=True)
+class Clause:
+    """In "email landlord about lease": verb "email", object "landlord", tail "about lease"."""
+
+    verb: str
+    object_tokens: Sequence[Token]
+    tail_tokens: Sequence[Token]
+
+    @property
+    def complement_tokens(self) -> list[Token]:
+        return [*self.object_tokens, *self.tail_tokens]
+
+
+def move_verb_to_front(tokens: Sequence[Token]) -> list[Token]:
+    """Drop a lead-in ("need to"), and turn "Kitchen: paint" into "paint kitchen"."""
+    lead_ins = load_library().grammar["lead_ins"]
+    start = 0
+    while start < len(tokens) - 1 and tokens[start].lower in lead_ins:
+        start += 1
+    if parse_verb_clause(tokens[start:]):
+        return list(tokens[start:])
+    for index, token in enumerate(tokens):
+        clause = token.text in _LABEL_SEPARATORS and parse_verb_clause(tokens[index + 1 :])
+        if clause and index > 0:
+            label, action = tokens[:index], tokens[index + 1 :]
+            if clause.complement_tokens:
+                return [*action, Token("(", "("), *label, Token(")", ")")]
+            return [*action, *label]
+    return list(tokens)
+
+
+def split_clauses(tokens: Sequence[Token]) -> list[Sequence[Token]]:
+    """Split "book the venue and sign the contract" before each further verb with an object."""
+    clauses: list[Sequence[Token]] = []
+    start = 0
+    for index, token in enumerate(tokens):
+        if token.lower not in ("and", "then", ",", ";"):
+            continue
+        before = parse_verb_clause(tokens[start:index])
+        after = parse_verb_clause(tokens[index + 1 :])
+        if before and before.complement_tokens and after and _is_independent(after):
+            end = index - 1 if tokens[index - 1].lower in CONJUNCTIONS else index
+            clauses.append(tokens[start:end])
+            start = index + 1
+    return [*clauses, tokens[start:]]
+
+
+def parse_verb_clause(tokens: Sequence[Token]) -> Clause | None:
+    """Parse a title that starts with a known verb or its -ing form."""
+    if not tokens:
+        return None
+    library = load_library()
+    words = [token.lower for token in tokens[:_MAX_VERB_WORD_COUNT]]
+    words[0] = library.verbs_by_gerund.get(words[0], words[0])
+    for word_count in range(len(words), 0, -1):
+        verb = " ".join(words[:word_count])
+        if verb in library.verbs and words[word_count : word_count + 1] != ["of"]:
+            return _attach_particle(_build_clause(verb, tokens[word_count:]))
+    return None
+
+
+def parse_noun_clause(tokens: Sequence[Token]) -> Clause:
+    return _build_clause("", tokens)
+
+
+def parse_action_noun_clause(tokens: Sequence[Token]) -> Clause | None:
+    """Parse a title whose verb follows its object: "passport renewal" is "renew passport"."""
+    clause = parse_noun_clause(tokens)
+    if len(clause.object_tokens) < 2 or clause.object_tokens[-2].lower in CONJUNCTIONS:
+        return None
+    verb = load_library().verbs_by_action_noun.get(clause.object_tokens[-1].key)
+    return Clause(verb, clause.object_tokens[:-1], clause.tail_tokens) if verb else None
+
+
+def find_phrase_end(tokens: Sequence[Token]) -> int:
+    """Return the index of the first token after the noun phrase that starts `tokens`."""
+    grammar = load_library().grammar
+    for index, token in enumerate(tokens):
+        is_last = index == len(tokens) - 1
+        if token.lower in grammar["prepositions"] or token.lower in grammar["clause_markers"]:
+            return index
+        if token.lower in grammar["adverbs"] and (index > 0 or is_last):
+            return index
+        follows_noun = index > 0 and tokens[index - 1].lower not in (*CONJUNCTIONS, "of", "all")
+        if follows_noun and token.lower in ("a", "an", "the", "my", "our"):
+            return index
+    return len(tokens)
+
+
+def _build_clause(verb: str, tokens: Sequence[Token]) -> Clause:
+    end = find_phrase_end(tokens)
+    return Clause(verb, tokens[:end], tokens[end:])
+
+
+def _attach_particle(clause: Clause) -> Clause:
+    """Turn "take trash out" into "take out trash"."""
+    library = load_library()
+    if not clause.object_tokens or not clause.tail_tokens:
+        return clause
+    particle, *remainder = clause.tail_tokens
+    verb = f"{clause.verb} {particle.lower}"
+    is_pronoun = clause.object_tokens[0].lower in library.grammar["pronouns"]
+    if verb in library.verbs and not is_pronoun and find_phrase_end(remainder) == 0:
+        return Clause(verb, clause.object_tokens, remainder)
+    return clause
+
+
+def _is_independent(clause: Clause) -> bool:
+    """Whether `clause` is an action of its own, unlike "paint brushes" or "send it"."""
+    grammar = load_library().grammar
+    if not clause.object_tokens or clause.object_tokens[0].lower in grammar["pronouns"]:
+        return False
+    has_determiner = clause.object_tokens[0].lower in grammar["determiners"]
+    return has_determiner or clause.verb not in grammar["noun_like_verbs"]

@@ -1,0 +1,134 @@
+"""Fills the slots of step templates with the user's own words."""
+
+from collections.abc import Mapping, Sequence
+from string import Formatter
+
+from meantime.sorting.contract import SuggestedStep
+from meantime.sorting.steps.inflection import capitalize_first_letter
+from meantime.sorting.steps.library import load_library
+from meantime.sorting.steps.parsing import Clause, find_phrase_end
+from meantime.sorting.steps.tokens import Token, join_keys, join_tokens
+
+_SECOND_PERSON_FORMS = {"my": "your", "our": "your", "myself": "yourself", "me": "you"}
+_THE = Token("the", "the")
+
+
+def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
+    """Return the value of every slot that `clause` can fill. See docs/sorting.md for examples."""
+    verb = clause.verb or default_verb
+    object_tokens = _convert_to_second_person(clause.object_tokens)
+    tail_tokens = _convert_to_second_person(clause.tail_tokens)
+    tail = _format_tail(tail_tokens)
+    complement = _join_phrases(join_tokens(object_tokens), tail)
+    bare_tokens = _strip_article(object_tokens)
+    person = _format_person(object_tokens)
+    article_object = join_tokens(_add_article(object_tokens))
+    slots = {
+        "verb": verb,
+        "title": _join_phrases(verb, complement),
+        "action": verb and _join_phrases(verb, article_object, tail),
+        "complement": complement,
+        "object": join_tokens(_add_article(bare_tokens)),
+        "full_object": article_object and _join_phrases(article_object, tail),
+        "noun": join_tokens(bare_tokens),
+        "person": person,
+        "full_person": person and _join_phrases(person, tail),
+        "topic": _format_topic(tail_tokens),
+        "recipient": _format_recipient(object_tokens, tail_tokens),
+    }
+    return {name: value for name, value in slots.items() if value}
+
+
+def fill_templates(
+    templates: Sequence[SuggestedStep], slots: Mapping[str, str]
+) -> list[SuggestedStep]:
+    """Return the filled steps, or an empty list if a template needs a slot not in `slots`."""
+    names = {name for step in templates for _, name, _, _ in Formatter().parse(step.text) if name}
+    if not names <= slots.keys():
+        return []
+    return [
+        SuggestedStep(capitalize_first_letter(step.text.format_map(slots)), step.minutes)
+        for step in templates
+    ]
+
+
+def _join_phrases(*phrases: str) -> str:
+    return join_tokens([Token(phrase, phrase) for phrase in phrases if phrase])
+
+
+def _convert_to_second_person(tokens: Sequence[Token]) -> list[Token]:
+    return [Token(_SECOND_PERSON_FORMS.get(token.lower, token.text), token.key) for token in tokens]
+
+
+def _strip_article(tokens: Sequence[Token]) -> Sequence[Token]:
+    is_quantity = len(tokens) > 1 and tokens[1].key in ("few", "lot", "couple", "little", "bit")
+    if len(tokens) > 1 and tokens[0].lower in ("a", "an", "the", "some") and not is_quantity:
+        return tokens[1:]
+    return tokens
+
+
+def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
+    """Prefix "the", unless the noun phrase is a name or already has a determiner."""
+    if not tokens:
+        return tokens
+    library = load_library()
+    first, last = tokens[0], tokens[-1]
+    is_determined = (
+        first.lower in library.grammar["determiners"]
+        or first.lower in library.grammar["pronouns"]
+        or first.lower in ("and", "or")
+        or not first.text[0].isalpha()
+        or any(token.lower.endswith(("'s", "’s")) for token in tokens[:2])
+    )
+    is_name = (
+        first.key in library.nouns["first_name"]
+        or first.key in library.nouns["form_of_address"]
+        or (first.text[0].isupper() and last.text.istitle())
+        or (len(tokens) == 1 and not first.text.islower() and first.key not in library.common_words)
+        or last.text[0].isdigit()
+    )
+    if is_determined or is_name or join_keys(tokens) in library.nouns["zero_article"]:
+        return tokens
+    return [_THE, *tokens]
+
+
+def _add_article_to_known_noun(tokens: Sequence[Token]) -> Sequence[Token]:
+    is_known_noun = bool(tokens) and tokens[-1].key in load_library().recipes_by_object
+    return _add_article(tokens) if is_known_noun else tokens
+
+
+def _format_person(tokens: Sequence[Token]) -> str:
+    """Return "the landlord", "your sister" or "Sam". An unknown word is taken for a name."""
+    if len(tokens) == 1 and tokens[0].key in load_library().nouns["relation"]:
+        return f"your {tokens[0].text}"
+    return join_tokens(_add_article_to_known_noun(tokens))
+
+
+def _format_tail(tokens: Sequence[Token]) -> str:
+    """Return the tail, with an article added after its first preposition where that is safe."""
+    library = load_library()
+    if len(tokens) < 2 or tokens[0].lower not in library.grammar["article_prepositions"]:
+        return join_tokens(tokens)
+    if tokens[0].lower == "to" and tokens[1].lower in library.verbs and len(tokens) > 2:
+        return join_tokens(tokens)
+    end = 1 + find_phrase_end(tokens[1:])
+    return _join_phrases(tokens[0].lower, _format_person(tokens[1:end]), join_tokens(tokens[end:]))
+
+
+def _format_topic(tail_tokens: Sequence[Token]) -> str:
+    if not tail_tokens or tail_tokens[0].lower not in ("about", "regarding"):
+        return ""
+    return _format_tail(tail_tokens).partition(" ")[2]
+
+
+def _format_recipient(object_tokens: Sequence[Token], tail_tokens: Sequence[Token]) -> str:
+    """Return the person in "gift for Sam" or "Sam's gift"."""
+    people = load_library().nouns["person"]
+    if tail_tokens and tail_tokens[0].lower in ("for", "to", "with"):
+        tokens = tail_tokens[1 : 1 + find_phrase_end(tail_tokens[1:])]
+        if tokens and (tokens[-1].key in people or tokens[-1].text.istitle()):
+            return _format_person(tokens)
+    if object_tokens and object_tokens[0].key in people:
+        name = object_tokens[0].text.removesuffix("'s").removesuffix("’s")
+        return _format_person([Token(name, object_tokens[0].key)])
+    return ""

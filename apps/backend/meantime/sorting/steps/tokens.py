@@ -1,0 +1,99 @@
+"""Splits a title into words with lookup keys, correcting case, abbreviations and typos."""
+
+import re
+import unicodedata
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from meantime.sorting.steps.inflection import normalize_word
+from meantime.sorting.steps.library import load_library
+
+_MIN_TYPO_LENGTH = 6
+_TOKEN = re.compile(r"(?:[^\s(),:;]|[,:](?=[\d/]))+|[(),:;]")
+_SPACE_INSIDE_PUNCTUATION = re.compile(r" (?=[),:;])|(?<=\() ")
+_REPEATED_LETTER = re.compile(r"(.)\1")
+_VOWEL = re.compile(r"[aeiou]")
+
+
+@dataclass(frozen=True)
+class Token:
+    text: str
+    """The word as it is shown in a step."""
+    key: str
+
+    @property
+    def lower(self) -> str:
+        return self.text.lower()
+
+
+def tokenize_title(title: str) -> list[Token]:
+    library = load_library()
+    text = "".join(char for char in title if unicodedata.category(char) not in ("So", "Cf"))
+    text = text.replace("\ufe0f", "").strip().rstrip(".!?…")
+    words = [
+        expanded_word
+        for word in _TOKEN.findall(text)
+        for expanded_word in library.abbreviations.get(word.lower(), word).split()
+    ]
+    return [_build_token(word) for word in _normalize_case(words)]
+
+
+def join_tokens(tokens: Sequence[Token]) -> str:
+    return _SPACE_INSIDE_PUNCTUATION.sub("", " ".join(token.text for token in tokens))
+
+
+def join_keys(tokens: Sequence[Token]) -> str:
+    return " ".join(token.key for token in tokens)
+
+
+def _normalize_case(words: Sequence[str]) -> list[str]:
+    """Lower the common words that only sentence case, title case or caps lock capitalized."""
+    if not words or not _is_common_word(words[0]):
+        return list(words)
+    if any(word.islower() for word in words if len(word) > 3):
+        return [words[0].lower(), *words[1:]]
+    return [word.lower() if _is_common_word(word) else word for word in words]
+
+
+def _is_common_word(word: str) -> bool:
+    library = load_library()
+    return normalize_word(word) in library.common_words or word.lower() in library.verbs_by_gerund
+
+
+def _build_token(word: str) -> Token:
+    library = load_library()
+    key = normalize_word(word)
+    if word.islower() and word in library.grammar["acronyms"]:
+        return Token(word.upper(), key)
+    if word.islower() and key in library.nouns["proper_noun"]:
+        return Token(word.capitalize(), key)
+    if key in library.common_words or key in library.nouns["proper_noun"]:
+        return Token(word, key)
+    corrected_key = _correct_typo(key)
+    if corrected_key == key:
+        return Token(word, key)
+    is_verb = corrected_key in library.verbs and key == word.lower()
+    return Token(corrected_key if is_verb else word, corrected_key)
+
+
+def _correct_typo(key: str) -> str:
+    """Return the library word that `key` is a misspelling of, or else `key`."""
+    if len(key) < _MIN_TYPO_LENGTH:
+        return key
+    spellings = load_library().spellings_by_initial.get(key[0], ())
+    for spelling, _, _ in process.extract(key, spellings, scorer=OSA.distance, score_cutoff=1):
+        if _is_likely_typo(key, spelling):
+            return spelling
+    return key
+
+
+def _is_likely_typo(word: str, spelling: str) -> bool:
+    """Tell a typo from a different word ("batter", "butter") at an edit distance of one."""
+    is_transposition = sorted(word) == sorted(spelling)
+    is_doubling = _REPEATED_LETTER.sub(r"\1", word) == _REPEATED_LETTER.sub(r"\1", spelling)
+    is_vowel_error = _VOWEL.sub("", word) == _VOWEL.sub("", spelling) and len(spelling) > 6
+    is_long = len(spelling) > 8 and word[-2:] == spelling[-2:]
+    return is_transposition or is_doubling or is_vowel_error or is_long
