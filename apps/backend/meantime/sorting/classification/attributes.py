@@ -5,6 +5,7 @@ from typing import get_args
 
 from meantime.fields import HIGHEST_PRIORITY, LOWEST_PRIORITY, Energy, ItemKind
 from meantime.sorting.classification.evidence import Evidence
+from meantime.sorting.classification.lexicon import parse_title
 from meantime.sorting.classification.model import compute_probabilities
 
 _KINDS: tuple[ItemKind, ...] = get_args(ItemKind)
@@ -29,7 +30,7 @@ _PREPARATORY_ACTIONS = frozenset(
 _DELIVERABLE_TOPICS = frozenset({"bill", "coursework", "deliverable", "paperwork", "tax"})
 _APPOINTMENT_ACTIONS = frozenset({"attend", "meet"})
 _APPOINTMENT_TOPICS = frozenset(
-    {"bins", "celebration", "class", "clinician", "exam", "grooming", "journey", "meeting"}
+    {"celebration", "class", "clinician", "exam", "grooming", "journey", "meeting"}
     | {"appointment", "outing", "school_event", "sport", "vet"}
 )
 
@@ -92,21 +93,25 @@ def estimate_energy(evidence: Evidence, kind: ItemKind) -> Energy:
 
 
 def is_fixed_to_day(evidence: Evidence, kind: ItemKind) -> bool:
-    """Return whether the item happens on its deadline's day, as opposed to by that day."""
+    """Return whether the title names something that happens on its day and not before.
+
+    The wording of the date ("by Friday", "on Friday") is judged by `sorting.dates`.
+    """
+    title = evidence.title.parsed
     if evidence.item.deadline_day is None or kind != "task":
         return False
-    stated_values = {cue.is_fixed_to_day for cue in evidence.cues}
-    title = evidence.title.parsed
-    if False in stated_values or title.action in _PREPARATORY_ACTIONS:
+    if title.action in _PREPARATORY_ACTIONS:
         return False
-    if title.action in _APPOINTMENT_ACTIONS:
+    if title.action in _APPOINTMENT_ACTIONS or "bins" in title.topics:
         return True
-    if _DELIVERABLE_TOPICS.intersection(title.topics[:1]) and "meeting" not in title.topics:
+    if _DELIVERABLE_TOPICS.intersection(title.topics) and "meeting" not in title.topics:
         return False
-    subject_is_appointment = bool(_APPOINTMENT_TOPICS.intersection(title.topics))
-    if "for" in title.words[1:] and title.action not in (None, "escort"):
-        # In "bake a cake for the party on Saturday" the date belongs to the party.
-        return evidence.item.has_deadline_time and not subject_is_appointment
-    if evidence.item.has_deadline_time or True in stated_values or "bins" in title.topics:
+    has_appointment_topic = not _APPOINTMENT_TOPICS.isdisjoint(title.topics)
+    if "for" in title.words and title.action != "escort":
+        # In "cake for the party Saturday" the date belongs to the party.
+        purpose = parse_title(" ".join(title.words[title.words.index("for") :]))
+        if not _APPOINTMENT_TOPICS.isdisjoint(purpose.topics):
+            return False
+    if evidence.item.has_deadline_time:
         return True
-    return subject_is_appointment and title.action in (None, "escort", "exercise", "go")
+    return has_appointment_topic and title.action in (None, "collect", "escort", "exercise", "go")

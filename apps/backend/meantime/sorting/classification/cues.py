@@ -20,7 +20,6 @@ class Cue:
     kind_scores: Mapping[ItemKind, float] = field(default_factory=dict)
     priority: int | None = None
     energy: Energy | None = None
-    is_fixed_to_day: bool | None = None
 
 
 def find_cues(clause: str, heading: str | None) -> list[Cue]:

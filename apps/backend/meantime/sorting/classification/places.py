@@ -12,7 +12,7 @@ from meantime.sorting.classification.model import compute_probabilities, get_bes
 from meantime.sorting.classification.words import PhraseIndex, Words, split_singulars
 from meantime.sorting.contract import NamedRecord
 
-_MIN_PLACE_PROBABILITY = 0.6
+_MIN_PLACE_PROBABILITY = 0.5
 
 # The labels of the places where the user lives and works. Their names are common words, and
 # "bring the charger to work" is done elsewhere, so fewer phrases count as a mention of them.
@@ -105,6 +105,8 @@ class PlaceChooser:
         probabilities = compute_probabilities(evidence.title.scores["place"])
         label = get_best_label(probabilities)
         if probabilities[label] < _MIN_PLACE_PROBABILITY:
+            return None
+        if title.action in _REMOTE_ACTIONS and label != "work":
             return None
         place_ids = [
             place.id
