@@ -14,7 +14,6 @@ reject it. No symbol may refer to itself, directly or indirectly. A match theref
 length, and parsing takes time linear in the number of tokens.
 """
 
-from collections import defaultdict
 from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import NamedTuple, TypeVar
@@ -24,6 +23,8 @@ from meantime.sorting.dates.tokens import Token
 
 Action = Callable[..., object]
 ActionT = TypeVar("ActionT", bound=Action)
+Prefix = tuple[str, ...]
+"""The first two keys of a match, or the only key of a match of one token."""
 
 
 class Match(NamedTuple):
@@ -77,38 +78,48 @@ def _parse_element(source: str) -> Element:
 
 
 class Grammar:
-    """Rules, indexed by their symbol and the key of their first token."""
+    """Rules, indexed by their symbol and by the first two keys of their possible matches."""
 
     def __init__(self, rule_sets: Iterable[RuleSet]) -> None:
-        self._rules_by_symbol: dict[str, list[Rule]] = defaultdict(list)
-        self._index: dict[str, dict[str, list[Rule]]] = {}
+        self._rules_by_symbol: dict[str, list[Rule]] = {}
+        self._index: dict[str, dict[Prefix, list[Rule]]] = {}
         for rule_set in rule_sets:
             for rule in rule_set.rules:
-                self._rules_by_symbol[rule.symbol].append(rule)
+                self._rules_by_symbol.setdefault(rule.symbol, []).append(rule)
+        for symbol in self._rules_by_symbol:
+            self.get_rules_by_prefix(symbol)
 
-    def get_rules_by_first_key(self, symbol: str) -> Mapping[str, Sequence[Rule]]:
+    def find_rules(self, symbol: str, first_key: str, second_key: str) -> Sequence[Rule]:
+        """Return the rules that can match at these keys, in the order of their definition."""
+        rules_by_prefix = self._index[symbol]
+        return rules_by_prefix.get((first_key, second_key)) or rules_by_prefix.get((first_key,), ())
+
+    def get_rules_by_prefix(self, symbol: str) -> Mapping[Prefix, Sequence[Rule]]:
         if symbol not in self._index:
-            if symbol not in self._rules_by_symbol:
-                raise KeyError(f"The grammar has no rule for symbol {symbol!r}.")
-            rules_by_key: dict[str, list[Rule]] = {}
-            for rule in self._rules_by_symbol[symbol]:
-                for key in self._find_first_keys(rule):
-                    rules_by_key.setdefault(key, []).append(rule)
-            self._index[symbol] = rules_by_key
+            rules = [(rule, self._find_prefixes(rule)) for rule in self._rules_by_symbol[symbol]]
+            self._index[symbol] = {
+                prefix: [rule for rule, own in rules if prefix in own or prefix[:1] in own]
+                for prefix in set().union(*(own for _, own in rules))
+            }
         return self._index[symbol]
 
-    def _find_first_keys(self, rule: Rule) -> set[str]:
-        keys: set[str] = set()
+    def _find_prefixes(self, rule: Rule) -> set[Prefix]:
+        prefixes: set[Prefix] = {()}
         for element in rule.elements:
-            if element.symbol is None:
-                keys.update(element.keys)
-            elif element.symbol.startswith("#"):
-                keys.add(element.symbol)
-            else:
-                keys.update(self.get_rules_by_first_key(element.symbol))
-            if not element.is_optional:
-                break
-        return keys
+            additions = self._find_element_prefixes(element)
+            first_keys = {addition[:1] for addition in additions}
+            extended = {prefix for prefix in prefixes if len(prefix) == 2}
+            extended |= {head + tail for head in prefixes if len(head) == 1 for tail in first_keys}
+            prefixes = extended | additions if () in prefixes else extended
+        return prefixes
+
+    def _find_element_prefixes(self, element: Element) -> set[Prefix]:
+        prefixes: set[Prefix] = {()} if element.is_optional else set()
+        if element.symbol is None:
+            return prefixes | {(key,) for key in element.keys}
+        if element.symbol.startswith("#"):
+            return prefixes | {(element.symbol,)}
+        return prefixes | set(self.get_rules_by_prefix(element.symbol))
 
 
 class Parser:
@@ -117,7 +128,7 @@ class Parser:
     def __init__(self, grammar: Grammar, tokens: Sequence[Token], context: Context) -> None:
         self._grammar = grammar
         self._tokens = tokens
-        self._keys = [*(token.key for token in tokens), ""]
+        self._keys = [*(token.key for token in tokens), "", ""]
         self._context = context
         self._matches: dict[tuple[str, int], Sequence[Match]] = {}
 
@@ -133,7 +144,7 @@ class Parser:
         if symbol.startswith("#"):
             return [Match(index + 1, self._tokens[index])] if key == symbol else ()
         matches: list[Match] = []
-        for rule in self._grammar.get_rules_by_first_key(symbol).get(key, ()):
+        for rule in self._grammar.find_rules(symbol, key, self._keys[index + 1]):
             for end_index, values in self._match_elements(rule.elements, index):
                 value = rule.action(self._context, *values)
                 if value is not None and (end_index, value) not in matches:

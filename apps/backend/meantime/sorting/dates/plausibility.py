@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from meantime.sorting.dates.reading import Evidence, LeadIn, Reading
-from meantime.sorting.dates.tokens import NUMBER, ORDINAL, Token
+from meantime.sorting.dates.tokens import NUMBER, OPAQUE, ORDINAL, Token
 from meantime.sorting.dates.vocabulary import TERMS, WORD_SETS
 
 SENTENCE_BREAKS = frozenset("\n.;!?")
@@ -12,6 +12,7 @@ CLAUSE_BREAKS = SENTENCE_BREAKS | {",", "and", "then", "also", "but", "so"}
 SEGMENT_STARTS = SENTENCE_BREAKS | {"", ":", "-", "(", ",", "*", "•", "#"}
 DURATION_UNITS = frozenset({"minute", "hour", "week", "month", "year"})
 NEARBY_TOKEN_COUNT = 7
+PAST_VERB_REACH = 3
 
 
 @dataclass(frozen=True)
@@ -64,6 +65,7 @@ def is_plausible(candidate: Candidate) -> bool:
     return _has_required_evidence(candidate) and not (
         _is_part_of_name(candidate)
         or _is_quantity(candidate)
+        or _is_introduced_amount(candidate)
         or _is_ordinary_word(candidate)
         or _takes_particle_from_verb(candidate)
     )
@@ -77,10 +79,29 @@ def is_about_another_time(candidate: Candidate) -> bool:
         preceding_keys, "rescheduling_verbs"
     )
     is_origin = is_from and not candidate.reading.clock and _includes(preceding_keys[:1], "records")
-    is_narrated = candidate.reading.lead_in in (None, LeadIn.SET) and (
-        candidate.reading.previous_day is not None and _includes(preceding_keys[:1], "past_verbs")
-    )
-    return is_moved or is_origin or is_narrated or candidate.reading.lead_in is LeadIn.HISTORY
+    is_history = candidate.reading.lead_in is LeadIn.HISTORY
+    return is_moved or is_origin or is_history or _is_narrated(candidate) or _is_label(candidate)
+
+
+def _is_narrated(candidate: Candidate) -> bool:
+    """Recognize "the parcel came on Friday" and "Mum fell today"."""
+    reading = candidate.reading
+    can_be_past = reading.previous_day or not reading.day or candidate.first_key == "today"
+    if not can_be_past or reading.lead_in not in (None, LeadIn.SET, LeadIn.CLOCK):
+        return False
+    for key in candidate.list_preceding_keys()[:PAST_VERB_REACH]:
+        if key in WORD_SETS["intent_words"]:
+            return False
+        if key in WORD_SETS["past_verbs"]:
+            return True
+    return False
+
+
+def _is_label(candidate: Candidate) -> bool:
+    """Recognize "swap my Saturday shift", as opposed to "prepare for my Saturday shift"."""
+    is_bare_weekday = len(candidate.own_tokens) == 1 and candidate.first_key in TERMS["weekday"]
+    is_described_noun = is_bare_weekday and candidate.next_key != "'s" and is_modifier(candidate)
+    return is_described_noun and not is_preparation(candidate)
 
 
 def is_modifier(candidate: Candidate) -> bool:
@@ -123,10 +144,7 @@ def _has_required_evidence(candidate: Candidate) -> bool:
         return True
     if reading.evidence is Evidence.LEAD_IN:
         lead_ins = (LeadIn.CLOCK if reading.clock else LeadIn.SET, LeadIn.DUE, LeadIn.OVERDUE)
-        return reading.lead_in in lead_ins and not (
-            candidate.previous_key in WORD_SETS["amount_verbs"]
-            or candidate.tokens[max(candidate.start_index - 1, 0)].key == NUMBER
-        )
+        return reading.lead_in in lead_ins
     if reading.lead_in is not None:
         return reading.lead_in is not LeadIn.TOPIC or reading.clock is not None
     is_followed_by_word = candidate.next_key[:1].isalpha()
@@ -143,7 +161,9 @@ def _is_part_of_name(candidate: Candidate) -> bool:
         return True
     is_introduced = candidate.first_key in ("on", "by", "this", "next", "before", "due")
     is_day_name = last_key in day_words or last_key == "night"
-    return is_day_name and not is_introduced and candidate.next_key in WORD_SETS["name_suffixes"]
+    suffix_index = candidate.end_index + (1 if candidate.next_key == "night" else 0)
+    has_suffix = candidate.get_key(suffix_index) in WORD_SETS["name_suffixes"]
+    return is_day_name and has_suffix and not is_introduced
 
 
 def _is_quantity(candidate: Candidate) -> bool:
@@ -156,6 +176,20 @@ def _is_quantity(candidate: Candidate) -> bool:
         candidate.next_key in WORD_SETS["measures"] or candidate.next_key in DURATION_UNITS
     )
     return is_mixed_fraction or is_measure or (is_owned and len(candidate.own_tokens) == 1)
+
+
+def _is_introduced_amount(candidate: Candidate) -> bool:
+    """Recognize "look at 5", "2 by 4", "raise the rent by 5" and "5k in 30 minutes"."""
+    previous_key = candidate.previous_key
+    if candidate.first_key == "in" and candidate.reading.clock:
+        return previous_key == OPAQUE or previous_key in WORD_SETS["distances"]
+    if len(candidate.own_tokens) != 2 or candidate.own_tokens[1].key not in (NUMBER, "#decimal"):
+        return False
+    if candidate.first_key == "by":
+        return previous_key == NUMBER or _includes(
+            candidate.list_preceding_keys(), "adjustment_verbs"
+        )
+    return candidate.first_key in ("at", "on") and previous_key in WORD_SETS["amount_verbs"]
 
 
 def _is_ordinary_word(candidate: Candidate) -> bool:

@@ -15,6 +15,7 @@ ORDINAL = "#ordinal"
 OPAQUE = "#opaque"
 """A link, price, version, phone number or other code. No rule matches it."""
 
+MAX_CHUNK_LENGTH = 60
 CHUNK = re.compile(r"\S+|\n")
 ADDRESS = re.compile(r"://|^www\.|\w@[a-z][\w-]*\.|\w\.(?:com|org|net|io|pdf|docx?|xlsx?)\b", re.I)
 PIECE = re.compile(
@@ -68,7 +69,7 @@ def tokenize_text(text: str) -> list[Token]:
 
 
 def _split_chunk(text: str, chunk: re.Match[str]) -> Iterator[Token]:
-    if ADDRESS.search(chunk.group()):
+    if len(chunk.group()) > MAX_CHUNK_LENGTH or ADDRESS.search(chunk.group()):
         yield Token(OPAQUE, chunk.group(), *chunk.span())
         return
     for piece in PIECE.finditer(text, *chunk.span()):
@@ -149,8 +150,9 @@ def _is_code(first: Token, second: Token) -> bool:
         return False
     if (first.text + second.text).lower() in CANONICAL_WORDS:
         return True
-    word = second if first.numbers else first
-    return word.key not in WORD_SETS["number_affixes"]
+    if first.numbers:
+        return second.key not in WORD_SETS["number_suffixes"] | WORD_SETS["calendar_names"]
+    return first.key not in WORD_SETS["number_prefixes"] | WORD_SETS["calendar_names"]
 
 
 def _absorb_abbreviation_dots(tokens: list[Token]) -> list[Token]:

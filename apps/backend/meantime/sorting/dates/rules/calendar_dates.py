@@ -57,6 +57,7 @@ rules.define_aliases("year_suffix", ",|of|in|-|/? {year}")
 @rules.define(
     "calendar_date",
     "{month} the|-|/? {day_number} {year_suffix}?",
+    "{month} , {day_number} , {year}",
     "{month} the? {day_number} -|to|through|thru|until|& #number|#ordinal {year_suffix}?",
 )
 def read_month_and_day(context: Context, month: int, day: int, year: int | None) -> Reading | None:
@@ -70,14 +71,42 @@ def read_month_and_day(context: Context, month: int, day: int, year: int | None)
 @rules.define(
     "calendar_date",
     "the? {day_number} day? of|-|/? {month} {year_suffix}?",
+    "the? {day_number} day in {month} {year_suffix}?",
+    "{day_number} .|, {month} ,|.? {year}",
     "the? {day_number} -|to|through|until|& the? #number|#ordinal of? {month} {year_suffix}?",
 )
 def read_day_and_month(context: Context, day: int, month: int, year: int | None) -> Reading | None:
     return read_month_and_day(context, month, day, year)
 
 
+@rules.define("calendar_date", "{month} , {#ordinal} {year_suffix}?")
+def read_month_and_ordinal(
+    context: Context, month: int, ordinal: Token, year: int | None
+) -> Reading | None:
+    return _require(read_month_and_day(context, month, ordinal.value, year), Evidence.BOUNDARY)
+
+
+@rules.define("calendar_date", "{day_number} . {month}")
+def read_day_with_dot(context: Context, day: int, month: int) -> Reading | None:
+    """Read "16. Nov", but not the list row "1. March to the shops"."""
+    return _require(read_month_and_day(context, month, day, None), Evidence.ISOLATION)
+
+
+@rules.define("calendar_date", "{year} -|/|.? {#number} -|/|.? {day_number}")
+def read_spaced_iso_date(context: Context, year: int, month: Token, day: int) -> Reading | None:
+    return _require(read_month_and_day(context, month.value, day, year), Evidence.BOUNDARY)
+
+
+@rules.define("calendar_date", "{#number} -|/|.? {#number} -|/|.? {year}")
+def read_spaced_date(context: Context, first: Token, second: Token, year: int) -> Reading | None:
+    reading = _read_day_month_pair(context, first.value, second.value, year)
+    return _require(reading, Evidence.BOUNDARY)
+
+
 @rules.define("calendar_date", "{day_number} -|/ {month} -|/ {#number}")
-def read_date_with_short_year(context: Context, day: int, month: int, year: Token) -> object:
+def read_date_with_short_year(
+    context: Context, day: int, month: int, year: Token
+) -> Reading | None:
     return read_month_and_day(context, month, day, _expand_year(year.value))
 
 
@@ -130,6 +159,14 @@ def read_day_of_month(context: Context, ordinal: Token) -> Reading | None:
     return _require(_read_day_in(context, _list_nearby_months(context), ordinal.value), evidence)
 
 
+@rules.define("calendar_date", "on the? {#number}", "by|before|due the {#number}")
+def read_cardinal_day_of_month(context: Context, number: Token) -> Reading | None:
+    if number.is_spelled and number.value <= 12:
+        return None
+    reading = _read_day_in(context, _list_nearby_months(context), number.value)
+    return _require(reading, Evidence.BOUNDARY)
+
+
 @rules.define("calendar_date", "{#ordinal}")
 def read_bare_ordinal(context: Context, ordinal: Token) -> Reading | None:
     if ordinal.is_spelled and ordinal.value <= 12:
@@ -153,9 +190,9 @@ def read_weekday_and_day_number(context: Context, weekday: int, number: Token) -
 
 @rules.define("calendar_date", "{weekday} ,? {#number}")
 def read_weekday_and_plain_number(context: Context, weekday: int, number: Token) -> Reading | None:
-    """Read "Friday 15" as a date only where that day number falls on that weekday."""
+    """Read "Friday 15" as a date where the number is no hour and falls on that weekday."""
     reading = _read_day_in(context, _list_nearby_months(context), number.value)
-    if reading and reading.day and reading.day.weekday() == weekday:
+    if number.value > 12 and reading and reading.day and reading.day.weekday() == weekday:
         return _require(reading, Evidence.BOUNDARY)
     return None
 
@@ -181,9 +218,14 @@ def read_current_month(context: Context) -> Months:
     return _list_nearby_months(context)
 
 
-@rules.define("calendar_date", "the? {day_number} day? of {months}", "the? {#ordinal} {months}")
-def read_day_of_months(context: Context, day: int | Token, months: Months) -> Reading | None:
-    return _read_day_in(context, months, day.value if isinstance(day, Token) else day)
+@rules.define("calendar_date", "the? {day_number} day? of {months}")
+def read_day_of_months(context: Context, day: int, months: Months) -> Reading | None:
+    return _read_day_in(context, months, day)
+
+
+@rules.define("calendar_date", "the? {#ordinal} {period_offset} month")
+def read_day_and_relative_month(context: Context, ordinal: Token, offset: int) -> Reading | None:
+    return read_relative_month_and_day(context, offset, ordinal)
 
 
 @rules.define("calendar_date", "{period_offset} month ,? on? the? {#ordinal}")

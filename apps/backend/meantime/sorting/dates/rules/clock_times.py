@@ -12,6 +12,7 @@ from meantime.sorting.dates.tokens import Token
 rules = RuleSet()
 
 MAX_UTC_OFFSET_HOURS = 14
+MAX_USUAL_DURATION_HOURS = 6
 
 
 def _build_time(hour: int, minute: int, evidence: Evidence, *, is_24_hour: bool) -> Reading | None:
@@ -28,11 +29,14 @@ def read_bare_hour(context: Context, hour: Token) -> Reading | None:
     return _build_time(hour.value, 0, Evidence.LEAD_IN, is_24_hour=False)
 
 
-@rules.define("clock_face", "{#clock}")
+@rules.define("colon_time", "{#clock}")
 def read_colon_time(context: Context, token: Token) -> Reading | None:
     hour, minute, *seconds = token.numbers
     is_24_hour = token.text.startswith("0") or bool(seconds)
     return _build_time(hour, minute, Evidence.NONE, is_24_hour=is_24_hour)
+
+
+rules.define_aliases("clock_face", "{colon_time}", "{colon_time} h|hour|oclock")
 
 
 @rules.define("clock_face", "{#decimal}")
@@ -94,12 +98,17 @@ def read_named_hour(context: Context, twelve: Token | None, hour: int) -> Readin
 def read_military_time(context: Context, token: Token) -> Reading | None:
     if len(token.text) == 4 and not token.is_spelled:
         return _build_time(*divmod(token.value, 100), Evidence.NONE, is_24_hour=True)
-    return _build_time(token.value, 0, Evidence.LEAD_IN, is_24_hour=True)
+    is_usual_duration = token.value <= MAX_USUAL_DURATION_HOURS
+    return (
+        None
+        if is_usual_duration
+        else _build_time(token.value, 0, Evidence.LEAD_IN, is_24_hour=True)
+    )
 
 
 @rules.define("clock_face", "{#number} h {#number}")
 def read_time_with_h(context: Context, hour: Token, minute: Token) -> Reading | None:
-    evidence = Evidence.BOUNDARY if hour.value > 6 else Evidence.LEAD_IN
+    evidence = Evidence.BOUNDARY if hour.value > MAX_USUAL_DURATION_HOURS else Evidence.LEAD_IN
     return _build_time(hour.value, minute.value, evidence, is_24_hour=True)
 
 
@@ -129,21 +138,35 @@ def read_half_hour(context: Context, hour: Reading) -> Reading | None:
     return replace(reading, evidence=Evidence.BOUNDARY) if reading else None
 
 
-@rules.define("relative_time", "{#number} minute? {minute_direction} {clock_face}")
+@rules.define("relative_time", "{#number} {minute_direction} {clock_face}")
 def read_minutes_from_hour(
     context: Context, minutes: Token, sign: int, hour: Reading
 ) -> Reading | None:
     reading = read_fraction_of_hour(context, minutes.value, sign, hour)
     if reading is None or minutes.value not in (5, 10, 15, 20, 25):
         return None
-    return replace(reading, evidence=Evidence.BOUNDARY if sign > 0 else Evidence.ISOLATION)
+    if sign > 0:
+        return replace(reading, evidence=Evidence.BOUNDARY)
+    # "10 to 11am" in digits is a range of hours.
+    is_range = not minutes.is_spelled and minutes.value <= 12
+    return None if is_range else replace(reading, evidence=Evidence.ISOLATION)
+
+
+@rules.define("relative_time", "{#number} minute {minute_direction} {clock_face}")
+def read_counted_minutes(
+    context: Context, minutes: Token, sign: int, time: Reading
+) -> Reading | None:
+    if time.clock is None or minutes.value > 59:
+        return None
+    clock = replace(time.clock, offset_minutes=sign * minutes.value)
+    return Reading(clock=clock, evidence=Evidence.BOUNDARY)
 
 
 rules.define_aliases("plain_time", "{clock_face}", "{relative_time}")
 rules.define_aliases("local_time", "{plain_time}")
 
 
-@rules.define("local_time", "{plain_time} {meridiem}")
+@rules.define("local_time", "{plain_time} ish? {meridiem}", "{plain_time} in the {meridiem}")
 def read_time_with_meridiem(context: Context, time: Reading, meridiem: str) -> Reading | None:
     if time.clock is None or (time.clock.hour > 12 and meridiem == "am"):
         return None
@@ -167,12 +190,17 @@ def read_time_in_day_part(
     return Reading(clock=reading.clock, day_part=day_part) if reading else None
 
 
-@rules.define("local_time", "{plain_time} -? ish|sharp")
+@rules.define("local_time", "in the {day_part} ,? at|around? {plain_time}")
+def read_day_part_and_time(context: Context, day_part: str, time: Reading) -> Reading:
+    return replace(time, day_part=day_part, evidence=min(time.evidence, Evidence.BOUNDARY))
+
+
+@rules.define("local_time", "{plain_time} -? ish|sharp|lunchtime")
 def read_qualified_time(context: Context, time: Reading) -> Reading:
     return replace(time, evidence=min(time.evidence, Evidence.BOUNDARY))
 
 
-rules.define_aliases("time_span", "{local_time}", "{local_time} -? ish|sharp|hour|h")
+rules.define_aliases("time_span", "{local_time}", "{local_time} -? ish|sharp|approximately|oclock")
 
 
 @rules.define("time_range", "{local_time} -|to|until|through|or {local_time}")
@@ -219,9 +247,21 @@ def read_utc_offset(context: Context, sign: int, offset: Token) -> tzinfo | None
     return timezone(sign * timedelta(hours=hours, minutes=minutes))
 
 
-@rules.define("zone", "+ {#clock}")
-def read_bare_utc_offset(context: Context, offset: Token) -> tzinfo | None:
-    return read_utc_offset(context, 1, offset)
+@rules.define(
+    "time", "t {colon_time} {offset_sign} {#clock}", "t {colon_time} {offset_sign} {#number}"
+)
+def read_iso_time_with_offset(
+    context: Context, time: Reading, sign: int, offset: Token
+) -> Reading | None:
+    zone = read_utc_offset(context, sign, offset)
+    return read_iso_time(context, time, zone) if zone else None
+
+
+@rules.define("time", "t {colon_time} {zone}?")
+def read_iso_time(context: Context, time: Reading, zone: tzinfo | None) -> Reading | None:
+    if time.clock is None:
+        return None
+    return Reading(clock=replace(time.clock, is_half_day_known=True, zone=zone))
 
 
 rules.define_aliases("time", "{time_span}")

@@ -56,10 +56,10 @@ rules.define_constants(
 rules.define_aliases("any_day", "{day}", "{recurring_day}")
 rules.define_aliases("day_with_part", "{any_day}")
 rules.define_aliases("part_suffix", ",|in|at? the? {day_part}")
-rules.define_constants("part_suffix", {"am": "morning", "pm": "afternoon"})
+rules.define_constants("half_day", {"am": "morning", "pm": "afternoon"})
 
 
-@rules.define("day_with_part", "{any_day} {part_suffix}")
+@rules.define("day_with_part", "{any_day} {part_suffix}", "{relative_day} {half_day}")
 def read_day_and_part(context: Context, day: Reading, day_part: str) -> Reading:
     evidence = Evidence.BOUNDARY if day.evidence > Evidence.BOUNDARY else Evidence.NONE
     return replace(day, day_part=day_part, evidence=evidence)
@@ -83,6 +83,11 @@ def read_day_and_its_end(context: Context, day: Reading, _: int) -> Reading:
     return replace(day, lead_in=LeadIn.DUE, evidence=Evidence.NONE)
 
 
+@rules.define("day_with_part", "the? end of the? {relative_day}")
+def read_end_of_named_day(context: Context, day: Reading) -> Reading:
+    return replace(day, lead_in=LeadIn.DUE)
+
+
 @rules.define("day_with_part", "first thing in the morning", "first thing")
 def read_first_thing(context: Context) -> Reading:
     return replace(read_next_morning(context), evidence=Evidence.BOUNDARY)
@@ -97,7 +102,7 @@ def read_next_morning(context: Context) -> Reading:
 rules.define_aliases("moment", "{day_with_part}", "{time}")
 
 
-@rules.define("moment", "{day_with_part} ,|-|t|:? {lead_in}? {time}")
+@rules.define("moment", "{day_with_part} ,|-|:? {lead_in}? {time}")
 def read_day_and_time(
     context: Context, day: Reading, lead_in: str | None, time: Reading
 ) -> Reading | None:
@@ -114,7 +119,9 @@ def read_day_and_time(
 def read_time_and_day(context: Context, time: Reading, day: Reading) -> Reading | None:
     if day.clock or day.evidence is Evidence.LEAD_IN:
         return None
-    needs_lead_in = time.evidence is Evidence.LEAD_IN
+    # "8 tonight" is a time, while "buy 2 tomorrow" is a count.
+    fits_day_part = day.day_part is not None and time.clock is not None and time.clock.hour >= 5
+    needs_lead_in = time.evidence is Evidence.LEAD_IN and not fits_day_part
     evidence = Evidence.LEAD_IN if needs_lead_in else min(day.evidence, Evidence.BOUNDARY)
     return replace(time, evidence=evidence).fill_from(day)
 
@@ -124,8 +131,7 @@ def read_day_range(context: Context, first: Reading, last: Reading) -> Reading |
     """A range or a choice of days is read as its first day."""
     if first.day is None or last.day is None:
         return None
-    evidence = min(first.evidence, last.evidence)
-    return replace(first, evidence=evidence)
+    return replace(first, evidence=min(first.evidence, last.evidence))
 
 
 @rules.define("moment", "{day_with_part} ,? not on? {day}")

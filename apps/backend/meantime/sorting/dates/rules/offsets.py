@@ -1,6 +1,6 @@
 """Symbol `day`, which adds days counted from others: "in 2 weeks", "a week on Friday"."""
 
-from dataclasses import dataclass, replace
+from dataclasses import astuple, dataclass, replace
 from datetime import UTC, date, timedelta
 
 from dateutil.relativedelta import relativedelta
@@ -52,7 +52,7 @@ def read_fractional_amount(context: Context, fraction: Token) -> float | None:
     return numerator / denominator if numerator < denominator else None
 
 
-@rules.define("amount", "{#number} and a? half")
+@rules.define("amount", "{#number} and a|an? half")
 def read_amount_and_half(context: Context, number: Token) -> float:
     return number.value + 0.5
 
@@ -84,14 +84,13 @@ def read_duration_and_half(context: Context, amount: float, unit: str) -> Durati
 rules.define_aliases("duration", "{single_duration}")
 
 
-@rules.define("duration", "{single_duration} ,|and? {single_duration}")
-def add_durations(context: Context, first: Duration, second: Duration) -> Duration:
-    return Duration(
-        first.months + second.months,
-        first.days + second.days,
-        first.business_days + second.business_days,
-        first.seconds + second.seconds,
-    )
+rules.define_aliases("further_duration", ",? and? {single_duration}")
+
+
+@rules.define("duration", "{single_duration} {further_duration} {further_duration}?")
+def add_durations(context: Context, *durations: Duration | None) -> Duration:
+    fields = zip(*(astuple(duration) for duration in durations if duration), strict=True)
+    return Duration(*map(sum, fields))
 
 
 rules.define_aliases(
@@ -99,10 +98,11 @@ rules.define_aliases(
     "in about|around|roughly|approx|exactly|like|~? {duration}",
     "in about|around? {duration} '|'s? time",
     "in {duration} or so",
-    "in|about? {duration} from now",
+    "in|about? {duration} from right? now",
+    "today in {duration}",
     "{duration} hence",
 )
-rules.define_aliases("loose_delay", "after {duration}", "{duration} later|out")
+rules.define_aliases("loose_delay", "after {duration}", "{duration} later|out", "+ {duration}")
 rules.define_aliases("time_limit", "within {duration}", "within|in|over the next {duration}")
 rules.define_constants("time_limit", {"within|in the next? hour": Duration(seconds=3600)})
 
@@ -138,33 +138,41 @@ rules.define_aliases("day", "{base_day}", "{offset_moment}")
 
 
 @rules.define("day", "{relative_day} ,|-|(? on? {calendar_date} )?")
-def read_day_with_its_date(context: Context, name: Reading, date: Reading) -> Reading | None:
+def read_day_with_its_date(context: Context, name: Reading, stated: Reading) -> Reading | None:
     """In "Friday, 15 January" the date decides."""
-    if name.is_period or date.is_period or date.evidence is Evidence.LEAD_IN:
+    if name.is_period or stated.is_period or stated.evidence is Evidence.LEAD_IN:
         return None
-    return replace(date, evidence=Evidence.NONE) if name.day == date.day else date
+    agrees = name.day and stated.day and name.day.weekday() == stated.day.weekday()
+    return replace(stated, evidence=Evidence.NONE) if agrees else stated
 
 
 @rules.define("day", "{calendar_date} ,? {weekday}", "{calendar_date} ( {weekday} )")
-def read_date_with_its_weekday(context: Context, date: Reading, weekday: int) -> Reading | None:
-    agrees = date.day is not None and date.day.weekday() == weekday
-    return replace(date, evidence=Evidence.NONE) if agrees else None
+def read_date_with_its_weekday(context: Context, stated: Reading, weekday: int) -> Reading | None:
+    agrees = stated.day is not None and stated.day.weekday() == weekday
+    return replace(stated, evidence=Evidence.NONE) if agrees else None
 
 
 @rules.define("day", "in? {duration} {direction} {base_day}")
-def read_shifted_day(context: Context, duration: Duration, sign: int, base: Reading) -> object:
+def read_shifted_day(
+    context: Context, duration: Duration, sign: int, base: Reading
+) -> Reading | None:
     if base.day is None or duration.seconds:
         return None
     return Reading(duration.shift_day(base.day, sign), evidence=_relax_evidence(base))
 
 
+@rules.define("day", "the? next business|working day", "the? next weekday|workday")
+def read_next_business_day(context: Context) -> Reading:
+    return Reading(add_business_days(context.today, 1))
+
+
 @rules.define("day", "the? day|night {direction} {base_day}")
-def read_adjacent_day(context: Context, sign: int, base: Reading) -> object:
+def read_adjacent_day(context: Context, sign: int, base: Reading) -> Reading | None:
     return read_shifted_day(context, Duration(days=1), sign, base)
 
 
 @rules.define("day", "{duration} on? {relative_day}")
-def read_weeks_on_day(context: Context, duration: Duration, base: Reading) -> object:
+def read_weeks_on_day(context: Context, duration: Duration, base: Reading) -> Reading | None:
     """Read "a week on Friday" and "two weeks tomorrow"."""
     is_whole_weeks = duration.days > 0 and duration == Duration(days=duration.days // 7 * 7)
     if not is_whole_weeks or base.is_period:
