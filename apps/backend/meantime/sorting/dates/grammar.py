@@ -92,7 +92,9 @@ class Grammar:
     def find_rules(self, symbol: str, first_key: str, second_key: str) -> Sequence[Rule]:
         """Return the rules that can match at these keys, in the order of their definition."""
         rules_by_prefix = self._index[symbol]
-        return rules_by_prefix.get((first_key, second_key)) or rules_by_prefix.get((first_key,), ())
+        if (first_key, second_key) in rules_by_prefix:
+            return rules_by_prefix[first_key, second_key]
+        return rules_by_prefix.get((first_key,), [])
 
     def get_rules_by_prefix(self, symbol: str) -> Mapping[Prefix, Sequence[Rule]]:
         if symbol not in self._index:
@@ -108,7 +110,7 @@ class Grammar:
         for element in rule.elements:
             additions = self._find_element_prefixes(element)
             first_keys = {addition[:1] for addition in additions}
-            extended = {prefix for prefix in prefixes if len(prefix) == 2}
+            extended: set[Prefix] = {prefix for prefix in prefixes if len(prefix) == 2}
             extended |= {head + tail for head in prefixes if len(head) == 1 for tail in first_keys}
             prefixes = extended | additions if () in prefixes else extended
         return prefixes
