@@ -1,0 +1,112 @@
+"""Reads a thought's title, notes, deadline and duration."""
+
+from dataclasses import dataclass
+from datetime import datetime
+
+from meantime.sorting.dates import DatePhrase, Schedule, extract_schedule, find_date_phrases
+from meantime.sorting.durations import extract_duration
+from meantime.sorting.language.tokens import DATE, tokenize
+from meantime.sorting.splitting import Thought
+from meantime.sorting.splitting.cues import DATE_CORRECTION_WORDS
+from meantime.sorting.splitting.grouping import is_vague_action
+from meantime.sorting.splitting.headings import is_label
+from meantime.sorting.splitting.thought import Clause, Role
+from meantime.sorting.titles import Title, build_title, convert_to_sentence_case, remove_fillers
+
+PAST_TENSE_WORDS = frozenset({"was", "were", "had", "did", "been", "since", "got", "said", "came"})
+
+
+@dataclass(frozen=True)
+class Description:
+    title: str
+    notes: str | None
+    schedule: Schedule
+    is_date_from_context: bool
+    """True when the date is that of an event which the item prepares for."""
+    stated_minutes: int | None
+
+
+def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Description:
+    heading_date = _find_heading_date(thought, now, locale)
+    dated_clause = extract_schedule(thought.clause.text, now, locale, heading_date)
+    timed_clause = extract_duration(dated_clause.text or thought.clause.text)
+    title = _choose_title(thought, timed_clause.text, now, locale)
+
+    schedule = dated_clause.schedule
+    dating_clause = _find_dating_clause(thought)
+    if dating_clause:
+        separator = ", actually " if _corrects_date(dating_clause) else ", "
+        phrases = find_date_phrases(dating_clause.text, now, locale)
+        phrase_text = " ".join(dating_clause.text[phrase.start : phrase.end] for phrase in phrases)
+        joined_text = thought.clause.text + separator + phrase_text
+        schedule = extract_schedule(joined_text, now, locale, heading_date).schedule
+
+    context_minutes = (
+        extract_duration(clause.text).minutes
+        for clause in thought.following_context
+        if clause.role is Role.DETAIL
+    )
+    return Description(
+        title=title.text,
+        notes=_write_notes(thought, title, now, locale),
+        schedule=schedule,
+        is_date_from_context=dating_clause is not None and dated_clause.schedule.deadline is None,
+        stated_minutes=timed_clause.minutes or next(filter(None, context_minutes), None),
+    )
+
+
+def _choose_title(thought: Thought, clause_text: str, now: datetime, locale: str | None) -> Title:
+    if not thought.preceding_context:
+        return build_title(clause_text)
+    statement = extract_schedule(thought.preceding_context[0].text, now, locale).text
+    title = build_title(clause_text, statement)
+    is_unresolved = title == build_title(clause_text) and is_vague_action(thought.clause)
+    return Title(build_title(statement).text) if is_unresolved and statement else title
+
+
+def _find_heading_date(thought: Thought, now: datetime, locale: str | None) -> DatePhrase | None:
+    for heading in reversed(thought.headings):
+        if phrases := find_date_phrases(heading, now, locale):
+            return phrases[0]
+    return None
+
+
+def _find_dating_clause(thought: Thought) -> Clause | None:
+    """Return the context clause that corrects, completes or supplies the item's date."""
+    dated_clauses = [
+        clause
+        for clause in (*thought.following_context, *thought.preceding_context)
+        if DATE in clause.words and PAST_TENSE_WORDS.isdisjoint(clause.words[:3])
+    ]
+    if DATE not in thought.clause.words:
+        return next(iter(dated_clauses), None)
+    return next((c for c in dated_clauses if _corrects_date(c) or c.words == [DATE]), None)
+
+
+def _corrects_date(clause: Clause) -> bool:
+    return clause.role is Role.DETAIL and not DATE_CORRECTION_WORDS.isdisjoint(clause.words)
+
+
+def _write_notes(thought: Thought, title: Title, now: datetime, locale: str | None) -> str | None:
+    """Return everything that the thought says beyond its title and deadline."""
+    subjects = [extract_schedule(heading, now, locale).text for heading in thought.headings]
+    lines = [
+        *(
+            convert_to_sentence_case(subject)
+            for subject in subjects
+            if not is_label(tokenize(subject))
+        ),
+        *map(_format_context, thought.preceding_context),
+        *title.notes,
+        *(
+            _format_context(clause)
+            for clause in thought.following_context
+            if clause.words != [DATE]
+        ),
+        *(f"- {entry}" for entry in thought.list_entries),
+    ]
+    return "\n".join(line for line in dict.fromkeys(lines) if line != title.text) or None
+
+
+def _format_context(clause: Clause) -> str:
+    return convert_to_sentence_case(remove_fillers(clause.full_text))

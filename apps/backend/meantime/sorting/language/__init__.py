@@ -1,0 +1,1 @@
+"""English words and tokens, shared by the splitting and title stages."""

@@ -1,0 +1,64 @@
+"""Recognizes the words with which people introduce an intention, such as "I really need to"."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from meantime.sorting.language.lexicon import DATA_DIRECTORY, PhraseSet, read_toml
+
+_phrases = read_toml(DATA_DIRECTORY / "lead_ins.toml")
+SUBJECTS = PhraseSet(_phrases["subjects"])
+ADVERBS = PhraseSet(_phrases["adverbs"])
+MODALS = PhraseSet(_phrases["modals"])
+MODALS_AFTER_SUBJECT = PhraseSet(_phrases["modals"] + _phrases["subject_modals"])
+OPENERS = PhraseSet(_phrases["openers"])
+PREFIXES = PhraseSet(_phrases["hedges"] + ["maybe", "perhaps", "really", "still", "probably"])
+MAX_MODIFIER_COUNT = 4
+
+
+@dataclass(frozen=True)
+class LeadIn:
+    end_index: int
+    has_subject: bool
+    """False for a bare "need to", whose subject may precede it: "the invites need to go out"."""
+
+
+def match_lead_in(words: Sequence[str], index: int) -> LeadIn | None:
+    """Return the longest chain of lead-ins that starts at `words[index]`."""
+    first = _match_single(words, index) or _match_single(words, _skip(PREFIXES, words, index))
+    if first is None:
+        return None
+    end_index = first.end_index
+    while following := _match_single(words, end_index):
+        end_index = following.end_index
+    return LeadIn(end_index, first.has_subject)
+
+
+def _match_single(words: Sequence[str], index: int) -> LeadIn | None:
+    if subject_length := SUBJECTS.match_at(words, index):
+        modal_end = _match_modal(MODALS_AFTER_SUBJECT, words, index + subject_length)
+        opener_end = index + OPENERS.match_at(words, index)
+        if modal_end and modal_end > opener_end:
+            return LeadIn(_skip(ADVERBS, words, modal_end), has_subject=True)
+    if opener_length := OPENERS.match_at(words, index):
+        return LeadIn(_skip(ADVERBS, words, index + opener_length), has_subject=True)
+    if modal_length := MODALS.match_at(words, index):
+        return LeadIn(_skip(ADVERBS, words, index + modal_length), has_subject=False)
+    return None
+
+
+def _match_modal(modals: PhraseSet, words: Sequence[str], index: int) -> int | None:
+    """Return the index after the modal that follows any adverbs at `index`."""
+    for _ in range(MAX_MODIFIER_COUNT):
+        if modal_length := modals.match_at(words, index):
+            return index + modal_length
+        index += ADVERBS.match_at(words, index)
+    return None
+
+
+def _skip(phrases: PhraseSet, words: Sequence[str], index: int) -> int:
+    for _ in range(MAX_MODIFIER_COUNT):
+        length = phrases.match_at(words, index)
+        if not length or words[index : index + 2] == ["like", "to"]:
+            break
+        index += length
+    return index

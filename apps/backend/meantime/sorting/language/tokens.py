@@ -1,0 +1,135 @@
+"""Turns a line into tokens. A date phrase, a link, a quotation or a lead-in is a single token."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+
+from meantime.sorting.language.lead_ins import match_lead_in
+from meantime.sorting.language.lexicon import ABBREVIATIONS, CONNECTORS, SPELLINGS
+from meantime.sorting.language.word_classes import get_word_class
+
+Span = tuple[int, int]
+
+DATE = "@date"
+LINK = "@link"
+QUOTATION = "@quotation"
+ASIDE = "@aside"
+INTENT = "@intent"
+"""A lead-in with its subject: "I need to"."""
+MODAL = "@modal"
+"""A lead-in with no subject: "need to"."""
+
+LINK_PATTERN = r"(?:https?://|www\.)\S*[^\s.,;:!?)]|\b[\w.+-]{1,64}@[\w-]{1,64}(?:\.[\w-]+)+"
+LEXEME = re.compile(
+    rf"""
+    (?P<link>{LINK_PATTERN})
+    | (?P<quotation>"[^"]{{1,120}}")
+    | (?P<aside>\([^()]{{1,200}}\))
+    | (?P<word>[$£€#@]?\w+(?:(?:['./&+-]|(?<=\d)[,:](?=\d))\w+)*(?:(?<=s)'|%|(?<=\bw)/)? | @)
+    | (?P<mark>\.{{2,}} | [-=]+> | [-.,;:!?&+/|•·→。、])
+    """,
+    re.VERBOSE,
+)
+MARK_NAMES = {
+    **dict.fromkeys(".!?。", "stop"),
+    **dict.fromkeys(";|•·", "semicolon"),
+    **dict.fromkeys(",/、", "comma"),
+    **dict.fromkeys("&+", "and"),
+    ":": "colon",
+}
+PUNCTUATION = frozenset({"stop", "semicolon", "comma", "colon", "dash"})
+NAME_LIKE_CLASSES = frozenset({"noun", "bare_noun", "unknown", "plural", "noun_or_verb"})
+
+
+@dataclass(frozen=True, slots=True)
+class Token:
+    word: str
+    """The lowercase standard spelling, or a placeholder such as `DATE`."""
+    word_class: str
+    start: int
+    end: int
+    separator: frozenset[str] = frozenset()
+    """Names of the punctuation and connectors between the previous token and this one."""
+
+
+def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
+    """Return the tokens of the single line `text`. Each of `date_spans` becomes one `DATE`."""
+    lexemes = list(_merge_lead_ins(list(_scan_line(text, date_spans))))
+    has_meaningful_capitals = not _is_title_case(text)
+    tokens: list[Token] = []
+    separator: set[str] = set()
+    for lexeme in lexemes:
+        if lexeme.word_class == "separator":
+            separator.add(lexeme.word)
+        elif lexeme.word == ASIDE and tokens and not separator:
+            tokens[-1] = replace(tokens[-1], end=lexeme.end)
+        else:
+            is_name = (
+                has_meaningful_capitals
+                and bool(tokens)
+                and separator.isdisjoint(PUNCTUATION - {"comma"})
+                and text[lexeme.start].isupper()
+                and lexeme.word_class in NAME_LIKE_CLASSES
+                and not (separator and lexeme.word_class == "noun_or_verb")
+            )
+            word_class = "name" if is_name else lexeme.word_class
+            tokens.append(
+                Token(lexeme.word, word_class, lexeme.start, lexeme.end, frozenset(separator))
+            )
+            separator = set()
+    return tokens
+
+
+def _is_title_case(text: str) -> bool:
+    words = text.split()
+    return sum(word[0].isupper() for word in words) > 0.7 * len(words)
+
+
+def _scan_line(text: str, date_spans: Sequence[Span]) -> Iterator[Token]:
+    position = 0
+    for start, end in date_spans:
+        yield from _scan_range(text, position, start)
+        yield Token(DATE, DATE, start, end)
+        position = end
+    yield from _scan_range(text, position, len(text))
+
+
+def _scan_range(text: str, start: int, end: int) -> Iterator[Token]:
+    previous_word = ""
+    for match in LEXEME.finditer(text, start, end):
+        lexeme = match[0].lower()
+        if match.lastgroup == "word":
+            word = SPELLINGS.get(lexeme.removesuffix("/"), lexeme)
+            yield Token(word, get_word_class(word), *match.span())
+        elif match.lastgroup != "mark":
+            yield Token(f"@{match.lastgroup}", f"@{match.lastgroup}", *match.span())
+        elif lexeme != "." or not _is_abbreviation(previous_word, text[match.end() :][:2]):
+            yield Token(MARK_NAMES.get(lexeme, "dash"), "separator", *match.span())
+        previous_word = match[0]
+
+
+def _is_abbreviation(word: str, following_text: str) -> bool:
+    """Return whether the full stop between `word` and `following_text` belongs to `word`."""
+    if word.lower() in ("etc", "a.m", "p.m", "appt", "min", "mins", "hr", "hrs"):
+        return not following_text.strip().isupper()
+    if word.lower() == "no":
+        return following_text.strip()[:1].isdigit()
+    return word.lower() in ABBREVIATIONS or (len(word) == 1 and word.isupper() and word != "I")
+
+
+def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
+    """Yield `lexemes` with each lead-in merged into one and connectors marked as separators."""
+    words = ["" if lexeme.word_class == "separator" else lexeme.word for lexeme in lexemes]
+    index = 0
+    while index < len(lexemes):
+        lexeme = lexemes[index]
+        if lead_in := match_lead_in(words, index):
+            word = INTENT if lead_in.has_subject else MODAL
+            yield Token(word, word, lexeme.start, lexemes[lead_in.end_index - 1].end)
+            index = lead_in.end_index
+            continue
+        if words[index] in CONNECTORS:
+            yield Token(CONNECTORS[lexeme.word], "separator", lexeme.start, lexeme.end)
+        else:
+            yield lexeme
+        index += 1

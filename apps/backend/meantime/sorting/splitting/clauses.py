@@ -1,0 +1,117 @@
+"""Cuts a row into sentences and clauses, and gives each clause its role."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from meantime.sorting.language.tokens import DATE, Token
+from meantime.sorting.splitting.boundaries import BoundaryModel
+from meantime.sorting.splitting.headings import is_collection_heading, is_label
+from meantime.sorting.splitting.roles import RoleModel
+from meantime.sorting.splitting.thought import Clause, Role
+
+# A short row is usually one to-do, so splitting it or discarding it takes more evidence.
+MAX_SHORT_ROW_TOKEN_COUNT = 7
+SHORT_ROW_MIN_LOGIT = 2.0
+LIST_ROW_MIN_LOGIT = 1.0
+WHOLE_ROW_ITEM_BIAS = 2.5
+PUNCTUATED_SENTENCE_MIN_LOGIT = 1.5
+MAX_INLINE_HEADING_TOKEN_COUNT = 7
+CLOSING_MARKS = re.compile(r"[!?]*")
+OPENING_MARKS = "([{\"'¿¡"
+CLOSING_BRACKETS = re.compile(r"[)\]}\"'%]*")
+
+
+@dataclass(frozen=True)
+class Passage:
+    """Consecutive clauses of a row, with the heading that a colon puts before them."""
+
+    heading: Clause | None
+    clauses: list[Clause]
+
+
+class ClauseReader:
+    def __init__(self, boundary_model: BoundaryModel, role_model: RoleModel) -> None:
+        self._boundary_model = boundary_model
+        self._role_model = role_model
+
+    def read_row(self, text: str, tokens: Sequence[Token], is_list_row: bool) -> list[Passage]:
+        """Return the passages of the row `text`, whose tokens are `tokens`."""
+        sentences = _split_at(tokens, "stop")
+        passages: list[Passage] = []
+        for sentence in sentences:
+            heading_tokens, body = _split_inline_heading(sentence)
+            groups = list(self._split_sentence(body, is_list_row, len(sentences) > 1))
+            is_heading = heading_tokens and (
+                is_label(heading_tokens)
+                or (len(groups) > 1 and not is_collection_heading(heading_tokens))
+            )
+            if heading_tokens and not is_heading:
+                groups = _split_at(sentence, "semicolon")
+            is_whole_row = len(sentences) == len(groups) == 1
+            clauses = [
+                self._read_clause(
+                    text, group, is_whole_row or (is_list_row and group[0] is tokens[0])
+                )
+                for group in groups
+            ]
+            if is_heading:
+                passages.append(Passage(build_clause(text, heading_tokens, Role.ITEM), clauses))
+            elif passages and (passages[-1].heading is None or clauses[0].role is Role.DETAIL):
+                passages[-1].clauses.extend(clauses)
+            else:
+                passages.append(Passage(None, clauses))
+        return passages
+
+    def _split_sentence(
+        self, tokens: Sequence[Token], is_list_row: bool, has_neighbours: bool
+    ) -> Iterator[list[Token]]:
+        for part in _split_at(tokens, "semicolon"):
+            min_logit = LIST_ROW_MIN_LOGIT if is_list_row else 0.0
+            if len(part) <= MAX_SHORT_ROW_TOKEN_COUNT:
+                min_unmarked_logit = SHORT_ROW_MIN_LOGIT + min_logit
+            elif has_neighbours or any("comma" in token.separator for token in part):
+                min_unmarked_logit = PUNCTUATED_SENTENCE_MIN_LOGIT + min_logit
+            else:
+                min_unmarked_logit = 2 * min_logit
+            yield from self._boundary_model.split_sentence(part, min_logit, min_unmarked_logit)
+
+    def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
+        if all(token.word == DATE for token in tokens):
+            return build_clause(text, tokens, Role.DETAIL)
+        role = self._role_model.classify_clause(tokens, WHOLE_ROW_ITEM_BIAS * is_likely_item)
+        return build_clause(text, tokens, role)
+
+
+def build_clause(text: str, tokens: Sequence[Token], role: Role) -> Clause:
+    """Return the clause that `tokens` cover in the row `text`."""
+    start, end = tokens[0].start, tokens[-1].end
+    if start and text[start - 1] in OPENING_MARKS:
+        start -= 1
+    brackets = CLOSING_BRACKETS.match(text, end)
+    end = brackets.end() if brackets else end
+    marks = CLOSING_MARKS.match(text, end)
+    prefix = "so " if role is Role.DETAIL and "so" in tokens[0].separator else ""
+    full_text = prefix + text[start : marks.end() if marks else end]
+    return Clause(text[start:end], list(tokens), role, full_text)
+
+
+def _split_at(tokens: Sequence[Token], separator_name: str) -> list[list[Token]]:
+    parts: list[list[Token]] = []
+    for token in tokens:
+        if not parts or separator_name in token.separator:
+            parts.append([])
+        parts[-1].append(token)
+    return parts
+
+
+def _split_inline_heading(tokens: list[Token]) -> tuple[list[Token], list[Token]]:
+    """Return the tokens before and after the sentence's colon; without one, none and all."""
+    for index, token in enumerate(tokens[1 : MAX_INLINE_HEADING_TOKEN_COUNT + 1], start=1):
+        if "semicolon" in token.separator:
+            break
+        is_dated_dash = "dash" in token.separator and index == 1 and tokens[0].word == DATE
+        if "colon" in token.separator or is_dated_dash:
+            has_content = any(later.word != DATE for later in tokens[index:])
+            return (tokens[:index], tokens[index:]) if has_content else ([], tokens)
+    return [], tokens

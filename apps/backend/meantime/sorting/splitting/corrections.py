@@ -1,0 +1,54 @@
+"""Applies self-corrections such as "email Sam, I mean Sarah". Dates have their own stage."""
+
+from collections.abc import Sequence
+
+from meantime.sorting.language.tokens import DATE, Token
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.splitting.cues import CORRECTION_MARKERS
+
+MAX_CORRECTED_TOKEN_COUNT = 6
+REPLACEABLE_CLASS_GROUPS = (NOUN_CLASSES, {"number"}, {"adjective"}, {"genitive"})
+
+
+def apply_corrections(text: str, tokens: Sequence[Token]) -> str:
+    """Return `text` without the corrected words and the markers that announce a correction."""
+    words = [token.word for token in tokens]
+    kept_parts = []
+    kept_start = 0
+    earliest_index = 0
+    for index in range(1, len(tokens)):
+        replacement_index = index + CORRECTION_MARKERS.match_at(words, index)
+        if index <= earliest_index or replacement_index in (index, len(tokens)):
+            continue
+        candidates = tokens[max(earliest_index, index - MAX_CORRECTED_TOKEN_COUNT) : index]
+        is_apology = words[index:replacement_index] == ["sorry"]
+        if is_apology and "comma" not in tokens[index].separator:
+            continue
+        if corrected := _find_first_corrected_token(candidates, tokens[replacement_index:]):
+            kept_parts.append(text[kept_start : corrected.start])
+            kept_start = tokens[replacement_index].start
+            earliest_index = replacement_index
+    return "".join([*kept_parts, text[kept_start:]])
+
+
+def _find_first_corrected_token(
+    candidates: Sequence[Token], replacement: Sequence[Token]
+) -> Token | None:
+    """Return the token of `candidates` from which the speaker starts again, if that is clear."""
+    first, last_candidate = replacement[0], candidates[-1]
+    if first.word == DATE or first.word_class in ("first_person", "first_person_verb"):
+        return None
+    for candidate in reversed(candidates):
+        if candidate.word == first.word:
+            return candidate
+        if "stop" in candidate.separator:
+            break
+    if len(replacement) > 1 and replacement[1].word == last_candidate.word:
+        is_modified = len(candidates) > 1 and candidates[-2].word_class == first.word_class
+        return candidates[-2] if is_modified else last_candidate
+    if first.word_class in VERB_CLASSES:
+        return None
+    for group in REPLACEABLE_CLASS_GROUPS:
+        if first.word_class in group and last_candidate.word_class in group:
+            return last_candidate
+    return None

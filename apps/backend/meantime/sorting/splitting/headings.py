@@ -1,0 +1,41 @@
+"""Tells the kinds of heading apart."""
+
+from collections.abc import Sequence
+
+from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
+from meantime.sorting.language.word_classes import VERB_CLASSES
+from meantime.sorting.splitting.cues import COLLECTION_WORDS, GENERIC_HEADING_WORDS, LABEL_WORDS
+
+PROJECT_LABELS = ("project", "goal")
+
+
+def is_generic_heading(tokens: Sequence[Token]) -> bool:
+    """Return whether the heading is like "Things to do" or "Tomorrow"."""
+    return GENERIC_HEADING_WORDS.issuperset(_get_words(tokens))
+
+
+def is_label(tokens: Sequence[Token]) -> bool:
+    """Return whether the heading only files its rows, as "Work stuff" and "Urgent" do."""
+    return all(word in GENERIC_HEADING_WORDS or word in LABEL_WORDS for word in _get_words(tokens))
+
+
+def is_collection_heading(tokens: Sequence[Token]) -> bool:
+    """Return whether the heading introduces things to buy or to pack."""
+    return not COLLECTION_WORDS.isdisjoint(_get_words(tokens))
+
+
+def is_item_heading(tokens: Sequence[Token]) -> bool:
+    """Return whether the heading is itself an item, as "Plan Dad's 70th" is."""
+    if is_label(tokens):
+        return False
+    starts_with_action = len(tokens) > 1 and (
+        tokens[0].word in (INTENT, MODAL)
+        or tokens[0].word_class in VERB_CLASSES - {"noun_or_verb"}
+        or tokens[0].word == "plan"
+        or (tokens[0].word_class == "noun_or_verb" and tokens[1].word_class == "article")
+    )
+    return starts_with_action or any(token.word in PROJECT_LABELS for token in tokens)
+
+
+def _get_words(tokens: Sequence[Token]) -> list[str]:
+    return [token.word for token in tokens if token.word not in (DATE, INTENT, MODAL)]

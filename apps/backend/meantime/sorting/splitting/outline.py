@@ -1,0 +1,156 @@
+"""Reads the layout of a capture: rows, bullets, checkboxes, headings and indentation."""
+
+import re
+from collections.abc import Callable, Iterator, Sequence
+from dataclasses import dataclass, field
+from itertools import pairwise
+
+from meantime.sorting.language.word_classes import get_word_class
+
+BULLET = re.compile(
+    r"(?:[-*+>~•·◦▪▫‣●○■→➤»]+|\(?\d{1,3}[.)](?!\d)|\d{1,2} - |\(?[a-z]\)|[a-h]\. )\s*"
+)
+OPEN_CHECKBOX = re.compile(r"(?:\[ ?\]|\( \)|[☐□◻⬜🔲])\s*")
+TICKED_CHECKBOX = re.compile(r"(?:\[[xX✓✔]\]|\([xX]\)|[☑☒])\s*")
+TICK = re.compile(r"[✓✔✅]")
+STRUCK_THROUGH = re.compile(r"~~.+~~$")
+DONE_SUFFIX = re.compile(r"(?:[-=] ?done|[(\[]done[)\]])[.!]*$", re.IGNORECASE)
+MARKDOWN_HEADING = re.compile(r"#{1,6} +|={2,} *")
+INLINE_MARKER = re.compile(r"(?<!\S)\(?(\d{1,2})[.)] ")
+EMOJI = re.compile(
+    "[\u2600-\u27bf\u2b00-\u2bff\u23e9-\u23fa\U0001f000-\U0001faff\ufe0f\u20e3]\u200d?"
+)
+DANGLING_CLASSES = ("article", "possessive", "to", "of", "or")
+MIN_WRAPPED_LINE_LENGTH = 50
+MAX_HEADING_WORD_COUNT = 5
+MAX_NESTING_DEPTH = 6
+
+
+@dataclass
+class Row:
+    text: str
+    indentation: int = 0
+    has_marker: bool = False
+    is_finished: bool = False
+    is_heading: bool = False
+    follows_blank_line: bool = False
+    children: list["Row"] = field(default_factory=list)
+
+
+def parse_outline(text: str, is_label: Callable[[str], bool]) -> list[Row]:
+    """Return the top-level rows of the cleaned `text`.
+
+    `is_label` says whether a line is a heading by its words alone, as "Tomorrow" is.
+    """
+    rows = _read_rows(text)
+    for row, next_row in pairwise(rows):
+        row.is_heading = row.is_heading or _is_heading(row, next_row, is_label)
+    return _nest_rows(rows)
+
+
+def _read_rows(text: str) -> list[Row]:
+    lines = list(_split_inline_lists(_join_wrapped_lines(text.split("\n"))))
+    filled_lines = [line for line in lines if line.strip()]
+    are_ticks_bullets = len(filled_lines) > 1 and all(
+        TICK.match(line.lstrip()) or line.endswith(":") for line in filled_lines
+    )
+    rows = []
+    follows_blank_line = False
+    for line in lines:
+        row = _read_row(line, are_ticks_bullets)
+        if any(character.isalnum() for character in row.text):
+            row.follows_blank_line = follows_blank_line
+            rows.append(row)
+        follows_blank_line = not line.strip()
+    return rows
+
+
+def _read_row(line: str, are_ticks_bullets: bool) -> Row:
+    text = line.lstrip()
+    row = Row("", indentation=len(line) - len(text))
+    row.is_finished = bool(TICK.search(text)) and not are_ticks_bullets
+    if heading_marker := MARKDOWN_HEADING.match(text):
+        row.is_heading = True
+        text = text[heading_marker.end() :].rstrip("=# ")
+    for pattern in (BULLET, OPEN_CHECKBOX, TICKED_CHECKBOX):
+        if not STRUCK_THROUGH.match(text) and (marker := pattern.match(text)):
+            row.has_marker = True
+            row.is_finished |= pattern is TICKED_CHECKBOX
+            text = text[marker.end() :]
+    row.text = " ".join(EMOJI.sub(" ", text).split())
+    row.is_finished |= bool(STRUCK_THROUGH.match(row.text) or DONE_SUFFIX.search(row.text))
+    return row
+
+
+def _join_wrapped_lines(lines: Sequence[str]) -> list[str]:
+    """Rejoin the lines of a paragraph that a mail program or an editor wrapped."""
+    joined_lines: list[str] = []
+    previous_line = ""
+    for line in lines:
+        if _is_wrapped(previous_line, line.lstrip()):
+            joined_lines[-1] += f" {line.lstrip()}"
+        else:
+            joined_lines.append(line)
+        previous_line = line
+    return joined_lines
+
+
+def _is_wrapped(line: str, next_line: str) -> bool:
+    if len(line.strip()) < MIN_WRAPPED_LINE_LENGTH or not next_line or BULLET.match(next_line):
+        return False
+    is_unfinished_prose = ". " in line and line[-1] not in ".!?:" and next_line[0].islower()
+    last_word = line.split()[-1].lower()
+    return (
+        is_unfinished_prose or last_word == "and" or get_word_class(last_word) in DANGLING_CLASSES
+    )
+
+
+def _split_inline_lists(lines: Sequence[str]) -> Iterator[str]:
+    """Give each entry of "1. this 2. that" a line of its own."""
+    for line in lines:
+        offsets: list[int] = []
+        for marker in INLINE_MARKER.finditer(line):
+            if int(marker[1]) == len(offsets) + 1:
+                offsets.append(marker.start())
+        if len(offsets) < 2:
+            yield line
+            continue
+        for start, end in zip([0, *offsets], [*offsets, len(line)], strict=True):
+            yield line[start:end].rstrip(" ,;")
+
+
+def _is_heading(row: Row, next_row: Row, is_label: Callable[[str], bool]) -> bool:
+    if row.text.endswith(":"):
+        return True
+    if row.has_marker or len(row.text.split()) > MAX_HEADING_WORD_COUNT:
+        return False
+    is_capitalized_alone = row.text.isupper() and not next_row.text.isupper()
+    starts_paragraph = row.follows_blank_line and not next_row.follows_blank_line
+    return next_row.has_marker or is_label(row.text) or (is_capitalized_alone and starts_paragraph)
+
+
+def _nest_rows(rows: Sequence[Row]) -> list[Row]:
+    top_rows: list[Row] = []
+    ancestors: list[Row] = []
+    for row in rows:
+        while ancestors and not _contains(ancestors[-1], row):
+            ancestors.pop()
+        (ancestors[-1].children if ancestors else top_rows).append(row)
+        if len(ancestors) < MAX_NESTING_DEPTH:
+            ancestors.append(row)
+    return top_rows
+
+
+def _contains(parent: Row, row: Row) -> bool:
+    if row.indentation > parent.indentation + 1:
+        return True
+    if not parent.is_heading or row.indentation < parent.indentation:
+        return False
+    if row.is_heading or parent.has_marker:
+        return False
+    if not parent.children:
+        return True
+    first_child = parent.children[0]
+    ends_list = first_child.has_marker and not row.has_marker
+    ends_indented_block = first_child.indentation > row.indentation + 1
+    return not (row.follows_blank_line or ends_list or ends_indented_block)

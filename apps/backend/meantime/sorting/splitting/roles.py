@@ -1,0 +1,81 @@
+"""Decides what a clause does in a capture: state an item, add a detail, vent, and so on."""
+
+import random
+from collections.abc import Sequence
+from itertools import pairwise
+
+from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.splitting.examples import (
+    RANDOM_SEED,
+    ExampleClause,
+    tokenize_example,
+    vary_clause,
+)
+from meantime.sorting.splitting.linear_model import LinearModel
+from meantime.sorting.splitting.thought import Role
+
+ROLES = list(Role)
+DISCARDED_ROLES = (Role.CHATTER, Role.FINISHED, Role.RETRACTION)
+INVERSE_REGULARIZATION = 8.0
+MAX_UNKNOWN_WORD_SHARE = 0.34
+MAX_DISCARDED_TOKEN_COUNT = 16
+
+
+class RoleModel:
+    def __init__(self, clauses: Sequence[ExampleClause]) -> None:
+        generator = random.Random(RANDOM_SEED)
+        samples = [
+            _extract_features(tokenize_example(vary_clause(clause, generator)))
+            for clause in clauses
+        ]
+        labels = [ROLES.index(clause.role) for clause in clauses]
+        self._model = LinearModel(samples, labels, INVERSE_REGULARIZATION)
+
+    def classify_clause(self, tokens: Sequence[Token], item_bias: float = 0) -> Role:
+        """Return the likeliest role, after adding `item_bias` to the logit of `Role.ITEM`."""
+        scores = self._model.compute_scores(_extract_features(tokens))
+        scores[ROLES.index(Role.ITEM)] += item_bias
+        role = ROLES[int(scores.argmax())]
+        if role in DISCARDED_ROLES and not _is_understood(tokens):
+            return Role.ITEM
+        return role
+
+
+def _is_understood(tokens: Sequence[Token]) -> bool:
+    """Return whether the clause is short and English enough to be discarded on the model's word."""
+    unknown_count = sum(token.word_class == "unknown" for token in tokens)
+    return len(
+        tokens
+    ) <= MAX_DISCARDED_TOKEN_COUNT and unknown_count <= MAX_UNKNOWN_WORD_SHARE * len(tokens)
+
+
+def _extract_features(tokens: Sequence[Token]) -> list[str]:
+    words = ["^", *(token.word for token in tokens), "$"]
+    classes = ["^", *(_generalize(token.word_class) for token in tokens), "$"]
+    head = next(
+        (token for token in tokens if token.word_class not in (INTENT, MODAL, DATE, "adverb")),
+        tokens[0],
+    )
+    noun_count = sum(token.word_class in NOUN_CLASSES for token in tokens)
+    return [
+        f"head {head.word}",
+        f"head_class {head.word_class}",
+        f"head_group {_generalize(head.word_class)}",
+        f"length {min(len(tokens), 6)}",
+        f"noun_count {min(noun_count, 3)}",
+        f"opening {' '.join(classes[1:4])}",
+        f"opening_pair {' '.join(classes[1:3])}",
+        f"whole {' '.join(words)}",
+        *(f"word {word}" for word in words[1:-1]),
+        *(f"class {token.word_class}" for token in tokens),
+        *(f"words {left} {right}" for left, right in pairwise(words)),
+        *(f"classes {left} {right}" for left, right in pairwise(classes)),
+        *(f"word,class {word} {name}" for word, name in zip(words, classes[1:], strict=False)),
+    ]
+
+
+def _generalize(word_class: str) -> str:
+    if word_class in VERB_CLASSES:
+        return "any_verb"
+    return "any_noun" if word_class in NOUN_CLASSES else word_class

@@ -1,0 +1,57 @@
+"""The units that the splitting stages produce."""
+
+from dataclasses import dataclass, field
+from enum import Enum
+
+from meantime.sorting.language.tokens import Token
+
+
+class Role(Enum):
+    ITEM = "item"
+    SITUATION = "situation"
+    """A problem or an event: context for a neighbouring item, or else an item by itself."""
+    DETAIL = "detail"
+    CHATTER = "chatter"
+    FINISHED = "finished"
+    RETRACTION = "retraction"
+    """Withdraws the item before it."""
+
+
+@dataclass(frozen=True)
+class Clause:
+    text: str
+    tokens: list[Token]
+    role: Role
+    full_text: str
+    """`text` with its closing marks, and "so" or "or" where that ties it to the clause before."""
+
+    @property
+    def separator(self) -> frozenset[str]:
+        return self.tokens[0].separator
+
+    @property
+    def words(self) -> list[str]:
+        return [token.word for token in self.tokens]
+
+
+@dataclass(eq=False)
+class Thought:
+    """Everything that the capture says about one item."""
+
+    clause: Clause
+    preceding_context: list[Clause] = field(default_factory=list)
+    following_context: list[Clause] = field(default_factory=list)
+    list_entries: list[str] = field(default_factory=list)
+    """Rows that belong to this item and are no items themselves, as in a shopping list."""
+    headings: tuple[str, ...] = ()
+    """Outermost first."""
+    parent: "Thought | None" = None
+    """The item under which this one was written."""
+
+    @property
+    def clauses(self) -> list[Clause]:
+        return [*self.preceding_context, self.clause, *self.following_context]
+
+    @property
+    def tokens(self) -> list[Token]:
+        return [token for clause in self.clauses for token in clause.tokens]

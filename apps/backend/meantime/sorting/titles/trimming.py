@@ -1,0 +1,82 @@
+"""Removes the words around a to-do: lead-ins, fillers, urgency and explanations."""
+
+import re
+from collections.abc import Sequence
+from pathlib import Path
+
+from meantime.sorting.language.lexicon import VERBS, PhraseSet, read_toml
+from meantime.sorting.language.tokens import INTENT, MODAL, Token, tokenize
+from meantime.sorting.language.word_classes import VERB_CLASSES, get_base_verb
+
+_phrases = read_toml(Path(__file__).parent / "data" / "trimming.toml")
+LEADING_PHRASES = PhraseSet(_phrases["leading"])
+LABELS = PhraseSet(_phrases["labels"])
+REVERSED_TRAILING_PHRASES = PhraseSet(" ".join(p.split()[::-1]) for p in _phrases["trailing"])
+EXPLANATIONS = PhraseSet(_phrases["explanations"])
+QUALIFIERS = PhraseSet(_phrases["qualifiers"])
+FILLER = re.compile(rf",? (?:{'|'.join(_phrases['fillers'])}),?(?= )")
+FILLER_LIKE = re.compile(r"(?:(?<=\bto)|(?<=\bthe)|(?<=\ba)|,) like,?(?= )")
+STUTTER = re.compile(r"\b(the|a|to|my|and|for|i|of|with|about)(?:,? \1\b)+", re.IGNORECASE)
+WORD = re.compile(r"[\w']+")
+LONG_TITLE_LENGTH = 60
+MIN_ACTION_TOKEN_COUNT = 2
+
+
+def remove_fillers(text: str) -> str:
+    return STUTTER.sub(r"\1", FILLER_LIKE.sub("", FILLER.sub("", text)))
+
+
+def remove_lead_in(text: str) -> str:
+    """Return `text` from its first meaningful word, with a verb after a lead-in in base form."""
+    tokens = tokenize(text)
+    words = [token.word for token in tokens]
+    index = 0
+    while (length := _count_leading_tokens(tokens, words, index)) and index + length < len(tokens):
+        index += length
+    if index == 0:
+        has_connector = bool(tokens) and bool(tokens[0].separator)
+        return text[tokens[0].start :] if has_connector else text
+    first = tokens[index]
+    if words[index - 1] in (INTENT, MODAL) and first.word not in VERBS:
+        base_verb = get_base_verb(first.word)
+        if base_verb:
+            return base_verb + text[first.start + len(first.word) :]
+    return text[first.start :]
+
+
+def remove_trailing_phrases(text: str) -> str:
+    matches = list(WORD.finditer(text))[::-1]
+    words = [match[0].lower() for match in matches]
+    index = 0
+    while (length := REVERSED_TRAILING_PHRASES.match_at(words, index)) and index + length < len(
+        words
+    ):
+        index += length
+    return text[: matches[index - 1].start()].rstrip(" ,-:(") if index else text
+
+
+def split_explanation(text: str) -> tuple[str, str]:
+    """Return the action in `text` and the explanation that follows it, which may be empty."""
+    tokens = tokenize(text)
+    words = [token.word for token in tokens]
+    is_long = len(text) > LONG_TITLE_LENGTH
+    for index, token in enumerate(tokens[MIN_ACTION_TOKEN_COUNT:], MIN_ACTION_TOKEN_COUNT):
+        starts_qualifier = QUALIFIERS.match_at(words, index) or "dash" in token.separator
+        if EXPLANATIONS.match_at(words, index) or (is_long and index > 2 and starts_qualifier):
+            return text[: tokens[index - 1].end], text[token.start :]
+    return text, ""
+
+
+def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: int) -> int:
+    if index >= len(tokens):
+        return 0
+    if words[index] in (INTENT, MODAL):
+        return 1
+    if length := LEADING_PHRASES.match_at(words, index):
+        return length
+    length = LABELS.match_at(words, index)
+    if not length or index + length >= len(tokens):
+        return 0
+    following = tokens[index + length]
+    starts_action = following.word_class in (VERB_CLASSES - {"noun_or_verb"}) | {INTENT, MODAL}
+    return length if following.separator or starts_action else 0
