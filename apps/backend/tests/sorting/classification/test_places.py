@@ -1,0 +1,68 @@
+import pytest
+
+from tests.sorting.classification.builders import (
+    build_record,
+    classify_title,
+)
+
+PLACES = [
+    build_record(name)
+    for name in ("Home", "The Office", "PureGym", "Tesco Extra", "Library", "Mum's house")
+]
+PLACE_IDS = {place.name: place.id for place in PLACES}
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_name"),
+    [
+        ("Clean the oven", "Home"),
+        ("Print the meeting agenda", "The Office"),
+        ("Leg day", "PureGym"),
+        ("Buy eggs and spinach", "Tesco Extra"),
+    ],
+)
+def test_item_gets_the_place_of_the_type_that_it_needs(title, expected_name):
+    assert classify_title(title, places=PLACES).place_id == PLACE_IDS[expected_name]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_name"),
+    [
+        ("Print the tickets at work", "The Office"),
+        ("Study in the library", "Library"),
+        ("Fix the tap at Mum's house", "Mum's house"),
+    ],
+)
+def test_item_gets_the_place_that_its_title_names(title, expected_name):
+    assert classify_title(title, places=PLACES).place_id == PLACE_IDS[expected_name]
+
+
+def test_item_gets_the_place_that_its_heading_names():
+    classification = classify_title("Call Sam", heading="At home", places=PLACES)
+
+    assert classification.place_id == PLACE_IDS["Home"]
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Call the plumber about the sink",
+        "Cancel the gym membership",
+        "Email the library",
+        "Renew the home insurance",
+        "Work on my Spanish",
+        "Buy a drill",
+    ],
+)
+def test_item_that_needs_none_of_the_places_has_no_place(title):
+    assert classify_title(title, places=PLACES).place_id is None
+
+
+def test_another_persons_house_is_not_the_users_home():
+    assert classify_title("Clean the oven", places=[build_record("Mum's house")]).place_id is None
+
+
+def test_two_places_of_the_needed_type_give_no_place():
+    places = [build_record("Aldi"), build_record("Lidl")]
+
+    assert classify_title("Buy eggs", places=places).place_id is None
