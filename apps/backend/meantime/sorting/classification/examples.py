@@ -29,12 +29,15 @@ def load_title_examples() -> list[Example]:
 
 
 def load_term_examples() -> list[Example]:
-    return [
-        Example(term, labels, _TERM_WEIGHT)
-        for topic in load_topics().values()
-        if (labels := _drop_missing_labels({"category": topic.category, "place": topic.place}))
-        for term in topic.terms
-    ]
+    """Return each lexicon term as a title of its own: a bare noun on a list is a task."""
+    examples = []
+    for topic in load_topics().values():
+        if topic.category != NO_LABEL:
+            labels = {"kind": "task", "category": topic.category, "place": topic.place}
+            examples += [
+                Example(term, _drop_missing_labels(labels), _TERM_WEIGHT) for term in topic.terms
+            ]
+    return examples
 
 
 def _drop_missing_labels(labels: Mapping[str, str]) -> dict[str, str]:
