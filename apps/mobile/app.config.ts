@@ -1,0 +1,40 @@
+import path from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+
+const BUNDLE_ID = 'app.meantime.mobile';
+const BRAND_BLUE = '#0059A8';
+
+/** Absolute, because the dev entry's project extends this configuration from another directory. */
+function getAssetPath(fileName: string): string {
+  return path.join(__dirname, 'assets', fileName);
+}
+
+const config: ExpoConfig = {
+  name: 'Meantime',
+  slug: 'meantime',
+  scheme: 'meantime',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'automatic',
+  icon: getAssetPath('icon.png'),
+  ios: { bundleIdentifier: BUNDLE_ID, supportsTablet: true },
+  android: {
+    package: BUNDLE_ID,
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('icon-foreground.png'),
+      monochromeImage: getAssetPath('icon-foreground.png'),
+      backgroundImage: getAssetPath('icon-background.png'),
+    },
+  },
+  web: { favicon: getAssetPath('favicon.png'), output: 'single' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: getAssetPath('icon-foreground.png'), imageWidth: 220, backgroundColor: BRAND_BLUE },
+    ],
+    'expo-localization',
+  ],
+};
+
+export default config;

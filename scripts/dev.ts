@@ -1,0 +1,42 @@
+/** Starts the server's dev entry and Expo together. With `--lan`, a phone on the network can connect. */
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import concurrently from 'concurrently';
+
+import { BACKEND_DIRECTORY, getPythonPath, REPOSITORY_DIRECTORY } from './backendPaths';
+
+const envFilePath = path.join(REPOSITORY_DIRECTORY, '.env');
+if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
+
+const isLan = process.argv.includes('--lan');
+const apiPort = process.env.API_PORT ?? '8000';
+const webPort = process.env.WEB_PORT ?? '8081';
+
+const { result } = concurrently(
+  [
+    {
+      name: 'server',
+      command: `"${getPythonPath()}" -m dev`,
+      cwd: BACKEND_DIRECTORY,
+      env: { API_PORT: apiPort, PYTHONUNBUFFERED: '1', ...(isLan && { API_HOST: '0.0.0.0' }) },
+    },
+    {
+      name: 'app',
+      command: `expo start --port ${webPort} ${isLan ? '--lan' : '--localhost'}`,
+      cwd: path.join(REPOSITORY_DIRECTORY, 'apps/mobile/dev'),
+      env: {
+        EXPO_PUBLIC_API_PORT: apiPort,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
+    },
+  ],
+  { killOthersOn: ['success', 'failure'], prefix: 'name', prefixColors: ['blue', 'cyan'] },
+);
+
+console.log(`Meantime on the web: http://localhost:${webPort}`);
+result.catch(() => {
+  process.exitCode = 1;
+});
