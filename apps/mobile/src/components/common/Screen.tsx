@@ -1,0 +1,86 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+import { ToastClearance } from '../feedback/ToastClearance';
+
+interface ScreenProps {
+  /** Stays at the top. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` bring their own scrolling list, which then pads its own content. */
+  isScrollable?: boolean;
+  onScroll?: ScrollViewProps['onScroll'];
+  children: ReactNode;
+}
+
+/** The frame of a screen: safe areas, keyboard avoidance, page padding and the content width. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  onScroll,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isWideLayout = useIsWideLayout();
+  const isAboveTabBar = isInTabs && !isWideLayout;
+  const isFocused = useIsFocused();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.fill, safeArea]}>
+        {header && <View style={[styles.column, styles.header]}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            onScroll={onScroll}
+            scrollEventThrottle={32}
+            contentContainerStyle={[styles.column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {footer && (
+          <ToastClearance isActive={isFocused} style={[styles.column, styles.footer]}>
+            {footer}
+          </ToastClearance>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
+  header: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.page,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+}));

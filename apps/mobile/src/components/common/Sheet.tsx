@@ -1,0 +1,156 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { createThemedStyles, durations, radii, sizes, spacing } from '../../theme';
+import { FeedbackLayer } from '../feedback/FeedbackLayer';
+import { ToastClearance } from '../feedback/ToastClearance';
+
+const ENTRY_OFFSET = 320;
+const DISMISS_DISTANCE = 100;
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called for the close button, the scrim, a downward drag and Android's back button. */
+  onClose: () => void;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the window instead of fitting `children`. */
+  isFullHeight?: boolean;
+  /** False when `children` bring their own scrolling list; implies `isFullHeight`. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A modal bottom sheet, open while it is mounted. Render a sheet that opens from another sheet
+ * among that sheet's `children`: iOS presents only one modal per parent.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  isScrollable = true,
+  isFullHeight = !isScrollable,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: durations.normal }));
+  }, [offset]);
+  const translation = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const drag = Gesture.Pan()
+    .activeOffsetY(spacing.sm)
+    .onChange((event) => offset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      offset.set(withTiming(0, { duration: durations.normal }));
+    });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              isFullHeight && styles.fill,
+              { paddingBottom: insets.bottom },
+              translation,
+            ]}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <View style={styles.titleLine}>
+                  <View style={styles.fill}>
+                    <Text role="heading" variant="title" numberOfLines={2}>
+                      {title}
+                    </Text>
+                    {subtitle && (
+                      <Text variant="bodySmall" color="muted">
+                        {subtitle}
+                      </Text>
+                    )}
+                  </View>
+                  <IconButton icon={X} label="Close" onPress={onClose} />
+                </View>
+              </View>
+            </GestureDetector>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer && <ToastClearance style={styles.footer}>{footer}</ToastClearance>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <FeedbackLayer />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.background,
+  },
+  header: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+  handle: {
+    width: spacing.page * 2,
+    height: spacing.xs,
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.page,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+}));

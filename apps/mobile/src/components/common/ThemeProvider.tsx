@@ -1,0 +1,18 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useAppSelector } from '../../hooks/useStore';
+import { ColorSchemeContext } from '../../theme';
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const appearance = useAppSelector((state) => state.preferences.appearance);
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return (
+    <ColorSchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ColorSchemeContext>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+
+import {
+  type DialogContent,
+  type FeedbackControls,
+  FeedbackControlsContext,
+  FeedbackStateContext,
+  type ToastContent,
+} from './feedbackContext';
+import { FeedbackLayer } from './FeedbackLayer';
+
+/** Owns the app's one toast and one dialog. */
+export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const [dialog, setDialog] = useState<DialogContent | null>(null);
+  const [layerIds, setLayerIds] = useState<string[]>([]);
+  const [clearanceByOwner, setClearanceByOwner] = useState<Record<string, number>>({});
+  const resolveDialog = useRef<(choice: string | null) => void>(undefined);
+
+  const controls = useMemo<FeedbackControls>(
+    () => ({
+      showToast: setToast,
+      dismissToast: () => setToast(null),
+      showDialog: (content) =>
+        new Promise((resolve) => {
+          resolveDialog.current?.(null);
+          resolveDialog.current = (choice) =>
+            resolve(content.choices.find(({ value }) => value === choice)?.value ?? null);
+          setDialog(content);
+        }),
+      closeDialog: (choice) => {
+        setDialog(null);
+        resolveDialog.current?.(choice);
+      },
+      addLayer: (layerId) => {
+        setLayerIds((ids) => [...ids, layerId]);
+        return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
+      },
+      setClearance: (ownerId, clearance) =>
+        setClearanceByOwner(({ [ownerId]: _previous, ...others }) =>
+          clearance > 0 ? { ...others, [ownerId]: clearance } : others,
+        ),
+    }),
+    [],
+  );
+  const state = {
+    toast,
+    dialog,
+    topLayerId: layerIds.at(-1),
+    toastClearance: Math.max(0, ...Object.values(clearanceByOwner)),
+  };
+
+  return (
+    <FeedbackControlsContext value={controls}>
+      <FeedbackStateContext value={state}>
+        {children}
+        <FeedbackLayer isRoot />
+      </FeedbackStateContext>
+    </FeedbackControlsContext>
+  );
+}

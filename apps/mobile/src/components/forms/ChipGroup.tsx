@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Chip } from '../common/Chip';
+import type { IconSource } from '../common/Icon';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconSource;
+  dotColorHex?: string;
+  accessibilityLabel?: string;
+  isDisabled?: boolean;
+}
+
+interface ChipGroupProps<Value> {
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** Stretches the chips to fill each line. */
+  isJustified?: boolean;
+}
+
+/** A single choice among chips that wrap onto further lines. */
+export function ChipGroup<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  onChange,
+  isJustified = false,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(({ value: optionValue, ...chipProps }) => (
+        <Chip
+          key={String(optionValue)}
+          role="radio"
+          isSelected={optionValue === value}
+          onPress={() => onChange(optionValue)}
+          style={isJustified && styles.justified}
+          {...chipProps}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + spacing.xxs },
+  justified: { flexGrow: 1, paddingHorizontal: spacing.xs },
+});
