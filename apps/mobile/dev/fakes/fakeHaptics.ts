@@ -1,0 +1,13 @@
+import type { Haptics } from '../../src/services/haptics';
+
+export class FakeHaptics implements Haptics {
+  readonly signals: ('success' | 'impact')[] = [];
+
+  signalSuccess(): void {
+    this.signals.push('success');
+  }
+
+  signalImpact(): void {
+    this.signals.push('impact');
+  }
+}

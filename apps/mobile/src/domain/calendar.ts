@@ -1,0 +1,20 @@
+/** Calendar days and clock times in the device's timezone. */
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day as "YYYY-MM-DD". Keys sort in date order. */
+export type DayKey = string;
+
+export function toDayKey(date: Date): DayKey {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Returns `clockTime` ("HH:mm") on `dayKey`. */
+export function toLocalDate(dayKey: DayKey, clockTime = '00:00'): Date {
+  return parseISO(`${dayKey}T${clockTime}`);
+}
+
+/** Returns "HH:mm". */
+export function toClockTime(date: Date): string {
+  return lightFormat(date, 'HH:mm');
+}

@@ -1,0 +1,6 @@
+import { useServices } from './useServices';
+import { type DateFormats, getDateFormats } from '../domain/dateFormats';
+
+export function useDateFormats(): DateFormats {
+  return getDateFormats(useServices().locale.getLocaleSettings());
+}

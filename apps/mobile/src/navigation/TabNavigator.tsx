@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import type { TabRoutes } from './routes';
+import { SideRail } from './SideRail';
+import { TabBar } from './TabBar';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { CaptureScreen } from '../screens/capture/CaptureScreen';
+import { ItemsScreen } from '../screens/items/ItemsScreen';
+import { PickScreen } from '../screens/pick/PickScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactElement {
+  const isWideLayout = useIsWideLayout();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}
+      tabBar={(props) => (isWideLayout ? <SideRail {...props} /> : <TabBar {...props} />)}
+    >
+      <Tab.Screen name="Capture" component={CaptureScreen} />
+      <Tab.Screen name="Pick" component={PickScreen} />
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Plan" component={PlanScreen} />
+      <Tab.Screen name="Items" component={ItemsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootRoutes } from './routes';
+
+/** The deep links on a phone, which are also the addresses on the web. */
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: ['meantime://'],
+  config: {
+    // A screen that a link opens has the tabs to go back to.
+    initialRouteName: 'Tabs',
+    screens: {
+      Welcome: 'welcome',
+      GapSetup: 'gap',
+      Tabs: {
+        screens: { Capture: 'capture', Pick: 'pick', Today: 'today', Plan: 'plan', Items: 'items' },
+      },
+      ItemDetail: 'items/:itemId',
+      Timer: 'timer',
+      Settings: 'settings',
+      Places: 'settings/places',
+      Categories: 'settings/categories',
+      Paywall: 'pro',
+      SignIn: 'sign-in',
+      LinkEmail: 'add-email',
+    },
+  },
+};

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { App } from './App';
+import type { Services } from './services/services';
+import { createStore } from './store/createStore';
+
+/** Starts the app with `services`. Both entry points end here. */
+export function registerApp(services: Services): void {
+  void preventAutoHideAsync();
+  const store = createStore(services);
+  registerRootComponent(() => <App services={services} store={store} />);
+}

@@ -1,0 +1,24 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+
+import type { LocaleSettings } from '../../domain/dateFormats';
+import type { LocaleSource } from '../locale';
+
+function readLocaleSettings(): LocaleSettings {
+  const [locale] = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    languageTag: locale.languageTag,
+    regionCode: locale.regionCode,
+    timezone: calendar.timeZone ?? 'UTC',
+    uses24HourClock: calendar.uses24hourClock ?? false,
+  };
+}
+
+export function createDeviceLocale(): LocaleSource {
+  let settings = readLocaleSettings();
+  AppState.addEventListener('change', () => {
+    settings = readLocaleSettings();
+  });
+  return { getLocaleSettings: () => settings };
+}

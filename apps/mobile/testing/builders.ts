@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Capture, Category, Item, NextStep, PickEvent, Place } from '../src/domain/records';
+
+const CREATED_AT = '2026-01-01T09:00:00.000Z';
+
+function buildBase(): Pick<Item, 'id' | 'createdAt' | 'updatedAt' | 'deletedAt'> {
+  return { id: randomUUID(), createdAt: CREATED_AT, updatedAt: CREATED_AT, deletedAt: null };
+}
+
+export function buildItem(overrides: Partial<Item> = {}): Item {
+  return {
+    ...buildBase(),
+    captureId: null,
+    kind: 'task',
+    title: 'Water the plants',
+    notes: null,
+    categoryId: null,
+    priority: 3,
+    estimatedMinutes: 10,
+    energy: 'low',
+    placeId: null,
+    parentId: null,
+    deadline: null,
+    deadlineDate: null,
+    reminder: 'none',
+    status: 'open',
+    postponedUntil: null,
+    ...overrides,
+  };
+}
+
+export function buildStep(item: Pick<Item, 'id'>, overrides: Partial<NextStep> = {}): NextStep {
+  return {
+    ...buildBase(),
+    itemId: item.id,
+    text: 'Fill the watering can',
+    minutes: 10,
+    order: 0,
+    done: false,
+    aiGenerated: true,
+    ...overrides,
+  };
+}
+
+export function buildCategory(overrides: Partial<Category> = {}): Category {
+  return { ...buildBase(), name: 'Garden', colorHex: '#10B981', sortOrder: 0, ...overrides };
+}
+
+export function buildPlace(overrides: Partial<Place> = {}): Place {
+  return { ...buildBase(), name: 'Home', lat: 51.5, lng: -0.12, radiusM: 150, ...overrides };
+}
+
+export function buildCapture(overrides: Partial<Capture> = {}): Capture {
+  return {
+    ...buildBase(),
+    rawText: 'water the plants',
+    source: 'text',
+    state: 'pending',
+    errorMessage: null,
+    ...overrides,
+  };
+}
+
+export function buildPickEvent(overrides: Partial<PickEvent> = {}): PickEvent {
+  return {
+    ...buildBase(),
+    itemId: randomUUID(),
+    stepId: null,
+    minutesAvail: 15,
+    energy: 'low',
+    placeId: null,
+    outcome: 'shown',
+    at: new Date().toISOString(),
+    ...overrides,
+  };
+}

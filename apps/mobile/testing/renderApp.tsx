@@ -1,0 +1,25 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createTestStore, type TestStore, type TestStoreOptions } from './createTestStore';
+import { App } from '../src/App';
+import type { TabRoutes } from '../src/navigation/routes';
+
+type Role = 'button' | 'radio' | 'tab' | 'checkbox' | 'switch';
+
+/** Presses the control with `role` and the accessible `name`, once it is on the screen. */
+export async function pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Renders the whole app on fake services, and opens `tab` where one is given. */
+export async function renderApp({
+  tab,
+  ...storeOptions
+}: TestStoreOptions & { tab?: keyof TabRoutes } = {}): Promise<TestStore> {
+  const testStore = await createTestStore(storeOptions);
+  render(<App {...testStore} />);
+  await act(async () => {});
+  if (tab) await pressControl(tab, 'tab');
+  return testStore;
+}
