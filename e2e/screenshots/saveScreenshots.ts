@@ -1,0 +1,20 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { REPOSITORY_DIRECTORY } from '../../scripts/backendPaths';
+import { test } from '../support/fixtures';
+
+const SETTLE_MS = 350;
+
+/** Writes the page, light and dark, to screenshots/VIEWPORT-SCHEME/NAME.png. */
+export async function saveScreenshots(page: Page, name: string): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_MS);
+    const directoryName = `${test.info().project.name}-${colorScheme}`;
+    await page.screenshot({
+      path: path.join(REPOSITORY_DIRECTORY, 'screenshots', directoryName, `${name}.png`),
+    });
+  }
+}
