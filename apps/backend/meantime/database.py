@@ -1,5 +1,8 @@
 """The connection pool and its sessions."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from psycopg import AsyncConnection
 from sqlalchemy import Table, exc
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
@@ -37,6 +40,17 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def connect_session(settings: DatabaseSettings) -> AsyncIterator[AsyncSession]:
+    """Yield a session with a pool of its own, for a one-off command."""
+    engine = create_engine(settings)
+    try:
+        async with create_session_factory(engine)() as session:
+            yield session
+    finally:
+        await engine.dispose()
 
 
 def get_table(model: type[SQLModel]) -> Table:

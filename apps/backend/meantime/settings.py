@@ -5,13 +5,17 @@ from typing import Annotated, Literal, TypeVar
 from pydantic import Field, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+DATABASE_URL_PATTERN = "^postgres(ql)?://"
+
+LogLevel = Literal["INFO", "WARNING", "ERROR"]
+
 
 class DatabaseSettings(BaseSettings):
     """The settings that migrations and operator commands need."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(pattern="^postgres(ql)?://", repr=False)
+    database_url: str = Field(pattern=DATABASE_URL_PATTERN, repr=False)
     database_pool_size: PositiveInt = 10
 
 
@@ -20,6 +24,7 @@ class Settings(DatabaseSettings):
     token_lifetime_days: PositiveInt = 90
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)
 
+    log_level: LogLevel = "INFO"
     api_host: str = "127.0.0.1"
     api_port: int = Field(default=8000, ge=1, le=65_535)
     cors_origins: Annotated[list[str], NoDecode] = []

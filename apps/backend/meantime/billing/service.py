@@ -12,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from meantime.accounts.models import UserRow
 from meantime.billing.models import EntitlementRow, UsageRow
-from meantime.billing.schemas import Entitlement, Usage
+from meantime.billing.schemas import Entitlement, SubscriptionPlan, Usage
 from meantime.clock import get_current_time
 from meantime.errors import ApiError, ErrorCode
 from meantime.records.models import CaptureRow, PickEventRow, is_owned_by
@@ -94,6 +94,12 @@ async def consume_sort(session: AsyncSession, locked_user: UserRow) -> None:
         )
     )
     await publish_change(session, locked_user.id)
+
+
+def create_subscription(plan: SubscriptionPlan) -> Entitlement:
+    """Return a Pro entitlement that lasts one period of `plan` from now."""
+    period = relativedelta(years=1) if plan == "annual" else relativedelta(months=1)
+    return Entitlement(pro=True, plan=plan, expires_at=get_current_time() + period)
 
 
 async def set_entitlement(session: AsyncSession, user_id: UUID, entitlement: Entitlement) -> None:

@@ -1,4 +1,3 @@
-from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, TypeVar
@@ -15,20 +14,16 @@ from meantime.schema_types import Schema
 MAX_PUSH_RECORD_COUNT = 1_000
 
 
-@dataclass(frozen=True)
 class InvalidRecord:
     """Takes the place of a pushed value that failed validation, so that the rest is stored."""
 
-    id: str
-
-
-def _build_invalid_record(value: object) -> InvalidRecord:
-    record_id = value.get("id") if isinstance(value, dict) else None
-    return InvalidRecord(record_id if isinstance(record_id, str) and record_id.isascii() else "")
+    def __init__(self, value: object) -> None:
+        record_id = value.get("id") if isinstance(value, dict) else None
+        self.id = record_id if isinstance(record_id, str) and record_id.isascii() else ""
 
 
 RecordT = TypeVar("RecordT")
-_Fallback = SkipJsonSchema[Annotated[InvalidRecord, PlainValidator(_build_invalid_record)]]
+_Fallback = SkipJsonSchema[Annotated[InvalidRecord, PlainValidator(InvalidRecord)]]
 Pushed = Annotated[RecordT | _Fallback, Field(union_mode="left_to_right")]
 
 

@@ -1,0 +1,81 @@
+"""Creates, migrates and drops the databases of development, tests and benchmarks."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from uuid import uuid4
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from psycopg import sql
+from psycopg.conninfo import conninfo_to_dict
+
+from dev.settings import DevSettings
+from meantime.database import CONNECT_TIMEOUT_SECONDS
+from meantime.settings import load_settings
+
+ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database if it is missing and migrate it, or exit with the remedy."""
+    try:
+        if not _can_connect(database_url):
+            _run_maintenance("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0", database_url)
+    except psycopg.Error as error:
+        raise SystemExit(_describe_failure(error)) from None
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database(prefix: str) -> Iterator[str]:
+    """Yield the URL of a new migrated database on the development server, and drop it after."""
+    server_url = load_settings(DevSettings).database_url
+    # In a libpq URL, a query parameter overrides the database named in the path.
+    separator = "&" if "?" in server_url else "?"
+    database_url = f"{server_url}{separator}dbname={prefix}_{uuid4().hex[:12]}"
+    prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        _run_maintenance("DROP DATABASE {} WITH (FORCE)", database_url)
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+
+
+def _can_connect(database_url: str) -> bool:
+    try:
+        psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS).close()
+    except psycopg.OperationalError:
+        return False
+    return True
+
+
+def _run_maintenance(statement: str, database_url: str) -> None:
+    """Run `statement` from the `postgres` database, with `{}` as `database_url`'s database."""
+    database_name = conninfo_to_dict(database_url).get("dbname")
+    if not database_name:
+        raise SystemExit("DATABASE_URL names no database. Use one like postgresql:///meantime.")
+    with psycopg.connect(
+        database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
+    ) as connection:
+        connection.execute(sql.SQL(statement).format(sql.Identifier(str(database_name))))
+
+
+def _describe_failure(error: psycopg.Error) -> str:
+    cause = str(error).splitlines()[0].rpartition("FATAL:")[2].strip()
+    if isinstance(error, psycopg.errors.InsufficientPrivilege):
+        remedy = 'Run `sudo -u postgres psql -c "ALTER ROLE $USER CREATEDB"`'
+    elif cause.startswith("role "):
+        remedy = "Run `sudo -u postgres createuser --createdb $USER`"
+    elif "password" in cause or "authentication" in cause:
+        remedy = "Check the role and its password"
+    else:
+        remedy = "Start PostgreSQL"
+    return (
+        f"Cannot use the database ({cause}). {remedy}, "
+        "or set DATABASE_URL to a server and a role that may create databases."
+    )

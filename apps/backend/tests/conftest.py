@@ -1,0 +1,78 @@
+"""Fixtures of the API tests. Each test run has a database of its own, emptied between tests."""
+
+import psycopg
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.database import create_temporary_database
+from dev.fakes import FixedSorter, PrintingMailer
+from dev.routes import create_dev_router
+from meantime.app import create_app
+from meantime.planning.built_in import BuiltInPlanner
+from meantime.services import Services
+from meantime.settings import Settings
+from meantime.transcription.factory import create_transcriber
+from tests.support.account import Account
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("meantime_test") as url:
+        yield url
+
+
+@pytest.fixture
+def database(database_url):
+    """A direct connection to the emptied test database."""
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        for table_name in ("users", "deleted_accounts", "rate_limit_windows"):
+            connection.execute(f"DELETE FROM {table_name}")
+        yield connection
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(
+        database_url=database_url,
+        jwt_secret="a-test-secret-of-at-least-32-characters",
+        bcrypt_rounds=4,
+    )
+
+
+@pytest.fixture
+def sorter():
+    return FixedSorter()
+
+
+@pytest.fixture
+def mailer():
+    return PrintingMailer()
+
+
+@pytest.fixture
+def services(settings, sorter, mailer):
+    return Services(
+        sorter=sorter,
+        planner=BuiltInPlanner(),
+        transcriber=create_transcriber(settings),
+        mailer=mailer,
+    )
+
+
+@pytest.fixture
+def client(database, settings, services, mailer):
+    app = create_app(settings, services)
+    app.include_router(create_dev_router(mailer))
+    with TestClient(app) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def account(client):
+    """A new free, anonymous account in Europe/London."""
+    return Account.create(client)
+
+
+@pytest.fixture
+def other_account(client):
+    return Account.create(client)
