@@ -8,9 +8,11 @@ import snowballstemmer
 from meantime.sorting.contract import StepsInput, SuggestedStep
 from meantime.sorting.steps.candidates import fill_fallbacks, generate_candidates
 from meantime.sorting.steps.fitting import SITTING_PREFIXES, fit_steps_to_gap
-from meantime.sorting.steps.library import load_library
+from meantime.sorting.steps.inflection import capitalize_first_letter
+from meantime.sorting.steps.library import RecipeStep, load_library
 
 _MIN_SHARED_STEM_RATIO = 0.75
+_MIN_TOLERANCE_MINUTES = 5
 _WORD = re.compile(r"\w+")
 
 
@@ -25,7 +27,8 @@ def build_steps(steps_input: StepsInput) -> list[SuggestedStep]:
     if steps:
         return steps
     wrap_up_steps = fill_fallbacks("wrap_up", {"title": steps_input.title})[0]
-    return fit_steps_to_gap(wrap_up_steps, steps_input.usual_gap_minutes)
+    gap_minutes = steps_input.usual_gap_minutes
+    return fit_steps_to_gap(_expand_stages(wrap_up_steps, gap_minutes), gap_minutes)
 
 
 def estimate_total_minutes(steps_input: StepsInput) -> int:
@@ -34,34 +37,42 @@ def estimate_total_minutes(steps_input: StepsInput) -> int:
     return steps_input.estimated_minutes or sum(step.minutes for step in steps)
 
 
-def _adapt_steps(steps: Sequence[SuggestedStep], steps_input: StepsInput) -> list[SuggestedStep]:
+def _adapt_steps(steps: Sequence[RecipeStep], steps_input: StepsInput) -> list[SuggestedStep]:
     gap_minutes = steps_input.usual_gap_minutes
     if steps_input.estimated_minutes:
-        steps = _scale_steps(steps, steps_input.estimated_minutes, steps_input.title)
+        sized_steps = _scale_steps(steps, steps_input.estimated_minutes, steps_input.title)
     else:
-        steps = [_round_down_to_gap(step, gap_minutes) for step in steps]
-    open_steps = _remove_kept_steps(steps, steps_input.kept_steps)
+        sized_steps = _expand_stages(steps, gap_minutes)
+    open_steps = _remove_kept_steps(sized_steps, steps_input.kept_steps)
     fitted_steps = fit_steps_to_gap(open_steps, gap_minutes)
     return [step for step in fitted_steps if step.text not in steps_input.kept_steps]
 
 
-def _round_down_to_gap(step: SuggestedStep, gap_minutes: int) -> SuggestedStep:
-    """Library durations are approximate, so a step just over the gap is not worth splitting."""
-    tolerance_minutes = max(5, gap_minutes // 3)
-    if gap_minutes < step.minutes <= gap_minutes + tolerance_minutes:
-        return SuggestedStep(step.text, gap_minutes)
-    return step
+def _expand_stages(steps: Sequence[RecipeStep], gap_minutes: int) -> list[SuggestedStep]:
+    """Replace each long step by its stages, and round one that is just over the gap down to it."""
+    max_minutes = gap_minutes + max(_MIN_TOLERANCE_MINUTES, gap_minutes // 3)
+    stages = [
+        stage
+        for step in steps
+        for stage in (step.stages if step.stages and step.minutes > gap_minutes else [step])
+    ]
+    return [
+        SuggestedStep(
+            stage.text, gap_minutes if gap_minutes < stage.minutes <= max_minutes else stage.minutes
+        )
+        for stage in stages
+    ]
 
 
 def _scale_steps(
-    steps: Sequence[SuggestedStep], total_minutes: int, title: str
+    steps: Sequence[RecipeStep], total_minutes: int, title: str
 ) -> list[SuggestedStep]:
     """Make `steps` add up to `total_minutes`, or use `title` alone if they need far longer."""
-    library_minutes = sum(step.minutes for step in steps)
-    if len(steps) > 1 and total_minutes < max(library_minutes / 2, 3 * len(steps)):
-        steps = fill_fallbacks("single_step", {"title": title.strip() or "…"})[0]
-    # Preparation takes as long as it does; extra time goes to the main step.
-    factor = min(total_minutes / library_minutes, 1)
+    recipe_minutes = sum(step.minutes for step in steps)
+    if len(steps) > 1 and total_minutes < max(recipe_minutes / 2, 3 * len(steps)):
+        return [SuggestedStep(capitalize_first_letter(title), total_minutes)]
+    # Preparation takes as long as it does; extra time goes to the longest step.
+    factor = min(total_minutes / recipe_minutes, 1)
     minutes = [max(int(step.minutes * factor), 1) for step in steps]
     minutes[minutes.index(max(minutes))] += total_minutes - sum(minutes)
     return [SuggestedStep(step.text, value) for step, value in zip(steps, minutes, strict=True)]
@@ -97,13 +108,13 @@ def _extract_stems(text: str) -> set[str]:
 
 
 def _select_next_alternative(
-    alternatives: Sequence[list[SuggestedStep]], replaced_texts: Sequence[str]
+    alternatives: list[list[SuggestedStep]], replaced_texts: Sequence[str]
 ) -> list[SuggestedStep]:
     """Return the alternative after the replaced one, so that repeated requests cycle."""
     replaced = set(replaced_texts)
     overlaps = [sum(step.text in replaced for step in steps) for steps in alternatives]
     start = overlaps.index(max(overlaps)) + 1 if any(overlaps) else 0
-    for steps in list(alternatives[start:]) + list(alternatives[:start]):
+    for steps in alternatives[start:] + alternatives[:start]:
         if any(step.text not in replaced for step in steps):
             return steps
     return []

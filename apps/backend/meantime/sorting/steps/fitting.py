@@ -9,16 +9,16 @@ from meantime.sorting.steps.inflection import build_gerund
 from meantime.sorting.steps.library import load_library
 
 MAX_STEP_COUNT = 12
-SITTING_PREFIXES = ("Start ", "Continue ", "Keep ", "Set aside ")
+SITTING_PREFIXES = ("Start ", "Continue ", "Set aside ")
 
-_MAX_SITTING_COUNT = 4
+_MAX_SITTING_COUNT = 3
 _SCHEDULING_MINUTES = 2
 
 
 def fit_steps_to_gap(steps: Sequence[SuggestedStep], gap_minutes: int) -> list[SuggestedStep]:
     """Return `steps` with none longer than `gap_minutes` or `MAX_STEP_LENGTH`.
 
-    A long step becomes up to four sittings, or one repeatable sitting if it needs more or the
+    A long step becomes up to three sittings, or one repeatable sitting if it needs more or the
     result would exceed `MAX_STEP_COUNT`. A long step that cannot be interrupted, such as an
     appointment, becomes a step that reserves time for it. Blank steps are dropped.
     """
@@ -48,10 +48,11 @@ def _fit_step(step: SuggestedStep, gap_minutes: int, max_sitting_count: int) -> 
     sitting_count = math.ceil(step.minutes / gap_minutes)
     if sitting_count > max_sitting_count:
         return [SuggestedStep(f"{text}, {_format_duration(gap_minutes)} at a time", gap_minutes)]
-    minutes, remainder = divmod(step.minutes, sitting_count)
-    first_text, *middle_texts, last_text = _build_sitting_texts(text)
-    texts = [first_text, *middle_texts[: sitting_count - 2], last_text]
-    return [SuggestedStep(text, minutes + (index < remainder)) for index, text in enumerate(texts)]
+    first_text, middle_text, last_text = _build_sitting_texts(text)
+    leading_texts = [first_text, middle_text][: sitting_count - 1]
+    minutes = min(math.ceil(step.minutes / sitting_count / 5) * 5, gap_minutes)
+    last_step = SuggestedStep(last_text, step.minutes - minutes * len(leading_texts))
+    return [*(SuggestedStep(text, minutes) for text in leading_texts), last_step]
 
 
 def _is_indivisible(text: str) -> bool:
@@ -64,14 +65,9 @@ def _is_indivisible(text: str) -> bool:
 def _build_sitting_texts(text: str) -> list[str]:
     activity = _convert_to_gerund(text)
     if activity is None:
-        stages = ("make a start", "pick up where you stopped", "keep going", "finish the rest")
+        stages = ("make a start", "pick up where you stopped", "finish the rest")
         return [f"{text}: {stage}" for stage in stages]
-    return [
-        f"Start {activity}",
-        f"Continue {activity}",
-        f"Keep {activity} until the end is in sight",
-        f"Finish {activity}",
-    ]
+    return [f"Start {activity}", f"Continue {activity}", f"Finish {activity}"]
 
 
 def _convert_to_gerund(text: str) -> str | None:

@@ -9,7 +9,6 @@ from functools import cache
 from pathlib import Path
 from typing import NotRequired, TypedDict
 
-from meantime.sorting.contract import SuggestedStep
 from meantime.sorting.steps.inflection import build_gerund, normalize_phrase, normalize_word
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -20,24 +19,36 @@ _CLASS_PREFIX = "@"
 _LOWER_CASE_WORD = re.compile(r"\b[a-z]+\b")
 
 
+@dataclass(frozen=True)
+class RecipeStep:
+    text: str
+    minutes: int
+    stages: Sequence["RecipeStep"] = ()
+    """Finer steps that replace this one when it is longer than the gap."""
+
+
 @dataclass(frozen=True, eq=False)
 class Recipe:
     """Step templates for one kind of item, and the titles that they apply to."""
 
-    steps: Sequence[SuggestedStep]
+    steps: Sequence[RecipeStep]
     verbs: frozenset[str]
     default_verb: str
     """The verb assumed for a title that has none; empty if the recipe requires a verb."""
     objects: frozenset[str]
+    verb_only_objects: frozenset[str]
+    """The members of `objects` that say too little for `default_verb` to be assumed."""
     context: frozenset[str]
-    """If not empty, one of these phrases must occur somewhere in the title."""
+    """If not empty, one of these phrases must occur after the title's verb."""
+    exclusions: frozenset[str]
+    """None of these phrases may occur after the title's verb."""
 
 
 @dataclass(frozen=True)
 class Library:
     recipes: Sequence[Recipe]
     recipes_by_object: Mapping[str, Sequence[Recipe]]
-    fallbacks: Mapping[str, Sequence[Sequence[SuggestedStep]]]
+    fallbacks: Mapping[str, Sequence[Sequence[RecipeStep]]]
     grammar: Mapping[str, frozenset[str]]
     """Closed word classes, in lower case and not normalized."""
     nouns: Mapping[str, frozenset[str]]
@@ -46,18 +57,24 @@ class Library:
     verbs_by_gerund: Mapping[str, str]
     verbs_by_action_noun: Mapping[str, str]
     abbreviations: Mapping[str, str]
+    known_nouns: frozenset[str]
     common_words: frozenset[str]
     """Lookup keys of every word in the library that is not a proper noun."""
     spellings_by_initial: Mapping[str, Sequence[str]]
     """The words that a typo can be corrected to, grouped by first letter."""
 
 
+_StepRow = tuple[int, str] | tuple[int, str, list[tuple[int, str]]]
+
+
 class _RecipeTable(TypedDict):
     verbs: NotRequired[list[str]]
     default_verb: NotRequired[str]
     objects: NotRequired[list[str]]
+    verb_only_objects: NotRequired[list[str]]
     context: NotRequired[list[str]]
-    steps: list[tuple[int, str]]
+    exclusions: NotRequired[list[str]]
+    steps: list[_StepRow]
 
 
 @cache
@@ -75,7 +92,8 @@ def load_library() -> Library:
     grammar = {name: frozenset(words) for name, words in vocabulary["grammar"].items()}
     verbs = frozenset(verb for recipe in recipes for verb in recipe.verbs)
     verbs |= grammar["other_verbs"] | grammar["indivisible_verbs"]
-    spellings = {word for phrase in (*recipes_by_object, *verbs) for word in phrase.split()}
+    known_nouns = frozenset(recipes_by_object).union(*nouns.values())
+    spellings = {word for phrase in known_nouns | verbs for word in phrase.split()}
     step_text = " ".join(step.text for recipe in recipes for step in recipe.steps)
     step_words = {normalize_word(word) for word in set(_LOWER_CASE_WORD.findall(step_text))}
     function_words = grammar["determiners"] | grammar["prepositions"] | grammar["modifiers"]
@@ -92,8 +110,9 @@ def load_library() -> Library:
         verbs_by_gerund={build_gerund(verb): verb for verb in verbs if " " not in verb},
         verbs_by_action_noun=vocabulary["action_nouns"],
         abbreviations=vocabulary["abbreviations"],
+        known_nouns=known_nouns,
         common_words=(function_words | spellings | step_words) - nouns["proper_noun"],
-        spellings_by_initial=_group_by_initial(spellings),
+        spellings_by_initial=_group_by_initial(spellings - nouns["first_name"]),
     )
 
 
@@ -117,8 +136,10 @@ def _normalize_noun(noun: str) -> str:
     return normalize_phrase(noun)
 
 
-def _build_steps(rows: Iterable[tuple[int, str]]) -> list[SuggestedStep]:
-    return [SuggestedStep(text, minutes) for minutes, text in rows]
+def _build_steps(rows: Iterable[_StepRow]) -> list[RecipeStep]:
+    return [
+        RecipeStep(row[1], row[0], _build_steps(row[2]) if len(row) == 3 else ()) for row in rows
+    ]
 
 
 def _build_recipe(
@@ -127,12 +148,15 @@ def _build_recipe(
     noun_classes: Mapping[str, Iterable[str]],
 ) -> Recipe:
     default_verb = table.get("default_verb", "")
+    verb_only_objects = _expand_nouns(table.get("verb_only_objects", []), noun_classes)
     return Recipe(
         steps=_build_steps(table["steps"]),
         verbs=frozenset(_expand_classes([default_verb, *table.get("verbs", [])], verb_classes))
         - {""},
         default_verb=default_verb,
-        objects=_expand_nouns(table.get("objects", [NO_OBJECT]), noun_classes),
+        objects=_expand_nouns(table.get("objects", [NO_OBJECT]), noun_classes) | verb_only_objects,
+        verb_only_objects=verb_only_objects,
+        exclusions=_expand_nouns(table.get("exclusions", []), noun_classes),
         context=_expand_nouns(table.get("context", []), noun_classes),
     )
 

@@ -19,8 +19,12 @@ _MAX_OBJECT_WORD_COUNT = 4
 @dataclass(frozen=True)
 class Match:
     recipe: Recipe
-    object_word_count: int
-    """The number of the object's last words that the recipe names; 0 for a verb-level recipe."""
+    object_key: str
+    """The recipe's object that the title's object ends with, or a wildcard."""
+
+    @property
+    def object_word_count(self) -> int:
+        return 0 if self.object_key == ANY_OBJECT else len(self.object_key.split())
 
     @property
     def specificity(self) -> int:
@@ -41,45 +45,63 @@ class Interpretation:
 def interpret_title(tokens: Sequence[Token]) -> Interpretation:
     """Choose between reading the title as a command ("water plants") or a noun ("water bill")."""
     as_noun = _match_clause(parse_noun_clause(tokens))
-    if verb_clause := parse_verb_clause(tokens):
+    action_noun_clause = parse_action_noun_clause(tokens)
+    as_action = _match_clause(action_noun_clause) if action_noun_clause else None
+    verb_clause = parse_verb_clause(tokens)
+    if verb_clause:
         as_command = _match_clause(verb_clause)
-        return as_noun if _is_noun_phrase(as_noun, as_command) else as_command
-    if action_noun_clause := parse_action_noun_clause(tokens):
-        as_action = _match_clause(action_noun_clause)
-        if as_action.specificity >= as_noun.specificity:
-            return as_action
+        if _is_noun_phrase(as_noun, as_command):
+            return as_noun
+        is_bare_pair = len(verb_clause.object_tokens) == 1 and not as_command.specificity
+        if not (as_action and is_bare_pair and _can_be_noun(tokens[0])):
+            return as_command
+    if as_action and as_action.specificity >= as_noun.specificity:
+        return as_action
     return as_noun
 
 
+def _can_be_noun(token: Token) -> bool:
+    library = load_library()
+    return (
+        token.lower in library.grammar["noun_like_verbs"] or token.lower in library.verbs_by_gerund
+    )
+
+
 def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool:
-    noun_tokens = as_noun.clause.object_tokens
+    noun_tokens, tail_tokens = as_noun.clause.object_tokens, as_noun.clause.tail_tokens
     if not as_noun.matches or not noun_tokens:
         return False
-    is_known_phrase = as_noun.matches[0].object_word_count == len(noun_tokens)
-    if len(noun_tokens) == 1 and as_noun.clause.tail_tokens:
-        is_known_phrase = as_noun.clause.tail_tokens[0].key == "for" and is_known_phrase
-        return is_known_phrase and " " not in as_command.clause.verb
-    library = load_library()
-    first_word = noun_tokens[0].lower
-    is_ambiguous = (
-        first_word in library.grammar["noun_like_verbs"] or first_word in library.verbs_by_gerund
+    match = as_noun.matches[0]
+    is_known_phrase = match.object_word_count == len(noun_tokens)
+    if len(noun_tokens) == 1 and tail_tokens:
+        return is_known_phrase and tail_tokens[0].key == "for" and " " not in as_command.clause.verb
+    # "Scanning photos" is a command, although "photos" alone would mean "organize photos".
+    is_compound = (
+        _can_be_noun(noun_tokens[0])
+        and match.recipe.default_verb in load_library().grammar["compound_noun_verbs"]
+        and as_noun.specificity > as_command.specificity
     )
-    return is_known_phrase or (is_ambiguous and as_noun.specificity > as_command.specificity)
+    return is_known_phrase or is_compound
 
 
 def _match_clause(clause: Clause) -> Interpretation:
-    library = load_library()
-    keys = f" {join_keys(clause.complement_tokens)} "
-    matches = _match_object(clause.object_tokens)
     wildcard = ANY_OBJECT if clause.object_tokens else NO_OBJECT
-    matches += [Match(recipe, 0) for recipe in library.recipes_by_object.get(wildcard, ())]
-    applicable_matches = [
-        match
-        for match in matches
-        if (clause.verb in match.recipe.verbs if clause.verb else match.recipe.default_verb)
-        and (not match.recipe.context or any(f" {word} " in keys for word in match.recipe.context))
-    ]
+    matches = _match_object(clause.object_tokens)
+    matches += [Match(recipe, wildcard) for recipe in load_library().recipes_by_object[wildcard]]
+    keys = f" {join_keys(clause.complement_tokens)} "
+    applicable_matches = [match for match in matches if _is_applicable(match, clause.verb, keys)]
     return Interpretation(clause, sorted(applicable_matches, key=lambda match: -match.specificity))
+
+
+def _is_applicable(match: Match, verb: str, padded_keys: str) -> bool:
+    recipe = match.recipe
+    if verb and verb not in recipe.verbs:
+        return False
+    if not verb and (not recipe.default_verb or match.object_key in recipe.verb_only_objects):
+        return False
+    if recipe.context and not any(f" {key} " in padded_keys for key in recipe.context):
+        return False
+    return not any(f" {key} " in padded_keys for key in recipe.exclusions)
 
 
 def _match_object(tokens: Sequence[Token]) -> list[Match]:
@@ -104,8 +126,9 @@ def _match_head_noun(tokens: Sequence[Token]) -> list[Match]:
         of_index = keys.index("of", 1)
         if keys[of_index - 1] not in library.nouns["quantity"]:
             keys = keys[:of_index]
+    suffixes = [" ".join(keys[start:]) for start in range(len(keys))][-_MAX_OBJECT_WORD_COUNT:]
     return [
-        Match(recipe, word_count)
-        for word_count in range(min(len(keys), _MAX_OBJECT_WORD_COUNT), 0, -1)
-        for recipe in library.recipes_by_object.get(" ".join(keys[-word_count:]), ())
+        Match(recipe, suffix)
+        for suffix in suffixes
+        for recipe in library.recipes_by_object.get(suffix, ())
     ]

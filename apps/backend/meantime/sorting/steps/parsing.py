@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from meantime.sorting.steps.library import load_library
-from meantime.sorting.steps.tokens import Token
+from meantime.sorting.steps.tokens import Token, join_keys
 
 _MAX_VERB_WORD_COUNT = 4
 _LABEL_SEPARATORS = (":", "-", "–", "—")
@@ -30,6 +30,9 @@ def move_verb_to_front(tokens: Sequence[Token]) -> list[Token]:
     start = 0
     while start < len(tokens) - 1 and tokens[start].lower in lead_ins:
         start += 1
+    words = [token.lower for token in tokens[start : start + 2]]
+    if len(words) == 2 and words[0] == "go" and words[1] in load_library().grammar["errand_verbs"]:
+        start += 1
     if parse_verb_clause(tokens[start:]):
         return list(tokens[start:])
     for index, token in enumerate(tokens):
@@ -47,6 +50,8 @@ def split_clauses(tokens: Sequence[Token]) -> list[Sequence[Token]]:
     clauses: list[Sequence[Token]] = []
     start = 0
     for index, token in enumerate(tokens):
+        if token.lower in ("who", "that", "if", "whether", "how") or is_infinitive(tokens[index:]):
+            break
         if token.lower not in ("and", "then", ",", ";"):
             continue
         before = parse_verb_clause(tokens[start:index])
@@ -64,12 +69,13 @@ def parse_verb_clause(tokens: Sequence[Token]) -> Clause | None:
         return None
     library = load_library()
     words = [token.lower for token in tokens[:_MAX_VERB_WORD_COUNT]]
-    words[0] = library.verbs_by_gerund.get(words[0], words[0])
+    first_alternative = words[0].partition("/")[0]
+    words[0] = library.verbs_by_gerund.get(first_alternative, first_alternative)
     for word_count in range(len(words), 0, -1):
         verb = " ".join(words[:word_count])
         if verb in library.verbs and words[word_count : word_count + 1] != ["of"]:
             return _attach_particle(_build_clause(verb, tokens[word_count:]))
-    return None
+    return _build_clause(words[0], tokens[1:]) if _starts_with_unlisted_verb(tokens) else None
 
 
 def parse_noun_clause(tokens: Sequence[Token]) -> Clause:
@@ -81,8 +87,12 @@ def parse_action_noun_clause(tokens: Sequence[Token]) -> Clause | None:
     clause = parse_noun_clause(tokens)
     if len(clause.object_tokens) < 2 or clause.object_tokens[-2].lower in CONJUNCTIONS:
         return None
-    verb = load_library().verbs_by_action_noun.get(clause.object_tokens[-1].key)
-    return Clause(verb, clause.object_tokens[:-1], clause.tail_tokens) if verb else None
+    *object_tokens, action_noun = clause.object_tokens
+    for particle_count in (1, 0):
+        key = join_keys([action_noun, *clause.tail_tokens[:particle_count]])
+        if verb := load_library().verbs_by_action_noun.get(key):
+            return Clause(verb, object_tokens, clause.tail_tokens[particle_count:])
+    return None
 
 
 def find_phrase_end(tokens: Sequence[Token]) -> int:
@@ -98,6 +108,21 @@ def find_phrase_end(tokens: Sequence[Token]) -> int:
         if follows_noun and token.lower in ("a", "an", "the", "my", "our"):
             return index
     return len(tokens)
+
+
+def _starts_with_unlisted_verb(tokens: Sequence[Token]) -> bool:
+    """Whether the first word is followed or formed as only a verb is: "regrout the shower"."""
+    library = load_library()
+    word = tokens[0].lower
+    if len(tokens) < 2 or not word.isalpha() or tokens[0].key in library.known_nouns:
+        return False
+    if any(word in library.grammar[name] for name in ("determiners", "prepositions", "lead_ins")):
+        return False
+    return (
+        tokens[1].lower in ("a", "an", "the", "my", "our", "your", "all", "it")
+        or word.endswith(("ize", "ify"))
+        or (word[:2] in ("re", "un", "de") and len(word) > 5 and word[2:] in library.verbs)
+    )
 
 
 def _build_clause(verb: str, tokens: Sequence[Token]) -> Clause:
@@ -116,6 +141,14 @@ def _attach_particle(clause: Clause) -> Clause:
     if verb in library.verbs and not is_pronoun and find_phrase_end(remainder) == 0:
         return Clause(verb, clause.object_tokens, remainder)
     return clause
+
+
+def is_infinitive(tokens: Sequence[Token]) -> bool:
+    """Tell "to read" from "to store", where the word after "to" is a place."""
+    if len(tokens) < 2 or tokens[0].lower != "to":
+        return False
+    library = load_library()
+    return tokens[1].lower in library.verbs and tokens[1].key not in library.nouns["place"]
 
 
 def _is_independent(clause: Clause) -> bool:

@@ -3,10 +3,9 @@
 from collections.abc import Mapping, Sequence
 from string import Formatter
 
-from meantime.sorting.contract import SuggestedStep
 from meantime.sorting.steps.inflection import capitalize_first_letter
-from meantime.sorting.steps.library import load_library
-from meantime.sorting.steps.parsing import Clause, find_phrase_end
+from meantime.sorting.steps.library import RecipeStep, load_library
+from meantime.sorting.steps.parsing import Clause, find_phrase_end, is_infinitive
 from meantime.sorting.steps.tokens import Token, join_keys, join_tokens
 
 _SECOND_PERSON_FORMS = {"my": "your", "our": "your", "myself": "yourself", "me": "you"}
@@ -21,33 +20,43 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     tail = _format_tail(tail_tokens)
     complement = _join_phrases(join_tokens(object_tokens), tail)
     bare_tokens = _strip_article(object_tokens)
+    definite_object = join_tokens(_add_article(bare_tokens))
+    if len(bare_tokens) < len(object_tokens) and definite_object == join_tokens(bare_tokens):
+        definite_object = join_tokens(object_tokens)
     person = _format_person(object_tokens)
-    article_object = join_tokens(_add_article(object_tokens))
+    is_unknown_word = (
+        len(object_tokens) == 1 and object_tokens[0].key not in load_library().common_words
+    )
+    action_object = join_tokens(object_tokens if is_unknown_word else _add_article(object_tokens))
     slots = {
         "verb": verb,
         "title": _join_phrases(verb, complement),
-        "action": verb and _join_phrases(verb, article_object, tail),
+        "action": verb and _join_phrases(verb, action_object, tail),
         "complement": complement,
-        "object": join_tokens(_add_article(bare_tokens)),
-        "full_object": article_object and _join_phrases(article_object, tail),
-        "noun": join_tokens(bare_tokens),
+        "object": definite_object,
+        "full_object": definite_object and _join_phrases(definite_object, tail),
+        "noun": join_tokens(_strip_modifiers(bare_tokens)),
         "person": person,
         "full_person": person and _join_phrases(person, tail),
         "topic": _format_topic(tail_tokens),
+        "destination": tail if _is_destination(tail_tokens) else "",
+        "question": tail if not object_tokens else "",
         "recipient": _format_recipient(object_tokens, tail_tokens),
     }
     return {name: value for name, value in slots.items() if value}
 
 
-def fill_templates(
-    templates: Sequence[SuggestedStep], slots: Mapping[str, str]
-) -> list[SuggestedStep]:
+def fill_templates(templates: Sequence[RecipeStep], slots: Mapping[str, str]) -> list[RecipeStep]:
     """Return the filled steps, or an empty list if a template needs a slot not in `slots`."""
     names = {name for step in templates for _, name, _, _ in Formatter().parse(step.text) if name}
     if not names <= slots.keys():
         return []
     return [
-        SuggestedStep(capitalize_first_letter(step.text.format_map(slots)), step.minutes)
+        RecipeStep(
+            capitalize_first_letter(step.text.format_map(slots)),
+            step.minutes,
+            fill_templates(step.stages, slots),
+        )
         for step in templates
     ]
 
@@ -65,6 +74,17 @@ def _strip_article(tokens: Sequence[Token]) -> Sequence[Token]:
     if len(tokens) > 1 and tokens[0].lower in ("a", "an", "the", "some") and not is_quantity:
         return tokens[1:]
     return tokens
+
+
+def _strip_modifiers(tokens: Sequence[Token]) -> Sequence[Token]:
+    """Turn "your new sink" into "sink"."""
+    while len(tokens) > 1 and tokens[0].lower in ("your", "new", "other", "more", "another"):
+        tokens = tokens[1:]
+    return tokens
+
+
+def _is_destination(tail_tokens: Sequence[Token]) -> bool:
+    return len(tail_tokens) > 1 and tail_tokens[0].lower == "to" and not is_infinitive(tail_tokens)
 
 
 def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
@@ -93,8 +113,9 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
 
 
 def _add_article_to_known_noun(tokens: Sequence[Token]) -> Sequence[Token]:
-    is_known_noun = bool(tokens) and tokens[-1].key in load_library().recipes_by_object
-    return _add_article(tokens) if is_known_noun else tokens
+    is_known_noun = bool(tokens) and tokens[-1].key in load_library().known_nouns
+    starts_with_gerund = len(tokens) > 1 and tokens[0].lower in load_library().verbs_by_gerund
+    return _add_article(tokens) if is_known_noun and not starts_with_gerund else tokens
 
 
 def _format_person(tokens: Sequence[Token]) -> str:
@@ -109,14 +130,16 @@ def _format_tail(tokens: Sequence[Token]) -> str:
     library = load_library()
     if len(tokens) < 2 or tokens[0].lower not in library.grammar["article_prepositions"]:
         return join_tokens(tokens)
-    if tokens[0].lower == "to" and tokens[1].lower in library.verbs and len(tokens) > 2:
+    if is_infinitive(tokens):
         return join_tokens(tokens)
     end = 1 + find_phrase_end(tokens[1:])
+    if tokens[0].lower == "for" and tokens[end - 1].lower.endswith("s"):
+        return join_tokens(tokens)
     return _join_phrases(tokens[0].lower, _format_person(tokens[1:end]), join_tokens(tokens[end:]))
 
 
 def _format_topic(tail_tokens: Sequence[Token]) -> str:
-    if not tail_tokens or tail_tokens[0].lower not in ("about", "regarding"):
+    if len(tail_tokens) < 2 or tail_tokens[0].lower not in ("about", "regarding"):
         return ""
     return _format_tail(tail_tokens).partition(" ")[2]
 
