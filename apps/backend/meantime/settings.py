@@ -40,6 +40,11 @@ class Settings(DatabaseSettings):
     rate_limit_multiplier: PositiveInt = 1
     capture_lease_seconds: PositiveInt = 60
 
+    llm_base_url: str | None = Field(default=None, pattern="^https?://")
+    llm_model: str = "default"
+    llm_api_key: SecretStr = SecretStr("")
+    llm_timeout_seconds: PositiveInt = 55
+
     transcription_base_url: str | None = Field(default=None, pattern="^https?://")
     transcription_model: str = "whisper-1"
     transcription_api_key: SecretStr = SecretStr("")

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from datetime import date, timedelta
+from functools import lru_cache
 
 from dateutil.relativedelta import relativedelta, weekday
 
@@ -28,6 +29,7 @@ def get_weekday_in_week(day: date, weekday_index: int, week_offset: int = 0) -> 
     return day + timedelta(days=weekday_index - day.weekday(), weeks=week_offset)
 
 
+@lru_cache(maxsize=1_024)
 def get_month_start(day: date, month_offset: int = 0) -> date:
     month_start: date = day + relativedelta(months=month_offset, day=1)
     return month_start

@@ -9,6 +9,7 @@ from meantime.sorting.dates.grammar import Parser
 from meantime.sorting.dates.plausibility import (
     Candidate,
     is_about_another_time,
+    is_end_of_wait,
     is_modifier,
     is_plausible,
     is_preparation,
@@ -34,7 +35,9 @@ class DatePhrase:
     role: DateRole
     is_recurring: bool
     is_modifier: bool
-    """The phrase describes a noun ("Friday's meeting"), so the title needs it."""
+    """The phrase describes a noun ("Friday's meeting"), so it also stays in the title."""
+    stays_in_title: bool
+    """The deadline cannot replace the phrase: "every Tuesday", "3-5 March", "wait until May 1"."""
     reading: Reading
     nearby_words: tuple[str, ...]
 
@@ -132,6 +135,12 @@ def _build_phrase(candidate: Candidate, now: datetime) -> DatePhrase | None:
         role=_determine_role(candidate),
         is_recurring=reading.is_recurring,
         is_modifier=is_modifier(candidate),
+        stays_in_title=(
+            reading.is_recurring
+            or reading.has_several_days
+            or is_modifier(candidate)
+            or is_end_of_wait(candidate)
+        ),
         reading=reading,
         nearby_words=nearby_words,
     )
@@ -139,7 +148,8 @@ def _build_phrase(candidate: Candidate, now: datetime) -> DatePhrase | None:
 
 def _determine_role(candidate: Candidate) -> DateRole:
     reading = candidate.reading
-    if reading.lead_in in (LeadIn.START, LeadIn.AFTER) and reading.clock is None:
+    is_start = reading.lead_in in (LeadIn.START, LeadIn.AFTER) or is_end_of_wait(candidate)
+    if is_start and reading.clock is None:
         return DateRole.NOT_BEFORE
     if reading.lead_in in (LeadIn.DUE, LeadIn.OVERDUE, LeadIn.TOPIC):
         return DateRole.DUE_BY

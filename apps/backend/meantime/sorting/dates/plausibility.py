@@ -116,6 +116,12 @@ def is_preparation(candidate: Candidate) -> bool:
     return _includes(candidate.list_preceding_keys(), "preparation_words")
 
 
+def is_end_of_wait(candidate: Candidate) -> bool:
+    """Recognize "wait until Friday" and "don't call until Monday"."""
+    preceding_keys = candidate.list_preceding_keys()
+    return candidate.first_key == "until" and _includes(preceding_keys, "waiting_words")
+
+
 def _includes(keys: Sequence[str], word_set_name: str) -> bool:
     return not WORD_SETS[word_set_name].isdisjoint(keys)
 
@@ -133,12 +139,25 @@ def _is_at_boundary(candidate: Candidate) -> bool:
     return following.is_punctuation or following.key in WORD_SETS["continuations"]
 
 
+def _is_hour_before_word(candidate: Candidate) -> bool:
+    """Recognize unpunctuated "at 3 laundry after", but not "at 3 shops" or "at 3 Mill Lane"."""
+    if candidate.reading.clock is None or candidate.own_tokens[-2:][0].key != "at":
+        return False
+    word = candidate.next_key
+    following_keys = [candidate.get_key(candidate.end_index + offset) for offset in range(3)]
+    is_counted = word.endswith("s") or word in WORD_SETS["measures"]
+    is_article = candidate.own_tokens[-1].text.lower() == "one"
+    return word.isalpha() and not (
+        is_counted or is_article or _includes(following_keys, "street_words")
+    )
+
+
 def _has_required_evidence(candidate: Candidate) -> bool:
     reading = candidate.reading
     if reading.evidence is Evidence.NONE:
         return True
     ends_with_day = reading.clock and reading.day and not candidate.own_tokens[-1].numbers
-    if not (ends_with_day or _is_at_boundary(candidate)):
+    if not (ends_with_day or _is_at_boundary(candidate) or _is_hour_before_word(candidate)):
         return False
     if reading.evidence is Evidence.BOUNDARY:
         return True
@@ -175,7 +194,7 @@ def _is_quantity(candidate: Candidate) -> bool:
     is_measure = bool(last.numbers) and (
         candidate.next_key in WORD_SETS["measures"] or candidate.next_key in DURATION_UNITS
     )
-    return is_mixed_fraction or is_measure or (is_owned and len(candidate.own_tokens) == 1)
+    return is_mixed_fraction or is_measure or (is_owned and last.key in (ORDINAL, "thing"))
 
 
 def _is_introduced_amount(candidate: Candidate) -> bool:

@@ -77,6 +77,8 @@ class Reading:
     is_period: bool = False
     """`day` is the end of a period, such as "this week"."""
     is_recurring: bool = False
+    has_several_days: bool = False
+    """`day` is the first of a range or a choice."""
     previous_day: date | None = None
     """The latest past occurrence of a day that repeats, such as "Friday"."""
     following_day: date | None = None

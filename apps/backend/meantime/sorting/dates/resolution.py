@@ -8,7 +8,7 @@ from meantime.sorting.dates.reading import Clock, LeadIn, Reading
 from meantime.sorting.dates.vocabulary import WORD_SETS
 
 END_OF_DAY = time(23, 59)
-LAST_AFTERNOON_BARE_HOUR = 6
+LAST_AFTERNOON_BARE_HOUR = 7
 LAST_EVENING_BARE_HOUR = 9
 LAST_NIGHT_HOUR = 4
 
@@ -47,7 +47,7 @@ def resolve_reading(
 
 
 def _means_end_of_day(reading: Reading) -> bool:
-    """ "By midnight" and "Friday at midnight" belong to the day that the midnight ends."""
+    """The phrases "by midnight" and "Friday at midnight" mean 23:59 of that day."""
     has_zone = reading.clock is not None and reading.clock.zone is not None
     return not has_zone and (reading.day is not None or reading.lead_in is LeadIn.DUE)
 
@@ -69,11 +69,18 @@ def _choose_half_day(
         return replace(clock, hour=clock.hour % 12 + (24 if reading.day else 0))
     if clock.is_half_day_known:
         return clock
+    if reading.day_part == "evening" and clock.hour == 12:
+        return replace(clock, hour=24)
     if reading.day_part:
         return apply_meridiem(clock, "am" if reading.day_part == "morning" else "pm")
 
     morning, evening = apply_meridiem(clock, "am"), apply_meridiem(clock, "pm")
-    if clock.hour == 12 or not WORD_SETS["evening_words"].isdisjoint(nearby_words):
+    is_last_minute = (clock.hour, clock.minute) == (11, 59)
+    if (
+        clock.hour == 12
+        or is_last_minute
+        or not WORD_SETS["evening_words"].isdisjoint(nearby_words)
+    ):
         return evening
     if clock.hour > LAST_NIGHT_HOUR and not WORD_SETS["morning_words"].isdisjoint(nearby_words):
         return morning

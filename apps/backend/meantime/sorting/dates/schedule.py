@@ -121,10 +121,11 @@ def _build_schedule(sources: Sequence[DatePhrase], now: datetime) -> Schedule:
     nearby_words = [word for source in sources for word in source.nearby_words]
     day, clock_time = resolve_reading(reading, now, nearby_words)
     is_due_by = any(source.role is DateRole.DUE_BY for source in sources)
+    timed_source = next((source for source in sources if source.reading.clock), sources[0])
     return Schedule(
         deadline=build_instant(day, END_OF_DAY if clock_time is None else clock_time, now),
         deadline_date=day if clock_time is None else None,
-        role=DateRole.DUE_BY if is_due_by else sources[0].role,
+        role=DateRole.DUE_BY if is_due_by else timed_source.role,
         is_after_today=day > now.date(),
     )
 
@@ -134,7 +135,7 @@ def _is_valid_start(day: date, schedule: Schedule, now: datetime) -> bool:
 
 
 def _remove_phrases(clause: str, phrases: Sequence[DatePhrase]) -> str:
-    removed = [phrase for phrase in phrases if not (phrase.is_recurring or phrase.is_modifier)]
+    removed = [phrase for phrase in phrases if not phrase.stays_in_title]
     for phrase in sorted(removed, key=lambda phrase: -phrase.start):
         clause = _join_remainders(clause[: phrase.start], clause[phrase.end :])
     return clause.strip()
@@ -146,6 +147,8 @@ def _join_remainders(before: str, after: str) -> str:
     if before.endswith(("(", "[")) and after.startswith((")", "]")):
         before, after = before[:-1], after[1:].lstrip()
     before = before.rstrip(SEPARATORS)
+    if not after.strip(SEPARATORS + ".!"):
+        before = before.removesuffix(" is").removesuffix(" are")
     if not before:
         return after.lstrip(SEPARATORS + ".")
     if not after.strip(SEPARATORS):

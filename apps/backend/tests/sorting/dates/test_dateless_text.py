@@ -91,6 +91,8 @@ def test_name_that_contains_a_date_word_is_no_date(clause):
         "run 5k",
         "buy 2 by 4",
         "taxes for 2015",
+        "retire by 2030",
+        "compare prices at 3 shops",
         "set the oven on 5",
         "run a 5k in 30 minutes",
         "book a table for 4",

@@ -22,6 +22,9 @@ def read_deadline_under_heading(clause, heading_text):
         ("put the wash on tonight", "put the wash on"),
         ("stop by tomorrow", "stop by"),
         ("movie night Friday", "movie night"),
+        ("parents evening tomorrow", "parents evening"),
+        ("Mum's birthday is on Friday", "Mum's birthday"),
+        ("conference 3-5 March", "conference 3-5 March"),
         ("dentist Tuesday, no wait, Wednesday", "dentist"),
         ("tomorrow call Sam at 3", "call Sam"),
         ("bins out every Tuesday", "bins out every Tuesday"),
@@ -98,6 +101,7 @@ def test_deadline_is_past_when_the_text_says_so(clause, expected):
         ("call Sam Tuesday at 3", "2027-01-12"),
         ("call Sam from Tuesday", "2027-01-12"),
         ("call Sam after Monday", "2027-01-12"),
+        ("wait until Tuesday to call Sam", "2027-01-12"),
         ("chase the refund after the 15th", "2027-01-16"),
     ],
 )

@@ -75,6 +75,10 @@ def test_spoken_time_is_read(phrase, expected):
         ("9.30 tomorrow", "2027-01-11 09:30"),
         ("tomorrow morning at half nine", "2027-01-11 09:30"),
         ("thurs 7pm", "2027-01-14 19:00"),
+        ("tomorrow at 17", "2027-01-11 17:00"),
+        ("0715 tomorrow", "2027-01-11 07:15"),
+        ("2 this afternoon", "2027-01-10 14:00"),
+        ("due Friday 11:59", "2027-01-15 23:59"),
         ("tonight at 1", "2027-01-11 01:00"),
         ("Sunday 9am", "2027-01-17 09:00"),
         ("in 2 weeks at 9am", "2027-01-24 09:00"),
@@ -123,6 +127,7 @@ def test_stated_zone_is_converted_to_the_users(phrase, expected):
         ("call Sam tomorrow at 6", "2027-01-11 18:00"),
         ("set the alarm tomorrow at 6", "2027-01-11 06:00"),
         ("call Sam at 8", "2027-01-10 20:00"),
+        ("pick up the kids at 3 laundry after", "2027-01-10 15:00"),
         ("call Sam at 11", "2027-01-10 11:00"),
     ],
 )

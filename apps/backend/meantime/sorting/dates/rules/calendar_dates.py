@@ -58,7 +58,6 @@ rules.define_aliases("year_suffix", ",|of|in|-|/? {year}")
     "calendar_date",
     "{month} the|-|/? {day_number} {year_suffix}?",
     "{month} , {day_number} , {year}",
-    "{month} the? {day_number} -|to|through|thru|until|& #number|#ordinal {year_suffix}?",
 )
 def read_month_and_day(context: Context, month: int, day: int, year: int | None) -> Reading | None:
     if year is not None:
@@ -73,10 +72,35 @@ def read_month_and_day(context: Context, month: int, day: int, year: int | None)
     "the? {day_number} day? of|-|/? {month} {year_suffix}?",
     "the? {day_number} day in {month} {year_suffix}?",
     "{day_number} .|, {month} ,|.? {year}",
-    "the? {day_number} -|to|through|until|& the? #number|#ordinal of? {month} {year_suffix}?",
 )
 def read_day_and_month(context: Context, day: int, month: int, year: int | None) -> Reading | None:
     return read_month_and_day(context, month, day, year)
+
+
+rules.define_aliases("last_day_number", "-|to|through|thru|until|& the? {day_number}")
+
+
+@rules.define("calendar_date", "{month} the? {day_number} {last_day_number} {year_suffix}?")
+def read_month_and_days(
+    context: Context, month: int, first_day: int, last_day: int, year: int | None
+) -> Reading | None:
+    reading = read_month_and_day(context, month, first_day, year)
+    return replace(reading, has_several_days=True) if reading and first_day < last_day else None
+
+
+@rules.define("calendar_date", "the? {day_number} {last_day_number} of? {month} {year_suffix}?")
+def read_days_and_month(
+    context: Context, first_day: int, last_day: int, month: int, year: int | None
+) -> Reading | None:
+    return read_month_and_days(context, month, first_day, last_day, year)
+
+
+@rules.define("calendar_date", "{day_number} {month} {#number}")
+def read_date_with_near_year(context: Context, day: int, month: int, year: Token) -> Reading | None:
+    """Read "5 June 27" where the last number is this year or the next."""
+    if _expand_year(year.value) - context.today.year not in (0, 1):
+        return None
+    return _require(read_date_with_short_year(context, day, month, year), Evidence.BOUNDARY)
 
 
 @rules.define("calendar_date", "{month} , {#ordinal} {year_suffix}?")

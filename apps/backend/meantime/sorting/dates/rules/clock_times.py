@@ -13,6 +13,7 @@ rules = RuleSet()
 
 MAX_UTC_OFFSET_HOURS = 14
 MAX_USUAL_DURATION_HOURS = 6
+NEAR_YEAR_DISTANCE = 15
 
 
 def _build_time(hour: int, minute: int, evidence: Evidence, *, is_24_hour: bool) -> Reading | None:
@@ -52,12 +53,12 @@ def read_dotted_time(context: Context, token: Token) -> Reading | None:
 def read_compact_time(context: Context, token: Token) -> Reading | None:
     """Read "930" and "1430", but not a number that is more likely a year or an amount."""
     hour, minute = divmod(token.value, 100)
-    is_near_year = abs(token.value - context.today.year) <= 5 and minute % 15 != 0
+    is_near_year = abs(token.value - context.today.year) <= NEAR_YEAR_DISTANCE
     if token.is_spelled or len(token.text) < 3 or is_near_year:
         return None
-    return _build_time(
-        hour, minute, Evidence.LEAD_IN, is_24_hour=len(token.text) == 4 and hour < 10
-    )
+    has_leading_zero = len(token.text) == 4 and hour < 10
+    evidence = Evidence.ISOLATION if has_leading_zero else Evidence.LEAD_IN
+    return _build_time(hour, minute, evidence, is_24_hour=has_leading_zero)
 
 
 @rules.define("spoken_minutes", "{#number}")

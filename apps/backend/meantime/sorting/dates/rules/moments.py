@@ -3,9 +3,9 @@
 from dataclasses import replace
 
 from meantime.sorting.dates.grammar import RuleSet
-from meantime.sorting.dates.reading import Context, Evidence, LeadIn, Reading
+from meantime.sorting.dates.reading import Clock, Context, Evidence, LeadIn, Reading
 from meantime.sorting.dates.rules.calendar_dates import read_day_of_month
-from meantime.sorting.dates.rules.relative_days import ONE_DAY, read_weekday
+from meantime.sorting.dates.rules.relative_days import ONE_DAY, ONE_WEEK, read_weekday
 from meantime.sorting.dates.tokens import Token
 
 rules = RuleSet()
@@ -56,7 +56,7 @@ rules.define_constants(
 rules.define_aliases("any_day", "{day}", "{recurring_day}")
 rules.define_aliases("day_with_part", "{any_day}")
 rules.define_aliases("part_suffix", ",|in|at? the? {day_part}")
-rules.define_constants("half_day", {"am": "morning", "pm": "afternoon"})
+rules.define_constants("half_day", {"am": "morning", "pm": "afternoon", "eve": "evening"})
 
 
 @rules.define("day_with_part", "{any_day} {part_suffix}", "{relative_day} {half_day}")
@@ -65,10 +65,15 @@ def read_day_and_part(context: Context, day: Reading, day_part: str) -> Reading:
     return replace(day, day_part=day_part, evidence=evidence)
 
 
-@rules.define("day_with_part", "in|on? the {day_part} of|on? {day}", "{day_part} of|on? {day}")
+@rules.define("day_with_part", "in|on? the {day_part} of|on? {day}", "{day_part} of {day}")
+def read_part_of_day(context: Context, day_part: str, day: Reading) -> Reading:
+    return replace(day, day_part=day_part)
+
+
+@rules.define("day_with_part", "{day_part} on? {day}")
 def read_part_and_day(context: Context, day_part: str, day: Reading) -> Reading | None:
-    # "Movie night Friday" keeps its noun.
-    return None if day_part == "night" else replace(day, day_part=day_part)
+    # "Movie night Friday" and "parents' evening on Monday" keep their nouns.
+    return None if day_part in ("night", "evening") else replace(day, day_part=day_part)
 
 
 @rules.define("day_with_part", "{end_of_day} ,|on? {day}?")
@@ -88,8 +93,16 @@ def read_end_of_named_day(context: Context, day: Reading) -> Reading:
     return replace(day, lead_in=LeadIn.DUE)
 
 
-@rules.define("day_with_part", "first thing in the morning", "first thing")
-def read_first_thing(context: Context) -> Reading:
+@rules.define("first_thing", "{#ordinal} thing", "{#ordinal} thing in the morning")
+def read_first_thing(context: Context, ordinal: Token) -> str | None:
+    return "morning" if ordinal.value == 1 else None
+
+
+rules.define_aliases("day_part", "{first_thing}")
+
+
+@rules.define("day_with_part", "{first_thing}")
+def read_first_thing_alone(context: Context, _: str) -> Reading:
     return replace(read_next_morning(context), evidence=Evidence.BOUNDARY)
 
 
@@ -115,23 +128,55 @@ def read_day_and_time(
     return replace(moment, lead_in=LeadIn.DUE) if lead_in == LeadIn.DUE else moment
 
 
+@rules.define("moment", "{day_with_part} at {#number}")
+def read_day_and_late_hour(context: Context, day: Reading, hour: Token) -> Reading | None:
+    """Read "tomorrow at 17". Without its day such a number is too often an amount."""
+    if day.clock or not 13 <= hour.value <= 23:
+        return None
+    return replace(day, clock=Clock(hour.value), evidence=Evidence.BOUNDARY)
+
+
+@rules.define("moment", "this|same time {day}")
+def read_same_time_on_day(context: Context, day: Reading) -> Reading | None:
+    return (
+        None if day.is_period else replace(day, clock=Clock(context.now.hour, context.now.minute))
+    )
+
+
+@rules.define("moment", "this|same time {week_offset}")
+def read_same_day_of_week(context: Context, week_offset: int) -> Reading:
+    return Reading(context.today + week_offset * ONE_WEEK)
+
+
 @rules.define("moment", "{time} ,|-? on|of? {day_with_part}")
 def read_time_and_day(context: Context, time: Reading, day: Reading) -> Reading | None:
     if day.clock or day.evidence is Evidence.LEAD_IN:
         return None
     # "8 tonight" is a time, while "buy 2 tomorrow" is a count.
-    fits_day_part = day.day_part is not None and time.clock is not None and time.clock.hour >= 5
+    fits_day_part = (
+        day.day_part is not None
+        and time.clock is not None
+        and (time.clock.hour >= 5 or day.day_part == "afternoon")
+    )
     needs_lead_in = time.evidence is Evidence.LEAD_IN and not fits_day_part
     evidence = Evidence.LEAD_IN if needs_lead_in else min(day.evidence, Evidence.BOUNDARY)
     return replace(time, evidence=evidence).fill_from(day)
 
 
-@rules.define("moment", "from? {day} -|to|through|thru|until|or|/ {day}", "between {day} and {day}")
+@rules.define("moment", "from? {day} -|to|through|thru|until {day}", "between {day} and {day}")
 def read_day_range(context: Context, first: Reading, last: Reading) -> Reading | None:
-    """A range or a choice of days is read as its first day."""
+    """A range of days is read as its first day."""
     if first.day is None or last.day is None:
         return None
-    return replace(first, evidence=min(first.evidence, last.evidence))
+    return replace(first, evidence=min(first.evidence, last.evidence), has_several_days=True)
+
+
+@rules.define("moment", "{day} or|/ on? {day}")
+def read_day_choice(context: Context, first: Reading, second: Reading) -> Reading | None:
+    """A choice of days is read as the sooner one."""
+    if first.day and second.day and second.day < first.day:
+        return read_day_range(context, second, first)
+    return read_day_range(context, first, second)
 
 
 @rules.define("moment", "{day_with_part} ,? not on? {day}")

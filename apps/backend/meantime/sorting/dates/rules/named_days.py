@@ -32,7 +32,7 @@ class Holiday(BaseModel, extra="forbid"):
 
     def list_days(self, year: int) -> list[date]:
         if self.country:
-            return _get_calendar(self.country, year).get_named(self.name, lookup="startswith")
+            return list(_look_up_days(self.country, self.name, year))
         if self.easter:
             day = easter(year, EASTER_WESTERN if self.easter == "western" else EASTER_ORTHODOX)
         elif self.weekday is not None:
@@ -42,12 +42,13 @@ class Holiday(BaseModel, extra="forbid"):
         return [day + timedelta(days=self.offset)]
 
 
-@lru_cache(maxsize=256)
-def _get_calendar(country: str, year: int) -> holidays.HolidayBase:
+@lru_cache(maxsize=1_024)
+def _look_up_days(country: str, name: str, year: int) -> tuple[date, ...]:
     categories = holidays.country_holidays(country).supported_categories
-    return holidays.country_holidays(
+    calendar = holidays.country_holidays(
         country, years=year, observed=False, language="en_US", categories=categories
     )
+    return tuple(calendar.get_named(name, lookup="startswith"))
 
 
 rules.define_constants(

@@ -1,7 +1,8 @@
 """Symbol `day`, which adds days counted from others: "in 2 weeks", "a week on Friday"."""
 
-from dataclasses import astuple, dataclass, replace
+from dataclasses import replace
 from datetime import UTC, date, timedelta
+from typing import NamedTuple
 
 from dateutil.relativedelta import relativedelta
 
@@ -24,8 +25,7 @@ DAYS_PER_PARTIAL_MONTH = 30
 MAX_MONTH_COUNT = 1200
 
 
-@dataclass(frozen=True)
-class Duration:
+class Duration(NamedTuple):
     months: int = 0
     days: int = 0
     business_days: int = 0
@@ -81,6 +81,12 @@ def read_duration_and_half(context: Context, amount: float, unit: str) -> Durati
     return read_duration(context, amount + 0.5, unit)
 
 
+@rules.define("single_duration", "a|an {unit} or {#number}")
+def read_duration_or_more(context: Context, unit: str, amount: Token) -> Duration | None:
+    """Read "a week or two" as its upper bound."""
+    return read_duration(context, amount.value, unit)
+
+
 rules.define_aliases("duration", "{single_duration}")
 
 
@@ -89,8 +95,7 @@ rules.define_aliases("further_duration", ",? and? {single_duration}")
 
 @rules.define("duration", "{single_duration} {further_duration} {further_duration}?")
 def add_durations(context: Context, *durations: Duration | None) -> Duration:
-    fields = zip(*(astuple(duration) for duration in durations if duration), strict=True)
-    return Duration(*map(sum, fields))
+    return Duration(*map(sum, zip(*filter(None, durations), strict=True)))
 
 
 rules.define_aliases(

@@ -124,7 +124,12 @@ def read_midweek(context: Context) -> Reading:
     return Reading(get_next_weekday(context.today, 2), evidence=Evidence.BOUNDARY, is_period=True)
 
 
-@rules.define("relative_day", "this coming? weekend", "over|during|at|on|by|before the weekend")
+@rules.define(
+    "relative_day",
+    "this coming? weekend",
+    "this|the coming|upcoming weekend",
+    "over|during|at|on|by|before the weekend",
+)
 def read_this_weekend(context: Context) -> Reading:
     return Reading(get_next_weekday(context.today, SUNDAY), is_period=True)
 
