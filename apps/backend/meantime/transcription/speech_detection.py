@@ -17,8 +17,9 @@ MAX_SEGMENT_FRAMES = round(12 / FRAME_SECONDS)
 PADDING_FRAMES = MIN_PAUSE_FRAMES // 2
 
 NOISE_FLOOR_PERCENTILE = 5
-MIN_SPEECH_RMS = 30.0
-MIN_SPEECH_TO_NOISE_RATIO = 2.0
+SPEECH_BAND_HZ = (250, 5_000)
+MIN_SPEECH_RMS = 15.0
+MIN_SPEECH_TO_NOISE_RATIO = 1.5
 NORMALIZED_PEAK = 16_000
 
 
@@ -35,7 +36,7 @@ def find_speech_segments(pcm: bytes) -> list[SpeechSegment]:
     if frame_count < MIN_SPEECH_FRAMES:
         return []
     frames = samples[: frame_count * FRAME_SAMPLES].reshape(frame_count, FRAME_SAMPLES)
-    levels = frames.std(axis=1, dtype=np.float64)
+    levels = _measure_levels(frames)
     frames = _normalize_volume(frames)
 
     spans = [
@@ -51,6 +52,16 @@ def find_speech_segments(pcm: bytes) -> list[SpeechSegment]:
         stop = min(span.stop + PADDING_FRAMES, next_start)
         segments.append(SpeechSegment(frames[start:stop].tobytes(), pause_before * FRAME_SECONDS))
     return segments
+
+
+def _measure_levels(frames: NDArray[np.int16]) -> NDArray[np.float64]:
+    """Return each frame's RMS within the speech band, which excludes traffic and wind rumble."""
+    window = np.hanning(FRAME_SAMPLES)
+    frequencies = np.fft.rfftfreq(FRAME_SAMPLES, d=1 / SAMPLE_RATE)
+    is_in_band = (frequencies >= SPEECH_BAND_HZ[0]) & (frequencies <= SPEECH_BAND_HZ[1])
+    power = np.abs(np.fft.rfft(frames * window)[:, is_in_band]) ** 2
+    levels: NDArray[np.float64] = np.sqrt(2 * power.sum(axis=1) / (FRAME_SAMPLES * window @ window))
+    return levels
 
 
 def _normalize_volume(frames: NDArray[np.int16]) -> NDArray[np.int16]:
