@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from pocketsphinx import Vad
 
@@ -18,6 +19,7 @@ PADDING_FRAMES = MIN_PAUSE_FRAMES // 2
 
 NOISE_FLOOR_PERCENTILE = 5
 SPEECH_BAND_HZ = (250, 5_000)
+SMOOTHING_FRAMES = 5
 MIN_SPEECH_RMS = 15.0
 MIN_SPEECH_TO_NOISE_RATIO = 1.5
 NORMALIZED_PEAK = 16_000
@@ -60,8 +62,11 @@ def _measure_levels(frames: NDArray[np.int16]) -> NDArray[np.float64]:
     frequencies = np.fft.rfftfreq(FRAME_SAMPLES, d=1 / SAMPLE_RATE)
     is_in_band = (frequencies >= SPEECH_BAND_HZ[0]) & (frequencies <= SPEECH_BAND_HZ[1])
     power = np.abs(np.fft.rfft(frames * window)[:, is_in_band]) ** 2
-    levels: NDArray[np.float64] = np.sqrt(2 * power.sum(axis=1) / (FRAME_SAMPLES * window @ window))
-    return levels
+    levels = np.sqrt(2 * power.sum(axis=1) / (FRAME_SAMPLES * window @ window))
+    # A running median evens out noise without lengthening a click.
+    padded = np.pad(levels, SMOOTHING_FRAMES // 2, mode="edge")
+    smoothed: NDArray[np.float64] = np.median(sliding_window_view(padded, SMOOTHING_FRAMES), axis=1)
+    return smoothed
 
 
 def _normalize_volume(frames: NDArray[np.int16]) -> NDArray[np.int16]:

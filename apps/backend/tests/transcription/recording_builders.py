@@ -28,6 +28,13 @@ def build_noise(seconds, level):
     return samples.astype(np.int16).tobytes()
 
 
+def add_rumble(pcm):
+    """Mix in a 60 Hz hum that is louder than the speech."""
+    samples = np.frombuffer(pcm, dtype=np.int16)
+    hum = 12_000 * np.sin(2 * np.pi * 60 * np.arange(len(samples)) / SAMPLE_RATE)
+    return (samples / 2 + hum).astype(np.int16).tobytes()
+
+
 def encode_audio(pcm, container_format, codec, **options):
     samples = np.frombuffer(pcm, dtype=np.int16).reshape(1, -1)
     frame = av.AudioFrame.from_ndarray(samples, format="s16", layout="mono")

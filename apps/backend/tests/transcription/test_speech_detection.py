@@ -3,7 +3,12 @@ import pytest
 
 from meantime.transcription.audio import BYTES_PER_SECOND
 from meantime.transcription.speech_detection import find_speech_segments
-from tests.transcription.recording_builders import build_noise, build_silence, read_speech_pcm
+from tests.transcription.recording_builders import (
+    add_rumble,
+    build_noise,
+    build_silence,
+    read_speech_pcm,
+)
 
 
 @pytest.mark.parametrize(
@@ -30,6 +35,10 @@ def test_finds_a_quiet_speaker():
     quiet_samples = np.frombuffer(read_speech_pcm(), dtype=np.int16) // 30
 
     assert len(find_speech_segments(quiet_samples.tobytes())) == 2
+
+
+def test_finds_speech_under_a_louder_rumble():
+    assert len(find_speech_segments(add_rumble(read_speech_pcm()))) == 2
 
 
 def test_cuts_unbroken_speech_into_segments_of_at_most_twelve_seconds():
