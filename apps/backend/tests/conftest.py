@@ -1,5 +1,7 @@
 """Fixtures of the API tests. Each test run has a database of its own, emptied between tests."""
 
+from datetime import timedelta
+
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
@@ -8,6 +10,8 @@ from dev.database import create_temporary_database
 from dev.fakes import FixedSorter, PrintingMailer
 from dev.routes import create_dev_router
 from meantime.app import create_app
+from meantime.captures.pending import sort_pending_captures
+from meantime.jobs import delete_expired_data
 from meantime.planning.built_in import BuiltInPlanner
 from meantime.services import Services
 from meantime.settings import Settings
@@ -76,3 +80,20 @@ def account(client):
 @pytest.fixture
 def other_account(client):
     return Account.create(client)
+
+
+@pytest.fixture
+def run_sorting_job(client, sorter):
+    """A function that runs the worker's sorting job once."""
+    session_factory = client.app.state.context.session_factory
+    lease_duration = timedelta(minutes=1)
+    return lambda: client.portal.call(
+        sort_pending_captures, session_factory, sorter, lease_duration
+    )
+
+
+@pytest.fixture
+def run_cleanup_job(client):
+    """A function that runs the worker's cleanup job once."""
+    session_factory = client.app.state.context.session_factory
+    return lambda: client.portal.call(delete_expired_data, session_factory)

@@ -33,7 +33,8 @@ async def purge_deleted_records(session: AsyncSession) -> None:
             for model in _DELETABLE_MODELS
         )
     )
-    for user_id in (await session.scalars(owners)).all():
+    connection = await session.connection()
+    for user_id in (await connection.scalars(owners)).all():
         try:
             await lock_user(session, user_id)
         except ApiError:

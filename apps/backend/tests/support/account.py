@@ -69,3 +69,11 @@ class Account:
         code = extract_code(mailer.sent_mails[-1].text)
         response = self.post("/auth/link/confirm", json={"code": code})
         return Account.from_response(self.client, response)
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def sign_in(client, email, password=PASSWORD):
+    return client.post("/auth/sign-in", json={"email": email, "password": password})

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.account import get_error
 from tests.support.records import (
     build_capture,
     build_category,
@@ -141,7 +142,7 @@ def test_push_of_1001_records_is_refused(account):
 
     response = account.post("/sync/push", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 def test_pick_event_cannot_be_changed(account):
