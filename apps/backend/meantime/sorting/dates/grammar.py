@@ -14,6 +14,7 @@ reject it. No symbol may refer to itself, directly or indirectly. A match theref
 length, and parsing takes time linear in the number of tokens.
 """
 
+from collections import defaultdict
 from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import NamedTuple, TypeVar
@@ -132,14 +133,14 @@ class Parser:
         self._tokens = tokens
         self._keys = [*(token.key for token in tokens), "", ""]
         self._context = context
-        self._matches: dict[tuple[str, int], Sequence[Match]] = {}
+        self._matches_by_index: dict[int, dict[str, Sequence[Match]]] = defaultdict(dict)
 
     def match_symbol(self, symbol: str, index: int) -> Sequence[Match]:
         """Return every match of `symbol` that starts at token `index`, in the order of rules."""
-        matches = self._matches.get((symbol, index))
-        if matches is None:
-            matches = self._matches[symbol, index] = self._find_matches(symbol, index)
-        return matches
+        matches_by_symbol = self._matches_by_index[index]
+        if symbol not in matches_by_symbol:
+            matches_by_symbol[symbol] = self._find_matches(symbol, index)
+        return matches_by_symbol[symbol]
 
     def _find_matches(self, symbol: str, index: int) -> Sequence[Match]:
         key = self._keys[index]
@@ -151,7 +152,7 @@ class Parser:
                 value = rule.action(self._context, *values)
                 if value is not None and (end_index, value) not in matches:
                     matches.append(Match(end_index, value))
-        return matches
+        return matches or ()
 
     def _match_elements(
         self, elements: Sequence[Element], start_index: int

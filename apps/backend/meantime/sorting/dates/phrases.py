@@ -35,7 +35,7 @@ class DatePhrase:
     role: DateRole
     is_recurring: bool
     is_modifier: bool
-    """The phrase describes a noun ("Friday's meeting"), so it also stays in the title."""
+    """The phrase is part of what the task is about: "Friday's meeting"."""
     stays_in_title: bool
     """The deadline cannot replace the phrase: "every Tuesday", "3-5 March", "wait until May 1"."""
     reading: Reading

@@ -100,13 +100,18 @@ def _is_narrated(candidate: Candidate) -> bool:
 def _is_label(candidate: Candidate) -> bool:
     """Recognize "swap my Saturday shift", as opposed to "prepare for my Saturday shift"."""
     is_bare_weekday = len(candidate.own_tokens) == 1 and candidate.first_key in TERMS["weekday"]
-    is_described_noun = is_bare_weekday and candidate.next_key != "'s" and is_modifier(candidate)
-    return is_described_noun and not is_preparation(candidate)
+    is_described_noun = (
+        is_bare_weekday and candidate.next_key != "'s" and not _is_at_boundary(candidate)
+    )
+    is_owned = candidate.previous_key in WORD_SETS["determiners"]
+    return is_described_noun and is_owned and not is_preparation(candidate)
 
 
 def is_modifier(candidate: Candidate) -> bool:
-    """Whether the date describes the following noun: "Friday's meeting", "the 3pm train"."""
+    """Whether the date is part of what the task is about: "Friday's meeting", "keep Friday free"."""
     if candidate.next_key == "'s":
+        return True
+    if candidate.previous_key in WORD_SETS["topic_words"] and candidate.reading.lead_in is None:
         return True
     return candidate.previous_key in WORD_SETS["determiners"] and not _is_at_boundary(candidate)
 

@@ -5,6 +5,7 @@ import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from functools import lru_cache
+from itertools import groupby
 
 from rapidfuzz.distance import OSA
 
@@ -16,6 +17,7 @@ OPAQUE = "#opaque"
 """A link, price, version, phone number or other code. No rule matches it."""
 
 MAX_CHUNK_LENGTH = 60
+MAX_NUMBER_RUN_LENGTH = 5
 CHUNK = re.compile(r"\S+|\n")
 ADDRESS = re.compile(r"://|^www\.|\w@[a-z][\w-]*\.|\w\.(?:com|org|net|io|pdf|docx?|xlsx?)\b", re.I)
 PIECE = re.compile(
@@ -65,7 +67,7 @@ def tokenize_text(text: str) -> list[Token]:
     for chunk in CHUNK.finditer(text):
         for token in _split_chunk(text, chunk):
             _append_token(tokens, token, text)
-    return _absorb_abbreviation_dots(tokens)
+    return _absorb_abbreviation_dots(_mask_number_runs(tokens))
 
 
 def _split_chunk(text: str, chunk: re.Match[str]) -> Iterator[Token]:
@@ -153,6 +155,17 @@ def _is_code(first: Token, second: Token) -> bool:
     if first.numbers:
         return second.key not in WORD_SETS["number_suffixes"] | WORD_SETS["calendar_names"]
     return first.key not in WORD_SETS["number_prefixes"] | WORD_SETS["calendar_names"]
+
+
+def _mask_number_runs(tokens: list[Token]) -> list[Token]:
+    """Replace more consecutive numbers than any date has, as in a dictated phone number."""
+    result: list[Token] = []
+    for is_numeric, group in groupby(tokens, key=lambda token: bool(token.numbers)):
+        run = list(group)
+        if is_numeric and len(run) > MAX_NUMBER_RUN_LENGTH:
+            run = [Token(OPAQUE, token.text, token.start, token.end) for token in run]
+        result += run
+    return result
 
 
 def _absorb_abbreviation_dots(tokens: list[Token]) -> list[Token]:

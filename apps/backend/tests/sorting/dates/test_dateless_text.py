@@ -30,6 +30,8 @@ from tests.sorting.dates.clauses import NOW
         "pack for the weekend trip",
         "fix the first thing on the list",
         "buy night cream",
+        "update the BOM",
+        "write the month end checklist",
         "buy an ice cream sundae",
     ],
 )
@@ -78,6 +80,7 @@ def test_name_that_contains_a_date_word_is_no_date(clause):
         "upgrade to 3.11",
         "install version 2.10.12",
         "call 555-1234",
+        "call Sam at five five five one two three four",
         "call Sam at 020 7946 0958",
         "call Sam on 07700 900123",
         "open https://example.com/2027/03/04",

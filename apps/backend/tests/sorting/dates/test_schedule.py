@@ -21,6 +21,7 @@ def read_deadline_under_heading(clause, heading_text):
         ("by 3 p.m. today, pay rent", "pay rent"),
         ("put the wash on tonight", "put the wash on"),
         ("stop by tomorrow", "stop by"),
+        ("ask Jo about Saturday", "ask Jo about Saturday"),
         ("movie night Friday", "movie night"),
         ("parents evening tomorrow", "parents evening"),
         ("Mum's birthday is on Friday", "Mum's birthday"),

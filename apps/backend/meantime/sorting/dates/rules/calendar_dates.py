@@ -297,7 +297,7 @@ def read_month_end(context: Context, months: Months) -> Reading | None:
 
 @rules.define("calendar_date", "the? end -? of? -? month", "the? eom", "month 's|-? end")
 def read_current_month_end(context: Context) -> Reading:
-    return Reading(get_month_end(context.today), is_period=True)
+    return Reading(get_month_end(context.today), evidence=Evidence.BOUNDARY, is_period=True)
 
 
 @rules.define("calendar_date", "the? start|beginning of {months}")
@@ -307,7 +307,7 @@ def read_month_start(context: Context, months: Months) -> Reading | None:
 
 @rules.define("calendar_date", "the? bom", "the? start|beginning of month")
 def read_next_month_start(context: Context) -> Reading | None:
-    return read_month_start(context, _list_nearby_months(context))
+    return _require(read_month_start(context, _list_nearby_months(context)), Evidence.ISOLATION)
 
 
 @rules.define("calendar_date", "mid -? {months}", "the? middle of {months}")
