@@ -9,8 +9,17 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Index, PrimaryKeyConstraint, String, UniqueConstraint, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import (
+    Column,
+    ColumnElement,
+    Computed,
+    Index,
+    PrimaryKeyConstraint,
+    String,
+    UniqueConstraint,
+    text,
+)
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlmodel import Field, SQLModel, col
 
 from meantime.fields import Energy, ItemKind, ItemStatus
@@ -84,6 +93,10 @@ class ItemRow(StoredRow, schemas.ItemInput, table=True):
     deadline: datetime | None = None
     deadline_date: calendar_date | None = None
     postponed_until: calendar_date | None = None
+    title_stems: str | None = Field(
+        default=None, sa_column=Column(TSVECTOR, Computed("to_tsvector('english', title)"))
+    )
+    """Finds the saved items that resemble a capture."""
 
 
 class NextStepRow(StoredRow, schemas.NextStepInput, table=True):

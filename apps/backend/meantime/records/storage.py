@@ -109,15 +109,13 @@ async def _upsert_rows(
 ) -> None:
     """Send all rows as one JSON parameter, which is far faster than one statement per row."""
     table = get_table(model)
+    columns = [column(c.name, c.type) for c in table.c if c.computed is None]
+    names = [c.name for c in columns]
     source = (
         func.json_to_recordset(cast(literal(to_json(rows).decode(), Text), JSON))
-        .table_valued(*(column(target.name, target.type) for target in table.c))
+        .table_valued(*columns)
         .render_derived(with_types=True)
     )
-    statement = insert(table).from_select(table.c.keys(), source.select())
-    await session.exec(
-        statement.on_conflict_do_update(
-            constraint=table.primary_key,
-            set_={new.name: new for new in statement.excluded if not table.c[new.name].primary_key},
-        )
-    )
+    statement = insert(table).from_select(names, source.select())
+    new_values = {name: statement.excluded[name] for name in names if not table.c[name].primary_key}
+    await session.exec(statement.on_conflict_do_update(table.primary_key, set_=new_values))

@@ -141,6 +141,14 @@ def upgrade() -> None:
         sa.Column("postponed_until", sa.Date(), nullable=True),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("stored_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "title_stems",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('english', title)",
+            ),
+            nullable=True,
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id"),
     )
