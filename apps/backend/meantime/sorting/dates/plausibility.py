@@ -108,7 +108,7 @@ def _is_label(candidate: Candidate) -> bool:
 
 
 def is_modifier(candidate: Candidate) -> bool:
-    """Whether the date is part of what the task is about: "Friday's meeting", "keep Friday free"."""
+    """Whether the date is the task's topic: "Friday's meeting", "keep Friday free"."""
     if candidate.next_key == "'s":
         return True
     if candidate.previous_key in WORD_SETS["topic_words"] and candidate.reading.lead_in is None:

@@ -5,7 +5,9 @@ from meantime.sorting.dates.rules import (
     calendar_dates,
     clock_times,
     moments,
+    month_parts,
     named_days,
+    numeric_dates,
     offsets,
     relative_days,
 )
@@ -16,7 +18,16 @@ def _build_grammar() -> Grammar:
     term_rules = RuleSet()
     for symbol, values_by_pattern in TERMS.items():
         term_rules.define_constants(symbol, values_by_pattern)
-    layers = (calendar_dates, relative_days, named_days, offsets, clock_times, moments)
+    layers = (
+        calendar_dates,
+        numeric_dates,
+        month_parts,
+        relative_days,
+        named_days,
+        offsets,
+        clock_times,
+        moments,
+    )
     return Grammar([term_rules, *(layer.rules for layer in layers)])
 
 
