@@ -13,24 +13,8 @@ from meantime.sorting.contract import (
     SuggestedStep,
 )
 from meantime.sorting.language_model import SORT_PROMPT, LanguageModelSorter, SortReply
+from tests.language_model.replies import build_item_reply
 from tests.sorting.dates.clauses import NOW
-
-
-def build_item_reply(**overrides):
-    return {
-        "title": "Email the landlord",
-        "notes": None,
-        "kind": "task",
-        "priority": 2,
-        "energy": "low",
-        "estimated_minutes": 10,
-        "date_phrase": None,
-        "is_appointment": False,
-        "category": None,
-        "place": None,
-        "parent_number": None,
-        "steps": [{"text": "Write the email", "minutes": 10}],
-    } | overrides
 
 
 def sort_capture(stub, text="email the landlord", timeout_seconds=30, **input_fields):

@@ -1,6 +1,5 @@
 """Symbol `calendar_date` in digits only: "3/4", "2027-03-04", "15.03"."""
 
-
 from meantime.sorting.dates.grammar import RuleSet
 from meantime.sorting.dates.reading import Context, Evidence, Reading
 from meantime.sorting.dates.rules.calendar_dates import (
