@@ -16,16 +16,17 @@ _NORMAL_PRIORITY = 3
 _TASK_BIAS = 0.3
 _DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
 
-_MIN_LOW_ENERGY_PROBABILITY = 0.5
-_MIN_HIGH_ENERGY_PROBABILITY = 0.5
+_MIN_LOW_ENERGY_PROBABILITY = 0.42
+_MIN_HIGH_ENERGY_PROBABILITY = 0.45
 _MIN_HIGH_PRIORITY_PROBABILITY = 0.45
-_MIN_LOWEST_PRIORITY_PROBABILITY = 0.65
+_MIN_LOWEST_PRIORITY_PROBABILITY = 0.55
+_IMMINENT_DEADLINE_DAYS = 3
 _NEAR_DEADLINE_DAYS = 31
 
 # Work that leads up to its date, and so can be done on any earlier day.
 _PREPARATORY_ACTIONS = frozenset(
     {"book", "buy", "cancel", "compose", "finish", "fix", "form", "learn", "order", "pack", "pay"}
-    | {"plan", "prepare", "renew", "research", "return", "review", "send", "study"}
+    | {"plan", "prepare", "renew", "research", "return", "review", "send", "study", "submit"}
 )
 _DELIVERABLE_TOPICS = frozenset({"bill", "coursework", "deliverable", "paperwork", "tax"})
 _APPOINTMENT_ACTIONS = frozenset({"attend", "meet"})
@@ -61,7 +62,7 @@ def decide_priority(evidence: Evidence, kind: ItemKind, today: date) -> int:
     remaining_days = (evidence.item.deadline_day - today).days
     if remaining_days <= 0:
         return _HIGH_PRIORITY if priority == LOWEST_PRIORITY else HIGHEST_PRIORITY
-    if remaining_days == 1 and priority == _HIGH_PRIORITY:
+    if remaining_days <= _IMMINENT_DEADLINE_DAYS and priority == _HIGH_PRIORITY:
         return HIGHEST_PRIORITY
     if remaining_days <= _NEAR_DEADLINE_DAYS:
         return max(priority - 1, _HIGH_PRIORITY)

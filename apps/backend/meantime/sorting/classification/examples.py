@@ -33,7 +33,12 @@ def load_term_examples() -> list[Example]:
     examples = []
     for topic in load_topics().values():
         if topic.category != NO_LABEL:
-            labels = {"kind": "task", "category": topic.category, "place": topic.place}
+            labels = {
+                "kind": "task",
+                "category": topic.category,
+                "energy": topic.energy,
+                "place": topic.place,
+            }
             examples += [
                 Example(term, _drop_missing_labels(labels), _TERM_WEIGHT) for term in topic.terms
             ]

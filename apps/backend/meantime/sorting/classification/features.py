@@ -13,6 +13,7 @@ _WORD_WEIGHT = 1.0
 _BIGRAM_WEIGHT = 0.6
 _NGRAM_WEIGHT = 0.7
 _TOPIC_WEIGHT = 0.8
+_ACTION_WEIGHT = 0.8
 _MINOR_WEIGHT = 0.4
 
 
@@ -21,17 +22,20 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
     topics = load_topics()
     action = title.action or "none"
     domains = [topics[topic].category for topic in title.topics]
+    energies = [topics[topic].energy for topic in title.topics]
     places = [topics[topic].place for topic in title.topics]
+    topic_names = [*title.topics, *(["first_name"] if title.has_unknown_name else [])]
     feature_groups = [
         (_WORD_WEIGHT, [f"word:{stem}" for stem in stems]),
         (_BIGRAM_WEIGHT, [f"bigram:{left} {right}" for left, right in pairwise(["^", *stems])]),
         (_NGRAM_WEIGHT, [ngram for word in title.words for ngram in _extract_ngrams(word)]),
-        (_TOPIC_WEIGHT, [f"topic:{topic}" for topic in title.topics]),
+        (_TOPIC_WEIGHT, [f"topic:{topic}" for topic in topic_names]),
         (_MINOR_WEIGHT, [f"first topic:{topic}" for topic in title.topics[:1]]),
         (_MINOR_WEIGHT, [f"domain:{domain}" for domain in domains]),
         (_MINOR_WEIGHT, [f"place:{place}" for place in places]),
-        (_MINOR_WEIGHT, [f"action:{action}"]),
-        (_MINOR_WEIGHT, [f"action topic:{action} {topic}" for topic in title.topics or ["none"]]),
+        (_MINOR_WEIGHT, [f"action energy:{action} {energy}" for energy in energies]),
+        (_ACTION_WEIGHT, [f"action:{action}"]),
+        (_MINOR_WEIGHT, [f"action topic:{action} {topic}" for topic in topic_names or ["none"]]),
         (_MINOR_WEIGHT, [f"action domain:{action} {domain}" for domain in domains]),
         (_MINOR_WEIGHT, [f"later action:{later_action}" for later_action in title.later_actions]),
         (_MINOR_WEIGHT / 2, [f"length:{min(len(stems), _MAX_LENGTH_BUCKET)}"]),

@@ -32,9 +32,10 @@ class Habit:
 class HabitIndex:
     def __init__(self, saved_items: Sequence[SavedItem]) -> None:
         self._saved_items = saved_items
+        self._saved_keywords = [extract_keywords(item.title) for item in saved_items]
         self._indexes_by_keyword: dict[str, list[int]] = defaultdict(list)
-        for index, item in enumerate(saved_items):
-            for keyword in extract_keywords(item.title):
+        for index, keywords in enumerate(self._saved_keywords):
+            for keyword in keywords:
                 self._indexes_by_keyword[keyword].append(index)
 
     def find_habit(self, title: str, parsed_title: ParsedTitle) -> Habit:
@@ -43,8 +44,9 @@ class HabitIndex:
         candidate_indexes = {
             index for keyword in subject for index in self._get_recent_indexes(keyword)
         }
+        keyword_set = set(keywords)
         similarities = {
-            index: self._compute_similarity(keywords, self._saved_items[index].title)
+            index: _compute_similarity(keyword_set, self._saved_keywords[index])
             for index in sorted(candidate_indexes)
         }
         # Of equally similar items `max` returns the first, which is the most recent correction.
@@ -62,12 +64,6 @@ class HabitIndex:
     def _get_recent_indexes(self, keyword: str) -> list[int]:
         return self._indexes_by_keyword.get(keyword, [])[:_MAX_ITEMS_PER_KEYWORD]
 
-    def _compute_similarity(self, keywords: Words, saved_title: str) -> float:
-        """Return the cosine similarity of the two keyword sets."""
-        saved_keywords = extract_keywords(saved_title)
-        shared_count = len(set(keywords).intersection(saved_keywords))
-        return shared_count / sqrt(len(keywords) * len(saved_keywords))
-
     def _find_keyword_category(self, subject: Words) -> UUID | None:
         """Return the category in which the user consistently files a word of `subject`."""
         votes: Counter[UUID] = Counter()
@@ -78,3 +74,8 @@ class HabitIndex:
                 if count >= max(_MIN_KEYWORD_ITEM_COUNT, _MIN_KEYWORD_AGREEMENT * counts.total()):
                     votes[category_id] += count
         return max(votes, key=votes.__getitem__, default=None)
+
+
+def _compute_similarity(keywords: set[str], saved_keywords: Words) -> float:
+    """Return the cosine similarity of two non-empty keyword sets."""
+    return len(keywords.intersection(saved_keywords)) / sqrt(len(keywords) * len(saved_keywords))

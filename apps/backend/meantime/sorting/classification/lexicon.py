@@ -1,5 +1,6 @@
 """The vocabulary: which action a verb expresses, and which topic a noun belongs to."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
@@ -17,12 +18,15 @@ from meantime.sorting.classification.words import (
 
 NO_LABEL = "-"
 
+_CAPITALIZED_AFTER_WORD = re.compile(r"(?<=[a-z] )[A-Z][a-z]{2,}")
+
 
 @dataclass(frozen=True)
 class Topic:
     name: str
     category: str
-    """The default category of a title that is only one of `terms`, or `NO_LABEL`."""
+    """Like `energy` and `place`: the label of a title that is one of `terms`, or `NO_LABEL`."""
+    energy: str
     place: str
     terms: Sequence[str]
 
@@ -36,13 +40,15 @@ class ParsedTitle:
     later_actions: Sequence[str]
     topics: Sequence[str]
     """The topics of the words after the leading verb, in order of appearance."""
+    has_unknown_name: bool
+    """Whether a capitalized word after the first is missing from the vocabulary."""
 
 
 @cache
 def load_topics() -> dict[str, Topic]:
     return {
-        name: Topic(name, category, place, body.split())
-        for (name, category, place), body in read_sections("topics/*.txt")
+        name: Topic(name, category, energy, place, body.split())
+        for (name, category, energy, place), body in read_sections("topics/*.txt")
     }
 
 
@@ -71,6 +77,12 @@ def parse_title(title: str) -> ParsedTitle:
     verbs = _build_action_index().find_matches(stems)
     nouns = _build_topic_index().find_matches(singulars)
 
+    known_indexes = {
+        index for match in verbs + nouns for index in range(match.start_index, match.end_index)
+    }
+    unknown_words = {word for index, word in enumerate(words) if index not in known_indexes}
+    names = split_words(" ".join(_CAPITALIZED_AFTER_WORD.findall(title)))
+
     leading_verb = verbs[0] if verbs and verbs[0].start_index == 0 else None
     if leading_verb and nouns and nouns[0].start_index == 0:
         # "Book club" starts with a noun phrase, "book flights" with a verb.
@@ -85,4 +97,5 @@ def parse_title(title: str) -> ParsedTitle:
         action=leading_verb.labels[0] if leading_verb else None,
         later_actions=[verb.labels[0] for verb in verbs if verb.start_index > 0],
         topics=[topic for noun in nouns for topic in noun.labels],
+        has_unknown_name=not unknown_words.isdisjoint(names),
     )

@@ -12,7 +12,10 @@ from meantime.sorting.classification.model import compute_probabilities, get_bes
 from meantime.sorting.classification.words import PhraseIndex, Words, split_singulars
 from meantime.sorting.contract import NamedRecord
 
-_MIN_PLACE_PROBABILITY = 0.5
+_ANYWHERE_LABEL = "anywhere"
+_MIN_PLACE_PROBABILITY = 0.4
+# The probability that the item needs a different place, which is the costlier mistake.
+_MAX_RIVAL_PROBABILITY = 0.2
 
 # The labels of the places where the user lives and works. Their names are common words, and
 # "bring the charger to work" is done elsewhere, so fewer phrases count as a mention of them.
@@ -103,8 +106,11 @@ class PlaceChooser:
         """Return the user's only place of the type that the item needs."""
         title = evidence.title.parsed
         probabilities = compute_probabilities(evidence.title.scores["place"])
+        del probabilities[_ANYWHERE_LABEL]
         label = get_best_label(probabilities)
-        if probabilities[label] < _MIN_PLACE_PROBABILITY:
+        probability = probabilities.pop(label)
+        rival_probability = sum(probabilities.values())
+        if probability < _MIN_PLACE_PROBABILITY or rival_probability > _MAX_RIVAL_PROBABILITY:
             return None
         if title.action in _REMOTE_ACTIONS and label != "work":
             return None

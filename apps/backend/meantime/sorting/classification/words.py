@@ -4,8 +4,8 @@ import re
 import unicodedata
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
 from functools import lru_cache
+from typing import NamedTuple
 
 import snowballstemmer
 
@@ -29,6 +29,7 @@ def stem_word(word: str) -> str:
     return str(snowballstemmer.stemmer("english").stemWord(word))
 
 
+@lru_cache(maxsize=100_000)
 def singularize_word(word: str) -> str:
     """Return a key shared by a noun's singular and plural; "training" and "train" stay apart."""
     if len(word) < _MIN_PLURAL_LENGTH:
@@ -45,8 +46,7 @@ def split_singulars(text: str) -> Words:
     return tuple(map(singularize_word, split_words(text)))
 
 
-@dataclass(frozen=True)
-class PhraseMatch:
+class PhraseMatch(NamedTuple):
     start_index: int
     end_index: int
     labels: Sequence[str]
@@ -66,16 +66,16 @@ class PhraseIndex:
 
     def find_matches(self, words: Words) -> list[PhraseMatch]:
         matches: list[PhraseMatch] = []
-        start_index = 0
-        while start_index < len(words):
-            match = self._match_at(words, start_index)
-            if match:
+        next_free_index = 0
+        for index, word in enumerate(words):
+            can_start_phrase = index >= next_free_index and word in self._max_length_by_first_word
+            if can_start_phrase and (match := self._match_at(words, index)):
                 matches.append(match)
-            start_index = match.end_index if match else start_index + 1
+                next_free_index = match.end_index
         return matches
 
     def _match_at(self, words: Words, start_index: int) -> PhraseMatch | None:
-        max_length = self._max_length_by_first_word.get(words[start_index], 0)
+        max_length = self._max_length_by_first_word[words[start_index]]
         for end_index in range(min(start_index + max_length, len(words)), start_index, -1):
             if labels := self._labels_by_phrase.get(words[start_index:end_index]):
                 return PhraseMatch(start_index, end_index, labels)
