@@ -57,9 +57,15 @@ def _suits_kind(match: Match, kind: ItemKind) -> bool:
 
 def _combine_clauses(clauses: Sequence[Sequence[Token]]) -> list[RecipeStep]:
     """Return the steps of every clause in turn, or one step a clause if they are too many."""
-    steps_by_clause = [next(generate_candidates(join_tokens(tokens), "task")) for tokens in clauses]
-    if sum(map(len, steps_by_clause)) <= _MAX_COMBINED_STEP_COUNT:
-        return list({step.text: step for steps in steps_by_clause for step in steps}.values())
+    steps: list[RecipeStep] = []
+    for tokens in clauses:
+        # "Wash and fold laundry": the steps for washing already include folding.
+        verb_prefix = f"{tokens[0].text.capitalize()} it "
+        if not any(step.text.startswith(verb_prefix) for step in steps):
+            clause_steps = next(generate_candidates(join_tokens(tokens), "task"))
+            steps += [step for step in clause_steps if step not in steps]
+    if len(steps) <= _MAX_COMBINED_STEP_COUNT:
+        return steps
     return [
         RecipeStep(capitalize_first_letter(join_tokens(tokens)), _CLAUSE_STEP_MINUTES)
         for tokens in clauses

@@ -77,7 +77,8 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
         return is_known_phrase and tail_tokens[0].key == "for" and " " not in as_command.clause.verb
     # "Scanning photos" is a command, although "photos" alone would mean "organize photos".
     is_compound = (
-        _can_be_noun(noun_tokens[0])
+        len(noun_tokens) == 2
+        and _can_be_noun(noun_tokens[0])
         and match.recipe.default_verb in load_library().grammar["compound_noun_verbs"]
         and as_noun.specificity > as_command.specificity
     )

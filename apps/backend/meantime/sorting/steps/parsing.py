@@ -47,6 +47,8 @@ def move_verb_to_front(tokens: Sequence[Token]) -> list[Token]:
 
 def split_clauses(tokens: Sequence[Token]) -> list[Sequence[Token]]:
     """Split "book the venue and sign the contract" before each further verb with an object."""
+    if shared_object_clauses := _distribute_object(tokens):
+        return shared_object_clauses
     clauses: list[Sequence[Token]] = []
     start = 0
     for index, token in enumerate(tokens):
@@ -108,6 +110,20 @@ def find_phrase_end(tokens: Sequence[Token]) -> int:
         if follows_noun and token.lower in ("a", "an", "the", "my", "our"):
             return index
     return len(tokens)
+
+
+def _distribute_object(tokens: Sequence[Token]) -> list[Sequence[Token]]:
+    """Turn "update and print resume" into "update resume" and "print resume"."""
+    first = parse_verb_clause(tokens)
+    words = [token.lower for token in tokens]
+    if not first or not first.object_tokens or first.object_tokens[0].lower != "and":
+        return []
+    conjunction_index = words.index("and")
+    second_tokens = tokens[conjunction_index + 1 :]
+    second = parse_verb_clause(second_tokens)
+    if not second or not second.object_tokens:
+        return []
+    return [[*tokens[:conjunction_index], *second.object_tokens], second_tokens]
 
 
 def _starts_with_unlisted_verb(tokens: Sequence[Token]) -> bool:

@@ -9,6 +9,8 @@ from meantime.sorting.steps.parsing import Clause, find_phrase_end, is_infinitiv
 from meantime.sorting.steps.tokens import Token, join_keys, join_tokens
 
 _SECOND_PERSON_FORMS = {"my": "your", "our": "your", "myself": "yourself", "me": "you"}
+_SINGULAR_SLOTS = {"it": "it", "is": "is", "s": "s"}
+_PLURAL_SLOTS = {"it": "them", "is": "are", "s": ""}
 _THE = Token("the", "the")
 
 
@@ -43,7 +45,8 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
         "question": tail if not object_tokens else "",
         "recipient": _format_recipient(object_tokens, tail_tokens),
     }
-    return {name: value for name, value in slots.items() if value}
+    agreement_slots = _PLURAL_SLOTS if _is_plural(object_tokens) else _SINGULAR_SLOTS
+    return {name: value for name, value in slots.items() if value} | agreement_slots
 
 
 def fill_templates(templates: Sequence[RecipeStep], slots: Mapping[str, str]) -> list[RecipeStep]:
@@ -67,6 +70,14 @@ def _join_phrases(*phrases: str) -> str:
 
 def _convert_to_second_person(tokens: Sequence[Token]) -> list[Token]:
     return [Token(_SECOND_PERSON_FORMS.get(token.lower, token.text), token.key) for token in tokens]
+
+
+def _is_plural(tokens: Sequence[Token]) -> bool:
+    words = [token.lower for token in tokens]
+    if "and" in words:
+        return True
+    head = words[words.index("of") - 1 if "of" in words else -1] if words else ""
+    return head.endswith("s") and not head.endswith(("ss", "us", "is", "ics"))
 
 
 def _strip_article(tokens: Sequence[Token]) -> Sequence[Token]:

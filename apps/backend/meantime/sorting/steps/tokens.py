@@ -12,7 +12,7 @@ from meantime.sorting.steps.inflection import normalize_word
 from meantime.sorting.steps.library import load_library
 
 _MIN_TYPO_LENGTH = 6
-_TOKEN = re.compile(r"(?:[^\s(),:;]|[,:](?=[\d/]))+|[(),:;]")
+_TOKEN = re.compile(r'"[^"]+"|“[^”]+”|' + r"(?:[^\s(),:;]|[,:](?=[\d/]))+|[(),:;]")
 _SPACE_INSIDE_PUNCTUATION = re.compile(r" (?=[),:;])|(?<=\() ")
 _REPEATED_LETTER = re.compile(r"(.)\1")
 _VOWEL = re.compile(r"[aeiou]")
