@@ -20,7 +20,10 @@ def build_steps(steps_input: StepsInput) -> list[SuggestedStep]:
     """Return at least one step, none of them longer than `usual_gap_minutes`."""
     candidates = generate_candidates(steps_input.title, steps_input.kind)
     if steps_input.replaced_steps:
-        alternatives = [_adapt_steps(steps, steps_input) for steps in candidates]
+        best_steps, *other_candidates = candidates
+        # A one-step alternative only restates the title.
+        useful_candidates = [best_steps, *(steps for steps in other_candidates if len(steps) > 1)]
+        alternatives = [_adapt_steps(steps, steps_input) for steps in useful_candidates]
         steps = _select_next_alternative(alternatives, steps_input.replaced_steps)
     else:
         steps = _adapt_steps(next(candidates), steps_input)

@@ -24,7 +24,7 @@ def generate_candidates(title: str, kind: ItemKind) -> Iterator[list[RecipeStep]
     clauses = split_clauses(tokens)
     if len(clauses) > 1:
         yield _combine_clauses(clauses)
-    else:
+    elif kind != "idea" or interpretation.clause.verb:
         yield from _fill_recipes(interpretation, kind)
     slots = build_slots(interpretation.clause)
     if interpretation.clause.verb:

@@ -2,13 +2,14 @@
 
 import math
 from collections.abc import Sequence
+from itertools import pairwise
 
 from meantime.fields import MAX_STEP_LENGTH, MIN_STEP_MINUTES
 from meantime.sorting.contract import SuggestedStep
-from meantime.sorting.steps.inflection import build_gerund
+from meantime.sorting.steps.inflection import build_gerund, normalize_word
 from meantime.sorting.steps.library import load_library
 
-MAX_STEP_COUNT = 12
+MAX_STEP_COUNT = 10
 SITTING_PREFIXES = ("Start ", "Continue ", "Set aside ")
 
 _MAX_SITTING_COUNT = 3
@@ -77,13 +78,17 @@ def _convert_to_gerund(text: str) -> str | None:
     first_word = words[0].lower() if words else ""
     if first_word not in library.verbs or first_word in library.grammar["aspect_verbs"]:
         return None
+    if any(
+        word.endswith(",") and next_word in library.verbs for word, next_word in pairwise(words)
+    ):
+        return None
     words[0] = build_gerund(first_word)
     for index in range(1, len(words)):
-        is_coordinated = words[index - 1] in ("and", "or", "then") or words[index - 1][-1] == ","
-        if not is_coordinated or words[index] not in library.verbs:
+        if words[index - 1] not in ("and", "or", "then") or words[index] not in library.verbs:
             continue
         next_word = words[index + 1] if index + 1 < len(words) else ""
-        if index != 2 and next_word not in library.grammar["verb_followers"]:
+        is_verb = index == 2 or next_word in library.grammar["verb_followers"]
+        if not is_verb and normalize_word(words[index]) in library.known_nouns:
             return None
         words[index] = build_gerund(words[index])
     return " ".join(words)

@@ -56,6 +56,7 @@ class Library:
     verbs: frozenset[str]
     verbs_by_gerund: Mapping[str, str]
     verbs_by_action_noun: Mapping[str, str]
+    indirect_object_prepositions: Mapping[str, str]
     abbreviations: Mapping[str, str]
     known_nouns: frozenset[str]
     common_words: frozenset[str]
@@ -109,6 +110,7 @@ def load_library() -> Library:
         verbs=verbs,
         verbs_by_gerund={build_gerund(verb): verb for verb in verbs if " " not in verb},
         verbs_by_action_noun=vocabulary["action_nouns"],
+        indirect_object_prepositions=vocabulary["indirect_object_prepositions"],
         abbreviations=vocabulary["abbreviations"],
         known_nouns=known_nouns,
         common_words=(function_words | spellings | step_words) - nouns["proper_noun"],

@@ -41,6 +41,10 @@ class Interpretation:
     def specificity(self) -> int:
         return self.matches[0].specificity if self.matches else 0
 
+    @property
+    def object_word_count(self) -> int:
+        return self.matches[0].object_word_count if self.matches else 0
+
 
 def interpret_title(tokens: Sequence[Token]) -> Interpretation:
     """Choose between reading the title as a command ("water plants") or a noun ("water bill")."""
@@ -55,7 +59,7 @@ def interpret_title(tokens: Sequence[Token]) -> Interpretation:
         is_bare_pair = len(verb_clause.object_tokens) == 1 and not as_command.specificity
         if not (as_action and is_bare_pair and _can_be_noun(tokens[0])):
             return as_command
-    if as_action and as_action.specificity >= as_noun.specificity:
+    if as_action and as_action.object_word_count >= as_noun.object_word_count:
         return as_action
     return as_noun
 
@@ -74,13 +78,16 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
     match = as_noun.matches[0]
     is_known_phrase = match.object_word_count == len(noun_tokens)
     if len(noun_tokens) == 1 and tail_tokens:
+        # "Gift for Sam" and "meeting with Sam" are nouns; "pack for Lisbon" is a command.
+        if noun_tokens[0].lower in load_library().verbs_by_gerund:
+            return is_known_phrase and tail_tokens[0].key in ("for", "with", "about", "at", "on")
         return is_known_phrase and tail_tokens[0].key == "for" and " " not in as_command.clause.verb
     # "Scanning photos" is a command, although "photos" alone would mean "organize photos".
     is_compound = (
         len(noun_tokens) == 2
         and _can_be_noun(noun_tokens[0])
         and match.recipe.default_verb in load_library().grammar["compound_noun_verbs"]
-        and as_noun.specificity > as_command.specificity
+        and as_noun.object_word_count > as_command.object_word_count
     )
     return is_known_phrase or is_compound
 

@@ -76,7 +76,7 @@ def parse_verb_clause(tokens: Sequence[Token]) -> Clause | None:
     for word_count in range(len(words), 0, -1):
         verb = " ".join(words[:word_count])
         if verb in library.verbs and words[word_count : word_count + 1] != ["of"]:
-            return _attach_particle(_build_clause(verb, tokens[word_count:]))
+            return _move_indirect_object(_attach_particle(_build_clause(verb, tokens[word_count:])))
     return _build_clause(words[0], tokens[1:]) if _starts_with_unlisted_verb(tokens) else None
 
 
@@ -154,9 +154,35 @@ def _attach_particle(clause: Clause) -> Clause:
     particle, *remainder = clause.tail_tokens
     verb = f"{clause.verb} {particle.lower}"
     is_pronoun = clause.object_tokens[0].lower in library.grammar["pronouns"]
-    if verb in library.verbs and not is_pronoun and find_phrase_end(remainder) == 0:
+    is_preposition = (
+        find_phrase_end(remainder) > 0 and remainder[0].lower not in library.grammar["adverbs"]
+    )
+    if verb in library.verbs and not is_pronoun and not is_preposition:
         return Clause(verb, clause.object_tokens, remainder)
     return clause
+
+
+def _move_indirect_object(clause: Clause) -> Clause:
+    """Turn "send Maria the contract" into "send the contract to Maria"."""
+    library = load_library()
+    preposition = library.indirect_object_prepositions.get(clause.verb)
+    person, rest = clause.object_tokens, clause.tail_tokens
+    if not preposition or not person:
+        return clause
+    if (
+        len(person) > 1
+        and person[0].lower in library.nouns["named_person"]
+        and person[1].text.islower()
+    ):
+        person, rest = person[:1], [*person[1:], *rest]
+        if rest[0].lower in CONJUNCTIONS or rest[0].key in library.nouns["person"]:
+            return clause
+    elif not rest or rest[0].lower not in ("a", "an", "the", "my", "our"):
+        return clause
+    end = find_phrase_end(rest)
+    if not end or preposition in (token.lower for token in rest):
+        return clause
+    return Clause(clause.verb, rest[:end], [Token(preposition, preposition), *person, *rest[end:]])
 
 
 def is_infinitive(tokens: Sequence[Token]) -> bool:

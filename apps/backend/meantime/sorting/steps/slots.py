@@ -19,6 +19,8 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     verb = clause.verb or default_verb
     object_tokens = _convert_to_second_person(clause.object_tokens)
     tail_tokens = _convert_to_second_person(clause.tail_tokens)
+    if not clause.verb and tail_tokens and verb.endswith(f" {tail_tokens[0].lower}"):
+        tail_tokens = tail_tokens[1:]
     tail = _format_tail(tail_tokens)
     complement = _join_phrases(join_tokens(object_tokens), tail)
     bare_tokens = _strip_article(object_tokens)

@@ -1,0 +1,94 @@
+from meantime.fields import MAX_STEP_LENGTH
+from meantime.sorting.contract import StepsInput, SuggestedStep
+from meantime.sorting.steps import build_steps, estimate_total_minutes, fit_steps_to_gap
+from meantime.sorting.steps.fitting import MAX_STEP_COUNT
+from tests.support.steps import build_step_texts
+
+
+def test_a_step_within_the_gap_is_unchanged():
+    steps = [SuggestedStep("Sort the photos", 15)]
+
+    assert fit_steps_to_gap(steps, 15) == steps
+
+
+def test_a_long_step_becomes_sittings_that_keep_its_total():
+    assert fit_steps_to_gap([SuggestedStep("Sort the photos", 40)], 15) == [
+        SuggestedStep("Start sorting the photos", 15),
+        SuggestedStep("Continue sorting the photos", 15),
+        SuggestedStep("Finish sorting the photos", 10),
+    ]
+
+
+def test_a_sitting_inflects_both_coordinated_verbs():
+    steps = fit_steps_to_gap([SuggestedStep("Trim the hedge and rake the lawn", 30)], 15)
+
+    assert steps[0].text == "Start trimming the hedge and raking the lawn"
+
+
+def test_a_step_without_a_known_verb_keeps_its_wording_in_each_sitting():
+    steps = fit_steps_to_gap([SuggestedStep("Fotos sortieren", 30)], 15)
+
+    assert [step.text for step in steps] == [
+        "Fotos sortieren: make a start",
+        "Fotos sortieren: finish the rest",
+    ]
+
+
+def test_very_long_work_becomes_one_repeatable_sitting():
+    assert fit_steps_to_gap([SuggestedStep("Sort the photos", 240)], 15) == [
+        SuggestedStep("Sort the photos, 15 minutes at a time", 15)
+    ]
+
+
+def test_an_indivisible_step_is_scheduled_instead_of_split():
+    assert fit_steps_to_gap([SuggestedStep("Attend the viewing", 60)], 5) == [
+        SuggestedStep("Set aside an hour to attend the viewing", 2)
+    ]
+
+
+def test_splitting_stops_at_the_maximum_step_count():
+    steps = [SuggestedStep(f"Sort box {number}", 15) for number in range(8)]
+
+    assert len(fit_steps_to_gap(steps, 5)) == MAX_STEP_COUNT
+
+
+def test_a_blank_step_is_dropped():
+    assert fit_steps_to_gap([SuggestedStep(" \n", 5)], 15) == []
+
+
+def test_a_duration_below_one_minute_is_raised():
+    assert fit_steps_to_gap([SuggestedStep("Call Sam", -3)], 15) == [SuggestedStep("Call Sam", 1)]
+
+
+def test_a_long_text_is_truncated_at_a_word_boundary():
+    [step] = fit_steps_to_gap([SuggestedStep("word " * MAX_STEP_LENGTH, 5)], 15)
+
+    assert step.text.endswith(" word…")
+
+
+def test_a_recipe_step_is_replaced_by_its_stages_at_a_short_gap():
+    assert "Add the charts and pictures" in build_step_texts("Prepare presentation", gap_minutes=15)
+
+
+def test_a_recipe_step_stays_whole_at_a_long_gap():
+    assert "Build the slides" in build_step_texts("Prepare presentation", gap_minutes=30)
+
+
+def test_steps_add_up_to_a_stated_duration():
+    steps = build_steps(StepsInput("Clean kitchen", "task", 30, estimated_minutes=20))
+
+    assert sum(step.minutes for step in steps) == 20
+
+
+def test_a_stated_duration_too_short_for_the_recipe_gives_one_step():
+    steps = build_steps(StepsInput("Clean the kitchen", "task", 30, estimated_minutes=5))
+
+    assert steps == [SuggestedStep("Clean the kitchen", 5)]
+
+
+def test_the_estimate_counts_work_that_does_not_fit_the_gap():
+    assert estimate_total_minutes(StepsInput("Visit Grandma", "task", 5)) > 60
+
+
+def test_the_estimate_is_the_stated_duration():
+    assert estimate_total_minutes(StepsInput("Stretch", "task", 5, estimated_minutes=45)) == 45

@@ -1,0 +1,68 @@
+from string import Formatter
+
+from meantime.fields import MAX_STEP_MINUTES, MIN_STEP_MINUTES
+from meantime.sorting.steps import load_library
+
+VERB_SLOTS = {"action", "title", "verb"}
+SLOTS = VERB_SLOTS | {
+    *("object", "full_object", "noun", "complement", "person", "full_person"),
+    *("topic", "recipient", "destination", "question", "it", "is", "s"),
+}
+LIBRARY = load_library()
+RECIPE_STEPS = [step for recipe in LIBRARY.recipes for step in recipe.steps]
+FALLBACK_STEPS = [step for lists in LIBRARY.fallbacks.values() for steps in lists for step in steps]
+STAGES = [stage for step in RECIPE_STEPS for stage in step.stages]
+ALL_STEPS = RECIPE_STEPS + FALLBACK_STEPS + STAGES
+
+
+def get_slot_names(text):
+    return {name for _, name, _, _ in Formatter().parse(text) if name}
+
+
+def starts_with_verb(text):
+    words = text.lower().replace(",", "").split()
+    return (
+        words[0].strip("{}") in LIBRARY.verbs | VERB_SLOTS or " ".join(words[:2]) in LIBRARY.verbs
+    )
+
+
+def test_every_step_starts_with_a_verb():
+    assert [step.text for step in ALL_STEPS if not starts_with_verb(step.text)] == []
+
+
+def test_every_step_uses_only_defined_slots():
+    assert [step.text for step in ALL_STEPS if not get_slot_names(step.text) <= SLOTS] == []
+
+
+def test_every_duration_is_within_bounds():
+    assert all(MIN_STEP_MINUTES <= step.minutes <= MAX_STEP_MINUTES for step in ALL_STEPS)
+
+
+def test_stages_add_up_to_their_step():
+    staged_steps = [step for step in RECIPE_STEPS if step.stages]
+
+    assert all(sum(stage.minutes for stage in step.stages) == step.minutes for step in staged_steps)
+
+
+def test_no_recipe_repeats_a_step():
+    assert all(
+        len({s.text for s in recipe.steps}) == len(recipe.steps) for recipe in LIBRARY.recipes
+    )
+
+
+def test_no_two_recipes_have_the_same_conditions_and_slots():
+    signatures = {
+        (
+            recipe.verbs,
+            recipe.objects,
+            recipe.context,
+            frozenset(get_slot_names(" ".join(step.text for step in recipe.steps))),
+        )
+        for recipe in LIBRARY.recipes
+    }
+
+    assert len(signatures) == len(LIBRARY.recipes)
+
+
+def test_every_recipe_has_a_verb():
+    assert all(recipe.verbs for recipe in LIBRARY.recipes)

@@ -1,0 +1,111 @@
+import pytest
+
+from tests.support.steps import build_step_texts
+
+
+@pytest.mark.parametrize("keyword", ["photo", "form", "fee"])
+def test_renewing_a_passport_covers_the_photo_the_form_and_the_fee(keyword):
+    assert any(keyword in text for text in build_step_texts("Renew passport"))
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Deep clean my kitchen",
+        "Kitchen cleaning",
+        "Cleaning the kitchen",
+        "CLEAN THE KITCHEN",
+        "Clean The Kitchen 🧽",
+        "Clean the kitchen before the party",
+        "Kitchen: clean",
+        "Clean kitchne",
+        "Need to clean the kitchen!!",
+    ],
+)
+def test_rewording_a_title_selects_the_same_recipe(title):
+    assert build_step_texts(title) == build_step_texts("Clean kitchen")
+
+
+def test_only_the_head_noun_selects_a_recipe():
+    assert build_step_texts("Clean kitchen sink") == ["Clean the kitchen sink"]
+
+
+def test_a_recipe_for_one_noun_of_a_list_is_not_used():
+    assert build_step_texts("Clean the easel and kitchen") == ["Clean the easel and kitchen"]
+
+
+def test_an_excluded_word_rules_out_a_recipe():
+    assert not any("lender" in text for text in build_step_texts("Build a bat house"))
+
+
+def test_a_context_word_selects_a_recipe():
+    assert "Get the leash or carrier ready" in build_step_texts("Take Biscuit to the vet")
+
+
+def test_a_different_word_one_letter_away_is_not_treated_as_a_typo():
+    assert "Buy batter" not in build_step_texts("Batter")
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_text"),
+    [
+        ("Milk", "Buy milk"),
+        ("Eggs, milk and bread", "Buy eggs, milk and bread"),
+        ("Dentist", "Book an appointment with the dentist"),
+        ("Q3 report", "Gather the facts and figures for the Q3 report"),
+        ("Bins out", "Take out the bins"),
+    ],
+)
+def test_a_title_without_a_verb_gets_the_usual_action_for_its_noun(title, expected_text):
+    assert expected_text in build_step_texts(title)
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_text"),
+    [
+        ("Water bill", "Pay the water bill"),
+        ("Water plants", "Water the plants"),
+        ("Phone charger", "Buy phone charger"),
+        ("Phone the dentist", "Phone the dentist"),
+        ("Meeting with Bob", "Check the time and agenda for the meeting with Bob"),
+    ],
+)
+def test_a_first_word_that_is_both_noun_and_verb_is_read_from_its_context(title, expected_text):
+    assert expected_text in build_step_texts(title)
+
+
+def test_a_title_with_two_commands_gets_the_steps_of_each_in_order():
+    expected_texts = build_step_texts("Print the lease") + build_step_texts("Call the bank")
+
+    assert build_step_texts("Print the lease and call the bank") == expected_texts
+
+
+def test_two_verbs_share_one_object():
+    assert build_step_texts("Print and fold the flyers")[-1] == "Fold the flyers"
+
+
+def test_an_unlisted_verb_keeps_the_title_as_its_step():
+    assert build_step_texts("Lacquer the canoe") == ["Lacquer the canoe"]
+
+
+def test_an_unknown_noun_is_quoted_in_every_step():
+    assert all("“Zorblat”" in text for text in build_step_texts("Zorblat"))
+
+
+@pytest.mark.parametrize("title", ["Llamar al médico", "Steuererklärung machen", "买牛奶"])
+def test_a_title_in_another_language_is_its_own_step(title):
+    assert build_step_texts(title) == [title]
+
+
+def test_a_goal_without_a_recipe_gets_a_habit():
+    expected_text = "Choose one small weekly habit that helps you be more patient"
+
+    assert expected_text in build_step_texts("Be more patient", "goal")
+
+
+def test_an_idea_without_a_recipe_ends_in_a_decision():
+    assert build_step_texts("App that splits bills", "idea")[-1].startswith("Decide whether")
+
+
+def test_a_project_does_not_get_the_single_step_of_its_verb():
+    assert len(build_step_texts("Move the studio", "project")) > 2
