@@ -1,0 +1,1 @@
+"""Accuracy measurements of the sorter and the speech recognizer."""
