@@ -45,6 +45,7 @@ ABBREVIATIONS = frozenset(_words["abbreviations"].split())
 ACRONYMS = frozenset(_words["acronyms"].split())
 SPELLINGS: dict[str, str] = _words["spellings"]
 CONNECTORS = _invert_word_lists(_words["connectors"])
+COPULAS = frozenset(_words["copulas"]["words"].split())
 CLOSED_CLASSES = _invert_word_lists(_words["classes"])
 VERBS = frozenset(_verbs["base_forms"].split())
 IRREGULAR_VERB_FORMS = _invert_word_lists(_verbs["irregular_forms"])

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from meantime.sorting.language.lead_ins import match_lead_in
-from meantime.sorting.language.lexicon import ABBREVIATIONS, CONNECTORS, SPELLINGS
+from meantime.sorting.language.lexicon import ABBREVIATIONS, CONNECTORS, COPULAS, SPELLINGS
 from meantime.sorting.language.word_classes import get_word_class
 
 Span = tuple[int, int]
@@ -128,8 +128,19 @@ def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
             yield Token(word, word, lexeme.start, lexemes[lead_in.end_index - 1].end)
             index = lead_in.end_index
             continue
-        if words[index] in CONNECTORS:
+        if words[index] in CONNECTORS and not _is_complement(words, index):
             yield Token(CONNECTORS[lexeme.word], "separator", lexeme.start, lexeme.end)
         else:
             yield lexeme
         index += 1
+
+
+def _is_complement(words: Sequence[str], index: int) -> bool:
+    """Return whether the connector at `index` is an ordinary word, as in "I'm so tired"."""
+    previous_word = words[index - 1] if index else ""
+    next_word = words[index + 1] if index + 1 < len(words) else ""
+    if words[index] == "so":
+        is_graded = get_word_class(next_word) in ("adjective", "feeling")
+        return previous_word in COPULAS or next_word in ("much", "many") or is_graded
+    is_approval = words[index] in ("ok", "okay", "alright")
+    return is_approval and (previous_word in COPULAS or previous_word.endswith("'s"))

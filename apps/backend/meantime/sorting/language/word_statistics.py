@@ -25,7 +25,9 @@ def get_log_probability(*words: str) -> float:
 
 
 def is_english_word(word: str) -> bool:
-    return word.isascii() and get_log_probability(word) > UNKNOWN_WORD_LOG_PROBABILITY
+    return (
+        word.isascii() and bool(word) and get_log_probability(word) > UNKNOWN_WORD_LOG_PROBABILITY
+    )
 
 
 def get_association(*words: str) -> float:

@@ -10,7 +10,7 @@ from meantime.sorting.splitting.linear_model import LinearModel
 INCOMPLETE_CLASSES = frozenset({"article", "possessive", "of", "or", INTENT, MODAL, "first_person"})
 """No clause ends with a word of these classes."""
 CONTINUING_CLASSES = frozenset({"to", "of"})
-"""No clause starts with a word of these classes."""
+"""No clause starts with a word of these classes, except after a separator."""
 INVERSE_REGULARIZATION = 0.7
 
 
@@ -56,5 +56,5 @@ def _can_start_clause(tokens: Sequence[Token], index: int) -> bool:
     return (
         index > 0
         and tokens[index - 1].word_class not in INCOMPLETE_CLASSES
-        and tokens[index].word_class not in CONTINUING_CLASSES
+        and (tokens[index].word_class not in CONTINUING_CLASSES or bool(tokens[index].separator))
     )

@@ -21,6 +21,7 @@ NOUN_PHRASE_CLASSES = (
     NOUN_CLASSES
     | DETERMINER_CLASSES
     | {"adjective", "genitive", "number", "gerund", "of", "verb_or_noun", "indefinite"}
+    | {"period", "abstraction"}
 )
 FINITE_CLASSES = frozenset({"finite", "need", MODAL, "subject_verb", "first_person_verb", INTENT})
 SUBJECT_CLASSES = frozenset({"first_person", "subject", "existential"})

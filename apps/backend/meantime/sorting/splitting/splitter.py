@@ -18,7 +18,7 @@ from meantime.sorting.splitting.roles import RoleModel
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 DateSpanFinder = Callable[[str], Sequence[Span]]
-TRAINING_PASS_COUNT = 2
+TRAINING_PASS_COUNT = 1
 MAX_LIST_ROW_TOKEN_COUNT = 12
 
 

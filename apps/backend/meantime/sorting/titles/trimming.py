@@ -72,6 +72,8 @@ def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: 
         return 0
     if words[index] in (INTENT, MODAL):
         return 1
+    if words[index] == "to" and index + 1 < len(words) and words[index + 1] in VERBS:
+        return 1
     if length := LEADING_PHRASES.match_at(words, index):
         return length
     length = LABELS.match_at(words, index)
