@@ -3,8 +3,8 @@ from contextlib import contextmanager
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
+from dev.processes import wait_until
 from tests.support.records import build_item, format_time_ago
-from tests.support.waiting import wait_until
 
 NOTICE = {"type": "changed"}
 
