@@ -7,6 +7,7 @@ export interface LocaleSettings {
   regionCode: string | null;
   timezone: string;
   uses24HourClock: boolean;
+  startsWeekOnSunday?: boolean;
 }
 
 /** English wording, with the date order and the clock of the user's system. */

@@ -1,4 +1,5 @@
 import type { Item, NextStep } from './records';
+import { formatCount } from './wording';
 
 /** What to do next on an item. `stepId` is null where the item stands as its own step. */
 export interface NextAction {
@@ -25,4 +26,24 @@ export function getNextAction(
   const step = getFirstOpenStep(steps);
   if (step) return { stepId: step.id, text: step.text, minutes: step.minutes };
   return { stepId: null, text: item.title, minutes: item.estimatedMinutes ?? usualGapMinutes };
+}
+
+/** A row's second line: a started project's progress, or else the next step if it adds anything. */
+export function describeSteps(item: Item, steps: readonly NextStep[]): string | null {
+  const doneCount = steps.filter((step) => step.done).length;
+  const nextStep = getFirstOpenStep(steps);
+  if (doneCount > 0 && (item.kind === 'project' || !nextStep)) {
+    return `${doneCount} of ${formatCount(steps.length, 'step')} done`;
+  }
+  return nextStep && nextStep.text !== item.title ? `Next: ${nextStep.text}` : null;
+}
+
+/** A step as a form edits it. A proposal's steps have only the required fields. */
+export type EditableStep = Pick<NextStep, 'id' | 'text' | 'minutes'> &
+  Partial<Pick<NextStep, 'done'>>;
+
+export function moveStep<Step>(steps: readonly Step[], fromIndex: number, toIndex: number): Step[] {
+  const movedSteps = [...steps];
+  movedSteps.splice(toIndex, 0, ...movedSteps.splice(fromIndex, 1));
+  return movedSteps;
 }

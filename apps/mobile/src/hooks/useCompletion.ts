@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useMemo } from 'react';
 
 import { useServices } from './useServices';
@@ -13,6 +14,7 @@ import { setStepDone, updateItem } from '../store/thunks/items';
 
 export interface Completion {
   completeItem: (item: Item) => void;
+  reopenItem: (item: Item) => void;
   /**
    * Completes the step, and asks "Mark item done?" after the last one. With a null `stepId` the
    * item is its own step. Resolves once any question is answered.
@@ -34,6 +36,11 @@ export function useCompletion(): Completion {
       showUndoToast(`${quoteTitle(item.title)} done`, CircleCheck, undoEdit);
     }
 
+    function reopenItem(item: Item): void {
+      const undoEdit = store.dispatch(updateItem({ id: item.id, status: 'open' }));
+      showUndoToast(`${quoteTitle(item.title)} reopened`, RotateCcw, undoEdit);
+    }
+
     async function completeStep(item: Item, stepId: string | null): Promise<void> {
       if (stepId === null) return completeItem(item);
       haptics.signalSuccess();
@@ -53,6 +60,6 @@ export function useCompletion(): Completion {
       showUndoToast(`${quoteTitle(stepText)} done`, CircleCheck, undoEdit);
     }
 
-    return { completeItem, completeStep };
+    return { completeItem, reopenItem, completeStep };
   }, [haptics, showDialog, showUndoToast, store]);
 }

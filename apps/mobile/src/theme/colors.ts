@@ -14,6 +14,7 @@ export const brandColors = {
   successFill: '#15803D',
   dangerFill: '#C81E1E',
   warningFill: '#A14A08',
+  switchTrack: '#8492A6',
   toast: '#17202E',
   onToast: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.55)',

@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { LocaleSettings } from '../../domain/dateFormats';
@@ -12,6 +12,7 @@ function readLocaleSettings(): LocaleSettings {
     regionCode: locale.regionCode,
     timezone: calendar.timeZone ?? 'UTC',
     uses24HourClock: calendar.uses24hourClock ?? false,
+    startsWeekOnSunday: calendar.firstWeekday === Weekday.SUNDAY,
   };
 }
 
