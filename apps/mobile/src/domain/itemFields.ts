@@ -22,3 +22,13 @@ export function parseMinutes(text: string, maxMinutes: number): number | null {
   const totalMinutes = Math.round(Number(hours.replace(',', '.')) * 60) + Number(minutes);
   return totalMinutes >= 1 && totalMinutes <= maxMinutes ? totalMinutes : null;
 }
+
+/** Shortens `text` to the length of a title, ending in an ellipsis where it was longer. */
+export function shortenToTitle(text: string): string {
+  const characters = [...text];
+  if (characters.length <= MAX_TITLE_LENGTH) return text;
+  return `${characters
+    .slice(0, MAX_TITLE_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
+}

@@ -1,11 +1,17 @@
 /** The user-facing names of record values, and small phrases that several screens share. */
-import type { Energy, ItemKind } from './records';
+import type { Energy, ItemKind, ItemStatus } from './records';
 
 export const KIND_LABELS: Record<ItemKind, string> = {
   task: 'Task',
   project: 'Project',
   goal: 'Goal',
   idea: 'Idea',
+};
+
+export const STATUS_LABELS: Record<ItemStatus, string> = {
+  open: 'Open',
+  done: 'Done',
+  archived: 'Archived',
 };
 
 export const ENERGY_LABELS: Record<Energy, string> = { low: 'Low', medium: 'Medium', high: 'High' };

@@ -9,6 +9,7 @@ import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useAppSelector } from '../hooks/useStore';
 import { GapSetupScreen } from '../screens/gapSetup/GapSetupScreen';
+import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 
 const Stack = createStackNavigator<RootRoutes>();
@@ -30,6 +31,7 @@ export function RootNavigator(): ReactElement | null {
         {phase === 'ready' && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

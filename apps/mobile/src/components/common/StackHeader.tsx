@@ -10,17 +10,29 @@ import { sizes, spacing } from '../../theme';
 interface StackHeaderProps {
   title?: string;
   action?: ReactNode;
+  hasBackButton?: boolean;
 }
 
 /** The back button, centred title and optional action of a pushed screen. */
-export function StackHeader({ title, action }: StackHeaderProps): ReactElement {
+export function StackHeader({
+  title,
+  action,
+  hasBackButton = true,
+}: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+      {hasBackButton && (
+        <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
+      )}
       <View style={styles.title}>
         {title && (
-          <Text role="heading" variant="heading" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="heading"
+            align={hasBackButton ? 'center' : 'left'}
+            numberOfLines={1}
+          >
             {title}
           </Text>
         )}

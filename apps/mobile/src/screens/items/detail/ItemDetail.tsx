@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+
+import { ChildrenSection } from './ChildrenSection';
+import { DetailHeader } from './DetailHeader';
+import { ItemActions } from './ItemActions';
+import { ItemNotice } from './ItemNotice';
+import { MissingItem } from './MissingItem';
+import { StepsSection } from './StepsSection';
+import { Screen } from '../../../components/common/Screen';
+import { DeadlineCard } from '../../../components/items/DeadlineCard';
+import { DetailRows } from '../../../components/items/DetailRows';
+import { KindField } from '../../../components/items/KindField';
+import { NotesField } from '../../../components/items/NotesField';
+import { PriorityField } from '../../../components/items/PriorityField';
+import { TitleField } from '../../../components/items/TitleField';
+import { isLive, type Item } from '../../../domain/records';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { updateItem } from '../../../store/thunks/items';
+import { SAVE_DELAY_MS } from '../saveDelay';
+
+const TITLE_HIDDEN_OFFSET = 44;
+
+interface ItemDetailProps {
+  itemId: string;
+  /** True beside the list, where there is no back button. */
+  isPane?: boolean;
+  onOpenItem: (itemId: string) => void;
+  onClose: () => void;
+}
+
+/** Every field of an item. Each change is saved as it happens, and patches only its own field. */
+export function ItemDetail({
+  itemId,
+  isPane = false,
+  onOpenItem,
+  onClose,
+}: ItemDetailProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const item = useAppSelector((state) => state.records.items.get(itemId));
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  // Keeps the form on the screen while it slides away after the user's own deletion.
+  const [isClosing, setIsClosing] = useState(false);
+
+  if (!item || (!isLive(item) && !isClosing)) {
+    return <MissingItem deletedItem={item} isPane={isPane} onClose={onClose} />;
+  }
+
+  function saveChanges(changes: Partial<Item>): void {
+    dispatch(updateItem({ ...changes, id: itemId }));
+  }
+
+  function closeDetail(): void {
+    setIsClosing(true);
+    onClose();
+  }
+
+  return (
+    <Screen
+      header={<DetailHeader item={item} isPane={isPane} isTitleShown={isTitleHidden} />}
+      onScroll={({ nativeEvent }) =>
+        setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
+      }
+    >
+      <TitleField
+        value={item.title}
+        saveDelayMs={SAVE_DELAY_MS}
+        onChange={(title) => saveChanges({ title })}
+      />
+      <KindField value={item.kind} onChange={(kind) => saveChanges({ kind })} />
+      <ItemNotice item={item} />
+      <StepsSection item={item} />
+      <ChildrenSection parent={item} onOpenItem={onOpenItem} />
+      <PriorityField value={item.priority} onChange={(priority) => saveChanges({ priority })} />
+      <DetailRows value={item} onChange={saveChanges} />
+      <NotesField
+        value={item.notes}
+        saveDelayMs={SAVE_DELAY_MS}
+        onChange={(notes) => saveChanges({ notes })}
+      />
+      <DeadlineCard value={item} onChange={saveChanges} />
+      <ItemActions item={item} onClose={closeDetail} />
+    </Screen>
+  );
+}
