@@ -1,5 +1,6 @@
 """Reads a thought's title, notes, deadline and duration."""
 
+import re
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -8,11 +9,13 @@ from meantime.sorting.durations import extract_duration
 from meantime.sorting.language.tokens import DATE, tokenize
 from meantime.sorting.splitting import Thought
 from meantime.sorting.splitting.cues import DATE_CORRECTION_WORDS
+from meantime.sorting.splitting.fragments import is_noun_phrase
 from meantime.sorting.splitting.grouping import is_vague_action
 from meantime.sorting.splitting.headings import is_label
 from meantime.sorting.splitting.thought import Clause, Role
 from meantime.sorting.titles import Title, build_title, convert_to_sentence_case, remove_fillers
 
+DUE = re.compile(r"\bdue\b", re.IGNORECASE)
 PAST_TENSE_WORDS = frozenset({"was", "were", "had", "did", "been", "since", "got", "said", "came"})
 
 
@@ -29,7 +32,7 @@ class Description:
 def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Description:
     heading_date = _find_heading_date(thought, now, locale)
     dated_clause = extract_schedule(thought.clause.text, now, locale, heading_date)
-    timed_clause = extract_duration(dated_clause.text or thought.clause.text)
+    timed_clause = extract_duration(_restore_due(dated_clause.text, thought.clause))
     title = _choose_title(thought, timed_clause.text, now, locale)
 
     schedule = dated_clause.schedule
@@ -53,6 +56,15 @@ def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Des
         is_date_from_context=dating_clause is not None and dated_clause.schedule.deadline is None,
         stated_minutes=timed_clause.minutes or next(filter(None, context_minutes), None),
     )
+
+
+def _restore_due(undated_text: str, clause: Clause) -> str:
+    """Give "rent" back the "due" that left with the date phrase of "rent is due on Friday"."""
+    tokens = tokenize(undated_text)
+    if not tokens:
+        return clause.text
+    was_due = DUE.search(clause.text) and not DUE.search(undated_text)
+    return f"{undated_text} due" if was_due and is_noun_phrase(tokens) else undated_text
 
 
 def _choose_title(thought: Thought, clause_text: str, now: datetime, locale: str | None) -> Title:
@@ -96,7 +108,7 @@ def _write_notes(thought: Thought, title: Title, now: datetime, locale: str | No
             for subject in subjects
             if not is_label(tokenize(subject))
         ),
-        *map(_format_context, thought.preceding_context),
+        *map(_format_context, [*thought.background, *thought.preceding_context]),
         *title.notes,
         *(
             _format_context(clause)

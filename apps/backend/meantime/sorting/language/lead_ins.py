@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from meantime.sorting.language.lexicon import DATA_DIRECTORY, PhraseSet, read_toml
+from meantime.sorting.language.lexicon import DATA_DIRECTORY, VERBS, PhraseSet, read_toml
 
 _phrases = read_toml(DATA_DIRECTORY / "lead_ins.toml")
 SUBJECTS = PhraseSet(_phrases["subjects"])
@@ -12,6 +12,7 @@ MODALS = PhraseSet(_phrases["modals"])
 MODALS_AFTER_SUBJECT = PhraseSet(_phrases["modals"] + _phrases["subject_modals"])
 OPENERS = PhraseSet(_phrases["openers"])
 PREFIXES = PhraseSet(_phrases["hedges"] + ["maybe", "perhaps", "really", "still", "probably"])
+FIRST_WORDS = SUBJECTS.first_words | MODALS.first_words | OPENERS.first_words | PREFIXES.first_words
 MAX_MODIFIER_COUNT = 4
 
 
@@ -24,13 +25,21 @@ class LeadIn:
 
 def match_lead_in(words: Sequence[str], index: int) -> LeadIn | None:
     """Return the longest chain of lead-ins that starts at `words[index]`."""
+    if words[index] not in FIRST_WORDS:
+        return None
     first = _match_single(words, index) or _match_single(words, _skip(PREFIXES, words, index))
     if first is None:
         return None
     end_index = first.end_index
     while following := _match_single(words, end_index):
         end_index = following.end_index
-    return LeadIn(end_index, first.has_subject)
+    return None if _names_destination(words, end_index) else LeadIn(end_index, first.has_subject)
+
+
+def _names_destination(words: Sequence[str], index: int) -> bool:
+    """Return whether "going to" ends at `index` and a place follows, not a verb."""
+    follows_going_to = list(words[index - 2 : index]) == ["going", "to"]
+    return follows_going_to and index < len(words) and words[index] not in VERBS
 
 
 def _match_single(words: Sequence[str], index: int) -> LeadIn | None:

@@ -20,6 +20,10 @@ class PhraseSet:
         for words in sorted((phrase.split() for phrase in phrases), key=len, reverse=True):
             self._phrases_by_first_word.setdefault(words[0], []).append(words)
 
+    @property
+    def first_words(self) -> frozenset[str]:
+        return frozenset(self._phrases_by_first_word)
+
     def match_at(self, words: Sequence[str], index: int) -> int:
         """Return the word count of the longest phrase that starts at `index`, or 0."""
         if index >= len(words):

@@ -128,19 +128,28 @@ def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
             yield Token(word, word, lexeme.start, lexemes[lead_in.end_index - 1].end)
             index = lead_in.end_index
             continue
-        if words[index] in CONNECTORS and not _is_complement(words, index):
+        if words[index] in CONNECTORS and not _is_ordinary_word(words, index):
             yield Token(CONNECTORS[lexeme.word], "separator", lexeme.start, lexeme.end)
         else:
             yield lexeme
         index += 1
 
 
-def _is_complement(words: Sequence[str], index: int) -> bool:
-    """Return whether the connector at `index` is an ordinary word, as in "I'm so tired"."""
+def _is_ordinary_word(words: Sequence[str], index: int) -> bool:
+    """Return whether the connector at `index` joins nothing, as in "so tired" and "by then"."""
     previous_word = words[index - 1] if index else ""
     next_word = words[index + 1] if index + 1 < len(words) else ""
-    if words[index] == "so":
-        is_graded = get_word_class(next_word) in ("adjective", "feeling")
-        return previous_word in COPULAS or next_word in ("much", "many") or is_graded
-    is_approval = words[index] in ("ok", "okay", "alright")
-    return is_approval and (previous_word in COPULAS or previous_word.endswith("'s"))
+    match words[index]:
+        case "so":
+            is_graded = get_word_class(next_word) in ("adjective", "feeling")
+            return previous_word in COPULAS or next_word in ("much", "many") or is_graded
+        case "ok" | "okay" | "alright":
+            return previous_word in COPULAS or previous_word.endswith("'s")
+        case "then":
+            return previous_word in ("by", "before", "until", "till", "for")
+        case "also":
+            is_before_verb = get_word_class(next_word) == "finite" or previous_word in COPULAS
+            return is_before_verb or previous_word in ("i", "we", "i've", "we've")
+        case "er" | "um" | "mm":
+            return get_word_class(previous_word) in ("preposition", "number") and not next_word
+    return False

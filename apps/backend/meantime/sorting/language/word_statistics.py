@@ -3,7 +3,7 @@
 They cover about 72,000 words, so the splitter can judge words that no list here contains.
 """
 
-from functools import cache
+from functools import cache, lru_cache
 
 from pocketsphinx import LogMath, NGramModel, get_model_path
 
@@ -18,6 +18,7 @@ def _load_model() -> tuple[NGramModel, float]:
     return NGramModel.readfile(get_model_path("en-us/en-us.lm.bin")), LogMath().log_to_log10(1)
 
 
+@lru_cache(maxsize=100_000)
 def get_log_probability(*words: str) -> float:
     """Return log10 of the probability of the last of `words`, given those before it."""
     model, scale = _load_model()

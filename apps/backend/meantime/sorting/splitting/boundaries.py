@@ -3,14 +3,21 @@
 from collections.abc import Iterable, Sequence
 
 from meantime.sorting.language.tokens import INTENT, MODAL, Token
-from meantime.sorting.splitting.boundary_features import ClauseState, extract_boundary_features
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.splitting.boundary_features import (
+    PADDING,
+    ClauseState,
+    extract_boundary_features,
+    get_joined_token,
+)
 from meantime.sorting.splitting.examples import ExampleCapture
 from meantime.sorting.splitting.linear_model import LinearModel
 
 INCOMPLETE_CLASSES = frozenset({"article", "possessive", "of", "or", INTENT, MODAL, "first_person"})
 """No clause ends with a word of these classes."""
-CONTINUING_CLASSES = frozenset({"to", "of"})
+CONTINUING_CLASSES = frozenset({"to", "of", "particle"})
 """No clause starts with a word of these classes, except after a separator."""
+OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 0.7
 
 
@@ -53,8 +60,10 @@ class BoundaryModel:
 
 
 def _can_start_clause(tokens: Sequence[Token], index: int) -> bool:
-    return (
-        index > 0
-        and tokens[index - 1].word_class not in INCOMPLETE_CLASSES
-        and (tokens[index].word_class not in CONTINUING_CLASSES or bool(tokens[index].separator))
+    if index == 0 or tokens[index - 1].word_class in INCOMPLETE_CLASSES:
+        return False
+    token = tokens[index]
+    is_lone_word = (
+        token.word_class in OPEN_CLASSES and get_joined_token(tokens, index + 1) is PADDING
     )
+    return bool(token.separator) or not (token.word_class in CONTINUING_CLASSES or is_lone_word)

@@ -16,6 +16,7 @@ from meantime.sorting.language.word_statistics import (
     get_association,
     is_english_word,
 )
+from meantime.sorting.splitting.cues import CONTACT_VERBS, MOTION_VERBS, SPEECH_VERBS
 
 NOUN_PHRASE_CLASSES = (
     NOUN_CLASSES
@@ -75,7 +76,7 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
     """Return the features of the gap before `tokens[index]`; `state` describes what precedes it."""
     before_last = tokens[index - 2] if state.length > 1 else PADDING
     last, first = tokens[index - 1], tokens[index]
-    second, third = (_get_joined_token(tokens, index + offset) for offset in (1, 2))
+    second, third = (get_joined_token(tokens, index + offset) for offset in (1, 2))
     gap = _name_separator(first.separator)
     left, right = last.word_class, first.word_class
     right_pair = f"{right} {second.word_class}"
@@ -83,6 +84,8 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
     progress = f"{_generalize(state.head_class)} {min(state.words_after_head, 3)}"
     predicate = f"{state.has_predicate} {state.awaits_subclause}"
     refers_back = second.word in BACK_REFERENCES or third.word in BACK_REFERENCES
+    verb_pair = _name_verb_pair(state.head_word, first)
+    object_shape = f"{_generalize(second.word_class)} {refers_back} {state.words_after_head > 0}"
     goods = f"{state.has_goods} {is_goods_word(first.word) or is_goods_word(second.word)}"
     features = [
         f"gap {gap}",
@@ -95,8 +98,9 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
         f"gap,upcoming,progress {gap} {upcoming} {progress}",
         f"gap,goods {gap} {goods}",
         f"gap,refers_back {gap} {refers_back} {_generalize(right)}",
-        f"gap,head {gap} {state.head_word}",
-        f"gap,first {gap} {first.word}",
+        f"gap,verbs {gap} {verb_pair}",
+        f"verbs,object {bool(first.separator)} {verb_pair} {object_shape}",
+        f"gap,first {gap} {right if right in VERB_CLASSES else first.word}",
         f"gap,comma {gap} {state.has_comma} {upcoming}",
         f"left_pair {before_last.word_class} {left}",
         f"left,right {left} {right}",
@@ -143,7 +147,7 @@ def _extract_statistical_features(
     ] + [f"{name} known" for name in associations]
 
 
-def _get_joined_token(tokens: Sequence[Token], index: int) -> Token:
+def get_joined_token(tokens: Sequence[Token], index: int) -> Token:
     """Return `tokens[index]`, or padding if it is absent or a separator precedes it."""
     if index >= len(tokens) or tokens[index].separator - {"hesitation"}:
         return PADDING
@@ -154,6 +158,15 @@ def _name_separator(separator: frozenset[str]) -> str:
     if separator >= {"comma", "and"} and separator.isdisjoint(("also", "oh", "then")):
         return "comma_and"
     return next((name for name in SEPARATOR_PRECEDENCE if name in separator), "+".join(separator))
+
+
+def _name_verb_pair(head_word: str, first: Token) -> str:
+    """Name a pair of verbs that usually make one action, such as "call ... and ask"."""
+    if first.word_class not in VERB_CLASSES:
+        return "none"
+    if head_word in CONTACT_VERBS and first.word in SPEECH_VERBS:
+        return f"contact {first.word}"
+    return "motion" if head_word in MOTION_VERBS else "separate"
 
 
 def _generalize(word_class: str) -> str:
@@ -167,7 +180,7 @@ def _generalize(word_class: str) -> str:
 def _describe_upcoming_clause(tokens: Sequence[Token], index: int) -> str:
     """Name the construction that would start at `index`, such as a subject with its verb."""
     first = tokens[index]
-    following = _get_joined_token(tokens, index + 1)
+    following = get_joined_token(tokens, index + 1)
     if first.word_class in VERB_CLASSES and following.word_class not in FINITE_CLASSES:
         return f"{first.word_class}:{_generalize(following.word_class)}"
     if first.word_class in SUBJECT_CLASSES:
@@ -177,7 +190,7 @@ def _describe_upcoming_clause(tokens: Sequence[Token], index: int) -> str:
     kind = "definite" if first.word_class in ("article", "possessive") else "bare"
     previous = first
     for offset in range(1, MAX_NOUN_PHRASE_LENGTH + 1):
-        token = _get_joined_token(tokens, index + offset)
+        token = get_joined_token(tokens, index + offset)
         is_contracted_verb = (
             previous.word_class == "genitive" and token.word_class in CONTRACTED_VERB_FOLLOWERS
         )

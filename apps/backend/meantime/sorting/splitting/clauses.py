@@ -1,12 +1,17 @@
 """Cuts a row into sentences and clauses, and gives each clause its role."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from meantime.sorting.language.tokens import DATE, Token
 from meantime.sorting.splitting.boundaries import BoundaryModel
-from meantime.sorting.splitting.headings import is_collection_heading, is_label
+from meantime.sorting.splitting.fragments import (
+    is_noun_phrase,
+    join_enumerations,
+    join_opening_dates,
+)
+from meantime.sorting.splitting.headings import is_collection_heading, is_item_heading, is_label
 from meantime.sorting.splitting.roles import RoleModel
 from meantime.sorting.splitting.thought import Clause, Role
 
@@ -40,22 +45,13 @@ class ClauseReader:
         sentences = _split_at(tokens, "stop")
         passages: list[Passage] = []
         for sentence in sentences:
-            heading_tokens, body = _split_inline_heading(sentence)
-            groups = list(self._split_sentence(body, is_list_row, len(sentences) > 1))
-            is_heading = heading_tokens and (
-                is_label(heading_tokens)
-                or (len(groups) > 1 and not is_collection_heading(heading_tokens))
-            )
-            if heading_tokens and not is_heading:
-                groups = _split_at(sentence, "semicolon")
-            is_whole_row = len(sentences) == len(groups) == 1
+            heading_tokens, groups = self._split_sentence(sentence, is_list_row, len(sentences) > 1)
+            is_alone = is_list_row or len(sentences) == len(groups) == 1
             clauses = [
-                self._read_clause(
-                    text, group, is_whole_row or (is_list_row and group[0] is tokens[0])
-                )
+                self._read_clause(text, group, is_alone and group[0] is tokens[0])
                 for group in groups
             ]
-            if is_heading:
+            if heading_tokens:
                 passages.append(Passage(build_clause(text, heading_tokens, Role.ITEM), clauses))
             elif passages and (passages[-1].heading is None or clauses[0].role is Role.DETAIL):
                 passages[-1].clauses.extend(clauses)
@@ -64,17 +60,36 @@ class ClauseReader:
         return passages
 
     def _split_sentence(
-        self, tokens: Sequence[Token], is_list_row: bool, has_neighbours: bool
-    ) -> Iterator[list[Token]]:
-        for part in _split_at(tokens, "semicolon"):
-            min_logit = LIST_ROW_MIN_LOGIT if is_list_row else 0.0
-            if len(part) <= MAX_SHORT_ROW_TOKEN_COUNT:
-                min_unmarked_logit = SHORT_ROW_MIN_LOGIT + min_logit
-            elif has_neighbours or any("comma" in token.separator for token in part):
-                min_unmarked_logit = PUNCTUATED_SENTENCE_MIN_LOGIT + min_logit
-            else:
-                min_unmarked_logit = 2 * min_logit
-            yield from self._boundary_model.split_sentence(part, min_logit, min_unmarked_logit)
+        self, sentence: list[Token], is_list_row: bool, is_in_prose: bool
+    ) -> tuple[list[Token], list[list[Token]]]:
+        """Return the tokens of the sentence's heading, if it has one, and those of each clause."""
+        heading_tokens, body = _split_inline_heading(sentence)
+        groups = [
+            group
+            for part in _split_at(body, "semicolon")
+            for group in self._split_part(part, is_list_row, is_in_prose)
+        ]
+        if not heading_tokens or is_label(heading_tokens):
+            return heading_tokens, groups
+        lists_things = is_collection_heading(heading_tokens) or is_item_heading(heading_tokens)
+        if len(groups) == 1 or (lists_things and all(map(is_noun_phrase, groups))):
+            return [], [sentence]
+        if is_noun_phrase(heading_tokens) or is_item_heading(heading_tokens):
+            return heading_tokens, groups
+        return [], [heading_tokens, *groups]
+
+    def _split_part(
+        self, tokens: Sequence[Token], is_list_row: bool, is_in_prose: bool
+    ) -> list[list[Token]]:
+        min_logit = LIST_ROW_MIN_LOGIT if is_list_row else 0.0
+        if len(tokens) <= MAX_SHORT_ROW_TOKEN_COUNT:
+            min_unmarked_logit = SHORT_ROW_MIN_LOGIT + min_logit
+        elif is_in_prose or any("comma" in token.separator for token in tokens):
+            min_unmarked_logit = PUNCTUATED_SENTENCE_MIN_LOGIT + min_logit
+        else:
+            min_unmarked_logit = 2 * min_logit
+        groups = self._boundary_model.split_sentence(tokens, min_logit, min_unmarked_logit)
+        return join_enumerations(join_opening_dates(groups))
 
     def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
         if all(token.word == DATE for token in tokens):
@@ -93,7 +108,7 @@ def build_clause(text: str, tokens: Sequence[Token], role: Role) -> Clause:
     marks = CLOSING_MARKS.match(text, end)
     prefix = "so " if role is Role.DETAIL and "so" in tokens[0].separator else ""
     full_text = prefix + text[start : marks.end() if marks else end]
-    return Clause(text[start:end], list(tokens), role, full_text)
+    return Clause(text[start:end], list(tokens), role, start, full_text)
 
 
 def _split_at(tokens: Sequence[Token], separator_name: str) -> list[list[Token]]:
@@ -106,12 +121,15 @@ def _split_at(tokens: Sequence[Token], separator_name: str) -> list[list[Token]]
 
 
 def _split_inline_heading(tokens: list[Token]) -> tuple[list[Token], list[Token]]:
-    """Return the tokens before and after the sentence's colon; without one, none and all."""
+    """Return the tokens before and after the sentence's colon; without one, none and all.
+
+    A dash after one or two words, as in "Garden - mow the lawn", counts as a colon.
+    """
     for index, token in enumerate(tokens[1 : MAX_INLINE_HEADING_TOKEN_COUNT + 1], start=1):
-        if "semicolon" in token.separator:
+        if "semicolon" in token.separator or tokens[index - 1].word == "re":
             break
-        is_dated_dash = "dash" in token.separator and index == 1 and tokens[0].word == DATE
-        if "colon" in token.separator or is_dated_dash:
+        follows_name = index <= 2 and (is_noun_phrase(tokens[:index]) or is_label(tokens[:index]))
+        if "colon" in token.separator or ("dash" in token.separator and follows_name):
             has_content = any(later.word != DATE for later in tokens[index:])
             return (tokens[:index], tokens[index:]) if has_content else ([], tokens)
     return [], tokens

@@ -16,6 +16,7 @@ ROLES_BY_FILE_NAME = {
     "actions.txt": Role.ITEM,
     "entries.txt": Role.ITEM,
     "situations.txt": Role.SITUATION,
+    "background.txt": Role.BACKGROUND,
     "details.txt": Role.DETAIL,
     "chatter.txt": Role.CHATTER,
     "finished.txt": Role.FINISHED,
@@ -29,7 +30,6 @@ TRAILING_DATE_SHARE = 0.25
 LEADING_DATE_SHARE = 0.03
 ENDING_SHARE = 0.1
 HESITATION_SHARE = 0.05
-ACTION_REPEAT_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -77,11 +77,11 @@ def vary_clause(clause: ExampleClause, generator: random.Random) -> str:
     return text
 
 
-def compose_captures(clauses: Sequence[ExampleClause], pass_count: int) -> Iterator[ExampleCapture]:
-    """Yield run-on sentences that use every one of `clauses` at least `pass_count` times."""
+def compose_captures(clauses: Sequence[ExampleClause]) -> Iterator[ExampleCapture]:
+    """Yield run-on sentences that together use every one of `clauses`, and each action twice."""
     generator = random.Random(RANDOM_SEED)
     actions = [clause for clause in clauses if clause.is_action]
-    pool = [*clauses, *actions * (ACTION_REPEAT_COUNT - 1)] * pass_count
+    pool = [*clauses, *actions]
     generator.shuffle(pool)
     for start in range(0, len(pool), CLAUSES_PER_CAPTURE):
         yield _compose_capture(pool[start : start + CLAUSES_PER_CAPTURE], generator)

@@ -6,6 +6,7 @@ from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
 from meantime.sorting.language.topics import get_noun_stems, get_topics
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.cues import REMEDY_OBJECTS, REMEDY_VERBS, VAGUE_ACTION_WORDS
+from meantime.sorting.splitting.date_scope import find_governing_dates
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", "those", "they"})
@@ -14,15 +15,14 @@ UNSPECIFIC_CLASSES = frozenset({INTENT, MODAL, DATE, "adverb"})
 
 
 def group_clauses(clauses: Sequence[Clause]) -> list[Thought]:
+    """Return the thoughts of `clauses`, in order. Some may be background: see `fold_background`."""
     thoughts: list[Thought] = []
     open_thought: Thought | None = None
-    """The thought that the next clause may continue."""
-    for clause in clauses:
+    for clause, date_text in zip(clauses, find_governing_dates(clauses), strict=True):
         if clause.role is Role.CHATTER:
             continue
-        if clause.role is Role.RETRACTION and open_thought:
-            thoughts.remove(open_thought)
-        if clause.role in (Role.FINISHED, Role.RETRACTION):
+        if clause.role is Role.RETRACTION:
+            thoughts = [thought for thought in thoughts if thought is not open_thought]
             open_thought = None
         elif open_thought and _answers_situation(clause, open_thought):
             open_thought.preceding_context = open_thought.clauses
@@ -31,9 +31,36 @@ def group_clauses(clauses: Sequence[Clause]) -> list[Thought]:
         elif open_thought and _continues_thought(clause, open_thought):
             open_thought.following_context.append(clause)
         elif clause.role is not Role.DETAIL or _names_something(clause):
-            open_thought = Thought(clause)
+            open_thought = Thought(clause, headings=(date_text,) if date_text else ())
             thoughts.append(open_thought)
-    return thoughts
+    return [thought for thought in thoughts if thought.clause.role is not Role.FINISHED]
+
+
+def fold_background(thoughts: Sequence[Thought]) -> list[Thought]:
+    """Move each background thought into the notes of the next item, or else of the last one.
+
+    With no item to hold it, background stays as an item, so that its text is not lost.
+    """
+    items: list[Thought] = []
+    background: list[Clause] = []
+    for thought in thoughts:
+        if _is_background(thought):
+            background += thought.clauses
+        else:
+            thought.background, background = background, []
+            items.append(thought)
+    if not items:
+        return list(thoughts)
+    items[-1].background += background
+    return items
+
+
+def _is_background(thought: Thought) -> bool:
+    """Return whether nothing in `thought` asks for action, as a deadline in a detail would."""
+    has_deadline = any(DATE in clause.words for clause in thought.following_context)
+    has_situation = any(clause.role is Role.SITUATION for clause in thought.clauses)
+    is_remark = thought.clause.role in (Role.BACKGROUND, Role.DETAIL)
+    return is_remark and not has_deadline and not has_situation
 
 
 def _answers_situation(clause: Clause, thought: Thought) -> bool:
@@ -45,7 +72,13 @@ def _answers_situation(clause: Clause, thought: Thought) -> bool:
     if is_vague_action(clause) or _refers_back(clause):
         return True
     if thought.clause.role is Role.ITEM:
-        return "so" in clause.separator and _has_action(clause)
+        repeats_thing = get_noun_stems(thought.tokens) == get_noun_stems(clause.tokens) != set()
+        is_pointed_to = "dash" in clause.separator and DATE not in thought.clause.words
+        return "so" in clause.separator or (
+            _has_action(clause) and (repeats_thing or is_pointed_to)
+        )
+    if thought.clause.role is Role.FINISHED:
+        return not clause.separator.isdisjoint(("so", "but")) or _is_bare_remedy(clause)
     return (
         "so" in clause.separator
         or "dash" in clause.separator
@@ -57,10 +90,12 @@ def _answers_situation(clause: Clause, thought: Thought) -> bool:
 def _continues_thought(clause: Clause, thought: Thought) -> bool:
     if clause.role is Role.DETAIL:
         return True
-    if not clause.separator.isdisjoint(NEW_SUBJECT_SEPARATORS):
+    is_finished = Role.FINISHED in (clause.role, thought.clause.role)
+    if is_finished or not clause.separator.isdisjoint(NEW_SUBJECT_SEPARATORS):
         return False
     if clause.role is Role.ITEM:
-        return is_vague_action(clause) or (_refers_back(clause) and not _names_something(clause))
+        is_same_matter = _refers_back(clause) and not _names_something(clause)
+        return is_vague_action(clause) or is_same_matter
     if "and" in clause.separator and thought.clause.role is Role.ITEM:
         return bool(get_noun_stems(clause.tokens) & get_noun_stems(thought.tokens))
     return (

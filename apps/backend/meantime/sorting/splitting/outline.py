@@ -26,7 +26,7 @@ MAX_HEADING_WORD_COUNT = 5
 MAX_NESTING_DEPTH = 6
 
 
-@dataclass
+@dataclass(eq=False)
 class Row:
     text: str
     indentation: int = 0
@@ -37,14 +37,15 @@ class Row:
     children: list["Row"] = field(default_factory=list)
 
 
-def parse_outline(text: str, is_label: Callable[[str], bool]) -> list[Row]:
+def parse_outline(text: str, is_unmarked_heading: Callable[[Row, Row], bool]) -> list[Row]:
     """Return the top-level rows of the cleaned `text`.
 
-    `is_label` says whether a line is a heading by its words alone, as "Tomorrow" is.
+    `is_unmarked_heading` takes a row and the next, and says whether the first is a heading by its
+    words alone, as "Tomorrow" is.
     """
     rows = _read_rows(text)
     for row, next_row in pairwise(rows):
-        row.is_heading = row.is_heading or _is_heading(row, next_row, is_label)
+        row.is_heading = row.is_heading or _is_heading(row, next_row, is_unmarked_heading)
     return _nest_rows(rows)
 
 
@@ -119,14 +120,18 @@ def _split_inline_lists(lines: Sequence[str]) -> Iterator[str]:
             yield line[start:end].rstrip(" ,;")
 
 
-def _is_heading(row: Row, next_row: Row, is_label: Callable[[str], bool]) -> bool:
+def _is_heading(row: Row, next_row: Row, is_unmarked_heading: Callable[[Row, Row], bool]) -> bool:
     if row.text.endswith(":"):
         return True
     if row.has_marker or len(row.text.split()) > MAX_HEADING_WORD_COUNT:
         return False
     is_capitalized_alone = row.text.isupper() and not next_row.text.isupper()
     starts_paragraph = row.follows_blank_line and not next_row.follows_blank_line
-    return next_row.has_marker or is_label(row.text) or (is_capitalized_alone and starts_paragraph)
+    return (
+        next_row.has_marker
+        or (is_capitalized_alone and starts_paragraph)
+        or is_unmarked_heading(row, next_row)
+    )
 
 
 def _nest_rows(rows: Sequence[Row]) -> list[Row]:

@@ -5,7 +5,9 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
+from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.splitting.cues import COMPLETION_WORDS, RETRACTION_WORDS
 from meantime.sorting.splitting.examples import (
     RANDOM_SEED,
     ExampleClause,
@@ -16,10 +18,13 @@ from meantime.sorting.splitting.linear_model import LinearModel
 from meantime.sorting.splitting.thought import Role
 
 ROLES = list(Role)
-DISCARDED_ROLES = (Role.CHATTER, Role.FINISHED, Role.RETRACTION)
 INVERSE_REGULARIZATION = 8.0
 MAX_UNKNOWN_WORD_SHARE = 0.34
 MAX_DISCARDED_TOKEN_COUNT = 16
+MIN_DISCARD_MARGIN = 1.0
+"""A clause that names something is kept as background when its role wins by a smaller logit."""
+SITUATION_BIAS = 0.5
+"""An unwanted proposal costs one tap, and a lost one is not noticed."""
 
 
 class RoleModel:
@@ -31,23 +36,44 @@ class RoleModel:
         ]
         labels = [ROLES.index(clause.role) for clause in clauses]
         self._model = LinearModel(samples, labels, INVERSE_REGULARIZATION)
+        self._chatter_texts = {c.text.lower() for c in clauses if c.role is Role.CHATTER}
 
     def classify_clause(self, tokens: Sequence[Token], item_bias: float = 0) -> Role:
         """Return the likeliest role, after adding `item_bias` to the logit of `Role.ITEM`."""
+        if " ".join(token.word for token in tokens) in self._chatter_texts:
+            return Role.CHATTER
         scores = self._model.compute_scores(_extract_features(tokens))
         scores[ROLES.index(Role.ITEM)] += item_bias
-        role = ROLES[int(scores.argmax())]
-        if role in DISCARDED_ROLES and not _is_understood(tokens):
+        scores[ROLES.index(Role.SITUATION)] += SITUATION_BIAS
+        ranking = [
+            (float(scores[index]), ROLES[index])
+            for index in scores.argsort()[::-1]
+            if _has_required_words(ROLES[index], tokens)
+        ]
+        (best_score, role), (second_score, _) = ranking[:2]
+        if role in (Role.ITEM, Role.SITUATION, Role.DETAIL):
+            return role
+        if not _is_understood(tokens):
             return Role.ITEM
-        return role
+        is_doubtful = best_score - second_score < MIN_DISCARD_MARGIN and get_noun_stems(tokens)
+        return Role.BACKGROUND if is_doubtful or len(tokens) > MAX_DISCARDED_TOKEN_COUNT else role
+
+
+def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
+    words = {token.word for token in tokens}
+    if role is Role.RETRACTION:
+        return not RETRACTION_WORDS.isdisjoint(words)
+    if role is Role.FINISHED:
+        has_participle = any(token.word_class == "participle" for token in tokens)
+        return has_participle or not COMPLETION_WORDS.isdisjoint(words)
+    return True
 
 
 def _is_understood(tokens: Sequence[Token]) -> bool:
-    """Return whether the clause is short and English enough to be discarded on the model's word."""
+    """Return whether the clause is English with some grammar, so that the model can judge it."""
     unknown_count = sum(token.word_class == "unknown" for token in tokens)
-    return len(
-        tokens
-    ) <= MAX_DISCARDED_TOKEN_COUNT and unknown_count <= MAX_UNKNOWN_WORD_SHARE * len(tokens)
+    is_only_nouns = all(token.word_class in NOUN_CLASSES for token in tokens)
+    return unknown_count <= MAX_UNKNOWN_WORD_SHARE * len(tokens) and not is_only_nouns
 
 
 def _extract_features(tokens: Sequence[Token]) -> list[str]:

@@ -10,7 +10,10 @@ class Role(Enum):
     ITEM = "item"
     SITUATION = "situation"
     """A problem or an event: context for a neighbouring item, or else an item by itself."""
+    BACKGROUND = "background"
+    """What happened or how things stand: a note on a neighbouring item."""
     DETAIL = "detail"
+    """A comment on the item before it."""
     CHATTER = "chatter"
     FINISHED = "finished"
     RETRACTION = "retraction"
@@ -22,6 +25,8 @@ class Clause:
     text: str
     tokens: list[Token]
     role: Role
+    offset: int
+    """Where `text` starts in its row, to which the positions of `tokens` refer."""
     full_text: str
     """`text` with its closing marks, and "so" or "or" where that ties it to the clause before."""
 
@@ -41,6 +46,8 @@ class Thought:
     clause: Clause
     preceding_context: list[Clause] = field(default_factory=list)
     following_context: list[Clause] = field(default_factory=list)
+    background: list[Clause] = field(default_factory=list)
+    """Nearby remarks with no clear tie to this item. They only go to its notes."""
     list_entries: list[str] = field(default_factory=list)
     """Rows that belong to this item and are no items themselves, as in a shopping list."""
     headings: tuple[str, ...] = ()

@@ -20,7 +20,8 @@ def extract_details(text: str) -> tuple[str, list[str]]:
 
     def remove_detail(match: re.Match[str]) -> str:
         detail = match["contact"] or match["remark"]
-        if YEAR_RANGE.fullmatch(detail):
+        is_object_of_verb = match["contact"] == match[0] and len(text[: match.start()].split()) == 1
+        if YEAR_RANGE.fullmatch(detail) or (is_object_of_verb and "://" not in detail):
             return match[0]
         details.append(detail)
         return " "

@@ -61,7 +61,7 @@ def split_explanation(text: str) -> tuple[str, str]:
     words = [token.word for token in tokens]
     is_long = len(text) > LONG_TITLE_LENGTH
     for index, token in enumerate(tokens[MIN_ACTION_TOKEN_COUNT:], MIN_ACTION_TOKEN_COUNT):
-        starts_qualifier = QUALIFIERS.match_at(words, index) or "dash" in token.separator
+        starts_qualifier = QUALIFIERS.match_at(words, index) or token.separator & {"dash", "colon"}
         if EXPLANATIONS.match_at(words, index) or (is_long and index > 2 and starts_qualifier):
             return text[: tokens[index - 1].end], text[token.start :]
     return text, ""

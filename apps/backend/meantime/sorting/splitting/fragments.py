@@ -1,0 +1,69 @@
+"""Rejoins fragments that are no clauses by themselves."""
+
+from collections.abc import Sequence
+
+from meantime.sorting.language.tokens import DATE, Token
+from meantime.sorting.language.word_classes import VERB_CLASSES
+from meantime.sorting.splitting.boundary_features import FINITE_CLASSES, NOUN_PHRASE_CLASSES
+
+ENUMERATION_SEPARATORS = frozenset({"comma", "and", "hesitation"})
+
+
+def join_opening_dates(groups: Sequence[list[Token]]) -> list[list[Token]]:
+    """Join a lone date that opens a clause, as in "and tomorrow, call the bank", to that clause."""
+    joined_groups: list[list[Token]] = []
+    for group in groups:
+        previous = joined_groups[-1] if joined_groups else []
+        is_lone_date = bool(previous) and all(token.word == DATE for token in previous)
+        opens_clause = is_lone_date and (
+            len(joined_groups) == 1 or bool(previous[0].separator - {"comma", "dash"})
+        )
+        if opens_clause and group[0].separator <= {"comma", "hesitation"}:
+            previous.extend(group)
+        else:
+            joined_groups.append(list(group))
+    return joined_groups
+
+
+def join_enumerations(groups: Sequence[list[Token]]) -> list[list[Token]]:
+    """Join a run of noun phrases that closes with "and" to the clause whose objects they are.
+
+    "Email Bo about the rent, the keys and the bins" is one clause.
+    """
+    joined_groups: list[list[Token]] = []
+    pending_groups: list[list[Token]] = []
+    for group in groups:
+        if joined_groups and _takes_objects(joined_groups[-1]) and _is_enumerated_phrase(group):
+            pending_groups.append(group)
+            if _closes_enumeration(pending_groups):
+                joined_groups[-1].extend(token for pending in pending_groups for token in pending)
+                pending_groups = []
+        else:
+            joined_groups += [*pending_groups, list(group)]
+            pending_groups = []
+    return joined_groups + pending_groups
+
+
+def is_noun_phrase(tokens: Sequence[Token]) -> bool:
+    """Return whether `tokens` name a thing, with no verb of their own and no date."""
+    starts_with_verb = tokens[0].word_class in VERB_CLASSES and len(tokens) > 1
+    return (
+        tokens[0].word_class in NOUN_PHRASE_CLASSES
+        and not starts_with_verb
+        and all(token.word_class not in FINITE_CLASSES and token.word != DATE for token in tokens)
+    )
+
+
+def _takes_objects(tokens: Sequence[Token]) -> bool:
+    has_preposition = any(token.word_class == "preposition" for token in tokens)
+    return tokens[-1].word != DATE and (has_preposition or not is_noun_phrase(tokens))
+
+
+def _is_enumerated_phrase(tokens: Sequence[Token]) -> bool:
+    separator = tokens[0].separator
+    return bool(separator) and separator <= ENUMERATION_SEPARATORS and is_noun_phrase(tokens)
+
+
+def _closes_enumeration(groups: Sequence[Sequence[Token]]) -> bool:
+    """Return whether `groups` start after a comma alone and the last one brings the "and"."""
+    return "and" not in groups[0][0].separator and any("and" in t.separator for t in groups[-1])
