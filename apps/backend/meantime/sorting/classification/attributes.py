@@ -32,7 +32,7 @@ _DELIVERABLE_TOPICS = frozenset({"bill", "coursework", "deliverable", "paperwork
 _APPOINTMENT_ACTIONS = frozenset({"attend", "meet"})
 _APPOINTMENT_TOPICS = frozenset(
     {"celebration", "class", "clinician", "exam", "grooming", "journey", "meeting"}
-    | {"appointment", "outing", "school_event", "sport", "vet"}
+    | {"appointment", "ensemble", "outing", "school_event", "sport", "vet"}
 )
 
 
@@ -88,7 +88,7 @@ def estimate_energy(evidence: Evidence, kind: ItemKind) -> Energy:
     probabilities = compute_probabilities(evidence.title.scores["energy"])
     if probabilities["high"] >= _MIN_HIGH_ENERGY_PROBABILITY:
         return "high"
-    if probabilities["low"] >= _MIN_LOW_ENERGY_PROBABILITY and kind != "project":
+    if probabilities["low"] >= _MIN_LOW_ENERGY_PROBABILITY and kind in ("task", "goal"):
         return "low"
     return "medium"
 

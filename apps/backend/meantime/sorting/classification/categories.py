@@ -22,6 +22,8 @@ _HEADING_WEIGHT = 0.7
 _NEIGHBOR_WEIGHT = 0.6
 # The number of imaginary, evenly spread neighbors that dampens the vote of a few real ones.
 _NEIGHBOR_SMOOTHING = 3.0
+# Without it, text with no known word would get the category that has the most examples.
+_UNKNOWN_TITLE_BONUS = 2.0
 _MIN_SUBSTITUTE_PROBABILITY = 0.15
 _MIN_HABIT_PROBABILITY = 0.03
 
@@ -51,10 +53,13 @@ def _combine_scores(evidence: Evidence) -> Scores:
     weighted_texts = [(1 - _CLAUSE_WEIGHT, evidence.title), (_CLAUSE_WEIGHT, evidence.clause)]
     if evidence.heading and evidence.heading.parsed.topics:
         weighted_texts.append((_HEADING_WEIGHT, evidence.heading))
-    return {
+    scores = {
         label: sum(weight * text.scores["category"][label] for weight, text in weighted_texts)
         for label in evidence.title.scores["category"]
     }
+    if not (evidence.title.parsed.action or evidence.clause.parsed.topics):
+        scores[_FALLBACK_LABEL] += _UNKNOWN_TITLE_BONUS
+    return scores
 
 
 @cache

@@ -26,5 +26,5 @@ class Classification:
     category_id: UUID | None
     place_id: UUID | None
     is_fixed_to_day: bool
-    """True for an appointment or a task that cannot be done before its deadline's day."""
+    """True if the title names an appointment, or a task that cannot be done before its day."""
     duplicate_of_id: UUID | None

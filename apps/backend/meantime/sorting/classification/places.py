@@ -21,9 +21,12 @@ _MAX_RIVAL_PROBABILITY = 0.2
 # "bring the charger to work" is done elsewhere, so fewer phrases count as a mention of them.
 _BASE_LABELS = frozenset({"home", "work"})
 _PRESENCE_WORDS = frozenset({"at", "in", "inside", "around"})
-_TRIP_WORDS = frozenset({"to", "from", "by", "visit"})
+_TRIP_WORDS = frozenset({"to", "from", "by"})
 _DETERMINERS = frozenset({"the", "my", "our"})
-_REMOTE_ACTIONS = frozenset({"book", "call", "cancel", "message", "order", "renew", "research"})
+_REMOTE_ACTIONS = frozenset(
+    {"book", "call", "cancel", "message", "order", "pay", "renew", "research"}
+)
+_ON_SITE_ACTIONS = frozenset({"build", "clean", "declutter", "fix", "garden", "organize", "tend"})
 # Words that can follow a place name without making it part of another noun, as in "home insurance".
 _NAME_FOLLOWERS = frozenset(
     {"and", "after", "at", "before", "by", "for", "if", "next", "on", "run", "then", "this", "to"}
@@ -80,11 +83,12 @@ class PlaceChooser:
 
     def _find_named_place(self, evidence: Evidence) -> UUID | None:
         """Return the place at which the title or its heading says that the item is done."""
-        is_remote = evidence.title.parsed.action in _REMOTE_ACTIONS
+        action = evidence.title.parsed.action
         texts = (evidence.item.title, evidence.item.heading or "")
-        return next(filter(None, (self._find_mention(text, is_remote) for text in texts)), None)
+        return next(filter(None, (self._find_mention(text, action) for text in texts)), None)
 
-    def _find_mention(self, text: str, is_remote: bool) -> UUID | None:
+    def _find_mention(self, text: str, action: str | None) -> UUID | None:
+        is_remote = action in _REMOTE_ACTIONS
         words = _split_name(text)
         for match in self._name_index.find_matches(words):
             place = self._places[match.labels[0]]
@@ -92,6 +96,8 @@ class PlaceChooser:
             ends_phrase = match.end_index == len(words) or words[match.end_index] in _NAME_FOLLOWERS
             if previous_word in _PRESENCE_WORDS and ends_phrase:
                 is_named = place.is_base or not is_remote
+            elif action in _ON_SITE_ACTIONS and match.start_index == 1:
+                is_named = ends_phrase
             elif place.is_base or is_remote:
                 is_named = False
             elif previous_word is None:

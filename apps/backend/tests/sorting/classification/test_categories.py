@@ -93,3 +93,7 @@ def test_added_category_leaves_other_subjects_alone():
     classification = classify_title("Clean the oven", categories=categories)
 
     assert classification.category_id == CATEGORY_IDS["Home"]
+
+
+def test_text_with_no_known_word_is_personal():
+    assert classify_title("Zapłacić rachunek").category_id == CATEGORY_IDS["Personal"]

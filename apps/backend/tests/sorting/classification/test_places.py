@@ -30,6 +30,7 @@ def test_item_gets_the_place_of_the_type_that_it_needs(title, expected_name):
     [
         ("Print the tickets at work", "The Office"),
         ("Study in the library", "Library"),
+        ("Clean Mum's house", "Mum's house"),
         ("Fix the tap at Mum's house", "Mum's house"),
     ],
 )
