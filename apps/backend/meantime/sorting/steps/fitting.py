@@ -9,7 +9,7 @@ from meantime.sorting.contract import SuggestedStep
 from meantime.sorting.steps.inflection import build_gerund, normalize_word
 from meantime.sorting.steps.library import load_library
 
-MAX_STEP_COUNT = 10
+MAX_STEP_COUNT = 8
 SITTING_PREFIXES = ("Start ", "Continue ", "Set aside ")
 
 _MAX_SITTING_COUNT = 3

@@ -169,14 +169,10 @@ def _move_indirect_object(clause: Clause) -> Clause:
     person, rest = clause.object_tokens, clause.tail_tokens
     if not preposition or not person:
         return clause
-    if (
-        len(person) > 1
-        and person[0].lower in library.nouns["named_person"]
-        and person[1].text.islower()
-    ):
-        person, rest = person[:1], [*person[1:], *rest]
-        if rest[0].lower in CONJUNCTIONS or rest[0].key in library.nouns["person"]:
+    if len(person) > 1 and person[0].lower in library.nouns["named_person"]:
+        if person[1].key not in library.known_nouns or person[1].key in library.nouns["person"]:
             return clause
+        person, rest = person[:1], [*person[1:], *rest]
     elif not rest or rest[0].lower not in ("a", "an", "the", "my", "our"):
         return clause
     end = find_phrase_end(rest)

@@ -126,9 +126,12 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
 
 
 def _add_article_to_known_noun(tokens: Sequence[Token]) -> Sequence[Token]:
-    is_known_noun = bool(tokens) and tokens[-1].key in load_library().known_nouns
-    starts_with_gerund = len(tokens) > 1 and tokens[0].lower in load_library().verbs_by_gerund
-    return _add_article(tokens) if is_known_noun and not starts_with_gerund else tokens
+    library = load_library()
+    if not tokens or tokens[-1].key not in library.known_nouns:
+        return tokens
+    starts_with_gerund = len(tokens) > 1 and tokens[0].lower in library.verbs_by_gerund
+    is_idiom = join_keys(tokens) in library.nouns["zero_article_after_preposition"]
+    return tokens if starts_with_gerund or is_idiom else _add_article(tokens)
 
 
 def _format_person(tokens: Sequence[Token]) -> str:

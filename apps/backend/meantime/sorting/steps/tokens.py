@@ -55,7 +55,13 @@ def _normalize_case(words: Sequence[str]) -> list[str]:
         return list(words)
     if any(word.islower() for word in words if len(word) > 3):
         return [words[0].lower(), *words[1:]]
-    return [word.lower() if _is_common_word(word) else word for word in words]
+    if all(word.upper() == word for word in words):
+        return [word.lower() if _is_common_word(word) else word for word in words]
+    names = load_library().grammar["common_word_names"]
+    return [words[0].lower()] + [
+        word.lower() if word.istitle() and _is_common_word(word) and word not in names else word
+        for word in words[1:]
+    ]
 
 
 def _is_common_word(word: str) -> bool:

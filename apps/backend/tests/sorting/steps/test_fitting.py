@@ -47,7 +47,7 @@ def test_an_indivisible_step_is_scheduled_instead_of_split():
 
 
 def test_splitting_stops_at_the_maximum_step_count():
-    steps = [SuggestedStep(f"Sort box {number}", 15) for number in range(8)]
+    steps = [SuggestedStep(f"Sort box {number}", 15) for number in range(MAX_STEP_COUNT - 2)]
 
     assert len(fit_steps_to_gap(steps, 5)) == MAX_STEP_COUNT
 
