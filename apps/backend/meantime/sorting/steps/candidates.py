@@ -20,21 +20,28 @@ def generate_candidates(title: str, kind: ItemKind) -> Iterator[list[RecipeStep]
     if not tokens or _is_foreign(tokens):
         yield from fill_fallbacks("foreign", {"title": title.strip() or "…"})
         return
-    interpretation = interpret_title(tokens)
     clauses = split_clauses(tokens)
     if len(clauses) > 1:
         yield _combine_clauses(clauses)
-    elif kind != "idea" or interpretation.clause.verb:
-        yield from _fill_recipes(interpretation, kind)
-    slots = build_slots(interpretation.clause)
-    if interpretation.clause.verb:
-        yield from fill_fallbacks(f"{kind}_command", slots)
+        yield from fill_fallbacks(f"{kind}_command", {"title": join_tokens(tokens)})
     else:
-        yield from fill_fallbacks(f"{kind}_noun", {"title": join_tokens(tokens)})
+        yield from _generate_clause_candidates(tokens, kind)
 
 
 def fill_fallbacks(name: str, slots: dict[str, str]) -> list[list[RecipeStep]]:
     return [fill_templates(templates, slots) for templates in load_library().fallbacks[name]]
+
+
+def _generate_clause_candidates(
+    tokens: Sequence[Token], kind: ItemKind
+) -> Iterator[list[RecipeStep]]:
+    interpretation = interpret_title(tokens)
+    if interpretation.clause.verb or kind != "idea":
+        yield from _fill_recipes(interpretation, kind)
+    if interpretation.clause.verb:
+        yield from fill_fallbacks(f"{kind}_command", build_slots(interpretation.clause))
+    else:
+        yield from fill_fallbacks(f"{kind}_noun", {"title": join_tokens(tokens)})
 
 
 def _fill_recipes(interpretation: Interpretation, kind: ItemKind) -> Iterator[list[RecipeStep]]:
@@ -62,7 +69,7 @@ def _combine_clauses(clauses: Sequence[Sequence[Token]]) -> list[RecipeStep]:
         # "Wash and fold laundry": the steps for washing already include folding.
         verb_prefix = f"{tokens[0].text.capitalize()} it "
         if not any(step.text.startswith(verb_prefix) for step in steps):
-            clause_steps = next(generate_candidates(join_tokens(tokens), "task"))
+            clause_steps = next(_generate_clause_candidates(tokens, "task"))
             steps += [step for step in clause_steps if step not in steps]
     if len(steps) <= _MAX_COMBINED_STEP_COUNT:
         return steps

@@ -93,6 +93,8 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
 
 
 def _match_clause(clause: Clause) -> Interpretation:
+    if clause.has_coordinated_verb:
+        return Interpretation(clause, [])
     wildcard = ANY_OBJECT if clause.object_tokens else NO_OBJECT
     matches = _match_object(clause.object_tokens)
     matches += [Match(recipe, wildcard) for recipe in load_library().recipes_by_object[wildcard]]

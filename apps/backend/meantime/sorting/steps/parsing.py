@@ -23,6 +23,11 @@ class Clause:
     def complement_tokens(self) -> list[Token]:
         return [*self.object_tokens, *self.tail_tokens]
 
+    @property
+    def has_coordinated_verb(self) -> bool:
+        """Whether a second verb stands where the object would: "wash and fold laundry"."""
+        return bool(self.object_tokens) and self.object_tokens[0].lower in CONJUNCTIONS
+
 
 def move_verb_to_front(tokens: Sequence[Token]) -> list[Token]:
     """Drop a lead-in ("need to"), and turn "Kitchen: paint" into "paint kitchen"."""
@@ -58,7 +63,7 @@ def split_clauses(tokens: Sequence[Token]) -> list[Sequence[Token]]:
             continue
         before = parse_verb_clause(tokens[start:index])
         after = parse_verb_clause(tokens[index + 1 :])
-        if before and before.complement_tokens and after and _is_independent(after):
+        if before and _is_complete(before) and after and _is_independent(after):
             end = index - 1 if tokens[index - 1].lower in CONJUNCTIONS else index
             clauses.append(tokens[start:end])
             start = index + 1
@@ -116,12 +121,12 @@ def _distribute_object(tokens: Sequence[Token]) -> list[Sequence[Token]]:
     """Turn "update and print resume" into "update resume" and "print resume"."""
     first = parse_verb_clause(tokens)
     words = [token.lower for token in tokens]
-    if not first or not first.object_tokens or first.object_tokens[0].lower != "and":
+    if not first or not first.has_coordinated_verb or first.object_tokens[0].lower != "and":
         return []
     conjunction_index = words.index("and")
     second_tokens = tokens[conjunction_index + 1 :]
     second = parse_verb_clause(second_tokens)
-    if not second or not second.object_tokens:
+    if not second or not second.object_tokens or second.has_coordinated_verb:
         return []
     return [[*tokens[:conjunction_index], *second.object_tokens], second_tokens]
 
@@ -187,6 +192,10 @@ def is_infinitive(tokens: Sequence[Token]) -> bool:
         return False
     library = load_library()
     return tokens[1].lower in library.verbs and tokens[1].key not in library.nouns["place"]
+
+
+def _is_complete(clause: Clause) -> bool:
+    return bool(clause.complement_tokens) and not clause.has_coordinated_verb
 
 
 def _is_independent(clause: Clause) -> bool:

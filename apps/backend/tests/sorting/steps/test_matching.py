@@ -84,6 +84,10 @@ def test_two_verbs_share_one_object():
     assert build_step_texts("Print and fold the flyers")[-1] == "Fold the flyers"
 
 
+def test_a_long_chain_of_verbs_stays_one_step():
+    assert len(build_step_texts("Call and " * 15 + "wait")) == 1
+
+
 def test_an_unlisted_verb_keeps_the_title_as_its_step():
     assert build_step_texts("Lacquer the canoe") == ["Lacquer the canoe"]
 
