@@ -1,4 +1,5 @@
+import { getDevApiUrl } from './getDevApiUrl';
 import { registerApp } from '../src/registerApp';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 
-registerApp(createDeviceServices());
+registerApp(createDeviceServices(getDevApiUrl()));

@@ -4,10 +4,12 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App';
 import type { Services } from './services/services';
 import { createStore } from './store/createStore';
+import { loadStore } from './store/persistence/loadStore';
 
 /** Starts the app with `services`. Both entry points end here. */
 export function registerApp(services: Services): void {
   void preventAutoHideAsync();
   const store = createStore(services);
+  void store.dispatch(loadStore());
   registerRootComponent(() => <App services={services} store={store} />);
 }

@@ -1,6 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createTestStore, type TestStore, type TestStoreOptions } from './createTestStore';
+import {
+  createTestStore,
+  restartTestStore,
+  type TestStore,
+  type TestStoreOptions,
+} from './createTestStore';
 import { App } from '../src/App';
 import type { TabRoutes } from '../src/navigation/routes';
 
@@ -22,4 +27,13 @@ export async function renderApp({
   await act(async () => {});
   if (tab) await pressControl(tab, 'tab');
   return testStore;
+}
+
+/** Ends the rendered app and launches it again on the same storage. */
+export async function restartApp(testStore: TestStore): Promise<TestStore> {
+  screen.unmount();
+  const nextTestStore = await restartTestStore(testStore);
+  render(<App {...nextTestStore} />);
+  await act(async () => {});
+  return nextTestStore;
 }

@@ -3,8 +3,9 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import ConfigDict, Field, computed_field
 
+from meantime.default_categories import DEFAULT_CATEGORIES
 from meantime.fields import MAX_ESTIMATED_MINUTES, Energy, ItemKind, ItemStatus
 from meantime.schema_types import (
     STORABLE,
@@ -44,7 +45,15 @@ class CategoryInput(SyncedRecord):
 
 
 class Category(CategoryInput):
-    pass
+    # The app reads `x-defaults` from the OpenAPI file, so that it can start without a connection.
+    model_config = ConfigDict(
+        json_schema_extra={
+            "x-defaults": [
+                {"id": str(category.id), "name": category.name, "colorHex": category.color_hex}
+                for category in DEFAULT_CATEGORIES
+            ]
+        }
+    )
 
 
 class PlaceInput(SyncedRecord):

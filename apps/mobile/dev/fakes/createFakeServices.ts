@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { FakeApi } from './fakeApi';
 import { FakeHaptics } from './fakeHaptics';
+import { FakeAppState, FakeConnectivity } from './fakeSignals';
+import { FakeRecordStorage, FakeTokenStorage } from './fakeStorage';
 import type { LocaleSettings } from '../../src/domain/dateFormats';
 import type { Services } from '../../src/services/services';
 
@@ -12,12 +15,26 @@ const LOCALE_SETTINGS: LocaleSettings = {
 };
 
 export interface FakeServices extends Services {
+  api: FakeApi;
+  appState: FakeAppState;
+  connectivity: FakeConnectivity;
+  recordStorage: FakeRecordStorage;
+  tokenStorage: FakeTokenStorage;
   haptics: FakeHaptics;
 }
 
 /** Services that run in Node, for tests and benchmarks. */
 export function createFakeServices(): FakeServices {
+  const connectivity = new FakeConnectivity();
+  const api = new FakeApi(connectivity);
   return {
+    api,
+    appState: new FakeAppState(),
+    changeNotices: api,
+    connectivity,
+    getDeviceTime: () => Date.now(),
+    recordStorage: new FakeRecordStorage(),
+    tokenStorage: new FakeTokenStorage(),
     createId: randomUUID,
     haptics: new FakeHaptics(),
     locale: { getLocaleSettings: () => LOCALE_SETTINGS },

@@ -1,8 +1,23 @@
+import type { Api } from './api';
+import type { ChangeNotices } from './changeNotices';
+import type { DeviceSignal } from './deviceSignal';
 import type { Haptics } from './haptics';
 import type { LocaleSource } from './locale';
+import type { RecordStorage } from './recordStorage';
+import type { TokenStorage } from './tokenStorage';
 
 /** Everything outside the JavaScript process. An entry point or a test supplies it. */
 export interface Services {
+  api: Api;
+  /** True while the app is in the foreground. */
+  appState: DeviceSignal;
+  changeNotices: ChangeNotices;
+  /** True while the device has a network. */
+  connectivity: DeviceSignal;
+  /** Returns the device's clock, which may be wrong, in milliseconds since the epoch. */
+  getDeviceTime: () => number;
+  recordStorage: RecordStorage;
+  tokenStorage: TokenStorage;
   /** Returns a random UUID. */
   createId: () => string;
   haptics: Haptics;

@@ -1,13 +1,30 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { storeLoaded, userDataCleared } from './lifecycle';
 import { accountSlice } from './slices/accountSlice';
+import { deviceSlice } from './slices/deviceSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { recordsReducer } from './slices/recordsSlice';
 import { sessionSlice } from './slices/sessionSlice';
+import { syncSlice } from './slices/syncSlice';
 
-export const rootReducer = combineReducers({
+const slicesReducer = combineReducers({
   account: accountSlice.reducer,
+  device: deviceSlice.reducer,
   preferences: preferencesSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
 });
+
+type State = ReturnType<typeof slicesReducer>;
+
+export function rootReducer(state: State | undefined, action: UnknownAction): State {
+  if (state && storeLoaded.match(action)) {
+    return slicesReducer({ ...state, ...action.payload }, action);
+  }
+  if (state && userDataCleared.match(action)) {
+    return slicesReducer({ device: state.device, preferences: state.preferences }, action);
+  }
+  return slicesReducer(state, action);
+}

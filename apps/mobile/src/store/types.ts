@@ -1,8 +1,23 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 
+import type { StateWriter } from './persistence/StateWriter';
 import type { rootReducer } from './rootReducer';
+import type { TaskQueue } from './sync/taskQueue';
 import type { Services } from '../services/services';
 
+/** The third argument of a thunk, and a watcher's `extra`. */
+export interface ThunkContext extends Services {
+  stateWriter: StateWriter;
+  /** Syncs and changes of account run here, one at a time. */
+  syncQueue: TaskQueue;
+}
+
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
+export type AppStartListening = TypedStartListening<RootState, AppDispatch, ThunkContext>;

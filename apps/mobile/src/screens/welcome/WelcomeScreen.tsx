@@ -9,7 +9,7 @@ import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { Text } from '../../components/common/Text';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
-import { sessionStarted } from '../../store/slices/sessionSlice';
+import { startSession } from '../../store/thunks/session';
 import { sizes, spacing } from '../../theme';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           Say what’s on your mind. We sort it and tell you what fits right now.
         </Text>
         <View style={styles.actions}>
-          <Button label="Start" onPress={() => dispatch(sessionStarted())} />
+          <Button label="Start" onPress={() => dispatch(startSession())} />
           <View style={styles.signIn}>
             <Text variant="bodySmall" color="muted">
               Been here before?

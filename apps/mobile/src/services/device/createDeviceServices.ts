@@ -2,13 +2,26 @@ import { getRandomValues } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
-import type { Services } from '../services';
+import { createBrowserRecordStorage } from './browserRecordStorage';
 import { deviceHaptics } from './deviceHaptics';
 import { createDeviceLocale } from './deviceLocale';
+import { browserConnectivity, deviceAppState, phoneConnectivity } from './deviceSignals';
+import { browserTokenStorage, phoneTokenStorage } from './deviceTokenStorage';
+import { phoneRecordStorage } from './phoneRecordStorage';
+import { createHttpApi } from '../../api/createHttpApi';
+import { createSocketNotices } from '../../api/createSocketNotices';
+import type { Services } from '../services';
 
-export function createDeviceServices(): Services {
+export function createDeviceServices(apiUrl: string): Services {
   const isWeb = Platform.OS === 'web';
   return {
+    api: createHttpApi(apiUrl),
+    appState: deviceAppState,
+    changeNotices: createSocketNotices(apiUrl),
+    connectivity: isWeb ? browserConnectivity : phoneConnectivity,
+    getDeviceTime: () => Date.now(),
+    recordStorage: isWeb ? createBrowserRecordStorage() : phoneRecordStorage,
+    tokenStorage: isWeb ? browserTokenStorage : phoneTokenStorage,
     // `crypto.randomUUID` is missing from a page that is served over plain HTTP.
     createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
     haptics: deviceHaptics,

@@ -1,5 +1,5 @@
 /**
- * The device's copy of the user's records, soft-deleted ones included.
+ * The device's copy of the user's records, soft-deleted ones included, and which are unpushed.
  *
  * This is a plain reducer over `Map`s. With tens of thousands of records, Immer's pass over an
  * object's keys would cost several times as much as the copy of a `Map`.
@@ -9,6 +9,8 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import {
   type Collection,
   COLLECTIONS,
+  EDITABLE_COLLECTIONS,
+  type EditableCollection,
   isLive,
   type NextStep,
   type RecordBatch,
@@ -17,16 +19,36 @@ import {
   type StepsByItemId,
 } from '../../domain/records';
 import { compareSteps } from '../../domain/steps';
+import { EPOCH } from '../../domain/timestamps';
+import { ownerChanged } from '../lifecycle';
+
+/** A record whose current version the server does not have. */
+export interface OutboxEntry {
+  collection: EditableCollection;
+  /** The stamp of the server's version from which the edits started. */
+  baseUpdatedAt: string;
+  /** The server refused this version. It is pushed again after an edit or a restart. */
+  isRejected: boolean;
+}
 
 export type RecordsState = { [Name in Collection]: RecordMap<RecordTypes[Name]> } & {
   stepsByItemId: StepsByItemId;
+  outbox: RecordMap<OutboxEntry>;
 };
 
 /** Whole, stamped records that the user changed. Dispatch it through `editRecords`. */
 export const recordsEdited = createAction<RecordBatch>('records/edited');
 
-/** Whole records from storage or the server. */
+/** Whole records from the server. They replace this device's versions, unpushed or not. */
 export const recordsReceived = createAction<RecordBatch>('records/received');
+
+/** The server has answered for the current versions of these records. */
+export const recordsPushed = createAction<{ acceptedIds: string[]; rejectedIds: string[] }>(
+  'records/pushed',
+);
+
+/** The records with these ids, and the steps of such items, leave the device without a trace. */
+export const recordsRemoved = createAction<string[]>('records/removed');
 
 const initialState: RecordsState = {
   items: new Map(),
@@ -38,6 +60,7 @@ const initialState: RecordsState = {
   sortResults: new Map(),
   dailyPlans: new Map(),
   stepsByItemId: new Map(),
+  outbox: new Map(),
 };
 
 function indexSteps(index: StepsByItemId, changedSteps: readonly NextStep[]): StepsByItemId {
@@ -63,9 +86,93 @@ function putRecords(state: RecordsState, batch: RecordBatch): RecordsState {
   return { ...nextState, stepsByItemId: indexSteps(state.stepsByItemId, batch.steps) };
 }
 
-export function recordsReducer(state = initialState, action: UnknownAction): RecordsState {
-  if (recordsEdited.match(action) || recordsReceived.match(action)) {
-    return putRecords(state, action.payload);
+/** Returns `map` itself where it has none of `ids`. */
+function omitIds<Value>(map: RecordMap<Value>, ids: readonly string[]): RecordMap<Value> {
+  if (!ids.some((id) => map.has(id))) return map;
+  const nextMap = new Map(map);
+  for (const id of ids) nextMap.delete(id);
+  return nextMap;
+}
+
+function queueRecords(state: RecordsState, batch: RecordBatch): RecordsState {
+  const outbox = new Map(state.outbox);
+  for (const collection of EDITABLE_COLLECTIONS) {
+    for (const { id } of batch[collection] ?? []) {
+      const baseUpdatedAt =
+        outbox.get(id)?.baseUpdatedAt ?? state[collection].get(id)?.updatedAt ?? EPOCH;
+      outbox.set(id, { collection, baseUpdatedAt, isRejected: false });
+    }
   }
+  return { ...state, outbox };
+}
+
+function dequeueRecords(state: RecordsState, ids: readonly string[]): RecordsState {
+  const outbox = omitIds(state.outbox, ids);
+  return outbox === state.outbox ? state : { ...state, outbox };
+}
+
+function markRejected(state: RecordsState, ids: readonly string[]): RecordsState {
+  const outbox = new Map(state.outbox);
+  for (const id of ids) {
+    const entry = outbox.get(id);
+    if (entry) outbox.set(id, { ...entry, isRejected: true });
+  }
+  return { ...state, outbox };
+}
+
+function removeRecords(state: RecordsState, ids: readonly string[]): RecordsState {
+  const idSet = new Set(ids);
+  const steps = [...state.steps.values()].filter(
+    (step) => idSet.has(step.id) || idSet.has(step.itemId),
+  );
+  const allIds = [...ids, ...steps.map(({ id }) => id)];
+  const deletedSteps = steps.map((step) => ({ ...step, deletedAt: EPOCH }));
+  let nextState = dequeueRecords(putRecords(state, { steps: deletedSteps }), allIds);
+  for (const collection of COLLECTIONS) {
+    nextState = { ...nextState, [collection]: omitIds<unknown>(nextState[collection], allIds) };
+  }
+  return nextState;
+}
+
+/** Sort results and plans stay behind, since only the server writes them. */
+function queueAllRecords(state: RecordsState): RecordsState {
+  const batch = Object.fromEntries(
+    EDITABLE_COLLECTIONS.map((collection) => [collection, [...state[collection].values()]]),
+  );
+  return queueRecords({ ...state, sortResults: new Map(), dailyPlans: new Map() }, batch);
+}
+
+/** A sort result shares its id with its capture, so the id alone does not name a record. */
+export function getOutboxEntry(
+  state: RecordsState,
+  collection: Collection,
+  id: string,
+): OutboxEntry | undefined {
+  const entry = state.outbox.get(id);
+  return entry?.collection === collection ? entry : undefined;
+}
+
+export function buildRecordsState(
+  batch: RecordBatch,
+  outbox: RecordMap<OutboxEntry>,
+): RecordsState {
+  return { ...putRecords(initialState, batch), outbox };
+}
+
+export function recordsReducer(state = initialState, action: UnknownAction): RecordsState {
+  if (recordsEdited.match(action)) {
+    return putRecords(queueRecords(state, action.payload), action.payload);
+  }
+  if (recordsReceived.match(action)) {
+    const batch = action.payload;
+    const ids = EDITABLE_COLLECTIONS.flatMap((name) => batch[name]?.map(({ id }) => id) ?? []);
+    return putRecords(dequeueRecords(state, ids), batch);
+  }
+  if (recordsPushed.match(action)) {
+    const { acceptedIds, rejectedIds } = action.payload;
+    return markRejected(dequeueRecords(state, acceptedIds), rejectedIds);
+  }
+  if (recordsRemoved.match(action)) return removeRecords(state, action.payload);
+  if (ownerChanged.match(action)) return queueAllRecords(state);
   return state;
 }

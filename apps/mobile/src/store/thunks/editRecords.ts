@@ -4,7 +4,9 @@ import {
   type RecordTypes,
   type Timestamps,
 } from '../../domain/records';
+import { createStamp } from '../../domain/timestamps';
 import { recordsEdited } from '../slices/recordsSlice';
+import { getCorrectedTime } from '../sync/clock';
 import type { AppThunk } from '../types';
 
 export type NewRecord<Value> = Omit<Value, keyof Timestamps>;
@@ -29,10 +31,8 @@ function getPreviousFields(record: EditableRecord, patch: object): object {
  */
 export function editRecords({ create = {}, update = {} }: RecordEdit): AppThunk<RecordEdit> {
   return (dispatch, getState) => {
-    const now = Date.now();
+    const now = dispatch(getCorrectedTime());
     const timestamp = new Date(now).toISOString();
-    const getUpdatedAt = (previous: EditableRecord | undefined): string =>
-      new Date(Math.max(now, previous ? Date.parse(previous.updatedAt) + 1 : 0)).toISOString();
 
     const batch: Record<string, object[]> = {};
     const undoPatches: Record<string, object[]> = {};
@@ -41,14 +41,16 @@ export function editRecords({ create = {}, update = {} }: RecordEdit): AppThunk<
       const records: object[] = [];
       const patches: object[] = [];
       for (const record of create[collection] ?? []) {
-        const updatedAt = getUpdatedAt(storedRecords.get(record.id));
+        const updatedAt = createStamp(now, storedRecords.get(record.id)?.updatedAt);
         records.push({ ...record, createdAt: timestamp, updatedAt, deletedAt: null });
         patches.push({ id: record.id, deletedAt: timestamp });
       }
       for (const patch of update[collection] ?? []) {
         const previous = storedRecords.get(patch.id);
         if (!previous) continue;
-        records.push({ ...previous, ...patch, updatedAt: getUpdatedAt(previous) });
+        const updatedAt = createStamp(now, previous.updatedAt);
+        const deletion = patch.deletedAt ? { deletedAt: updatedAt } : {};
+        records.push({ ...previous, ...patch, ...deletion, updatedAt });
         patches.push(getPreviousFields(previous, patch));
       }
       if (records.length === 0) continue;

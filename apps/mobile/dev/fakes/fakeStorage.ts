@@ -1,0 +1,51 @@
+import { STORAGE_SIZE_MB } from '../../plugins/storageSize';
+import type { RecordStorage, StorageEntry } from '../../src/services/recordStorage';
+import type { Credentials, TokenStorage } from '../../src/services/tokenStorage';
+
+const MEGABYTE = 1024 * 1024;
+const MAX_VALUE_BYTES = 2 * MEGABYTE;
+
+function countBytes(key: string, value: string | undefined): number {
+  return value === undefined ? 0 : Buffer.byteLength(key) + Buffer.byteLength(value);
+}
+
+/** Storage in memory, with the limits of AsyncStorage on Android. */
+export class FakeRecordStorage implements RecordStorage {
+  readonly values = new Map<string, string>();
+  capacityBytes = STORAGE_SIZE_MB * MEGABYTE;
+  private usedBytes = 0;
+
+  async readEntries(keyPrefix: string): Promise<StorageEntry[]> {
+    const entries = [...this.values].filter(([key]) => key.startsWith(keyPrefix));
+    if (entries.some(([key, value]) => countBytes(key, value) > MAX_VALUE_BYTES)) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
+    return entries;
+  }
+
+  async writeEntries(entries: StorageEntry[], removedKeys: string[]): Promise<void> {
+    let usedBytes = this.usedBytes;
+    for (const [key, value] of entries) {
+      usedBytes += countBytes(key, value) - countBytes(key, this.values.get(key));
+    }
+    for (const key of removedKeys) usedBytes -= countBytes(key, this.values.get(key));
+    if (usedBytes > this.capacityBytes) throw new Error('database or disk is full');
+    this.usedBytes = usedBytes;
+    for (const [key, value] of entries) this.values.set(key, value);
+    for (const key of removedKeys) this.values.delete(key);
+  }
+}
+
+export class FakeTokenStorage implements TokenStorage {
+  credentials: Credentials | null = null;
+
+  async readCredentials(): Promise<Credentials | null> {
+    return this.credentials;
+  }
+
+  async writeCredentials(credentials: Credentials | null): Promise<void> {
+    this.credentials = credentials;
+  }
+
+  subscribe(): void {}
+}

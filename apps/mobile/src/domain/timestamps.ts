@@ -1,0 +1,37 @@
+/** The rules for `updatedAt`, which decides between two versions of a record. */
+import type { Timestamps } from './records';
+
+type Versioned = Pick<Timestamps, 'updatedAt'>;
+
+export const EPOCH = new Date(0).toISOString();
+
+/** The server rejects a stamp that is further ahead of its own clock. */
+const MAX_CLOCK_SKEW_MS = 60_000;
+
+export function isNewer(first: Versioned, second: Versioned): boolean {
+  return Date.parse(first.updatedAt) > Date.parse(second.updatedAt);
+}
+
+/** Returns the stamp of an edit made at `time`, which is always later than the edited version. */
+export function createStamp(time: number, baseUpdatedAt: string = EPOCH): string {
+  return new Date(Math.max(time, Date.parse(baseUpdatedAt) + 1)).toISOString();
+}
+
+export interface ClockCorrection {
+  serverTime: number;
+  /** How far the device's stamps have been ahead of the server's clock. */
+  errorMs: number;
+}
+
+export function isTooFarAhead(edit: Versioned, { serverTime }: ClockCorrection): boolean {
+  return Date.parse(edit.updatedAt) > serverTime + MAX_CLOCK_SKEW_MS;
+}
+
+/** Returns the time at which an edit was really made, so that a later edit elsewhere still wins. */
+export function correctStamp(
+  edit: Versioned,
+  baseUpdatedAt: string,
+  { serverTime, errorMs }: ClockCorrection,
+): string {
+  return createStamp(Math.min(Date.parse(edit.updatedAt) - errorMs, serverTime), baseUpdatedAt);
+}

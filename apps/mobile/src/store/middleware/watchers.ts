@@ -1,0 +1,15 @@
+import { watchChangeNotices } from './watchChangeNotices';
+import { watchCredentials } from './watchCredentials';
+import { watchDevice } from './watchDevice';
+import { watchPersistence } from './watchPersistence';
+import { watchSync } from './watchSync';
+import type { AppStartListening } from '../types';
+
+/** The side effects that follow the state. For one action they start in this order. */
+export const WATCHERS: ((startListening: AppStartListening) => void)[] = [
+  watchCredentials,
+  watchDevice,
+  watchPersistence,
+  watchSync,
+  watchChangeNotices,
+];

@@ -1,0 +1,56 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { connectionLost, connectionRestored, ownerChanged } from '../lifecycle';
+
+export interface SyncState {
+  /** Opaque. Null makes the next pull start at the account's first record. */
+  cursor: string | null;
+  /** The server's clock minus the device's. */
+  clockOffsetMs: number;
+  /** By the device's clock, in milliseconds since the epoch. */
+  lastSyncedAt: number | null;
+  isSyncing: boolean;
+  /** How the latest sync on the current connection ended. */
+  lastOutcome: 'succeeded' | 'failed' | null;
+}
+
+const initialState: SyncState = {
+  cursor: null,
+  clockOffsetMs: 0,
+  lastSyncedAt: null,
+  isSyncing: false,
+  lastOutcome: null,
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    syncStarted(state) {
+      state.isSyncing = true;
+    },
+    syncSucceeded(state, { payload }: PayloadAction<number>) {
+      state.isSyncing = false;
+      state.lastOutcome = 'succeeded';
+      state.lastSyncedAt = payload;
+    },
+    syncFailed(state) {
+      state.isSyncing = false;
+      state.lastOutcome = 'failed';
+    },
+    cursorAdvanced(state, { payload }: PayloadAction<string>) {
+      state.cursor = payload;
+    },
+    clockOffsetMeasured(state, { payload }: PayloadAction<number>) {
+      state.clockOffsetMs = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(ownerChanged, (state) => ({ ...state, cursor: null, lastSyncedAt: null }))
+      .addCase(connectionLost, (state) => ({ ...state, lastOutcome: null }))
+      .addCase(connectionRestored, (state) => ({ ...state, lastOutcome: null })),
+});
+
+export const { syncStarted, syncSucceeded, syncFailed, cursorAdvanced, clockOffsetMeasured } =
+  syncSlice.actions;

@@ -1,0 +1,40 @@
+/** The steps of a sync that keep the device's token usable. They run inside the sync queue. */
+import type { AuthResponse } from '../../api/generated/types.gen';
+import { getErrorCode } from '../../services/apiErrors';
+import type { Credentials } from '../../services/tokenStorage';
+import { ownerChanged } from '../lifecycle';
+import { credentialsReceived } from '../slices/sessionSlice';
+import type { AppThunk } from '../types';
+
+const TOKEN_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+export function toCredentials({ token, user }: AuthResponse, receivedAt: number): Credentials {
+  return { userId: user.id, token, receivedAt };
+}
+
+/** Creates the anonymous account at the first connection after Start. */
+export function ensureAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, locale, getDeviceTime }) => {
+    if (getState().session.credentials) return;
+    const { timezone, languageTag } = locale.getLocaleSettings();
+    const response = await api
+      .createAnonymousAccount({ timezone, locale: languageTag })
+      .catch((error: unknown) => {
+        // A timezone that the server does not know must not keep the records from syncing.
+        if (getErrorCode(error) !== 'invalid_request') throw error;
+        return api.createAnonymousAccount({ timezone: 'UTC' });
+      });
+    dispatch(ownerChanged(toCredentials(response, getDeviceTime())));
+  };
+}
+
+/** Only a linked account's token expires. */
+export function refreshOldToken(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, getDeviceTime }) => {
+    const { session, account } = getState();
+    if (!session.credentials || account.email === null) return;
+    const tokenAge = Math.abs(getDeviceTime() - session.credentials.receivedAt);
+    if (tokenAge < TOKEN_REFRESH_INTERVAL_MS) return;
+    dispatch(credentialsReceived(toCredentials(await api.refreshToken(), getDeviceTime())));
+  };
+}

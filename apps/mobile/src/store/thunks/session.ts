@@ -1,0 +1,124 @@
+/**
+ * Everything that changes whose records the device holds. Each change runs in the sync queue,
+ * so no push or pull of one account ends after the switch to another.
+ */
+import type {
+  AuthResponse,
+  PasswordResetConfirmation,
+  SignInRequest,
+} from '../../api/generated/types.gen';
+import { DEFAULT_CATEGORIES } from '../../domain/defaultCategories';
+import type { ApiError } from '../../services/apiErrors';
+import type { Credentials } from '../../services/tokenStorage';
+import { ownerChanged, userDataCleared } from '../lifecycle';
+import { flushWrites } from '../persistence/loadStore';
+import { accountReceived, settingsDiscarded } from '../slices/accountSlice';
+import { recordsReceived } from '../slices/recordsSlice';
+import { credentialsReceived, sessionEnded, sessionStarted } from '../slices/sessionSlice';
+import { toCredentials } from '../sync/credentials';
+import { syncNow } from '../sync/syncNow';
+import type { AppThunk } from '../types';
+
+/** An anonymous user's records come along. A linked user's stay in their own account. */
+function changeOwner(credentials: Credentials | null): AppThunk {
+  return (dispatch, getState) => {
+    if (getState().account.email !== null) dispatch(userDataCleared());
+    dispatch(ownerChanged(credentials));
+  };
+}
+
+function adoptCredentials(credentials: Credentials): AppThunk {
+  return (dispatch, getState) => {
+    if (credentials.userId !== getState().session.ownerId) {
+      dispatch(changeOwner(credentials));
+      dispatch(settingsDiscarded());
+    }
+    dispatch(credentialsReceived(credentials));
+  };
+}
+
+/** Runs `sendRequest`, and continues as the account that it returns. */
+function authenticate(sendRequest: () => Promise<AuthResponse>): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { syncQueue, getDeviceTime }) =>
+    syncQueue.enqueue(async () => {
+      const response = await sendRequest();
+      dispatch(adoptCredentials(toCredentials(response, getDeviceTime())));
+      dispatch(accountReceived({ user: response.user }));
+      await dispatch(flushWrites());
+    });
+}
+
+/** The Start button. It needs no connection: the first sync creates the account. */
+export function startSession(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { syncQueue }) =>
+    syncQueue.enqueue(() => {
+      if (getState().session.phase !== 'welcome') return;
+      dispatch(changeOwner(null));
+      const { categories } = getState().records;
+      if (categories.size === 0) dispatch(recordsReceived({ categories: DEFAULT_CATEGORIES }));
+      dispatch(sessionStarted());
+    });
+}
+
+export function signIn(request: SignInRequest): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    // An anonymous account may hold records, from the worker, that this device has yet to pull.
+    await dispatch(syncNow());
+    await dispatch(authenticate(() => api.signIn(request)));
+  };
+}
+
+export function confirmPasswordReset(request: PasswordResetConfirmation): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { api }) =>
+    dispatch(authenticate(() => api.confirmPasswordReset(request)));
+}
+
+export function confirmLink(code: string): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { api }) => dispatch(authenticate(() => api.confirmLink({ code })));
+}
+
+export function signOut(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { syncQueue }) =>
+    syncQueue.enqueue(async () => {
+      dispatch(userDataCleared());
+      await dispatch(flushWrites());
+    });
+}
+
+function eraseDeletedAccount(): AppThunk<Promise<void>> {
+  return (dispatch) => {
+    dispatch(userDataCleared());
+    dispatch(sessionEnded('accountDeleted'));
+    return dispatch(flushWrites());
+  };
+}
+
+/** Rejects, and keeps everything, unless the server confirms the deletion. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { api, syncQueue }) =>
+    syncQueue.enqueue(async () => {
+      if (getState().session.credentials) await api.deleteAccount();
+      await dispatch(eraseDeletedAccount());
+    });
+}
+
+/** Handles a 401. Linking revokes the old token, so a request that carried it ends nothing. */
+export function endRefusedSession(error: ApiError, refusedToken: string): AppThunk<Promise<void>> {
+  return (dispatch, getState, { syncQueue }) =>
+    syncQueue.enqueue(async () => {
+      if (getState().session.credentials?.token !== refusedToken) return;
+      if (error.code === 'account_deleted') await dispatch(eraseDeletedAccount());
+      else dispatch(sessionEnded('tokenRefused'));
+    });
+}
+
+/** Follows a sign-in, a new token or a sign-out in another browser tab. */
+export function followOtherTab(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { tokenStorage, syncQueue }) =>
+    syncQueue.enqueue(async () => {
+      const stored = await tokenStorage.readCredentials();
+      if (stored?.token === getState().session.credentials?.token) return;
+      if (stored) dispatch(adoptCredentials(stored));
+      else dispatch(userDataCleared());
+    });
+}
