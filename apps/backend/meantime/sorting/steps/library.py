@@ -1,4 +1,4 @@
-"""Loads the recipes and word classes in `data/`. The file format is in docs/sorting.md."""
+"""Loads the recipes and word classes in `data/`. The file format is in docs/steps.md."""
 
 import re
 import tomllib

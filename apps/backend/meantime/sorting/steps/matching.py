@@ -73,20 +73,23 @@ def _can_be_noun(token: Token) -> bool:
 
 def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool:
     noun_tokens, tail_tokens = as_noun.clause.object_tokens, as_noun.clause.tail_tokens
+    library = load_library()
+    if len(noun_tokens) > 1 and noun_tokens[0].lower in library.grammar["attributive_gerunds"]:
+        return not as_command.object_word_count
     if not as_noun.matches or not noun_tokens:
         return False
     match = as_noun.matches[0]
     is_known_phrase = match.object_word_count == len(noun_tokens)
     if len(noun_tokens) == 1 and tail_tokens:
         # "Gift for Sam" and "meeting with Sam" are nouns; "pack for Lisbon" is a command.
-        if noun_tokens[0].lower in load_library().verbs_by_gerund:
+        if noun_tokens[0].lower in library.verbs_by_gerund:
             return is_known_phrase and tail_tokens[0].key in ("for", "with", "about", "at", "on")
         return is_known_phrase and tail_tokens[0].key == "for" and " " not in as_command.clause.verb
     # "Scanning photos" is a command, although "photos" alone would mean "organize photos".
     is_compound = (
         len(noun_tokens) == 2
         and _can_be_noun(noun_tokens[0])
-        and match.recipe.default_verb in load_library().grammar["compound_noun_verbs"]
+        and match.recipe.default_verb in library.grammar["compound_noun_verbs"]
         and as_noun.object_word_count > as_command.object_word_count
     )
     return is_known_phrase or is_compound

@@ -15,7 +15,7 @@ _THE = Token("the", "the")
 
 
 def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
-    """Return the value of every slot that `clause` can fill. See docs/sorting.md for examples."""
+    """Return the value of every slot that `clause` can fill. See docs/steps.md for examples."""
     verb = clause.verb or default_verb
     object_tokens = _convert_to_second_person(clause.object_tokens)
     tail_tokens = _convert_to_second_person(clause.tail_tokens)
@@ -24,7 +24,7 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     tail = _format_tail(tail_tokens)
     complement = _join_phrases(join_tokens(object_tokens), tail)
     bare_tokens = _strip_article(object_tokens)
-    definite_object = join_tokens(_add_article(bare_tokens))
+    definite_object = join_tokens(_add_article(_add_possessive(bare_tokens)))
     if len(bare_tokens) < len(object_tokens) and definite_object == join_tokens(bare_tokens):
         definite_object = join_tokens(object_tokens)
     person = _format_person(object_tokens)
@@ -98,6 +98,16 @@ def _strip_modifiers(tokens: Sequence[Token]) -> Sequence[Token]:
 
 def _is_destination(tail_tokens: Sequence[Token]) -> bool:
     return len(tail_tokens) > 1 and tail_tokens[0].lower == "to" and not is_infinitive(tail_tokens)
+
+
+def _add_possessive(tokens: Sequence[Token]) -> Sequence[Token]:
+    """Turn "Dad medicine" into "Dad’s medicine"."""
+    library = load_library()
+    if len(tokens) < 2 or tokens[0].lower not in library.nouns["named_person"]:
+        return tokens
+    if not tokens[1].text.islower() or tokens[1].key not in library.known_nouns:
+        return tokens
+    return [Token(f"{tokens[0].text}’s", tokens[0].key), *tokens[1:]]
 
 
 def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:

@@ -65,6 +65,7 @@ def test_a_title_without_a_verb_gets_the_usual_action_for_its_noun(title, expect
     [
         ("Water bill", "Pay the water bill"),
         ("Water plants", "Water the plants"),
+        ("Training video", "Watch the training video"),
         ("Phone charger", "Buy phone charger"),
         ("Phone the dentist", "Phone the dentist"),
         ("Meeting with Bob", "Check the time and agenda for the meeting with Bob"),

@@ -43,6 +43,10 @@ def test_an_indirect_object_is_not_taken_for_the_object():
     ]
 
 
+def test_a_name_before_a_noun_becomes_possessive():
+    assert "Pay Dad’s bill" in build_step_texts("Dad bill")
+
+
 def test_a_pronoun_agrees_with_a_plural_object():
     assert build_step_texts("Set up phones")[0] == "Unpack the phones and plug them in"
 
