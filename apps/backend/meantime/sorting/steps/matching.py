@@ -84,7 +84,9 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
         # "Gift for Sam" and "meeting with Sam" are nouns; "pack for Lisbon" is a command.
         if noun_tokens[0].lower in library.verbs_by_gerund:
             return is_known_phrase and tail_tokens[0].key in ("for", "with", "about", "at", "on")
-        return is_known_phrase and tail_tokens[0].key == "for" and " " not in as_command.clause.verb
+        if " " in as_command.clause.verb:
+            return False
+        return is_known_phrase and tail_tokens[0].key in ("for", "out")
     # "Scanning photos" is a command, although "photos" alone would mean "organize photos".
     is_compound = (
         len(noun_tokens) == 2
