@@ -22,6 +22,8 @@ _MIN_HIGH_PRIORITY_PROBABILITY = 0.45
 _MIN_LOWEST_PRIORITY_PROBABILITY = 0.55
 _IMMINENT_DEADLINE_DAYS = 3
 _NEAR_DEADLINE_DAYS = 31
+# Little is lost if one of these slips past its day.
+_CHORE_ACTIONS = frozenset({"clean", "declutter", "exercise", "garden", "relax", "tend"})
 
 # Work that leads up to its date, and so can be done on any earlier day.
 _PREPARATORY_ACTIONS = frozenset(
@@ -60,8 +62,11 @@ def decide_priority(evidence: Evidence, kind: ItemKind, today: date) -> int:
     if evidence.item.deadline_day is None or kind == "goal":
         return priority
     remaining_days = (evidence.item.deadline_day - today).days
-    if remaining_days <= 0:
-        return _HIGH_PRIORITY if priority == LOWEST_PRIORITY else HIGHEST_PRIORITY
+    is_chore = (
+        evidence.title.parsed.action in _CHORE_ACTIONS or "bins" in evidence.title.parsed.topics
+    )
+    if remaining_days <= 0 and priority == _NORMAL_PRIORITY and not is_chore:
+        return HIGHEST_PRIORITY
     if remaining_days <= _IMMINENT_DEADLINE_DAYS and priority == _HIGH_PRIORITY:
         return HIGHEST_PRIORITY
     if remaining_days <= _NEAR_DEADLINE_DAYS:
