@@ -71,7 +71,14 @@ def _join_phrases(*phrases: str) -> str:
 
 
 def _convert_to_second_person(tokens: Sequence[Token]) -> list[Token]:
-    return [Token(_SECOND_PERSON_FORMS.get(token.lower, token.text), token.key) for token in tokens]
+    """Turn "my Mom" into "your mom": after a possessive, a form of address is a common noun."""
+    forms_of_address = load_library().nouns["form_of_address"]
+    converted_tokens: list[Token] = []
+    for token in tokens:
+        follows_possessive = bool(converted_tokens) and converted_tokens[-1].text == "your"
+        text = token.lower if follows_possessive and token.key in forms_of_address else token.text
+        converted_tokens.append(Token(_SECOND_PERSON_FORMS.get(token.lower, text), token.key))
+    return converted_tokens
 
 
 def _is_plural(tokens: Sequence[Token]) -> bool:
