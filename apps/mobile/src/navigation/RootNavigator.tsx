@@ -3,11 +3,15 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
-import { linking } from './linking';
+import { linking, welcomeLinking } from './linking';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
+import { useFailedWriteToast } from '../hooks/useFailedWriteToast';
 import { useAppSelector } from '../hooks/useStore';
+import { LinkEmailScreen } from '../screens/account/LinkEmailScreen';
+import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
 import { GapSetupScreen } from '../screens/gapSetup/GapSetupScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
@@ -17,11 +21,12 @@ const Stack = createStackNavigator<RootRoutes>();
 export function RootNavigator(): ReactElement | null {
   const theme = useNavigationTheme();
   const phase = useAppSelector((state) => state.session.phase);
+  useFailedWriteToast();
   if (phase === 'loading') return null;
   return (
     <NavigationContainer
       theme={theme}
-      linking={linking}
+      linking={phase === 'welcome' ? welcomeLinking : linking}
       documentTitle={{ formatter: () => 'Meantime' }}
       onReady={hideSplashScreen}
     >
@@ -32,8 +37,13 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+            <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
           </Stack.Group>
         )}
+        <Stack.Group navigationKey={phase}>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

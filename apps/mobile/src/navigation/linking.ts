@@ -21,7 +21,14 @@ export const linking: LinkingOptions<RootRoutes> = {
       Categories: 'settings/categories',
       Paywall: 'pro',
       SignIn: 'sign-in',
+      ResetPassword: 'reset-password',
       LinkEmail: 'add-email',
     },
   },
+};
+
+/** Before a session, a screen that a link opens has Welcome to go back to. */
+export const welcomeLinking: LinkingOptions<RootRoutes> = {
+  ...linking,
+  config: { screens: linking.config?.screens ?? {}, initialRouteName: 'Welcome' },
 };

@@ -24,6 +24,7 @@ export type RootRoutes = {
   Categories: undefined;
   Paywall: { reason?: PaywallReason } | undefined;
   SignIn: { email?: string } | undefined;
+  ResetPassword: { email?: string } | undefined;
   LinkEmail: undefined;
 };
 

@@ -7,6 +7,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme';
+import { FailedWriteNotice } from '../sync/FailedWriteNotice';
+import { RejectedRecordNotice } from '../sync/RejectedRecordNotice';
+import { SyncIndicator } from '../sync/SyncIndicator';
 
 interface TabHeaderProps {
   title: string;
@@ -19,28 +22,37 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
   const navigation = useNavigation();
   const isWideLayout = useIsWideLayout();
   return (
-    <View>
-      <View style={styles.titleLine}>
-        <Text role="heading" variant="display" style={styles.title}>
-          {title}
-        </Text>
-        {action}
-        {!isWideLayout && (
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        )}
+    <View style={styles.header}>
+      <View>
+        <View style={styles.titleLine}>
+          <Text role="heading" variant="display" style={styles.title}>
+            {title}
+          </Text>
+          {action}
+          {!isWideLayout && (
+            <IconButton
+              icon={Settings}
+              label="Settings"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          )}
+        </View>
+        <View style={styles.subtitleLine}>
+          <Text variant="bodySmall" color="muted" style={styles.title}>
+            {subtitle}
+          </Text>
+          <SyncIndicator />
+        </View>
       </View>
-      <Text variant="bodySmall" color="muted">
-        {subtitle}
-      </Text>
+      <FailedWriteNotice />
+      <RejectedRecordNotice />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  subtitleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 });

@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SessionEndNotice } from './SessionEndNotice';
 import { WelcomeHero } from './WelcomeHero';
 import { BrandMark } from '../../components/common/BrandMark';
 import { Button } from '../../components/common/Button';
 import { LightStatusBar } from '../../components/common/LightStatusBar';
+import { LinkLine } from '../../components/common/LinkLine';
 import { Text } from '../../components/common/Text';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { startSession } from '../../store/thunks/session';
 import { sizes, spacing } from '../../theme';
@@ -15,6 +18,15 @@ import { sizes, spacing } from '../../theme';
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const confirmDiscard = useDiscardConfirmation();
+  const endReason = useAppSelector((state) => state.session.endReason);
+  const email = useAppSelector((state) => state.account.email);
+  const openSignIn = (): void => navigation.navigate('SignIn');
+
+  async function start(): Promise<void> {
+    if (await confirmDiscard('Start anyway')) await dispatch(startSession());
+  }
+
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.screen}>
       <LightStatusBar />
@@ -24,23 +36,24 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
         <Text role="heading" variant="display">
           One thing for the time you have
         </Text>
-        <Text color="muted">
-          Say what’s on your mind. We sort it and tell you what fits right now.
-        </Text>
-        <View style={styles.actions}>
-          <Button label="Start" onPress={() => dispatch(startSession())} />
-          <View style={styles.signIn}>
-            <Text variant="bodySmall" color="muted">
-              Been here before?
-            </Text>
-            <Button
-              label="Sign in"
-              variant="link"
-              isCompact
-              onPress={() => navigation.navigate('SignIn')}
-            />
+        {endReason ? (
+          <SessionEndNotice reason={endReason} email={email} />
+        ) : (
+          <Text color="muted">
+            Say what’s on your mind. We sort it and tell you what fits right now.
+          </Text>
+        )}
+        {email === null ? (
+          <View style={styles.actions}>
+            <Button label="Start" onPress={() => void start()} />
+            <LinkLine question="Been here before?" label="Sign in" onPress={openSignIn} />
           </View>
-        </View>
+        ) : (
+          <View style={styles.actions}>
+            <Button label="Sign in" onPress={openSignIn} />
+            <LinkLine question="Not you?" label="Start afresh" onPress={() => void start()} />
+          </View>
+        )}
       </View>
     </ScrollView>
   );
@@ -57,11 +70,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
   },
   actions: { gap: spacing.xs, marginTop: spacing.sm },
-  signIn: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.xs,
-  },
 });

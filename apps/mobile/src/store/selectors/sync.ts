@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { EditableCollection, RecordTypes } from '../../domain/records';
+import { type EditableCollection, getLiveRecord, type RecordTypes } from '../../domain/records';
+import type { SyncStatus } from '../../domain/syncWording';
 import type { OutboxEntry } from '../slices/recordsSlice';
 import type { RootState } from '../types';
 
@@ -8,7 +9,9 @@ export interface UnpushedRecord extends OutboxEntry {
   record: RecordTypes[EditableCollection];
 }
 
-export type SyncStatus = 'synced' | 'syncing' | 'offline' | 'failed';
+export type RejectedRecord = RecordTypes[Exclude<EditableCollection, 'pickEvents'>];
+
+const CAPTURE_COUNT_BEFORE_LINK_SUGGESTION = 3;
 
 /** False at Welcome, where the device may hold records but syncs nothing. */
 export function selectHasSession({ session }: RootState): boolean {
@@ -37,8 +40,35 @@ export const selectUnpushedRecords = createSelector(
 
 /** Counts the changes that the user would miss, so Pick history is left out. */
 export function selectUnpushedChangeCount(state: RootState): number {
-  const records = selectUnpushedRecords(state).filter(
+  const entries = [...state.records.outbox.values()].filter(
     ({ collection }) => collection !== 'pickEvents',
   );
-  return records.length + (state.account.unpushedSettings ? 1 : 0);
+  return entries.length + (state.account.unpushedSettings ? 1 : 0);
+}
+
+/** Counts the changes that a switch of account discards. An anonymous user's come along. */
+export function selectChangeCountAtRisk(state: RootState): number {
+  return state.account.email === null ? 0 : selectUnpushedChangeCount(state);
+}
+
+export const selectFirstRejectedRecord = createSelector(
+  [(state: RootState) => state.records],
+  (records): RejectedRecord | undefined => {
+    for (const [id, { collection, isRejected }] of records.outbox) {
+      if (!isRejected || collection === 'pickEvents') continue;
+      const record = getLiveRecord<RejectedRecord>(records[collection], id);
+      if (record) return record;
+    }
+    return undefined;
+  },
+);
+
+const selectSavedCaptureCount = createSelector(
+  [(state: RootState) => state.records.captures],
+  (captures) => [...captures.values()].filter(({ state }) => state === 'sorted').length,
+);
+
+export function selectIsLinkSuggestionDue(state: RootState): boolean {
+  if (state.account.email !== null || state.account.wasLinkSuggested) return false;
+  return selectSavedCaptureCount(state) >= CAPTURE_COUNT_BEFORE_LINK_SUGGESTION;
 }

@@ -4,6 +4,7 @@
  */
 import type {
   AuthResponse,
+  LinkRequest,
   PasswordResetConfirmation,
   SignInRequest,
 } from '../../api/generated/types.gen';
@@ -16,7 +17,7 @@ import { accountReceived, settingsDiscarded } from '../slices/accountSlice';
 import { recordsReceived } from '../slices/recordsSlice';
 import { credentialsReceived, sessionEnded, sessionStarted } from '../slices/sessionSlice';
 import { toCredentials } from '../sync/credentials';
-import { syncNow } from '../sync/syncNow';
+import { syncNow, syncOrThrow } from '../sync/syncNow';
 import type { AppThunk } from '../types';
 
 /** An anonymous user's records come along. A linked user's stay in their own account. */
@@ -48,6 +49,14 @@ function authenticate(sendRequest: () => Promise<AuthResponse>): AppThunk<Promis
     });
 }
 
+/** An anonymous account may hold records, from the worker, that this device has yet to pull. */
+function syncAndAuthenticate(sendRequest: () => Promise<AuthResponse>): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(syncNow());
+    await dispatch(authenticate(sendRequest));
+  };
+}
+
 /** The Start button. It needs no connection: the first sync creates the account. */
 export function startSession(): AppThunk<Promise<void>> {
   return (dispatch, getState, { syncQueue }) =>
@@ -61,16 +70,20 @@ export function startSession(): AppThunk<Promise<void>> {
 }
 
 export function signIn(request: SignInRequest): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { api }) => {
-    // An anonymous account may hold records, from the worker, that this device has yet to pull.
-    await dispatch(syncNow());
-    await dispatch(authenticate(() => api.signIn(request)));
-  };
+  return (dispatch, _getState, { api }) => dispatch(syncAndAuthenticate(() => api.signIn(request)));
 }
 
 export function confirmPasswordReset(request: PasswordResetConfirmation): AppThunk<Promise<void>> {
   return (dispatch, _getState, { api }) =>
-    dispatch(authenticate(() => api.confirmPasswordReset(request)));
+    dispatch(syncAndAuthenticate(() => api.confirmPasswordReset(request)));
+}
+
+/** Mails the code. The sync before it creates the account, where Start had no connection. */
+export function requestLink(request: LinkRequest): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    await dispatch(syncOrThrow());
+    await api.requestLink(request);
+  };
 }
 
 export function confirmLink(code: string): AppThunk<Promise<void>> {
