@@ -7,6 +7,7 @@ from datetime import datetime
 from meantime.sorting.dates import DatePhrase, Schedule, extract_schedule, find_date_phrases
 from meantime.sorting.durations import extract_duration
 from meantime.sorting.language.tokens import DATE, tokenize
+from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting import Thought
 from meantime.sorting.splitting.cues import DATE_CORRECTION_WORDS
 from meantime.sorting.splitting.fragments import is_noun_phrase
@@ -99,6 +100,11 @@ def _corrects_date(clause: Clause) -> bool:
     return clause.role is Role.DETAIL and not DATE_CORRECTION_WORDS.isdisjoint(clause.words)
 
 
+def _only_states_date(clause: Clause) -> bool:
+    is_bare_correction = _corrects_date(clause) and not get_noun_stems(clause.tokens)
+    return clause.words == [DATE] or (DATE in clause.words and is_bare_correction)
+
+
 def _write_notes(thought: Thought, title: Title, now: datetime, locale: str | None) -> str | None:
     """Return everything that the thought says beyond its title and deadline."""
     subjects = [extract_schedule(heading, now, locale).text for heading in thought.headings]
@@ -113,7 +119,7 @@ def _write_notes(thought: Thought, title: Title, now: datetime, locale: str | No
         *(
             _format_context(clause)
             for clause in thought.following_context
-            if clause.words != [DATE]
+            if not _only_states_date(clause)
         ),
         *(f"- {entry}" for entry in thought.list_entries),
     ]

@@ -48,6 +48,7 @@ _verbs = read_toml(DATA_DIRECTORY / "verbs.toml")
 ABBREVIATIONS = frozenset(_words["abbreviations"].split())
 ACRONYMS = frozenset(_words["acronyms"].split())
 SPELLINGS: dict[str, str] = _words["spellings"]
+TRANSITIONS = PhraseSet(_words["transitions"])
 CONNECTORS = _invert_word_lists(_words["connectors"])
 COPULAS = frozenset(_words["copulas"]["words"].split())
 CLOSED_CLASSES = _invert_word_lists(_words["classes"])

@@ -5,8 +5,15 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from meantime.sorting.language.lead_ins import match_lead_in
-from meantime.sorting.language.lexicon import ABBREVIATIONS, CONNECTORS, COPULAS, SPELLINGS
-from meantime.sorting.language.word_classes import get_word_class
+from meantime.sorting.language.lexicon import (
+    ABBREVIATIONS,
+    CONNECTORS,
+    COPULAS,
+    SPELLINGS,
+    TRANSITIONS,
+)
+from meantime.sorting.language.word_classes import VERB_CLASSES, get_word_class
+from meantime.sorting.language.word_statistics import is_english_word
 
 Span = tuple[int, int]
 
@@ -38,6 +45,8 @@ MARK_NAMES = {
     ":": "colon",
 }
 PUNCTUATION = frozenset({"stop", "semicolon", "comma", "colon", "dash"})
+GRAMMATICAL_CLASSES = VERB_CLASSES | {"possessive", "to", DATE, INTENT, MODAL}
+COMPLEMENT_CLASSES = frozenset({"finite", "preposition", "of", "to", "subordinator", "question"})
 NAME_LIKE_CLASSES = frozenset({"noun", "bare_noun", "unknown", "plural", "noun_or_verb"})
 
 
@@ -78,6 +87,17 @@ def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
             )
             separator = set()
     return tokens
+
+
+def is_english(tokens: Sequence[Token]) -> bool:
+    """Return whether enough of `tokens` are known words for the English models to judge them."""
+    unknown_count = sum(
+        not is_english_word(token.word)
+        for token in tokens
+        if token.word_class in ("unknown", "name")
+    )
+    has_grammar = any(token.word_class in GRAMMATICAL_CLASSES for token in tokens)
+    return unknown_count <= (0.5 if has_grammar else 0.25) * len(tokens)
 
 
 def _is_title_case(text: str) -> bool:
@@ -123,6 +143,10 @@ def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
     index = 0
     while index < len(lexemes):
         lexeme = lexemes[index]
+        if length := _match_transition(words, index):
+            yield Token("also", "separator", lexeme.start, lexemes[index + length - 1].end)
+            index += length
+            continue
         if lead_in := match_lead_in(words, index):
             word = INTENT if lead_in.has_subject else MODAL
             yield Token(word, word, lexeme.start, lexemes[lead_in.end_index - 1].end)
@@ -133,6 +157,13 @@ def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
         else:
             yield lexeme
         index += 1
+
+
+def _match_transition(words: Sequence[str], index: int) -> int:
+    """Return the length of the transition at `index`; 0 where it is part of a longer clause."""
+    length = TRANSITIONS.match_at(words, index)
+    next_word = words[index + length] if length and index + length < len(words) else ""
+    return 0 if next_word and get_word_class(next_word) in COMPLEMENT_CLASSES else length
 
 
 def _is_ordinary_word(words: Sequence[str], index: int) -> bool:

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from meantime.sorting.language.tokens import INTENT, MODAL, Token
+from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import (
     PADDING,
@@ -10,6 +10,7 @@ from meantime.sorting.splitting.boundary_features import (
     extract_boundary_features,
     get_joined_token,
 )
+from meantime.sorting.splitting.cues import RETRACTION_PHRASES
 from meantime.sorting.splitting.examples import ExampleCapture
 from meantime.sorting.splitting.linear_model import LinearModel
 
@@ -17,6 +18,8 @@ INCOMPLETE_CLASSES = frozenset({"article", "possessive", "of", "or", INTENT, MOD
 """No clause ends with a word of these classes."""
 CONTINUING_CLASSES = frozenset({"to", "of", "particle"})
 """No clause starts with a word of these classes, except after a separator."""
+RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
+POSSESSED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 0.7
 
@@ -29,7 +32,7 @@ class BoundaryModel:
             state = ClauseState()
             for index, token in enumerate(capture.tokens):
                 is_boundary = index in capture.boundary_indexes
-                if _can_start_clause(capture.tokens, index):
+                if _can_start_clause(capture.tokens, index, state):
                     samples.append(extract_boundary_features(capture.tokens, index, state))
                     labels.append(is_boundary)
                 if is_boundary:
@@ -47,23 +50,52 @@ class BoundaryModel:
         """
         clauses: list[list[Token]] = [[]]
         state = ClauseState()
+        retraction_indexes = _find_retraction_indexes(tokens)
         for index, token in enumerate(tokens):
-            if _can_start_clause(tokens, index):
+            is_boundary = index in retraction_indexes
+            if not is_boundary and _can_start_clause(tokens, index, state):
                 features = extract_boundary_features(tokens, index, state)
                 min_logit = min_marked_logit if token.separator else min_unmarked_logit
-                if self._model.compute_scores(features)[0] > min_logit:
-                    clauses.append([])
-                    state = ClauseState()
+                is_boundary = self._model.compute_scores(features)[0] > min_logit
+            if is_boundary:
+                clauses.append([])
+                state = ClauseState()
             clauses[-1].append(token)
             state.add_token(token)
         return clauses
 
 
-def _can_start_clause(tokens: Sequence[Token], index: int) -> bool:
-    if index == 0 or tokens[index - 1].word_class in INCOMPLETE_CLASSES:
+def _find_retraction_indexes(tokens: Sequence[Token]) -> set[int]:
+    """Return the indexes, other than 0, at which a phrase such as "never mind" starts."""
+    words = [token.word for token in tokens]
+    indexes = set()
+    index = 0
+    while index < len(words):
+        length = RETRACTION_PHRASES.match_at(words, index)
+        if length and index:
+            indexes.add(index)
+        index += length or 1
+    return indexes
+
+
+def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -> bool:
+    previous, token = tokens[index - 1], tokens[index]
+    if index == 0 or previous.word_class in INCOMPLETE_CLASSES or previous.word == "re":
         return False
-    token = tokens[index]
-    is_lone_word = (
-        token.word_class in OPEN_CLASSES and get_joined_token(tokens, index + 1) is PADDING
+    if token.separator:
+        return token.word != "whether"
+    following = get_joined_token(tokens, index + 1)
+    is_lone_word = token.word_class in OPEN_CLASSES and following is PADDING
+    dates_current_clause = (
+        token.word == DATE
+        and not state.has_date
+        and state.head_class in OPEN_CLASSES
+        and following.word_class != "finite"
     )
-    return bool(token.separator) or not (token.word_class in CONTINUING_CLASSES or is_lone_word)
+    return not (
+        token.word_class in CONTINUING_CLASSES
+        or token.word in RELATIVE_PRONOUNS
+        or is_lone_word
+        or (previous.word == "her" and token.word_class in POSSESSED_CLASSES)
+        or dates_current_clause
+    )

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from meantime.sorting.language.tokens import DATE, Token
+from meantime.sorting.language.tokens import DATE, Token, is_english
 from meantime.sorting.splitting.boundaries import BoundaryModel
 from meantime.sorting.splitting.fragments import (
     is_noun_phrase,
@@ -12,6 +12,7 @@ from meantime.sorting.splitting.fragments import (
     join_opening_dates,
 )
 from meantime.sorting.splitting.headings import is_collection_heading, is_item_heading, is_label
+from meantime.sorting.splitting.remarks import resolve_remarks
 from meantime.sorting.splitting.roles import RoleModel
 from meantime.sorting.splitting.thought import Clause, Role
 
@@ -51,6 +52,7 @@ class ClauseReader:
                 self._read_clause(text, group, is_alone and group[0] is tokens[0])
                 for group in groups
             ]
+            clauses = resolve_remarks(clauses, is_list_row)
             if heading_tokens:
                 passages.append(Passage(build_clause(text, heading_tokens, Role.ITEM), clauses))
             elif passages and (passages[-1].heading is None or clauses[0].role is Role.DETAIL):
@@ -81,6 +83,8 @@ class ClauseReader:
     def _split_part(
         self, tokens: Sequence[Token], is_list_row: bool, is_in_prose: bool
     ) -> list[list[Token]]:
+        if not is_english(tokens):
+            return [list(tokens)]
         min_logit = LIST_ROW_MIN_LOGIT if is_list_row else 0.0
         if len(tokens) <= MAX_SHORT_ROW_TOKEN_COUNT:
             min_unmarked_logit = SHORT_ROW_MIN_LOGIT + min_logit

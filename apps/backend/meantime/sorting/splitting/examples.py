@@ -25,6 +25,7 @@ ROLES_BY_FILE_NAME = {
 RANDOM_SEED = 1
 CLAUSES_PER_CAPTURE = 6
 SPOKEN_SHARE = 0.6
+ACTION_CHAIN_COUNT = 150
 LEAD_IN_SHARE = 0.35
 TRAILING_DATE_SHARE = 0.25
 LEADING_DATE_SHARE = 0.03
@@ -84,16 +85,21 @@ def compose_captures(clauses: Sequence[ExampleClause]) -> Iterator[ExampleCaptur
     pool = [*clauses, *actions]
     generator.shuffle(pool)
     for start in range(0, len(pool), CLAUSES_PER_CAPTURE):
-        yield _compose_capture(pool[start : start + CLAUSES_PER_CAPTURE], generator)
+        style = "spoken" if generator.random() < SPOKEN_SHARE else "written"
+        yield _compose_capture(pool[start : start + CLAUSES_PER_CAPTURE], style, generator)
+    for _ in range(ACTION_CHAIN_COUNT):
+        yield _compose_capture(generator.sample(actions, CLAUSES_PER_CAPTURE), "chained", generator)
 
 
-def _compose_capture(clauses: Sequence[ExampleClause], generator: random.Random) -> ExampleCapture:
-    style = "spoken" if generator.random() < SPOKEN_SHARE else "written"
+def _compose_capture(
+    clauses: Sequence[ExampleClause], style: str, generator: random.Random
+) -> ExampleCapture:
+    """Join `clauses` with the joiners that joiners.toml lists under `style`."""
     text = ""
     clause_offsets = set()
     for clause in clauses:
         clause_text = vary_clause(clause, generator)
-        if style == "spoken":
+        if style != "written":
             clause_text = _convert_to_speech(clause_text, generator)
         joiners = JOINERS[f"{style}_before_detail" if clause.role is Role.DETAIL else style]
         text += f" {generator.choice(joiners)} " if text else ""

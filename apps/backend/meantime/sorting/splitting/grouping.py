@@ -1,6 +1,7 @@
 """Groups the clauses of a row into thoughts, and discards chatter and finished things."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
 from meantime.sorting.language.topics import get_noun_stems, get_topics
@@ -23,7 +24,9 @@ def group_clauses(clauses: Sequence[Clause]) -> list[Thought]:
             continue
         if clause.role is Role.RETRACTION:
             thoughts = [thought for thought in thoughts if thought is not open_thought]
-            open_thought = None
+            # The reason that often follows a retraction is discarded with it.
+            open_thought = Thought(replace(clause, role=Role.FINISHED))
+            thoughts.append(open_thought)
         elif open_thought and _answers_situation(clause, open_thought):
             open_thought.preceding_context = open_thought.clauses
             open_thought.clause = clause
@@ -78,7 +81,11 @@ def _answers_situation(clause: Clause, thought: Thought) -> bool:
             _has_action(clause) and (repeats_thing or is_pointed_to)
         )
     if thought.clause.role is Role.FINISHED:
-        return not clause.separator.isdisjoint(("so", "but")) or _is_bare_remedy(clause)
+        return (
+            "so" in clause.separator
+            or clause.tokens[0].word_class == "subject"
+            or _is_bare_remedy(clause)
+        )
     return (
         "so" in clause.separator
         or "dash" in clause.separator
@@ -119,7 +126,7 @@ def _get_head(clause: Clause) -> Token:
 
 def _has_action(clause: Clause) -> bool:
     head = _get_head(clause)
-    return head.word_class in VERB_CLASSES or head.word in ("need", "have")
+    return head.word_class in VERB_CLASSES or head.word == "have" or "need" in clause.words[:2]
 
 
 def is_vague_action(clause: Clause) -> bool:

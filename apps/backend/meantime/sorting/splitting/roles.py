@@ -4,7 +4,7 @@ import random
 from collections.abc import Sequence
 from itertools import pairwise
 
-from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
+from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token, is_english
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.cues import COMPLETION_WORDS, RETRACTION_WORDS
@@ -19,7 +19,7 @@ from meantime.sorting.splitting.thought import Role
 
 ROLES = list(Role)
 INVERSE_REGULARIZATION = 8.0
-MAX_UNKNOWN_WORD_SHARE = 0.34
+STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see"})
 MAX_DISCARDED_TOKEN_COUNT = 16
 MIN_DISCARD_MARGIN = 1.0
 """A clause that names something is kept as background when its role wins by a smaller logit."""
@@ -30,11 +30,9 @@ SITUATION_BIAS = 0.5
 class RoleModel:
     def __init__(self, clauses: Sequence[ExampleClause]) -> None:
         generator = random.Random(RANDOM_SEED)
-        samples = [
-            _extract_features(tokenize_example(vary_clause(clause, generator)))
-            for clause in clauses
-        ]
-        labels = [ROLES.index(clause.role) for clause in clauses]
+        examples = [(tokenize_example(vary_clause(c, generator)), c.role) for c in clauses]
+        samples = [_extract_features(tokens) for tokens, _ in examples if tokens]
+        labels = [ROLES.index(role) for tokens, role in examples if tokens]
         self._model = LinearModel(samples, labels, INVERSE_REGULARIZATION)
         self._chatter_texts = {c.text.lower() for c in clauses if c.role is Role.CHATTER}
 
@@ -45,7 +43,7 @@ class RoleModel:
         scores = self._model.compute_scores(_extract_features(tokens))
         scores[ROLES.index(Role.ITEM)] += item_bias
         scores[ROLES.index(Role.SITUATION)] += SITUATION_BIAS
-        ranking = [
+        ranking: list[tuple[float, Role]] = [
             (float(scores[index]), ROLES[index])
             for index in scores.argsort()[::-1]
             if _has_required_words(ROLES[index], tokens)
@@ -60,20 +58,35 @@ class RoleModel:
 
 
 def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
+    """Return whether the words of `tokens` allow `role`, whatever the model's score for it."""
     words = {token.word for token in tokens}
+    is_done = not words.isdisjoint(("did", "done", "already"))
     if role is Role.RETRACTION:
-        return not RETRACTION_WORDS.isdisjoint(words)
+        names_something = DATE in words or bool(get_noun_stems(tokens))
+        return not RETRACTION_WORDS.isdisjoint(words) and (is_done or not names_something)
     if role is Role.FINISHED:
         has_participle = any(token.word_class == "participle" for token in tokens)
-        return has_participle or not COMPLETION_WORDS.isdisjoint(words)
+        has_completion = has_participle or not COMPLETION_WORDS.isdisjoint(words)
+        return has_completion and not _states_intention(tokens)
+    if role in (Role.DETAIL, Role.BACKGROUND):
+        return not _states_intention(tokens[:2])
     return True
 
 
+def _states_intention(tokens: Sequence[Token]) -> bool:
+    """Return whether a lead-in that no negation precedes introduces an action verb."""
+    for token, next_token in pairwise(tokens):
+        if token.word in ("no", "not", "don't"):
+            return False
+        is_action = next_token.word_class in VERB_CLASSES and next_token.word not in STATE_VERBS
+        if token.word in (INTENT, MODAL) and is_action:
+            return True
+    return False
+
+
 def _is_understood(tokens: Sequence[Token]) -> bool:
-    """Return whether the clause is English with some grammar, so that the model can judge it."""
-    unknown_count = sum(token.word_class == "unknown" for token in tokens)
     is_only_nouns = all(token.word_class in NOUN_CLASSES for token in tokens)
-    return unknown_count <= MAX_UNKNOWN_WORD_SHARE * len(tokens) and not is_only_nouns
+    return is_english(tokens) and not is_only_nouns
 
 
 def _extract_features(tokens: Sequence[Token]) -> list[str]:

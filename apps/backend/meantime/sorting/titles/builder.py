@@ -9,6 +9,7 @@ from meantime.sorting.titles.details import extract_details
 from meantime.sorting.titles.patterns import rewrite_statement
 from meantime.sorting.titles.pronouns import resolve_pronouns
 from meantime.sorting.titles.trimming import (
+    move_opening_adverbial,
     remove_fillers,
     remove_lead_in,
     remove_trailing_phrases,
@@ -31,7 +32,9 @@ def build_title(clause: str, preceding_statement: str | None = None) -> Title:
     A pronoun in `clause` may refer to something that `preceding_statement` names.
     """
     text, notes = extract_details(remove_fillers(clause))
-    text, explanation = split_explanation(remove_lead_in(text))
+    text, explanation = split_explanation(
+        remove_lead_in(move_opening_adverbial(remove_lead_in(text)))
+    )
     text = remove_trailing_phrases(text.strip(EDGE_PUNCTUATION))
     if rewrite := rewrite_statement(text):
         rewritten_text, keeps_original = rewrite

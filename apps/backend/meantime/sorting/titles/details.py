@@ -1,4 +1,4 @@
-"""Moves links, phone numbers and remarks in brackets out of a title."""
+"""Moves links, phone numbers, tags and remarks in brackets out of a title."""
 
 import re
 
@@ -8,6 +8,7 @@ PHONE_NUMBER_PATTERN = r"(?<![\w#$£€/.-])\+?\(?\d(?:[ ().-]{0,2}\d){6,14}(?![
 DETAIL = re.compile(
     rf"(?:\b(?:at|on|via|from|see|tel|link|here)\b:? |[-:,] ?)?"
     rf"(?P<contact>{LINK_PATTERN}|{PHONE_NUMBER_PATTERN})"
+    rf"|(?<!\S)(?P<tag>#[A-Za-z]\w+)"
     rf"|(?<!\w)\((?P<remark>[^()]{{2,200}})\)"
 )
 YEAR_RANGE = re.compile(r"(?:19|20)\d\d[ -]+(?:19|20)\d\d")
@@ -19,7 +20,7 @@ def extract_details(text: str) -> tuple[str, list[str]]:
     details: list[str] = []
 
     def remove_detail(match: re.Match[str]) -> str:
-        detail = match["contact"] or match["remark"]
+        detail = match["contact"] or match["tag"] or match["remark"]
         is_object_of_verb = match["contact"] == match[0] and len(text[: match.start()].split()) == 1
         if YEAR_RANGE.fullmatch(detail) or (is_object_of_verb and "://" not in detail):
             return match[0]

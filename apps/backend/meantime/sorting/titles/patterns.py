@@ -6,6 +6,7 @@ from pathlib import Path
 
 from meantime.sorting.language.lexicon import VERBS, read_toml
 from meantime.sorting.language.word_classes import get_base_verb, get_word_class
+from meantime.sorting.language.word_statistics import get_association
 
 NOUN_PHRASE = r"\S+(?: \S+){0,4}?"
 SLOTS = {
@@ -19,7 +20,7 @@ CLAUSE_CLASSES = frozenset(
     {"finite", "need", "first_person", "first_person_verb", "subject", "subject_verb"}
     | {"subordinator", "question", "existential", "pronoun", "verb"}
 )
-NAME_CLASSES = frozenset({"bare_noun", "unknown", "genitive", "person"})
+NAME_CLASSES = frozenset({"bare_noun", "unknown", "genitive"})
 
 
 @dataclass(frozen=True)
@@ -68,9 +69,12 @@ def find_subject(statement: str) -> str | None:
 def lowercase_first_word(phrase: str) -> str:
     """Undo the capital that `phrase` had at the start of a sentence, unless it starts a name."""
     first_word = phrase.split()[0]
-    if first_word.istitle() and get_word_class(first_word.lower()) not in NAME_CLASSES:
-        return phrase[0].lower() + phrase[1:]
-    return phrase
+    word = first_word.lower()
+    word_class = get_word_class(word)
+    is_name = word_class in NAME_CLASSES or (
+        word_class == "person" and get_association("the", word) < 0
+    )
+    return phrase[0].lower() + phrase[1:] if first_word.istitle() and not is_name else phrase
 
 
 def _match_slots(pattern: re.Pattern[str], text: str) -> dict[str, str] | None:

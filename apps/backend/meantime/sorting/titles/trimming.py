@@ -37,11 +37,26 @@ def remove_lead_in(text: str) -> str:
         has_connector = bool(tokens) and bool(tokens[0].separator)
         return text[tokens[0].start :] if has_connector else text
     first = tokens[index]
+    if first.word == "not":
+        return "don't" + text[first.end :]
     if words[index - 1] in (INTENT, MODAL) and first.word not in VERBS:
         base_verb = get_base_verb(first.word)
         if base_verb:
             return base_verb + text[first.start + len(first.word) :]
     return text[first.start :]
+
+
+def move_opening_adverbial(text: str) -> str:
+    """Turn "after work I need to call Jo" into "I need to call Jo after work"."""
+    tokens = tokenize(text)
+    if not tokens or tokens[0].word_class not in ("preposition", "subordinator"):
+        return text
+    for index, token in enumerate(tokens[2:-1], start=2):
+        starts_imperative = "comma" in token.separator and token.word in VERBS
+        if token.word in (INTENT, MODAL) or starts_imperative:
+            adverbial = text[tokens[0].start : tokens[index - 1].end]
+            return f"{text[token.start :]} {adverbial[0].lower()}{adverbial[1:]}"
+    return text
 
 
 def remove_trailing_phrases(text: str) -> str:

@@ -1,0 +1,78 @@
+"""Corrects clause roles that depend on the neighbouring clauses of a sentence."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from meantime.sorting.language.topics import get_noun_stems
+from meantime.sorting.language.word_classes import VERB_CLASSES
+from meantime.sorting.splitting.thought import Clause, Role
+
+WEAK_SEPARATORS = frozenset({"comma", "dash", "colon", "but", "hesitation"})
+OPENING_SEPARATORS = frozenset({"stop", "semicolon", "and", "also", "oh", "then"})
+SALUTATIONS = frozenset({"hi", "hello", "dear", "thanks", "cheers", "regards"})
+PRONOUN_SUBJECT_CLASSES = ("subject", "subject_verb", "pronoun", "demonstrative", "first_person")
+
+
+def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause]:
+    """Return the `clauses` of one sentence with each remark after the item that it is about."""
+    resolved: list[Clause] = []
+    for clause in clauses:
+        previous = resolved[-1] if resolved else None
+        if previous and _introduces_item(previous, clause, is_first=len(resolved) == 1):
+            first_token = replace(clause.tokens[0], separator=previous.separator)
+            resolved.insert(-1, replace(clause, tokens=[first_token, *clause.tokens[1:]]))
+        elif previous and _comments_on_item(clause, previous, is_list_row):
+            resolved.append(replace(clause, role=Role.DETAIL))
+        elif _is_addressee(clause, previous):
+            resolved.append(replace(clause, role=Role.CHATTER))
+        elif _changes_subject(clause):
+            resolved.append(replace(clause, role=Role.BACKGROUND))
+        else:
+            resolved.append(clause)
+    return resolved
+
+
+def _has_pronoun_subject(clause: Clause) -> bool:
+    return clause.tokens[0].word_class in PRONOUN_SUBJECT_CLASSES
+
+
+def _introduces_item(remark: Clause, clause: Clause, is_first: bool) -> bool:
+    """Return whether `remark` opens `clause`, as in "and no rush, but sell the pram"."""
+    is_opening = is_first or not remark.separator.isdisjoint(OPENING_SEPARATORS)
+    return (
+        remark.role is Role.DETAIL
+        and clause.role is Role.ITEM
+        and is_opening
+        and clause.separator <= WEAK_SEPARATORS
+        and not _has_pronoun_subject(remark)
+    )
+
+
+def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bool:
+    """Return whether `clause` explains the action before it: "ring Jo, I was rude"."""
+    if previous.role is not Role.ITEM or not clause.separator & {"comma", "dash"}:
+        return False
+    if not clause.separator <= WEAK_SEPARATORS:
+        return False
+    if clause.role is Role.CHATTER:
+        has_feeling = any(token.word_class == "feeling" for token in clause.tokens)
+        return clause.tokens[0].word_class == "first_person" and not has_feeling
+    is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or " due " in clause.text
+    return is_list_row and is_statement and previous.tokens[0].word_class in VERB_CLASSES
+
+
+def _is_addressee(clause: Clause, previous: Clause | None) -> bool:
+    """Return whether `clause` is a pasted message's "Hi Sam", or the name in "Thanks, Ana"."""
+    words = [*(previous.words if previous else []), *clause.words]
+    is_name = clause.tokens[-1].word_class in ("name", "person") or words[-1] in ("all", "everyone")
+    return len(words) == 2 and words[0] in SALUTATIONS and (is_name or clause.text.istitle())
+
+
+def _changes_subject(clause: Clause) -> bool:
+    """Return whether a detail has a subject of its own: "also Gran turns 90 soon"."""
+    return (
+        clause.role is Role.DETAIL
+        and "also" in clause.separator
+        and not _has_pronoun_subject(clause)
+        and bool(get_noun_stems(clause.tokens))
+    )
