@@ -1,4 +1,4 @@
-import { parseGapMinutes } from './gaps';
+import { parseGapMinutes, stepGapMinutes } from './gaps';
 
 test.each([
   ['5', 5],
@@ -11,4 +11,17 @@ test.each([
 
 test.each(['', '4', '241', '7.5', '-10', 'ten', '2 h'])('rejects %j', (text) => {
   expect(parseGapMinutes(text)).toBeNull();
+});
+
+test.each([
+  [15, 1, 20],
+  [7, 1, 10],
+  [7, -1, 5],
+  [60, 1, 75],
+  [60, -1, 55],
+  [75, -1, 60],
+  [5, -1, 5],
+  [240, 1, 240],
+])('steps %i minutes in direction %i to %i', (minutes, direction, expectedMinutes) => {
+  expect(stepGapMinutes(minutes, direction)).toBe(expectedMinutes);
 });

@@ -10,3 +10,13 @@ export function parseGapMinutes(text: string): number | null {
   const minutes = Number(/^\s*(\d+)\s*(m|mins?|minutes?)?\s*$/i.exec(text)?.[1]);
   return minutes >= MIN_GAP_MINUTES && minutes <= MAX_GAP_MINUTES ? minutes : null;
 }
+
+const FINE_STEP_LIMIT = 60;
+
+/** The next gap up (`direction` 1) or down (-1): in fives up to an hour, then in quarter hours. */
+export function stepGapMinutes(minutes: number, direction: 1 | -1): number {
+  const stepSize = minutes + direction <= FINE_STEP_LIMIT ? 5 : 15;
+  const round = direction === 1 ? Math.floor : Math.ceil;
+  const steppedMinutes = (round(minutes / stepSize) + direction) * stepSize;
+  return Math.min(MAX_GAP_MINUTES, Math.max(MIN_GAP_MINUTES, steppedMinutes));
+}
