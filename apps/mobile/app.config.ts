@@ -34,6 +34,16 @@ const config: ExpoConfig = {
       { image: getAssetPath('icon-foreground.png'), imageWidth: 220, backgroundColor: BRAND_BLUE },
     ],
     'expo-localization',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Meantime checks which of your places you’re at, to pick something you can do there.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
   ],
 };
 

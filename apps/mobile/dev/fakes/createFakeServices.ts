@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { FakeApi } from './fakeApi';
 import { FakeHaptics } from './fakeHaptics';
+import { FakeLocation } from './fakeLocation';
 import { FakeAppState, FakeConnectivity } from './fakeSignals';
 import { FakeRecordStorage, FakeTokenStorage } from './fakeStorage';
 import type { LocaleSettings } from '../../src/domain/dateFormats';
@@ -21,6 +22,7 @@ export interface FakeServices extends Services {
   recordStorage: FakeRecordStorage;
   tokenStorage: FakeTokenStorage;
   haptics: FakeHaptics;
+  location: FakeLocation;
 }
 
 /** Services that run in Node, for tests and benchmarks. */
@@ -38,6 +40,7 @@ export function createFakeServices(): FakeServices {
     createId: randomUUID,
     haptics: new FakeHaptics(),
     locale: { getLocaleSettings: () => LOCALE_SETTINGS },
+    location: new FakeLocation(),
     openSystemSettings: () => {},
   };
 }

@@ -14,6 +14,8 @@ import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { GapSetupScreen } from '../screens/gapSetup/GapSetupScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
+import { PlacesScreen } from '../screens/places/PlacesScreen';
+import { TimerScreen } from '../screens/timer/TimerScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 
 const Stack = createStackNavigator<RootRoutes>();
@@ -38,6 +40,12 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
             <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
+            <Stack.Screen
+              name="Timer"
+              component={TimerScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
+            <Stack.Screen name="Places" component={PlacesScreen} />
           </Stack.Group>
         )}
         <Stack.Group navigationKey={phase}>

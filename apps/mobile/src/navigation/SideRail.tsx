@@ -9,6 +9,7 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { getTabEntries, type TabEntry } from './tabs';
+import { TimerBar } from '../screens/timer/TimerBar';
 
 function RailEntry({
   role,
@@ -54,6 +55,9 @@ export function SideRail(props: BottomTabBarProps): ReactElement {
         isSelected={false}
         onPress={() => navigation.navigate('Settings')}
       />
+      <View style={styles.timer}>
+        <TimerBar />
+      </View>
     </View>
   );
 }
@@ -68,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   brand: { paddingHorizontal: spacing.sm, paddingVertical: spacing.page },
+  timer: { marginTop: 'auto', marginHorizontal: -spacing.lg },
   tabs: { gap: spacing.xs },
   entry: {
     minHeight: sizes.touchTarget + spacing.xs,

@@ -9,6 +9,7 @@ import { Touchable } from '../components/common/Touchable';
 import { ToastClearance } from '../components/feedback/ToastClearance';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { getTabEntries } from './tabs';
+import { TimerBar } from '../screens/timer/TimerBar';
 
 const MAX_LABEL_SCALE = 1.2;
 
@@ -17,6 +18,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
   const isFocused = useIsFocused();
   return (
     <ToastClearance isActive={isFocused}>
+      <TimerBar />
       <View
         role="tablist"
         style={[styles.bar, { paddingBottom: Math.max(props.insets.bottom, spacing.sm) }]}

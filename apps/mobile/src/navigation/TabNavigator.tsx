@@ -9,12 +9,14 @@ import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { ItemsScreen } from '../screens/items/ItemsScreen';
 import { PickScreen } from '../screens/pick/PickScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
+import { useTimerLifecycle } from '../screens/timer/useTimerLifecycle';
 import { TodayScreen } from '../screens/today/TodayScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const isWideLayout = useIsWideLayout();
+  useTimerLifecycle();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}

@@ -3,6 +3,7 @@ import type { ChangeNotices } from './changeNotices';
 import type { DeviceSignal } from './deviceSignal';
 import type { Haptics } from './haptics';
 import type { LocaleSource } from './locale';
+import type { LocationSource } from './location';
 import type { RecordStorage } from './recordStorage';
 import type { TokenStorage } from './tokenStorage';
 
@@ -22,6 +23,7 @@ export interface Services {
   createId: () => string;
   haptics: Haptics;
   locale: LocaleSource;
+  location: LocationSource;
   /** Opens the app's page in the system settings. Null on the web, which has no such page. */
   openSystemSettings: (() => void) | null;
 }

@@ -3,14 +3,18 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { storeLoaded, userDataCleared } from './lifecycle';
 import { accountSlice } from './slices/accountSlice';
 import { deviceSlice } from './slices/deviceSlice';
+import { pickSlice } from './slices/pickSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { recordsReducer } from './slices/recordsSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { syncSlice } from './slices/syncSlice';
+import { timerSlice } from './slices/timerSlice';
 
 const slicesReducer = combineReducers({
   account: accountSlice.reducer,
   device: deviceSlice.reducer,
+  pick: pickSlice.reducer,
+  timer: timerSlice.reducer,
   preferences: preferencesSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,

@@ -1,8 +1,84 @@
+import Crown from 'lucide-react-native/icons/crown';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
+import { ExcludedDueLine } from './ExcludedDueLine';
+import { FitCount } from './FitCount';
+import { InputChips } from './InputChips';
+import { NoCandidates } from './NoCandidates';
+import { PickInputsForm } from './PickInputsForm';
+import { PickResultView } from './PickResultView';
+import { usePickMoment } from './usePickMoment';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { isPickableKind } from '../../domain/pick/ranking';
+import { useAppDispatch } from '../../hooks/useStore';
+import type { TabScreenProps } from '../../navigation/routes';
+import { choosePickInputs, showPickResult } from '../../store/thunks/pick';
 
-export function PickScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Pick" subtitle="" />}>{null}</Screen>;
+export function PickScreen({ navigation }: TabScreenProps<'Pick'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const moment = usePickMoment();
+  const { inputs, ranking, isShowingResult } = moment;
+  const [winner] = ranking.candidates;
+  const isOverLimit = moment.isOverLimit(winner);
+  const openPaywall = (): void => navigation.navigate('Paywall', { reason: 'picks' });
+  const header = <TabHeader title="What now?" subtitle="Tell us about this moment." />;
+
+  if (!winner && !ranking.exclusions.some(({ item }) => isPickableKind(item))) {
+    return (
+      <Screen header={header}>
+        <NoCandidates exclusions={ranking.exclusions} />
+      </Screen>
+    );
+  }
+
+  if (!isShowingResult) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <>
+            <FitCount
+              fitCount={ranking.candidates.length}
+              remainingPickCount={moment.remainingPickCount}
+            />
+            <Button
+              label="Pick for me"
+              icon={Sparkles}
+              onPress={isOverLimit ? openPaywall : () => dispatch(showPickResult(inputs))}
+            />
+          </>
+        }
+      >
+        <PickInputsForm
+          inputs={inputs}
+          reading={moment.reading}
+          onChange={(changes) => dispatch(choosePickInputs(changes))}
+        />
+      </Screen>
+    );
+  }
+
+  if (winner && !isOverLimit) return <PickResultView winner={winner} moment={moment} />;
+
+  return (
+    <Screen header={header}>
+      <InputChips moment={moment} />
+      {isOverLimit ? (
+        <EmptyState
+          icon={Crown}
+          title="No free Picks left"
+          message="They come back next month. Your items and Today are still all yours."
+        >
+          <Button label="See Meantime Pro" onPress={openPaywall} />
+        </EmptyState>
+      ) : (
+        <NoCandidates exclusions={ranking.exclusions} />
+      )}
+      <ExcludedDueLine ranking={ranking} />
+    </Screen>
+  );
 }

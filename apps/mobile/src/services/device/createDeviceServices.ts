@@ -11,6 +11,7 @@ import { phoneRecordStorage } from './phoneRecordStorage';
 import { createHttpApi } from '../../api/createHttpApi';
 import { createSocketNotices } from '../../api/createSocketNotices';
 import type { Services } from '../services';
+import { deviceLocation } from './deviceLocation';
 
 export function createDeviceServices(apiUrl: string): Services {
   const isWeb = Platform.OS === 'web';
@@ -26,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
     haptics: deviceHaptics,
     locale: createDeviceLocale(),
+    location: deviceLocation,
     openSystemSettings: isWeb ? null : () => void Linking.openSettings(),
   };
 }

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactElement } from 'react';
+
+import { NothingFits } from './NothingFits';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { getEmptyCause } from '../../domain/pick/adjustments';
+import type { Exclusion } from '../../domain/pick/ranking';
+import { useAppDispatch } from '../../hooks/useStore';
+import { restoreSkippedItems } from '../../store/thunks/pick';
+
+export function NoCandidates({ exclusions }: { exclusions: readonly Exclusion[] }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const openCapture = (): void => navigation.navigate('Tabs', { screen: 'Capture' });
+  const openItems = (): void => navigation.navigate('Tabs', { screen: 'Items' });
+  const captureButton = (
+    <Button label="Capture something" variant="secondary" onPress={openCapture} />
+  );
+
+  switch (getEmptyCause(exclusions)) {
+    case 'noItems':
+      return (
+        <EmptyState
+          icon={Sparkles}
+          title="Nothing to pick from"
+          message="Tell us what’s on your mind, and we’ll find the right thing for each spare moment."
+        >
+          <Button label="Capture something" onPress={openCapture} />
+        </EmptyState>
+      );
+    case 'onlyGoalsAndIdeas':
+      return (
+        <EmptyState
+          icon={Target}
+          title="Only goals and ideas so far"
+          message="Pick offers tasks and projects. Open a goal or idea to turn its next step into a task."
+        >
+          <Button label="See my items" onPress={openItems} />
+          {captureButton}
+        </EmptyState>
+      );
+    case 'allSkipped':
+      return (
+        <EmptyState
+          icon={ListChecks}
+          title="That’s everything that fits"
+          message="You’ve seen it all for this moment. Go round again, or just take the break."
+        >
+          <Button label="Start over" onPress={() => dispatch(restoreSkippedItems())} />
+          {captureButton}
+        </EmptyState>
+      );
+    case 'allPostponed':
+      return (
+        <EmptyState
+          icon={CalendarCheck}
+          title="Nothing for today"
+          message="Everything on your list is waiting for a later day."
+        >
+          {captureButton}
+        </EmptyState>
+      );
+    case 'inputs':
+      return <NothingFits exclusions={exclusions} onCapture={openCapture} />;
+  }
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/common/Badge';
+import { GradientSurface } from '../../components/common/GradientSurface';
+import { Ring } from '../../components/common/Ring';
+import { Text } from '../../components/common/Text';
+import { Touchable } from '../../components/common/Touchable';
+import type { Candidate } from '../../domain/pick/ranking';
+import { formatCount } from '../../domain/wording';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectCategory, selectSteps } from '../../store/selectors/records';
+import { radii, shadows, spacing } from '../../theme';
+
+const RING_SIZE = 60;
+const MIN_CARD_HEIGHT = 260;
+/** Longer text is set smaller, so that the ring stays in view. */
+const MAX_DISPLAY_LENGTH = 48;
+
+interface PickCardProps {
+  candidate: Candidate;
+  minutesAvailable: number;
+  onPress: () => void;
+}
+
+export function PickCard({ candidate, minutesAvailable, onPress }: PickCardProps): ReactElement {
+  const { item, action } = candidate;
+  const category = useAppSelector((state) => selectCategory(state, item.categoryId));
+  const steps = useAppSelector((state) => selectSteps(state, item.id));
+  const stepNumber = steps.findIndex(({ id }) => id === action.stepId) + 1;
+  const spareMinutes = minutesAvailable - action.minutes;
+  return (
+    <Touchable accessibilityHint="Opens the item" onPress={onPress} style={styles.shadow}>
+      <GradientSurface style={styles.card}>
+        <View style={styles.badges}>
+          {category && (
+            <Badge tone="onGradient" label={category.name} dotColorHex={category.colorHex} />
+          )}
+          {stepNumber > 0 && steps.length > 1 && (
+            <Badge tone="onGradient" label={`Step ${stepNumber} of ${steps.length}`} />
+          )}
+        </View>
+        <View style={styles.titles}>
+          {action.text !== item.title && (
+            <Text color="onGradientMuted" numberOfLines={3}>
+              {item.title}
+            </Text>
+          )}
+          <Text
+            variant={action.text.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+            color="onGradient"
+          >
+            {action.text}
+          </Text>
+        </View>
+        <View style={styles.duration}>
+          <Ring
+            fraction={action.minutes / minutesAvailable}
+            size={RING_SIZE}
+            trackColor="gradientTrack"
+          >
+            <Text aria-hidden variant="button" color="onGradient" maxFontSizeMultiplier={1.2}>
+              {action.minutes}
+            </Text>
+          </Ring>
+          <View style={styles.durationLabels}>
+            <Text variant="rowTitle" color="onGradient">
+              {formatCount(action.minutes, 'minute')}
+            </Text>
+            <Text variant="bodySmall" color="onGradientMuted">
+              {spareMinutes > 0 ? `Leaves you ${spareMinutes} to spare` : 'Just fills your gap'}
+            </Text>
+          </View>
+        </View>
+      </GradientSurface>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  shadow: { borderRadius: radii.hero, boxShadow: shadows.raised },
+  card: {
+    minHeight: MIN_CARD_HEIGHT,
+    gap: spacing.lg,
+    padding: spacing.page,
+    borderRadius: radii.hero,
+  },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  titles: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  duration: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  durationLabels: { flex: 1 },
+});

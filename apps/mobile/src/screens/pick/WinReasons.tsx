@@ -1,0 +1,60 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PickMoment } from './usePickMoment';
+import { Card } from '../../components/common/Card';
+import { Icon, type IconSource } from '../../components/common/Icon';
+import { Text } from '../../components/common/Text';
+import { ENERGY_ICONS } from '../../components/items/itemIcons';
+import { isDue } from '../../domain/deadlines';
+import { explainWinner, type WinReason } from '../../domain/pick/explanations';
+import type { Candidate } from '../../domain/pick/ranking';
+import { useDateFormats } from '../../hooks/useDateFormats';
+import { useAppSelector } from '../../hooks/useStore';
+import { type ColorName, sizes, spacing } from '../../theme';
+
+interface WinReasonsProps {
+  winner: Candidate;
+  moment: PickMoment;
+}
+
+export function WinReasons({
+  winner,
+  moment: { inputs, now, ranking },
+}: WinReasonsProps): ReactElement {
+  const formats = useDateFormats();
+  const places = useAppSelector((state) => state.records.places);
+  const reasons = explainWinner(winner, ranking.candidates[1], { inputs, places, now, formats });
+  const icons: Record<WinReason['topic'], { source: IconSource; color: ColorName }> = {
+    urgency: { source: CalendarClock, color: isDue(winner.urgency) ? 'danger' : 'link' },
+    priority: { source: Flag, color: 'warning' },
+    fit: { source: Clock, color: 'link' },
+    place: { source: MapPin, color: 'link' },
+    energy: { source: ENERGY_ICONS[winner.item.energy], color: 'success' },
+  };
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="section" color="muted">
+        Why this one
+      </Text>
+      {reasons.map(({ topic, text }) => (
+        <View key={topic} style={styles.reason}>
+          <Icon {...icons[topic]} size={sizes.iconInline} />
+          <Text variant="bodySmall" style={styles.text}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs + spacing.xxs, paddingVertical: spacing.md },
+  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

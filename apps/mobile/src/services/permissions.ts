@@ -1,0 +1,2 @@
+/** `undetermined` means that the system would still show its prompt. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
