@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import APIRouter, FastAPI
+from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
@@ -25,22 +25,30 @@ from meantime.transcription.router import router as transcription_router
 API_TITLE = "Meantime API"
 API_VERSION = "1.0.0"
 
-api_router = APIRouter(
-    responses={"default": {"model": ErrorResponse, "description": "Error"}},
-    # The generated client's functions take their names from the operation ids.
-    generate_unique_id_function=lambda route: route.name,
-)
-api_router.include_router(health.router)
-api_router.include_router(accounts_router)
-api_router.include_router(sync_router)
-api_router.include_router(captures_router)
-api_router.include_router(planning_router)
-api_router.include_router(transcription_router)
+
+def add_routes(app: FastAPI) -> None:
+    # Routes are matched in this order, and sync has most of the traffic.
+    routers = (
+        sync_router,
+        captures_router,
+        planning_router,
+        transcription_router,
+        accounts_router,
+        health.router,
+    )
+    for router in routers:
+        app.include_router(
+            router,
+            responses={"default": {"model": ErrorResponse, "description": "Error"}},
+            # The generated client's functions take their names from the operation ids.
+            generate_unique_id_function=lambda route: route.name,
+        )
 
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     engine = create_engine(settings)
-    change_listener = ChangeListener(settings.database_url)
+    # The listener is first to notice a database restart, which also broke the pooled connections.
+    change_listener = ChangeListener(settings.database_url, on_disconnect=engine.dispose)
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
@@ -58,9 +66,15 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         redoc_url=None,
     )
     app.state.context = AppContext(
-        settings, services, create_session_factory(engine), change_listener
+        settings=settings,
+        services=services,
+        session_factory=create_session_factory(engine),
+        autocommit_session_factory=create_session_factory(
+            engine.execution_options(isolation_level="AUTOCOMMIT")
+        ),
+        change_listener=change_listener,
     )
-    app.include_router(api_router)
+    add_routes(app)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=10_000, compresslevel=1)

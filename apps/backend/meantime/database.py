@@ -14,6 +14,7 @@ from meantime.settings import DatabaseSettings
 SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_SECONDS = 5
+MAX_CONNECTION_AGE_SECONDS = 300
 
 UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 """Raised when the database is down or overloaded, so the same work may succeed later."""
@@ -32,7 +33,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         async_creator=lambda: open_connection(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_pre_ping=True,
+        pool_recycle=MAX_CONNECTION_AGE_SECONDS,
         # Statement parameters hold users' text, which must stay out of logged exceptions.
         hide_parameters=True,
     )

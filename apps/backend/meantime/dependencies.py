@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +19,7 @@ class AppContext:
     settings: Settings
     services: Services
     session_factory: SessionFactory
+    autocommit_session_factory: SessionFactory
     change_listener: ChangeListener
 
 
@@ -31,16 +32,20 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 ContextDep = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_settings(context: ContextDep) -> Settings:
-    return context.settings
+async def get_settings(request: Request) -> Settings:
+    return (await get_context(request)).settings
 
 
-async def get_services(context: ContextDep) -> Services:
-    return context.services
+async def get_services(request: Request) -> Services:
+    return (await get_context(request)).services
 
 
-async def open_session(context: ContextDep) -> AsyncIterator[AsyncSession]:
-    async with context.session_factory() as session:
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield the request's session. A GET only reads, so it saves a transaction's round trips."""
+    context = await get_context(request)
+    is_read_only = request.method == "GET"
+    factory = context.autocommit_session_factory if is_read_only else context.session_factory
+    async with factory() as session:
         yield session
 
 

@@ -72,3 +72,7 @@ class ApiError(Exception):
         self.message = message
         self.headers = headers
         self.status_code = _STATUS_BY_CODE[code]
+
+
+def create_deleted_account_error() -> ApiError:
+    return ApiError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")

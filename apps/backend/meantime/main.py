@@ -1,5 +1,7 @@
 """The API's production entry: `python -m meantime.main`."""
 
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -14,6 +16,8 @@ SHUTDOWN_TIMEOUT_SECONDS = 10
 
 def serve_app(app: FastAPI, settings: Settings) -> None:
     """Serve `app` until SIGINT or SIGTERM."""
+    # Otherwise each full collection pauses a request to traverse the sorter's long-lived objects.
+    gc.freeze()
     uvicorn.run(
         app,
         host=settings.api_host,

@@ -5,14 +5,14 @@ from pathlib import Path
 
 from fastapi import FastAPI
 
-from meantime.app import API_TITLE, API_VERSION, api_router
+from meantime.app import API_TITLE, API_VERSION, add_routes
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 
 def render_openapi() -> str:
     app = FastAPI(title=API_TITLE, version=API_VERSION)
-    app.include_router(api_router)
+    add_routes(app)
     return json.dumps(app.openapi(), indent=2) + "\n"
 
 

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from meantime.accounts.models import DeletedAccountRow, UserRow
 from meantime.clock import get_current_time
-from meantime.errors import ApiError, ErrorCode
+from meantime.errors import ApiError, ErrorCode, create_deleted_account_error
 from meantime.settings import Settings
 
 ALGORITHM = "HS256"
@@ -37,7 +37,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
 
     user = await session.get(UserRow, user_id)
     if user is None and await session.get(DeletedAccountRow, user_id) is not None:
-        raise ApiError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
+        raise create_deleted_account_error()
     if user is None or claims["ver"] != user.token_version:
         raise create_token_error("The token has been revoked.")
     if "exp" in claims and claims["exp"] <= get_current_time().timestamp():

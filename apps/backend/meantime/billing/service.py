@@ -5,16 +5,16 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import bindparam, func, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from meantime.accounts.models import UserRow
 from meantime.billing.models import EntitlementRow, UsageRow
 from meantime.billing.schemas import Entitlement, SubscriptionPlan, Usage
 from meantime.clock import get_current_time
-from meantime.errors import ApiError, ErrorCode
+from meantime.errors import ApiError, ErrorCode, create_deleted_account_error
 from meantime.records.models import CaptureRow, PickEventRow, is_owned_by
 from meantime.records.storage import lock_user
 from meantime.sync.notices import publish_change
@@ -25,18 +25,21 @@ FREE_PICK_LIMIT = 60
 # Every pull runs this query, so it is one statement and is built once.
 _STATUS_QUERY = (
     select(
-        EntitlementRow,
-        select(UsageRow.sorts_used)
-        .where(UsageRow.user_id == UserRow.id, col(UsageRow.month_key) == bindparam("month_key"))
-        .scalar_subquery(),
+        col(EntitlementRow.pro),
+        col(EntitlementRow.plan),
+        col(EntitlementRow.expires_at),
+        select(col(UsageRow.sorts_used))
+        .where(col(UsageRow.user_id) == UserRow.id)
+        .where(col(UsageRow.month_key) == bindparam("month_key"))
+        .label("sorts_used"),
         select(func.count())
         .where(
-            PickEventRow.user_id == UserRow.id,
-            PickEventRow.outcome == "shown",
+            is_owned_by(PickEventRow, bindparam("user_id")),
+            col(PickEventRow.outcome) == "shown",
             col(PickEventRow.at) >= bindparam("month_start"),
             col(PickEventRow.at) < bindparam("month_end"),
         )
-        .scalar_subquery(),
+        .label("picks_used"),
     )
     .select_from(UserRow)
     .outerjoin(EntitlementRow)
@@ -45,26 +48,32 @@ _STATUS_QUERY = (
 
 
 async def load_billing_status(session: AsyncSession, user: UserRow) -> tuple[Usage, Entitlement]:
+    now = get_current_time()
     month_start = _get_month_start(user)
     month_key = _format_month_key(month_start)
-    result = await session.exec(
+    connection = await session.connection()
+    result = await connection.execute(
         _STATUS_QUERY,
-        params={
+        {
             "user_id": user.id,
             "month_key": month_key,
             "month_start": month_start,
             "month_end": month_start + relativedelta(months=1),
         },
     )
-    entitlement_row, sorts_used, picks_used = result.first() or (None, 0, 0)
+    row = result.first()
+    if row is None:
+        raise create_deleted_account_error()
     usage = Usage(
         month_key=month_key,
-        sorts_used=sorts_used or 0,
-        picks_used=picks_used,
+        sorts_used=row.sorts_used or 0,
+        picks_used=row.picks_used,
         sort_limit=FREE_SORT_LIMIT,
         pick_limit=FREE_PICK_LIMIT,
     )
-    return usage, _build_entitlement(entitlement_row)
+    is_pro = bool(row.pro) and (row.expires_at is None or row.expires_at > now)
+    plan = row.plan if is_pro else None
+    return usage, Entitlement(pro=is_pro, plan=plan, expires_at=row.expires_at)
 
 
 async def require_pro(session: AsyncSession, user: UserRow) -> None:
@@ -73,25 +82,25 @@ async def require_pro(session: AsyncSession, user: UserRow) -> None:
         raise ApiError(ErrorCode.PRO_REQUIRED, "This feature requires a Pro entitlement.")
 
 
-async def require_sort_allowance(session: AsyncSession, user: UserRow) -> None:
+async def require_sort_allowance(session: AsyncSession, user: UserRow) -> Usage:
+    """Return the user's usage if it allows one more sort."""
     usage, entitlement = await load_billing_status(session, user)
     if not entitlement.pro and usage.sorts_used >= usage.sort_limit:
         raise ApiError(
             ErrorCode.SORT_LIMIT_REACHED,
             f"All {usage.sort_limit} free sorts of {usage.month_key} are used.",
         )
+    return usage
 
 
 async def consume_sort(session: AsyncSession, locked_user: UserRow) -> None:
     """Count one sort, or refuse it. The user's lock makes the limit hold under concurrency."""
-    await require_sort_allowance(session, locked_user)
-    month_key = _format_month_key(_get_month_start(locked_user))
+    usage = await require_sort_allowance(session, locked_user)
+    new_count = {"sorts_used": usage.sorts_used + 1}
     await session.exec(
         insert(UsageRow)
-        .values(user_id=locked_user.id, month_key=month_key, sorts_used=1)
-        .on_conflict_do_update(
-            index_elements=["user_id", "month_key"], set_={"sorts_used": UsageRow.sorts_used + 1}
-        )
+        .values(user_id=locked_user.id, month_key=usage.month_key, **new_count)
+        .on_conflict_do_update(index_elements=["user_id", "month_key"], set_=new_count)
     )
     await publish_change(session, locked_user.id)
 
@@ -113,16 +122,6 @@ async def set_entitlement(session: AsyncSession, user_id: UUID, entitlement: Ent
     )
     await publish_change(session, user_id)
     await session.commit()
-
-
-def _build_entitlement(row: EntitlementRow | None) -> Entitlement:
-    if row is None:
-        return Entitlement(pro=False, plan=None, expires_at=None)
-    has_expired = row.expires_at is not None and row.expires_at <= get_current_time()
-    is_active = row.pro and not has_expired
-    return Entitlement(
-        pro=is_active, plan=row.plan if is_active else None, expires_at=row.expires_at
-    )
 
 
 def _get_month_start(user: UserRow) -> datetime:

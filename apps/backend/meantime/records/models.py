@@ -10,6 +10,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    BindParameter,
     Column,
     ColumnElement,
     Computed,
@@ -36,7 +37,7 @@ class StoredRow(SQLModel, Schema):
     """When the server stored this version. Unique per user, and the pull cursor's unit."""
 
 
-def is_owned_by(model: type[StoredRow], user_id: UUID) -> ColumnElement[bool]:
+def is_owned_by(model: type[StoredRow], user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Return the condition that scopes a query on `model` to one user."""
     return col(model.user_id) == user_id
 

@@ -2,12 +2,25 @@
 
 from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
-from typing import Any, TypeVar
+from functools import cache
+from typing import TypeVar
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, ColumnElement, Text, Uuid, any_, cast, column, func, literal, update
-from sqlalchemy.dialects.postgresql import JSON, insert
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    column,
+    func,
+    literal,
+    update,
+)
+from sqlalchemy.dialects.postgresql import JSON, Insert, insert
 from sqlalchemy.orm import Mapped
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,7 +28,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from meantime.accounts.models import UserRow
 from meantime.clock import get_current_time
 from meantime.database import get_table
-from meantime.errors import ApiError, ErrorCode
+from meantime.errors import create_deleted_account_error
 from meantime.records.models import StoredRow, is_owned_by
 from meantime.schema_types import Schema
 from meantime.sync.notices import publish_change
@@ -34,7 +47,7 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> UserRow:
         UserRow, user_id, with_for_update={"key_share": True}, populate_existing=True
     )
     if user is None:
-        raise ApiError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
+        raise create_deleted_account_error()
     return user
 
 
@@ -83,7 +96,7 @@ async def store_records(
         | {"user_id": user_id, "stored_at": first_time + index * STORAGE_TIME_STEP}
         for index, record in enumerate(records)
     ]
-    await _upsert_rows(session, model, rows)
+    await session.exec(_build_upsert(model), params={"rows_json": to_json(rows).decode()})
     await publish_change(session, user_id)
 
 
@@ -104,18 +117,17 @@ async def _reserve_storage_times(session: AsyncSession, user_id: UUID, count: in
     return last_time - (count - 1) * STORAGE_TIME_STEP
 
 
-async def _upsert_rows(
-    session: AsyncSession, model: type[StoredRow], rows: list[dict[str, Any]]
-) -> None:
-    """Send all rows as one JSON parameter, which is far faster than one statement per row."""
+@cache
+def _build_upsert(model: type[StoredRow]) -> Insert:
+    """Take all rows as one JSON parameter, which is far faster than one statement per row."""
     table = get_table(model)
     columns = [column(c.name, c.type) for c in table.c if c.computed is None]
     names = [c.name for c in columns]
     source = (
-        func.json_to_recordset(cast(literal(to_json(rows).decode(), Text), JSON))
+        func.json_to_recordset(cast(bindparam("rows_json", type_=Text), JSON))
         .table_valued(*columns)
         .render_derived(with_types=True)
     )
     statement = insert(table).from_select(names, source.select())
     new_values = {name: statement.excluded[name] for name in names if not table.c[name].primary_key}
-    await session.exec(statement.on_conflict_do_update(table.primary_key, set_=new_values))
+    return statement.on_conflict_do_update(table.primary_key, set_=new_values)

@@ -3,7 +3,7 @@
 import asyncio
 import logging
 from collections import defaultdict
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
@@ -28,7 +28,8 @@ async def publish_change(session: AsyncSession, user_id: UUID) -> None:
 class ChangeListener:
     """Passes the notices of all processes to this process's subscribers, over one connection."""
 
-    def __init__(self, database_url: str) -> None:
+    def __init__(self, database_url: str, on_disconnect: Callable[[], Awaitable[None]]) -> None:
+        self._on_disconnect = on_disconnect
         self._database_url = database_url
         self._events_by_user_id: defaultdict[str, set[asyncio.Event]] = defaultdict(set)
 
@@ -58,6 +59,7 @@ class ChangeListener:
                 await self._listen_for_changes()
             except psycopg.Error as error:
                 logger.warning("The LISTEN connection failed: %s", type(error).__name__)
+                await self._on_disconnect()
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_for_changes(self) -> None:

@@ -1,10 +1,10 @@
-from fastapi import APIRouter, WebSocket
+from fastapi import APIRouter, Response, WebSocket
 
 from meantime.accounts.dependencies import CurrentUser
 from meantime.dependencies import ContextDep, SessionDep
 from meantime.schema_types import Instant
 from meantime.sync.events import serve_notices
-from meantime.sync.pull import load_page
+from meantime.sync.pull import render_page
 from meantime.sync.push import apply_push
 from meantime.sync.schemas import PullResponse, PushRequest, PushResponse
 
@@ -17,12 +17,12 @@ async def push_records(body: PushRequest, user: CurrentUser, session: SessionDep
     return await apply_push(session, user.id, body)
 
 
-@router.get("/pull")
+@router.get("/pull", response_model=PullResponse)
 async def pull_records(
     user: CurrentUser, session: SessionDep, since: Instant | None = None
-) -> PullResponse:
+) -> Response:
     """Return a page of the records stored after `since`, or of all records without it."""
-    return await load_page(session, user, since)
+    return Response(await render_page(session, user, since), media_type="application/json")
 
 
 @router.websocket("/events")

@@ -4,8 +4,17 @@ from datetime import timedelta
 import pytest
 
 from meantime.default_categories import DEFAULT_CATEGORIES
+from meantime.sync.schemas import PullResponse
 from tests.support.account import Account, get_error, sign_in
-from tests.support.records import build_item, build_step, edit_record, format_time_ago
+from tests.support.records import (
+    build_capture,
+    build_item,
+    build_pick_event,
+    build_place,
+    build_step,
+    edit_record,
+    format_time_ago,
+)
 
 
 @pytest.fixture
@@ -117,6 +126,23 @@ def test_paged_pulls_during_concurrent_pushes_miss_no_version(account, small_pag
             is_drained = are_pushes_done and not page["hasMore"]
 
     assert titles_by_id == {item["id"]: "Edited" for batch in batches for item in batch}
+
+
+def test_page_is_exactly_what_its_schema_would_write(account):
+    item = build_item(deadline="2027-03-01T09:00:00+05:30", deadlineDate="2027-03-01")
+    capture = build_capture(createdAt="2027-01-01T00:00:00.120Z")
+    account.push(
+        items=[item],
+        steps=[build_step(item)],
+        places=[build_place(lng=0.00001)],
+        captures=[capture],
+        pickEvents=[build_pick_event()],
+    )
+    account.sort(captureId=capture["id"])
+
+    page = account.pull()
+
+    assert PullResponse.model_validate(page).model_dump(mode="json", by_alias=True) == page
 
 
 def test_malformed_cursor_is_refused(account):

@@ -1,0 +1,92 @@
+import asyncio
+import signal
+from datetime import UTC, datetime, timedelta
+
+import httpx2
+import pytest
+
+from dev import logins
+from dev.database import create_temporary_database, prepare_database
+from dev.processes import (
+    TIMEOUT_SECONDS,
+    find_free_port,
+    run_module,
+    wait_until,
+    wait_until_healthy,
+)
+from dev.settings import REPOSITORY_DIRECTORY
+from meantime.settings import Settings
+from tests.support.account import PASSWORD, Account, sign_in
+from tests.support.records import build_capture
+
+
+def sign_in_as(client, email):
+    return Account.from_response(client, sign_in(client, email, logins.PASSWORD))
+
+
+def get_deadline_dates(account):
+    return {item["title"]: item["deadlineDate"] for item in account.pull()["items"]}
+
+
+def test_dev_entry_prints_logins_runs_the_worker_and_stops_on_interrupt(tmp_path):
+    port, log_path = find_free_port(), tmp_path / "log"
+    with (
+        create_temporary_database("meantime_test") as url,
+        run_module("dev", {"DATABASE_URL": url, "API_PORT": str(port)}, log_path) as process,
+        httpx2.Client(base_url=f"http://127.0.0.1:{port}", timeout=60, trust_env=False) as client,
+    ):
+        wait_until_healthy(process, client)
+        account = Account.create(client)
+        account.push(captures=[build_capture()])
+        wait_until(lambda: account.pull()["items"])
+
+        process.send_signal(signal.SIGINT)
+
+        assert process.wait(TIMEOUT_SECONDS) == 0
+    assert f"{logins.PRO_EMAIL} / {logins.PASSWORD}" in log_path.read_text()
+    assert len(log_path.read_text().splitlines()) == 3
+
+
+def test_unreachable_database_ends_in_one_line_with_the_remedy(tmp_path):
+    with pytest.raises(SystemExit, match=r"^[^\n]*Start PostgreSQL[^\n]*$"):
+        prepare_database(f"postgresql:///meantime?host={tmp_path}")
+
+
+@pytest.mark.parametrize(
+    ("email", "is_pro"), [(logins.FREE_EMAIL, False), (logins.PRO_EMAIL, True)]
+)
+def test_login_has_its_plan_and_the_sample_week(client, settings, email, is_pro):
+    asyncio.run(logins.seed_logins(settings))
+
+    page = sign_in_as(client, email).pull()
+
+    assert page["entitlement"]["pro"] == is_pro
+    assert (len(page["items"]), len(page["steps"]), len(page["places"])) == (16, 31, 3)
+
+
+def test_seeding_on_a_later_day_moves_the_dates_and_adds_no_item(client, settings, time_machine):
+    asyncio.run(logins.seed_logins(settings))
+    account = sign_in_as(client, logins.FREE_EMAIL)
+    first_dates = get_deadline_dates(account)
+
+    time_machine.move_to(datetime.now(UTC) + timedelta(days=2))
+    asyncio.run(logins.seed_logins(settings))
+
+    later_dates = get_deadline_dates(account)
+    assert len(account.pull()["items"]) == len(first_dates)
+    assert later_dates["Pay the electricity bill"] == first_dates["Return the library books"]
+
+
+def test_mail_route_filters_by_recipient(client, account):
+    for email in ("first@example.com", "second@example.com"):
+        account.post("/auth/link", json={"email": email, "password": PASSWORD})
+
+    mails = client.get("/dev/mail", params={"to": "First@example.com"}).json()
+
+    assert [mail["to"] for mail in mails] == ["first@example.com"]
+
+
+def test_example_environment_file_lists_every_setting():
+    example = (REPOSITORY_DIRECTORY / ".env.example").read_text()
+
+    assert [name for name in Settings.model_fields if f"{name.upper()}=" not in example] == []
