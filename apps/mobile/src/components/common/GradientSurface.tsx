@@ -16,7 +16,7 @@ export function GradientSurface({ style, children, ...viewProps }: ViewProps): R
               <Stop offset="0" stopColor={brandColors.gradientStart} />
               <Stop offset="1" stopColor={brandColors.gradientEnd} />
             </LinearGradient>
-            <RadialGradient id={`glow${id}`} cx="100" cy="0" r="58" gradientUnits="userSpaceOnUse">
+            <RadialGradient id={`glow${id}`} cx="100" cy="0" r="70" gradientUnits="userSpaceOnUse">
               <Stop offset="0" stopColor={brandColors.accent} stopOpacity={0.78} />
               <Stop offset="0.5" stopColor={brandColors.accent} stopOpacity={0.22} />
               <Stop offset="1" stopColor={brandColors.accent} stopOpacity={0} />

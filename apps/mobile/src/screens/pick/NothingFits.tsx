@@ -27,9 +27,10 @@ function describeOffers(offers: Offer[], isOneChangeEnough: boolean): string {
     return `What’s left needs ${offers.map(({ obstacle }) => obstacle).join(' and ')}.`;
   }
   return offers
-    .map(
-      ({ condition, itemCount }) =>
-        `${condition} you’d have ${formatCount(itemCount, 'thing')} to do.`,
+    .map(({ condition, itemCount }, index) =>
+      index === 0
+        ? `${condition} you’d have ${formatCount(itemCount, 'thing')} to choose from.`
+        : `${condition}, ${itemCount}.`,
     )
     .join(' ');
 }
