@@ -27,11 +27,18 @@ export function isTooFarAhead(edit: Versioned, { serverTime }: ClockCorrection):
   return Date.parse(edit.updatedAt) > serverTime + MAX_CLOCK_SKEW_MS;
 }
 
-/** Returns the time at which an edit was really made, so that a later edit elsewhere still wins. */
+/**
+ * Returns the time at which `edit` was really made, so that a later edit elsewhere still wins.
+ * The result stays later than each of `earlierStamps` that the server could have accepted.
+ */
 export function correctStamp(
   edit: Versioned,
-  baseUpdatedAt: string,
-  { serverTime, errorMs }: ClockCorrection,
+  earlierStamps: readonly string[],
+  correction: ClockCorrection,
 ): string {
-  return createStamp(Math.min(Date.parse(edit.updatedAt) - errorMs, serverTime), baseUpdatedAt);
+  const editTime = Math.min(Date.parse(edit.updatedAt) - correction.errorMs, correction.serverTime);
+  const acceptableStamps = earlierStamps.filter(
+    (updatedAt) => !isTooFarAhead({ updatedAt }, correction),
+  );
+  return createStamp(editTime, acceptableStamps.at(-1));
 }

@@ -46,7 +46,7 @@ function getStoredRecord(
 ): StoredRecord | undefined {
   const record = records?.[collection].get(id);
   if (!records || !record) return undefined;
-  return { record, baseUpdatedAt: getOutboxEntry(records, collection, id)?.baseUpdatedAt };
+  return { record, earlierStamps: getOutboxEntry(records, collection, id)?.earlierStamps };
 }
 
 function diffRecords(
@@ -66,7 +66,7 @@ function diffRecords(
       if (!before) continue;
 
       const keyBefore = getRecordKey(ownerPrefix, collection, before);
-      const wasUnpushed = before.baseUpdatedAt !== undefined;
+      const wasUnpushed = before.earlierStamps !== undefined;
       if (wasUnpushed && keyBefore !== keyAfter) changes.removedKeys.push(keyBefore);
       if (!after) {
         changes.removedKeys.push(getRecordKey(ownerPrefix, collection, { record: before.record }));

@@ -5,6 +5,7 @@ import {
   SLICE_NAMES,
   type StoredRecord,
 } from './layout';
+import { migrateStorage } from './migrations';
 import { type Collection, COLLECTIONS, type EditableCollection } from '../../domain/records';
 import { isNewer } from '../../domain/timestamps';
 import type { RecordStorage, StorageEntry } from '../../services/recordStorage';
@@ -37,7 +38,7 @@ function parseJson<Value>(json: string | undefined): Partial<Value> | null {
 
 /** In a tie the server's version wins. */
 function isPreferred(first: StoredRecord, second: StoredRecord): boolean {
-  if (first.baseUpdatedAt === undefined) return !isNewer(second.record, first.record);
+  if (first.earlierStamps === undefined) return !isNewer(second.record, first.record);
   return isNewer(first.record, second.record);
 }
 
@@ -46,9 +47,9 @@ function parseRecords(entries: StorageEntry[]): ParsedRecords {
   const obsoleteKeys: string[] = [];
   let isComplete = true;
   for (const [key, json] of entries) {
-    const collection = key.split('/', 3)[2] as Collection;
+    const collection = key.split('/', 2)[1] as Collection;
     if (!COLLECTIONS.includes(collection)) continue;
-    const { record, baseUpdatedAt } = parseJson<StoredRecord>(json) ?? {};
+    const { record, earlierStamps } = parseJson<StoredRecord>(json) ?? {};
     if (!record) {
       obsoleteKeys.push(key);
       isComplete = false;
@@ -56,19 +57,19 @@ function parseRecords(entries: StorageEntry[]): ParsedRecords {
     }
     // A sort result shares its id with its capture.
     const id = collection + record.id;
-    const version = { key, collection, record, baseUpdatedAt };
+    const version = { key, collection, record, earlierStamps };
     const other = versionById.get(id);
     const [winner, loser] =
       other && isPreferred(other, version) ? [other, version] : [version, other];
     versionById.set(id, winner);
-    if (loser?.baseUpdatedAt !== undefined) obsoleteKeys.push(loser.key);
+    if (loser?.earlierStamps !== undefined) obsoleteKeys.push(loser.key);
   }
 
   const outbox = new Map<string, OutboxEntry>();
-  for (const { collection, record, baseUpdatedAt } of versionById.values()) {
-    if (baseUpdatedAt === undefined) continue;
+  for (const { collection, record, earlierStamps } of versionById.values()) {
+    if (earlierStamps === undefined) continue;
     const editedCollection = collection as EditableCollection;
-    outbox.set(record.id, { collection: editedCollection, baseUpdatedAt, isRejected: false });
+    outbox.set(record.id, { collection: editedCollection, earlierStamps, isRejected: false });
   }
   const records = buildRecordsState(groupByCollection(versionById.values()), outbox);
   return { records, obsoleteKeys, isComplete };
@@ -99,6 +100,7 @@ export async function readState(
   { recordStorage, tokenStorage }: Services,
   initialState: RootState,
 ): Promise<{ state: RootState; obsoleteKeys: string[] }> {
+  await migrateStorage(recordStorage).catch(() => {});
   const [credentials, deviceEntries] = await Promise.all([
     tokenStorage.readCredentials().catch(() => null),
     readEntriesOrNone(recordStorage, DEVICE_PREFIX),

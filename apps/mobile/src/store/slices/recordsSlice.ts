@@ -25,8 +25,8 @@ import { ownerChanged } from '../lifecycle';
 /** A record whose current version the server does not have. */
 export interface OutboxEntry {
   collection: EditableCollection;
-  /** The stamp of the server's version from which the edits started. */
-  baseUpdatedAt: string;
+  /** The stamps of the versions that this one replaced, any of which the server may hold. */
+  earlierStamps: readonly string[];
   /** The server refused this version. It is pushed again after an edit or a restart. */
   isRejected: boolean;
 }
@@ -98,9 +98,9 @@ function queueRecords(state: RecordsState, batch: RecordBatch): RecordsState {
   const outbox = new Map(state.outbox);
   for (const collection of EDITABLE_COLLECTIONS) {
     for (const { id } of batch[collection] ?? []) {
-      const baseUpdatedAt =
-        outbox.get(id)?.baseUpdatedAt ?? state[collection].get(id)?.updatedAt ?? EPOCH;
-      outbox.set(id, { collection, baseUpdatedAt, isRejected: false });
+      const replacedStamp = state[collection].get(id)?.updatedAt ?? EPOCH;
+      const earlierStamps = [...(outbox.get(id)?.earlierStamps ?? []), replacedStamp];
+      outbox.set(id, { collection, earlierStamps, isRejected: false });
     }
   }
   return { ...state, outbox };

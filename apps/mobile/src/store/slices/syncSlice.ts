@@ -1,6 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { connectionLost, connectionRestored, ownerChanged } from '../lifecycle';
+import { sessionEnded } from './sessionSlice';
+import { appForegrounded, connectionLost, connectionRestored, ownerChanged } from '../lifecycle';
 
 export interface SyncState {
   /** Opaque. Null makes the next pull start at the account's first record. */
@@ -10,7 +11,7 @@ export interface SyncState {
   /** By the device's clock, in milliseconds since the epoch. */
   lastSyncedAt: number | null;
   isSyncing: boolean;
-  /** How the latest sync on the current connection ended. */
+  /** How the latest sync ended. Null where the conditions have changed since. */
   lastOutcome: 'succeeded' | 'failed' | null;
 }
 
@@ -21,6 +22,13 @@ const initialState: SyncState = {
   isSyncing: false,
   lastOutcome: null,
 };
+
+const isOutcomeOutdated = isAnyOf(
+  connectionLost,
+  connectionRestored,
+  appForegrounded,
+  sessionEnded,
+);
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -48,8 +56,7 @@ export const syncSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(ownerChanged, (state) => ({ ...state, cursor: null, lastSyncedAt: null }))
-      .addCase(connectionLost, (state) => ({ ...state, lastOutcome: null }))
-      .addCase(connectionRestored, (state) => ({ ...state, lastOutcome: null })),
+      .addMatcher(isOutcomeOutdated, (state) => ({ ...state, lastOutcome: null })),
 });
 
 export const { syncStarted, syncSucceeded, syncFailed, cursorAdvanced, clockOffsetMeasured } =

@@ -27,15 +27,15 @@ function restampFutureEdits(correction: ClockCorrection): AppThunk {
   return (dispatch, getState) => {
     const restampedRecords = selectUnpushedRecords(getState())
       .filter(({ record }) => isTooFarAhead(record, correction))
-      .map(({ collection, record, baseUpdatedAt }) => ({
+      .map(({ collection, record, earlierStamps }) => ({
         collection,
-        record: replaceStamp(record, correctStamp(record, baseUpdatedAt, correction)),
+        record: replaceStamp(record, correctStamp(record, earlierStamps, correction)),
       }));
     if (restampedRecords.length > 0) dispatch(recordsEdited(groupByCollection(restampedRecords)));
 
     const { unpushedSettings, settingsUpdatedAt } = getState().account;
     if (unpushedSettings && isTooFarAhead(unpushedSettings, correction)) {
-      const updatedAt = correctStamp(unpushedSettings, settingsUpdatedAt, correction);
+      const updatedAt = correctStamp(unpushedSettings, [settingsUpdatedAt], correction);
       dispatch(settingsEdited({ updatedAt }));
     }
   };

@@ -1,0 +1,30 @@
+import type { RecordStorage, StorageEntry } from '../../services/recordStorage';
+
+/** Takes every entry in storage to the next format version. */
+export type Migration = (entries: StorageEntry[]) => StorageEntry[];
+
+/**
+ * The migration at index `n` takes storage from version `n + 1` to `n + 2`. Append one whenever a
+ * key or a stored field changes its name or meaning. A field added to a small slice needs none.
+ */
+const MIGRATIONS: readonly Migration[] = [];
+
+const VERSION_KEY = 'formatVersion';
+
+/** Applies the migrations that storage has not had yet, in one atomic write. */
+export async function migrateStorage(
+  storage: RecordStorage,
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<void> {
+  const [versionEntry] = await storage.readEntries(VERSION_KEY);
+  const pendingMigrations = migrations.slice(Number(versionEntry?.[1] ?? 1) - 1);
+  if (versionEntry && pendingMigrations.length === 0) return;
+
+  const oldEntries = await storage.readEntries('');
+  const values = new Map(
+    pendingMigrations.reduce((entries, migrate) => migrate(entries), oldEntries),
+  );
+  values.set(VERSION_KEY, String(migrations.length + 1));
+  const removedKeys = oldEntries.map(([key]) => key).filter((key) => !values.has(key));
+  await storage.writeEntries([...values], removedKeys);
+}
