@@ -82,20 +82,18 @@ async def require_pro(session: AsyncSession, user: UserRow) -> None:
         raise ApiError(ErrorCode.PRO_REQUIRED, "This feature requires a Pro entitlement.")
 
 
-async def require_sort_allowance(session: AsyncSession, user: UserRow) -> Usage:
-    """Return the user's usage if it allows one more sort."""
-    usage, entitlement = await load_billing_status(session, user)
+def require_sort_allowance(usage: Usage, entitlement: Entitlement) -> None:
     if not entitlement.pro and usage.sorts_used >= usage.sort_limit:
         raise ApiError(
             ErrorCode.SORT_LIMIT_REACHED,
             f"All {usage.sort_limit} free sorts of {usage.month_key} are used.",
         )
-    return usage
 
 
 async def consume_sort(session: AsyncSession, locked_user: UserRow) -> None:
     """Count one sort, or refuse it. The user's lock makes the limit hold under concurrency."""
-    usage = await require_sort_allowance(session, locked_user)
+    usage, entitlement = await load_billing_status(session, locked_user)
+    require_sort_allowance(usage, entitlement)
     new_count = {"sorts_used": usage.sorts_used + 1}
     await session.exec(
         insert(UsageRow)

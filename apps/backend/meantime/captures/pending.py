@@ -77,7 +77,7 @@ async def _process_capture(
         captured_at=capture.created_at,
     )
     try:
-        proposals = await sort_capture_once(session, sorter, user_id, request)
+        proposals = await sort_capture_once(session, sorter, user, request)
     except UNAVAILABLE_ERRORS:
         raise
     except ApiError as error:

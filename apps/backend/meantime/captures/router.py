@@ -15,7 +15,7 @@ async def sort_capture(
     body: SortRequest, user: CurrentUser, session: SessionDep, services: ServicesDep
 ) -> SortResponse:
     """Propose items for a capture. Repeating a `captureId` returns its stored result, for free."""
-    return SortResponse(items=await sort_capture_once(session, services.sorter, user.id, body))
+    return SortResponse(items=await sort_capture_once(session, services.sorter, user, body))
 
 
 @router.post("/steps", dependencies=[limit_per_user(rules.STEPS)])

@@ -7,7 +7,8 @@ from uuid import UUID, uuid4, uuid5
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from meantime.billing.service import consume_sort, require_sort_allowance
+from meantime.accounts.models import UserRow
+from meantime.billing.service import consume_sort, load_billing_status, require_sort_allowance
 from meantime.captures.schemas import SortRequest, StepsRequest, SuggestedStep
 from meantime.captures.sort_input import load_sort_input
 from meantime.clock import get_current_time
@@ -21,20 +22,21 @@ logger = logging.getLogger(__name__)
 
 
 async def sort_capture_once(
-    session: AsyncSession, sorter: Sorter, user_id: UUID, request: SortRequest
+    session: AsyncSession, sorter: Sorter, user: UserRow, request: SortRequest
 ) -> list[Proposal]:
     """Return the capture's proposals. However often this runs, a capture is counted once.
 
     A request without `capture_id` has no capture to review later, so its result is not stored.
     """
-    # The lock keeps a concurrent sort of this capture from committing between the two checks.
-    user = await lock_user(session, user_id)
-    if stored_result := await _find_result(session, user_id, request.capture_id):
+    # Usage is read first: if a concurrent sort of this capture used the last free sort, the second
+    # read then finds its result.
+    usage, entitlement = await load_billing_status(session, user)
+    if stored_result := await _find_result(session, user.id, request.capture_id):
         return stored_result.items
-    await require_sort_allowance(session, user)
+    require_sort_allowance(usage, entitlement)
 
-    sort_input = await load_sort_input(session, user_id, request)
-    await session.commit()  # Releases the lock and the connection while the sorter runs.
+    sort_input = await load_sort_input(session, user.id, request)
+    await session.commit()  # Releases the connection while the sorter runs.
     try:
         sorted_items = await sorter.sort_capture(sort_input)
     except SortingError as error:
@@ -42,13 +44,13 @@ async def sort_capture_once(
     if not sorted_items:
         return []
 
-    user = await lock_user(session, user_id)
-    if stored_result := await _find_result(session, user_id, request.capture_id):
+    user = await lock_user(session, user.id)
+    if stored_result := await _find_result(session, user.id, request.capture_id):
         return stored_result.items
     await consume_sort(session, user)
     proposals = _build_proposals(request.capture_id or uuid4(), sorted_items)
     if request.capture_id is not None:
-        await _store_result(session, user_id, request.capture_id, proposals)
+        await _store_result(session, user.id, request.capture_id, proposals)
     await session.commit()
     return proposals
 

@@ -20,6 +20,7 @@ def upgrade() -> None:
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key_digest"),
+        prefixes=["UNLOGGED"],
     )
     op.create_table(
         "users",

@@ -3,6 +3,7 @@ import signal
 from datetime import UTC, datetime, timedelta
 
 import httpx2
+import psycopg
 import pytest
 
 from dev import logins
@@ -50,6 +51,16 @@ def test_dev_entry_prints_logins_runs_the_worker_and_stops_on_interrupt(tmp_path
 def test_unreachable_database_ends_in_one_line_with_the_remedy(tmp_path):
     with pytest.raises(SystemExit, match=r"^[^\n]*Start PostgreSQL[^\n]*$"):
         prepare_database(f"postgresql:///meantime?host={tmp_path}")
+
+
+def test_missing_role_ends_in_one_line_with_the_remedy(monkeypatch):
+    def refuse_connection(*_, **__):
+        raise psycopg.OperationalError('connection failed: FATAL:  role "me" does not exist\n')
+
+    monkeypatch.setattr(psycopg, "connect", refuse_connection)
+
+    with pytest.raises(SystemExit, match=r'^[^\n]*role "me" does not exist.*createuser[^\n]*$'):
+        prepare_database("postgresql:///meantime")
 
 
 @pytest.mark.parametrize(
