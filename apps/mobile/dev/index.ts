@@ -1,5 +1,9 @@
+import { createDevBilling } from './createDevBilling';
 import { getDevApiUrl } from './getDevApiUrl';
 import { registerApp } from '../src/registerApp';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 
-registerApp(createDeviceServices(getDevApiUrl()));
+const apiUrl = getDevApiUrl();
+const services = createDeviceServices(apiUrl);
+
+registerApp({ ...services, billing: createDevBilling(apiUrl, services.tokenStorage) });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { FakeApi } from './fakeApi';
+import { FakeBilling } from './fakeBilling';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeLocation } from './fakeLocation';
 import { FakeAppState, FakeConnectivity } from './fakeSignals';
@@ -18,6 +19,7 @@ const LOCALE_SETTINGS: LocaleSettings = {
 export interface FakeServices extends Services {
   api: FakeApi;
   appState: FakeAppState;
+  billing: FakeBilling;
   connectivity: FakeConnectivity;
   recordStorage: FakeRecordStorage;
   tokenStorage: FakeTokenStorage;
@@ -32,6 +34,7 @@ export function createFakeServices(): FakeServices {
   return {
     api,
     appState: new FakeAppState(),
+    billing: new FakeBilling(async (entitlement) => (api.account.entitlement = entitlement)),
     changeNotices: api,
     connectivity,
     getDeviceTime: () => Date.now(),

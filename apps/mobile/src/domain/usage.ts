@@ -1,3 +1,4 @@
+import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
@@ -17,8 +18,15 @@ export interface Allowances {
   picks: Allowance;
 }
 
+export const NO_ENTITLEMENT: Entitlement = { pro: false, plan: null, expiresAt: null };
+
 export function toMonthKey(date: Date): string {
   return lightFormat(date, 'yyyy-MM');
+}
+
+/** The day on which the free sorts and Picks come back. */
+export function getLimitResetDate(now: Date): Date {
+  return addMonths(startOfMonth(now), 1);
 }
 
 export function hasActivePro(entitlement: Entitlement | null, now: Date): boolean {

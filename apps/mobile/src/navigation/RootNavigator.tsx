@@ -14,6 +14,7 @@ import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { GapSetupScreen } from '../screens/gapSetup/GapSetupScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PlacesScreen } from '../screens/places/PlacesScreen';
 import { TimerScreen } from '../screens/timer/TimerScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
@@ -43,6 +44,11 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen
               name="Timer"
               component={TimerScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
               options={{ animation: 'slide_from_bottom' }}
             />
             <Stack.Screen name="Places" component={PlacesScreen} />

@@ -1,4 +1,5 @@
 import type { Api } from './api';
+import type { Billing } from './billing';
 import type { ChangeNotices } from './changeNotices';
 import type { DeviceSignal } from './deviceSignal';
 import type { Haptics } from './haptics';
@@ -12,6 +13,7 @@ export interface Services {
   api: Api;
   /** True while the app is in the foreground. */
   appState: DeviceSignal;
+  billing: Billing;
   changeNotices: ChangeNotices;
   /** True while the device has a network. */
   connectivity: DeviceSignal;

@@ -8,6 +8,7 @@ import { createDeviceLocale } from './deviceLocale';
 import { browserConnectivity, deviceAppState, phoneConnectivity } from './deviceSignals';
 import { browserTokenStorage, phoneTokenStorage } from './deviceTokenStorage';
 import { phoneRecordStorage } from './phoneRecordStorage';
+import { unavailableBilling } from './unavailableBilling';
 import { createHttpApi } from '../../api/createHttpApi';
 import { createSocketNotices } from '../../api/createSocketNotices';
 import type { Services } from '../services';
@@ -18,6 +19,7 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     api: createHttpApi(apiUrl),
     appState: deviceAppState,
+    billing: unavailableBilling,
     changeNotices: createSocketNotices(apiUrl),
     connectivity: isWeb ? browserConnectivity : phoneConnectivity,
     getDeviceTime: () => Date.now(),

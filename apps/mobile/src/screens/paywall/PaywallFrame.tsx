@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GradientSurface } from '../../components/common/GradientSurface';
+import { IconButton } from '../../components/common/IconButton';
+import { LightStatusBar } from '../../components/common/LightStatusBar';
+import { Text } from '../../components/common/Text';
+import { ToastClearance } from '../../components/feedback/ToastClearance';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+
+/** The hero does not scroll, so its text must leave room for the offers. */
+const HERO_MAX_FONT_SCALE = 1.3;
+
+interface PaywallFrameProps {
+  message: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The hero stays in place, so that Close is always in reach and the status bar stays legible. */
+export function PaywallFrame({ message, footer, children }: PaywallFrameProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <LightStatusBar />
+      <GradientSurface style={[styles.hero, sideInsets, { paddingTop: insets.top }]}>
+        <View style={[styles.column, styles.heroContent]}>
+          <View style={styles.titleLine}>
+            <Text role="heading" variant="display" color="onGradient" style={styles.fill}>
+              Meantime Pro
+            </Text>
+            <IconButton
+              icon={X}
+              label="Close"
+              variant="onGradient"
+              onPress={() => navigation.goBack()}
+            />
+          </View>
+          <Text color="onGradient" maxFontSizeMultiplier={HERO_MAX_FONT_SCALE}>
+            {message}
+          </Text>
+        </View>
+      </GradientSurface>
+      <View style={[styles.fill, sideInsets]}>
+        <ScrollView contentContainerStyle={[styles.column, styles.content]}>{children}</ScrollView>
+        <ToastClearance style={[styles.column, styles.footer]}>{footer}</ToastClearance>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.page,
+  },
+  hero: { borderBottomLeftRadius: radii.hero, borderBottomRightRadius: radii.hero },
+  heroContent: { gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.page },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: { gap: spacing.md, paddingVertical: spacing.lg },
+  footer: { gap: spacing.sm, paddingVertical: spacing.sm },
+}));
