@@ -21,6 +21,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: BUNDLE_ID, supportsTablet: true },
   android: {
     package: BUNDLE_ID,
+    // Without it, Android may show a reminder many minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: getAssetPath('icon-foreground.png'),
       monochromeImage: getAssetPath('icon-foreground.png'),
@@ -34,6 +36,7 @@ const config: ExpoConfig = {
       { image: getAssetPath('icon-foreground.png'), imageWidth: 220, backgroundColor: BRAND_BLUE },
     ],
     'expo-localization',
+    ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_BLUE }],
     [
       'expo-location',
       {

@@ -1,8 +1,5 @@
 const path = require('node:path');
 
-// Date tests that need another zone name it themselves.
-process.env.TZ ??= 'UTC';
-
 function getPackagePath(packageName, relativePath) {
   return path.join(path.dirname(require.resolve(`${packageName}/package.json`)), relativePath);
 }
@@ -14,6 +11,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ['<rootDir>/{src,dev,plugins}/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/testing/timezoneEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [...setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { FakeApi } from './fakeApi';
 import { FakeBilling } from './fakeBilling';
+import { FakeFileSharing } from './fakeFileSharing';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeLocation } from './fakeLocation';
+import { FakeNotifier } from './fakeNotifier';
 import { FakeAppState, FakeConnectivity } from './fakeSignals';
 import { FakeRecordStorage, FakeTokenStorage } from './fakeStorage';
 import type { LocaleSettings } from '../../src/domain/dateFormats';
@@ -23,7 +25,9 @@ export interface FakeServices extends Services {
   connectivity: FakeConnectivity;
   recordStorage: FakeRecordStorage;
   tokenStorage: FakeTokenStorage;
+  fileSharing: FakeFileSharing;
   haptics: FakeHaptics;
+  notifier: FakeNotifier;
   location: FakeLocation;
 }
 
@@ -41,9 +45,12 @@ export function createFakeServices(): FakeServices {
     recordStorage: new FakeRecordStorage(),
     tokenStorage: new FakeTokenStorage(),
     createId: randomUUID,
+    fileSharing: new FakeFileSharing(),
     haptics: new FakeHaptics(),
     locale: { getLocaleSettings: () => LOCALE_SETTINGS },
     location: new FakeLocation(),
+    notifier: new FakeNotifier(),
+    setPlatformAppearance: () => {},
     openSystemSettings: () => {},
   };
 }

@@ -5,6 +5,7 @@ import { useAppStore } from './useStore';
 import { useFeedback } from '../components/feedback/feedbackContext';
 import { quoteTitle } from '../domain/wording';
 import { selectActiveTimer } from '../store/selectors/timer';
+import { askNotificationPermission } from '../store/thunks/notifications';
 import { getPickKey } from '../store/thunks/pick';
 import { startTimer, type TimerRequest } from '../store/thunks/timer';
 
@@ -28,5 +29,6 @@ export function useStartTimer(): (request: TimerRequest) => Promise<void> {
     }
     if (!isSameStep) store.dispatch(startTimer(request));
     navigation.navigate('Timer');
+    void store.dispatch(askNotificationPermission());
   };
 }

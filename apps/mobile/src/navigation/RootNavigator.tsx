@@ -12,10 +12,12 @@ import { useAppSelector } from '../hooks/useStore';
 import { LinkEmailScreen } from '../screens/account/LinkEmailScreen';
 import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { GapSetupScreen } from '../screens/gapSetup/GapSetupScreen';
 import { ItemDetailScreen } from '../screens/items/ItemDetailScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PlacesScreen } from '../screens/places/PlacesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimerScreen } from '../screens/timer/TimerScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 
@@ -40,6 +42,8 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Categories" component={CategoriesScreen} />
             <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
             <Stack.Screen
               name="Timer"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { TabRoutes } from './routes';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
+import { useReminderTaps } from './useReminderTaps';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { ItemsScreen } from '../screens/items/ItemsScreen';
@@ -16,6 +17,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   const isWideLayout = useIsWideLayout();
+  useReminderTaps();
   useTimerLifecycle();
   return (
     <Tab.Navigator

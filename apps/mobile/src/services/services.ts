@@ -1,10 +1,13 @@
 import type { Api } from './api';
+import type { SetPlatformAppearance } from './appearance';
 import type { Billing } from './billing';
 import type { ChangeNotices } from './changeNotices';
 import type { DeviceSignal } from './deviceSignal';
+import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
 import type { LocaleSource } from './locale';
 import type { LocationSource } from './location';
+import type { Notifier } from './notifier';
 import type { RecordStorage } from './recordStorage';
 import type { TokenStorage } from './tokenStorage';
 
@@ -23,9 +26,12 @@ export interface Services {
   tokenStorage: TokenStorage;
   /** Returns a random UUID. */
   createId: () => string;
+  fileSharing: FileSharing;
   haptics: Haptics;
   locale: LocaleSource;
   location: LocationSource;
+  notifier: Notifier;
+  setPlatformAppearance: SetPlatformAppearance;
   /** Opens the app's page in the system settings. Null on the web, which has no such page. */
   openSystemSettings: (() => void) | null;
 }

@@ -3,6 +3,7 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { storeLoaded, userDataCleared } from './lifecycle';
 import { accountSlice } from './slices/accountSlice';
 import { deviceSlice } from './slices/deviceSlice';
+import { notificationsSlice } from './slices/notificationsSlice';
 import { pickSlice } from './slices/pickSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { recordsReducer } from './slices/recordsSlice';
@@ -13,6 +14,7 @@ import { timerSlice } from './slices/timerSlice';
 const slicesReducer = combineReducers({
   account: accountSlice.reducer,
   device: deviceSlice.reducer,
+  notifications: notificationsSlice.reducer,
   pick: pickSlice.reducer,
   timer: timerSlice.reducer,
   preferences: preferencesSlice.reducer,

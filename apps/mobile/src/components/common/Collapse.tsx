@@ -11,19 +11,26 @@ import { durations } from '../../theme';
 
 export const COLLAPSE_TOTAL_MS = durations.normal * 2;
 
-/** Shows `children` for a moment after it mounts, then fades them and closes their space. */
-export function Collapse({ children }: { children: ReactNode }): ReactElement {
+interface CollapseProps {
+  /** False holds the collapse back, for `children` that must not mount again when it starts. */
+  isActive?: boolean;
+  children: ReactNode;
+}
+
+/** Shows `children` for a moment longer, then fades them and closes their space. */
+export function Collapse({ isActive = true, children }: CollapseProps): ReactElement {
   const height = useSharedValue(0);
   const progress = useSharedValue(0);
   useEffect(() => {
+    if (!isActive) return;
     progress.set(withDelay(durations.normal, withTiming(1, { duration: durations.normal })));
-  }, [progress]);
+  }, [isActive, progress]);
   const collapsing = useAnimatedStyle(() => ({
     opacity: 1 - progress.get(),
     marginBottom: -height.get() * progress.get(),
   }));
   return (
-    <View style={styles.clip}>
+    <View style={isActive && styles.clip}>
       <Animated.View
         onLayout={(event) => height.set(event.nativeEvent.layout.height)}
         style={collapsing}

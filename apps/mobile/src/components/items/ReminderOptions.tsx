@@ -2,10 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderDeliveryHint } from './ReminderDeliveryHint';
 import type { Reminder } from '../../domain/records';
 import { getReminderTime, type ReminderFields } from '../../domain/reminders';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useNow } from '../../hooks/useNow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { askNotificationPermission } from '../../store/thunks/notifications';
 import { sizes, spacing } from '../../theme';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
@@ -24,6 +27,8 @@ interface ReminderOptionsProps {
 }
 
 export function ReminderOptions({ value, onChange }: ReminderOptionsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const isDenied = useAppSelector((state) => state.notifications.permission === 'denied');
   const formats = useDateFormats();
   const now = useNow();
   const reminderTime = getReminderTime(value);
@@ -31,6 +36,12 @@ export function ReminderOptions({ value, onChange }: ReminderOptionsProps): Reac
   const timeText =
     reminderTime &&
     formats.formatDeadline({ dueAt: reminderTime.getTime(), hasClockTime: true }, now);
+
+  async function chooseReminder(reminder: Reminder): Promise<void> {
+    if (reminder !== 'none' && (await dispatch(askNotificationPermission())) === 'denied') return;
+    onChange(reminder);
+  }
+
   return (
     <View style={styles.block}>
       <View style={styles.titleLine}>
@@ -46,7 +57,8 @@ export function ReminderOptions({ value, onChange }: ReminderOptionsProps): Reac
             role="radio"
             label={label}
             isSelected={reminder === value.reminder}
-            onPress={() => onChange(reminder)}
+            isDisabled={isDenied && reminder !== 'none'}
+            onPress={() => void chooseReminder(reminder)}
             style={styles.option}
           />
         ))}
@@ -58,6 +70,7 @@ export function ReminderOptions({ value, onChange }: ReminderOptionsProps): Reac
             : `Reminder: ${timeText}`}
         </Text>
       )}
+      <ReminderDeliveryHint hasReminder={reminderTime !== null && !isPast} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { usePlaceForm } from './usePlaceForm';
 import { MAX_PLACE_NAME_LENGTH } from '../../domain/places';
 import type { Place } from '../../domain/records';
 import { formatCount, quoteTitle } from '../../domain/wording';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocationFix } from '../../hooks/useLocationFix';
 import { useAppStore } from '../../hooks/useStore';
 import { useUndoToast } from '../../hooks/useUndoToast';
@@ -32,22 +33,12 @@ export function PlaceSheet({ place, onSaved, onClose }: PlaceSheetProps): ReactE
   const showUndoToast = useUndoToast();
   const reading = useLocationFix({ shouldPrompt: !place });
   const { values, errors, isDirty, changeValues, submitForm } = usePlaceForm(place, reading.fix);
+  const closeSheet = useDiscardGuard(isDirty, onClose);
 
   function saveFields(fields: PlaceFields): void {
     const placeId = store.dispatch(savePlace(fields, place?.id));
     onSaved?.(placeId);
     onClose();
-  }
-
-  async function confirmClose(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await showDialog({
-        title: 'Discard your changes?',
-        choices: [{ value: 'discard', label: 'Discard', variant: 'danger' }],
-        dismissLabel: 'Keep editing',
-      }));
-    if (canClose) onClose();
   }
 
   async function confirmDeletion({ id, name }: Place): Promise<void> {
@@ -69,7 +60,7 @@ export function PlaceSheet({ place, onSaved, onClose }: PlaceSheetProps): ReactE
   return (
     <Sheet
       title={place ? 'Edit place' : 'New place'}
-      onClose={() => void confirmClose()}
+      onClose={closeSheet}
       footer={<Button label="Save place" onPress={() => submitForm(saveFields)} />}
     >
       <TextField

@@ -2,7 +2,10 @@ import { getRandomValues } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { createBrowserNotifier } from './browserNotifier';
 import { createBrowserRecordStorage } from './browserRecordStorage';
+import { setBrowserAppearance, setPhoneAppearance } from './deviceAppearance';
+import { browserFileSharing, phoneFileSharing } from './deviceFileSharing';
 import { deviceHaptics } from './deviceHaptics';
 import { createDeviceLocale } from './deviceLocale';
 import { browserConnectivity, deviceAppState, phoneConnectivity } from './deviceSignals';
@@ -13,6 +16,7 @@ import { createHttpApi } from '../../api/createHttpApi';
 import { createSocketNotices } from '../../api/createSocketNotices';
 import type { Services } from '../services';
 import { deviceLocation } from './deviceLocation';
+import { createPhoneNotifier } from './phoneNotifier';
 
 export function createDeviceServices(apiUrl: string): Services {
   const isWeb = Platform.OS === 'web';
@@ -27,9 +31,12 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStorage: isWeb ? browserTokenStorage : phoneTokenStorage,
     // `crypto.randomUUID` is missing from a page that is served over plain HTTP.
     createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
+    fileSharing: isWeb ? browserFileSharing : phoneFileSharing,
     haptics: deviceHaptics,
     locale: createDeviceLocale(),
     location: deviceLocation,
+    notifier: isWeb ? createBrowserNotifier() : createPhoneNotifier(),
+    setPlatformAppearance: isWeb ? setBrowserAppearance : setPhoneAppearance,
     openSystemSettings: isWeb ? null : () => void Linking.openSettings(),
   };
 }

@@ -4,6 +4,7 @@ import { watchDevice } from './watchDevice';
 import { watchPersistence } from './watchPersistence';
 import { watchSync } from './watchSync';
 import type { AppStartListening } from '../types';
+import { watchReminders } from './watchReminders';
 
 /** The side effects that follow the state. For one action they start in this order. */
 export const WATCHERS: ((startListening: AppStartListening) => void)[] = [
@@ -12,4 +13,5 @@ export const WATCHERS: ((startListening: AppStartListening) => void)[] = [
   watchPersistence,
   watchSync,
   watchChangeNotices,
+  watchReminders,
 ];

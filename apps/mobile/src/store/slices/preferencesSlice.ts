@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type Appearance = 'system' | 'light' | 'dark';
+import type { Appearance } from '../../services/appearance';
 
 /** Choices that belong to this device and do not sync. */
 export interface PreferencesState {
