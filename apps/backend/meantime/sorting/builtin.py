@@ -1,9 +1,10 @@
 """The built-in sorter: a pipeline of pure stages that needs no download, key or network."""
 
 import asyncio
+from collections import Counter
 from collections.abc import Sequence
 
-from meantime.fields import ItemKind
+from meantime.fields import MAX_PROPOSAL_COUNT, ItemKind
 from meantime.sorting.classification import Classification, ItemText, get_item_classifier
 from meantime.sorting.cleaning import clean_text
 from meantime.sorting.contract import SortedItem, SortInput, StepsInput, SuggestedStep
@@ -37,12 +38,15 @@ class BuiltinSorter:
             return [(phrase.start, phrase.end) for phrase in find_date_phrases(line, now, locale)]
 
         thoughts = self._splitter.split_capture(clean_text(sort_input.text), find_date_spans)
+        thoughts, overflow = thoughts[:MAX_PROPOSAL_COUNT], thoughts[MAX_PROPOSAL_COUNT:]
         descriptions = [describe_thought(thought, now, locale) for thought in thoughts]
         item_texts = list(map(_build_item_text, thoughts, descriptions))
         classifications = self._classifier.classify_items(item_texts, sort_input)
         kinds = _resolve_kinds(thoughts, classifications)
         parent_indexes = find_parent_indexes(thoughts, kinds)
         drafts = list(map(_build_draft, descriptions, classifications, kinds, parent_indexes))
+        # Normalization lists these in the notes of one last item, so they need no sorting.
+        drafts += [DraftItem(thought.full_text) for thought in overflow]
         return normalize_items(drafts, sort_input.usual_gap_minutes)
 
 
@@ -61,10 +65,10 @@ def _build_item_text(thought: Thought, description: Description) -> ItemText:
 def _resolve_kinds(
     thoughts: Sequence[Thought], classifications: Sequence[Classification]
 ) -> list[ItemKind]:
-    """Return each item's kind. An item with other items written under it is at least a project."""
-    parents = {thought.parent for thought in thoughts}
+    """Return each item's kind. One with several items written under it is at least a project."""
+    child_counts = Counter(thought.parent for thought in thoughts)
     return [
-        "project" if thought in parents and result.kind not in PARENT_KINDS else result.kind
+        "project" if child_counts[thought] > 1 and result.kind not in PARENT_KINDS else result.kind
         for thought, result in zip(thoughts, classifications, strict=True)
     ]
 

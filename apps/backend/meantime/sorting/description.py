@@ -4,7 +4,13 @@ import re
 from dataclasses import dataclass
 from datetime import datetime
 
-from meantime.sorting.dates import DatePhrase, Schedule, extract_schedule, find_date_phrases
+from meantime.sorting.dates import (
+    DatedClause,
+    DatePhrase,
+    Schedule,
+    extract_schedule,
+    find_date_phrases,
+)
 from meantime.sorting.durations import extract_duration
 from meantime.sorting.language.tokens import DATE, tokenize
 from meantime.sorting.language.topics import get_noun_stems
@@ -32,7 +38,9 @@ class Description:
 
 def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Description:
     heading_date = _find_heading_date(thought, now, locale)
-    dated_clause = extract_schedule(thought.clause.text, now, locale, heading_date)
+    dated_clause = DatedClause(thought.clause.text, Schedule())
+    if heading_date or DATE in thought.clause.words:
+        dated_clause = extract_schedule(thought.clause.text, now, locale, heading_date)
     timed_clause = extract_duration(_restore_due(dated_clause.text, thought.clause))
     title = _choose_title(thought, timed_clause.text, now, locale)
 

@@ -44,7 +44,7 @@ MARK_NAMES = {
     **dict.fromkeys("&+", "and"),
     ":": "colon",
 }
-PUNCTUATION = frozenset({"stop", "semicolon", "comma", "colon", "dash"})
+CLAUSE_PUNCTUATION = frozenset({"stop", "semicolon", "colon", "dash"})
 GRAMMATICAL_CLASSES = VERB_CLASSES | {"possessive", "to", DATE, INTENT, MODAL}
 COMPLEMENT_CLASSES = frozenset({"finite", "preposition", "of", "to", "subordinator", "question"})
 NAME_LIKE_CLASSES = frozenset({"noun", "bare_noun", "unknown", "plural", "noun_or_verb"})
@@ -73,20 +73,28 @@ def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
         elif lexeme.word == ASIDE and tokens and not separator:
             tokens[-1] = replace(tokens[-1], end=lexeme.end)
         else:
-            is_name = (
-                has_meaningful_capitals
-                and bool(tokens)
-                and separator.isdisjoint(PUNCTUATION - {"comma"})
-                and text[lexeme.start].isupper()
-                and lexeme.word_class in NAME_LIKE_CLASSES
-                and not (separator and lexeme.word_class == "noun_or_verb")
+            is_capitalized = has_meaningful_capitals and text[lexeme.start].isupper()
+            word_class = _refine_word_class(
+                lexeme, tokens[-1] if tokens else None, separator, is_capitalized
             )
-            word_class = "name" if is_name else lexeme.word_class
             tokens.append(
                 Token(lexeme.word, word_class, lexeme.start, lexeme.end, frozenset(separator))
             )
             separator = set()
     return tokens
+
+
+def _refine_word_class(
+    lexeme: Token, previous: Token | None, separator: set[str], is_capitalized: bool
+) -> str:
+    """Use context: a capital inside a sentence marks a name, and no verb follows "the"."""
+    if previous is None or not separator.isdisjoint(CLAUSE_PUNCTUATION):
+        return lexeme.word_class
+    may_start_action = bool(separator) and lexeme.word_class in VERB_CLASSES
+    if is_capitalized and lexeme.word_class in NAME_LIKE_CLASSES and not may_start_action:
+        return "name"
+    follows_determiner = previous.word_class in ("article", "possessive") and not separator
+    return "noun" if follows_determiner and lexeme.word_class in VERB_CLASSES else lexeme.word_class
 
 
 def is_english(tokens: Sequence[Token]) -> bool:

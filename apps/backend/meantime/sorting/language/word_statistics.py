@@ -9,6 +9,7 @@ from pocketsphinx import LogMath, NGramModel, get_model_path
 
 SENTENCE_START = "<s>"
 SENTENCE_END = "</s>"
+MIN_COMMON_WORD_LOG_PROBABILITY = -5.5
 UNKNOWN_WORD_LOG_PROBABILITY = -20.0
 
 
@@ -29,6 +30,11 @@ def is_english_word(word: str) -> bool:
     return (
         word.isascii() and bool(word) and get_log_probability(word) > UNKNOWN_WORD_LOG_PROBABILITY
     )
+
+
+def is_common_word(word: str) -> bool:
+    """Return whether the model has seen `word` often enough to know what may follow it."""
+    return word.isascii() and get_log_probability(word) > MIN_COMMON_WORD_LOG_PROBABILITY
 
 
 def get_association(*words: str) -> float:

@@ -21,7 +21,7 @@ CONTINUING_CLASSES = frozenset({"to", "of", "particle"})
 RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
 POSSESSED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
-INVERSE_REGULARIZATION = 0.7
+INVERSE_REGULARIZATION = 1.0
 
 
 class BoundaryModel:

@@ -14,6 +14,7 @@ from meantime.sorting.language.word_statistics import (
     SENTENCE_END,
     SENTENCE_START,
     get_association,
+    is_common_word,
     is_english_word,
 )
 from meantime.sorting.splitting.cues import CONTACT_VERBS, MOTION_VERBS, SPEECH_VERBS
@@ -32,6 +33,7 @@ CONTRACTED_VERB_FOLLOWERS = frozenset(
 REPORTING_VERBS = frozenset(
     {"tell", "know", "sure", "say", "said", "says", "think", "confirm", "check", "remind", "told"}
 )
+CAUSATIVE_VERBS = frozenset({"help", "let", "make", "have", "watch", "see", "go", "come"})
 BACK_REFERENCES = frozenset({"it", "them", "him", "her", "if", "whether", "about", "they", "she"})
 SEPARATOR_PRECEDENCE = ("also", "oh", "then", "so", "but", "dash", "colon", "and", "comma")
 MAX_NOUN_PHRASE_LENGTH = 5
@@ -65,7 +67,14 @@ class ClauseState:
         if token.word_class in FINITE_CLASSES:
             self.has_predicate = True
             self.awaits_subclause = False
-        if token.word_class in ("subordinator", "question") or token.word in REPORTING_VERBS:
+        if token.word_class in VERB_CLASSES and self.words_after_head > 1:
+            self.awaits_subclause = False
+        is_embedded_question = token.word_class == "question" and self.length > 1
+        if (
+            token.word_class == "subordinator"
+            or is_embedded_question
+            or token.word in REPORTING_VERBS
+        ):
             self.awaits_subclause = True
         self.has_date |= token.word == DATE
         self.has_comma |= self.length > 1 and "comma" in token.separator
@@ -84,8 +93,9 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
     progress = f"{_generalize(state.head_class)} {min(state.words_after_head, 3)}"
     predicate = f"{state.has_predicate} {state.awaits_subclause}"
     refers_back = second.word in BACK_REFERENCES or third.word in BACK_REFERENCES
-    verb_pair = _name_verb_pair(state.head_word, first)
-    object_shape = f"{_generalize(second.word_class)} {refers_back} {state.words_after_head > 0}"
+    verb_pair = _name_verb_pair(state, first)
+    second_group = _generalize(second.word_class)
+    object_shape = f"{second_group} {refers_back} {state.words_after_head > 0}"
     goods = f"{state.has_goods} {is_goods_word(first.word) or is_goods_word(second.word)}"
     features = [
         f"gap {gap}",
@@ -101,6 +111,8 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
         f"gap,verbs {gap} {verb_pair}",
         f"verbs,object {bool(first.separator)} {verb_pair} {object_shape}",
         f"gap,first {gap} {right if right in VERB_CLASSES else first.word}",
+        f"verb,object {bool(first.separator)} {right} {second_group}",
+        f"gap,groups {gap} {_generalize(left)} {_generalize(right)} {second_group}",
         f"gap,comma {gap} {state.has_comma} {upcoming}",
         f"left_pair {before_last.word_class} {left}",
         f"left,right {left} {right}",
@@ -128,7 +140,7 @@ def _extract_statistical_features(
 ) -> list[str]:
     """Return how well the words fit a sentence's end, a sentence's start and each other."""
     associations: dict[str, float] = {}
-    is_last_known, is_first_known = is_english_word(last.word), is_english_word(first.word)
+    is_last_known, is_first_known = is_common_word(last.word), is_english_word(first.word)
     if is_last_known:
         associations["ends"] = get_association(before_last.word, last.word, SENTENCE_END)
     if is_first_known:
@@ -160,13 +172,17 @@ def _name_separator(separator: frozenset[str]) -> str:
     return next((name for name in SEPARATOR_PRECEDENCE if name in separator), "+".join(separator))
 
 
-def _name_verb_pair(head_word: str, first: Token) -> str:
-    """Name a pair of verbs that usually make one action, such as "call ... and ask"."""
+def _name_verb_pair(state: ClauseState, first: Token) -> str:
+    """Name how a verb at `first` may depend on the clause so far, as in "call ... and ask"."""
     if first.word_class not in VERB_CLASSES:
         return "none"
-    if head_word in CONTACT_VERBS and first.word in SPEECH_VERBS:
+    if not first.separator:
+        if state.head_word in CAUSATIVE_VERBS and state.words_after_head <= 2:
+            return "causative"
+        return "subordinate" if state.awaits_subclause else "separate"
+    if state.head_word in CONTACT_VERBS and first.word in SPEECH_VERBS:
         return f"contact {first.word}"
-    return "motion" if head_word in MOTION_VERBS else "separate"
+    return "motion" if state.head_word in MOTION_VERBS else "separate"
 
 
 def _generalize(word_class: str) -> str:

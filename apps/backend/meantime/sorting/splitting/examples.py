@@ -26,6 +26,7 @@ RANDOM_SEED = 1
 CLAUSES_PER_CAPTURE = 6
 SPOKEN_SHARE = 0.6
 ACTION_CHAIN_COUNT = 150
+ENTRY_LIST_COUNT = 60
 LEAD_IN_SHARE = 0.35
 TRAILING_DATE_SHARE = 0.25
 LEADING_DATE_SHARE = 0.03
@@ -89,6 +90,9 @@ def compose_captures(clauses: Sequence[ExampleClause]) -> Iterator[ExampleCaptur
         yield _compose_capture(pool[start : start + CLAUSES_PER_CAPTURE], style, generator)
     for _ in range(ACTION_CHAIN_COUNT):
         yield _compose_capture(generator.sample(actions, CLAUSES_PER_CAPTURE), "chained", generator)
+    entries = [c for c in clauses if c.role is Role.ITEM and len(c.text.split()) <= 3]
+    for _ in range(ENTRY_LIST_COUNT):
+        yield _compose_capture(generator.sample(entries, CLAUSES_PER_CAPTURE), "listed", generator)
 
 
 def _compose_capture(
@@ -99,7 +103,7 @@ def _compose_capture(
     clause_offsets = set()
     for clause in clauses:
         clause_text = vary_clause(clause, generator)
-        if style != "written":
+        if style in ("spoken", "chained"):
             clause_text = _convert_to_speech(clause_text, generator)
         joiners = JOINERS[f"{style}_before_detail" if clause.role is Role.DETAIL else style]
         text += f" {generator.choice(joiners)} " if text else ""

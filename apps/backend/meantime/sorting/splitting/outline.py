@@ -14,6 +14,7 @@ OPEN_CHECKBOX = re.compile(r"(?:\[ ?\]|\( \)|[☐□◻⬜🔲])\s*")
 TICKED_CHECKBOX = re.compile(r"(?:\[[xX✓✔]\]|\([xX]\)|[☑☒])\s*")
 TICK = re.compile(r"[✓✔✅]")
 STRUCK_THROUGH = re.compile(r"~~.+~~$")
+WHOLE_QUOTATION = re.compile(r'"([^"]+)",?')
 DONE_SUFFIX = re.compile(r"(?:[-=] ?done|[(\[]done[)\]])[.!]*$", re.IGNORECASE)
 MARKDOWN_HEADING = re.compile(r"#{1,6} +|={2,} *")
 INLINE_MARKER = re.compile(r"(?<!\S)\(?(\d{1,2})[.)] ")
@@ -79,6 +80,8 @@ def _read_row(line: str, are_ticks_bullets: bool) -> Row:
             row.is_finished |= pattern is TICKED_CHECKBOX
             text = text[marker.end() :]
     row.text = " ".join(EMOJI.sub(" ", text).split())
+    if quotation := WHOLE_QUOTATION.fullmatch(row.text):
+        row.text = quotation[1].strip()
     row.is_finished |= bool(STRUCK_THROUGH.match(row.text) or DONE_SUFFIX.search(row.text))
     return row
 

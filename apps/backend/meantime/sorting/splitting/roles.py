@@ -4,7 +4,16 @@ import random
 from collections.abc import Sequence
 from itertools import pairwise
 
-from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token, is_english
+from meantime.sorting.language.tokens import (
+    ASIDE,
+    DATE,
+    INTENT,
+    LINK,
+    MODAL,
+    QUOTATION,
+    Token,
+    is_english,
+)
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.cues import COMPLETION_WORDS, RETRACTION_WORDS
@@ -19,6 +28,7 @@ from meantime.sorting.splitting.thought import Role
 
 ROLES = list(Role)
 INVERSE_REGULARIZATION = 8.0
+OPAQUE_CLASSES = NOUN_CLASSES | {LINK, QUOTATION, ASIDE}
 STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see"})
 MAX_DISCARDED_TOKEN_COUNT = 16
 MIN_DISCARD_MARGIN = 1.0
@@ -69,7 +79,7 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
         has_completion = has_participle or not COMPLETION_WORDS.isdisjoint(words)
         return has_completion and not _states_intention(tokens)
     if role in (Role.DETAIL, Role.BACKGROUND):
-        return not _states_intention(tokens[:2])
+        return not _states_intention([t for t in tokens if t.word_class != "adverb"][:2])
     return True
 
 
@@ -85,7 +95,7 @@ def _states_intention(tokens: Sequence[Token]) -> bool:
 
 
 def _is_understood(tokens: Sequence[Token]) -> bool:
-    is_only_nouns = all(token.word_class in NOUN_CLASSES for token in tokens)
+    is_only_nouns = all(token.word_class in OPAQUE_CLASSES for token in tokens)
     return is_english(tokens) and not is_only_nouns
 
 

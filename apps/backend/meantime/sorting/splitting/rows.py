@@ -8,7 +8,7 @@ from meantime.sorting.language.tokens import DATE, Span, Token, tokenize
 from meantime.sorting.language.word_classes import VERB_CLASSES, is_goods_word
 from meantime.sorting.splitting.clauses import ClauseReader, Passage, build_clause
 from meantime.sorting.splitting.corrections import apply_corrections
-from meantime.sorting.splitting.cues import CONTACT_VERBS, FINISHED_HEADINGS
+from meantime.sorting.splitting.cues import CONTACT_VERBS, FINISHED_HEADINGS, SPEECH_VERBS
 from meantime.sorting.splitting.grouping import fold_background, group_clauses
 from meantime.sorting.splitting.headings import is_collection_heading, is_item_heading, is_label
 from meantime.sorting.splitting.outline import EMOJI, Row, parse_outline
@@ -36,6 +36,7 @@ class RowReader:
         self._clause_reader = clause_reader
         self._find_date_spans = find_date_spans
         self._thoughts: list[Thought] = []
+        self._tokens_by_text: dict[str, list[Token]] = {}
         self._is_list = False
 
     def read_capture(self, text: str) -> list[Thought]:
@@ -47,7 +48,9 @@ class RowReader:
         return fold_background(self._thoughts)
 
     def _tokenize(self, text: str) -> list[Token]:
-        return tokenize(text, self._find_date_spans(text))
+        if text not in self._tokens_by_text:
+            self._tokens_by_text[text] = tokenize(text, self._find_date_spans(text))
+        return self._tokens_by_text[text]
 
     def _is_unmarked_heading(self, row: Row, next_row: Row) -> bool:
         tokens = self._tokenize(row.text)
@@ -85,7 +88,7 @@ class RowReader:
         is_collection = is_collection_heading(clause.tokens) and not all(map(_is_action, open_rows))
         is_nested_item = not row.is_heading and not is_label(clause.tokens)
         if clause.words[0] in CONTACT_VERBS and len(clause.words) > 1:
-            entry_rows = open_rows
+            entry_rows = [child for child in open_rows if _is_talking_point(child)]
         elif is_collection or is_nested_item:
             entry_rows = [child for child in open_rows if not _is_action(child)]
         else:
@@ -142,6 +145,10 @@ def _is_action(row: Row) -> bool:
         tokens[0].word_class in VERB_CLASSES or is_item_heading(tokens)
     )
     return starts_with_verb and not (is_goods_word(tokens[0].word) and _ends_with_goods(row))
+
+
+def _is_talking_point(row: Row) -> bool:
+    return row.text.split()[0].lower() in SPEECH_VERBS or not _is_action(row)
 
 
 def _ends_with_goods(row: Row) -> bool:

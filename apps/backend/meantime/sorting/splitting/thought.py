@@ -62,3 +62,8 @@ class Thought:
     @property
     def tokens(self) -> list[Token]:
         return [token for clause in self.clauses for token in clause.tokens]
+
+    @property
+    def full_text(self) -> str:
+        clause_texts = (clause.full_text for clause in (*self.background, *self.clauses))
+        return ", ".join([*clause_texts, *self.list_entries])

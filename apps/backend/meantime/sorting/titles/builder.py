@@ -1,7 +1,6 @@
 """Runs the title stages over one clause."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from meantime.sorting.language.word_classes import VERB_CLASSES, get_word_class, is_goods_word
 from meantime.sorting.titles.casing import convert_to_sentence_case
@@ -22,7 +21,7 @@ EDGE_PUNCTUATION = " .,;:!?-"
 @dataclass(frozen=True)
 class Title:
     text: str
-    notes: Sequence[str] = ()
+    notes: list[str] = field(default_factory=list)
     """What the clause said that the title leaves out."""
 
 

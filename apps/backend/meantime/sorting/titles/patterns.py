@@ -85,7 +85,8 @@ def _match_slots(pattern: re.Pattern[str], text: str) -> dict[str, str] | None:
     for name in slots.keys() & {"thing", "person"}:
         if not _is_noun_phrase(slots[name]):
             return None
-        slots[name] = lowercase_first_word(slots[name])
+        is_single_name = name == "person" and get_word_class(slots[name].lower()) == "noun"
+        slots[name] = slots[name] if is_single_name else lowercase_first_word(slots[name])
     if "verb" in slots:
         verb = slots["verb"].lower()
         base_verb = verb if verb in VERBS else get_base_verb(verb)

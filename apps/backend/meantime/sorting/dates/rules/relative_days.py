@@ -47,7 +47,7 @@ def read_weekday(context: Context, weekday: int) -> Reading:
     return Reading(day, previous_day=day - ONE_WEEK, following_day=day + ONE_WEEK)
 
 
-@rules.define("relative_day", "this|the? coming|upcoming {weekday}")
+@rules.define("relative_day", "this|the coming {weekday}", "this|the? upcoming {weekday}")
 def read_coming_weekday(context: Context, weekday: int) -> Reading:
     return Reading(get_next_weekday(context.today + ONE_DAY, weekday))
 

@@ -1,0 +1,165 @@
+from datetime import date
+
+import pytest
+
+from tests.sorting.pipeline.captures import get_titles, sort_one, sort_text
+
+
+def test_run_on_without_punctuation_is_split_at_each_action():
+    text = "ring the optician pay the gardener descale the iron return the drill to Omar"
+
+    assert get_titles(text) == [
+        "Ring the optician",
+        "Pay the gardener",
+        "Descale the iron",
+        "Return the drill to Omar",
+    ]
+
+
+def test_fillers_and_venting_are_dropped():
+    text = "okay so um what a week I need to uh renew my railcard ugh I'm so tired that's it"
+
+    assert get_titles(text) == ["Renew my railcard"]
+
+
+def test_comma_separated_nouns_are_separate_items():
+    assert get_titles("optician, house insurance, ironing") == [
+        "Optician",
+        "House insurance",
+        "Ironing",
+    ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "buy eggs, milk and bread",
+        "wash and iron the curtains",
+        "print the tickets and sign them",
+        "call the optician and ask about my lenses",
+        "email Noor about the rent, the keys and the meter",
+        "tell Priya the train is late",
+        "call Dr. Okafor about the 2.5 mg dose",
+        'read "Stop. Think. Act." again',
+        "garden - prune the roses",
+    ],
+)
+def test_one_action_stays_one_item(text):
+    assert len(sort_text(text)) == 1
+
+
+def test_finished_thing_is_dropped():
+    assert get_titles("I already paid the gardener. Need to book the sweep.") == ["Book the sweep"]
+
+
+def test_intention_after_a_finished_thing_is_kept():
+    assert get_titles("I've done the slides, just need to rehearse them") == ["Rehearse the slides"]
+
+
+def test_retraction_withdraws_only_the_item_before_it():
+    text = "water the ferns and call Omar no never mind he already called and pay the gardener"
+
+    assert get_titles(text) == ["Water the ferns", "Pay the gardener"]
+
+
+def test_action_that_resembles_a_retraction_is_an_item():
+    assert get_titles("Water the ferns. Delete that old account.") == [
+        "Water the ferns",
+        "Delete that old account",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_title"),
+    [
+        ("email Sam, I mean Sarah, the invoice", "Email Sarah, the invoice"),
+        ("buy milk no wait oat milk", "Buy oat milk"),
+        ("call the dentist no wait call the doctor", "Call the doctor"),
+        ("book a table for 4, no wait, 5 people", "Book a table for 5 people"),
+    ],
+)
+def test_self_correction_replaces_the_earlier_words(text, expected_title):
+    assert sort_one(text).title == expected_title
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "dentist Tuesday, no wait, Wednesday",
+        "Dentist on Tuesday. Actually it's Wednesday.",
+        "send the budget by Tuesday actually no make that Wednesday",
+    ],
+)
+def test_corrected_date_is_the_deadline(text):
+    assert sort_one(text).deadline_date == date(2027, 1, 13)
+
+
+def test_problem_and_its_remedy_are_one_item():
+    item = sort_one("the sink is leaking call the plumber")
+
+    assert (item.title, item.notes) == ("Call the plumber", "The sink is leaking")
+
+
+def test_unrelated_problem_is_an_item_of_its_own():
+    assert get_titles("The sink is leaking. Book a haircut.") == ["Fix the sink", "Book a haircut"]
+
+
+def test_remark_goes_to_the_notes_of_the_item_before_it():
+    assert sort_one("Call Jo back, she rang twice.").notes == "She rang twice"
+
+
+def test_opening_remark_goes_to_the_item_after_it():
+    items = sort_text("Buy wipes. No rush, but sell the pram.")
+
+    assert [item.notes for item in items] == [None, "No rush"]
+
+
+def test_narrative_is_a_note_and_not_an_item():
+    item = sort_one("I bumped into Noor at the gym. Need to renew my railcard.")
+
+    assert (item.title, item.notes) == ("Renew my railcard", "I bumped into Noor at the gym")
+
+
+def test_deadline_in_a_remark_dates_the_item():
+    assert sort_one("Finish the essay. It's due Friday.").deadline_date == date(2027, 1, 15)
+
+
+def test_event_date_does_not_postpone_its_preparation():
+    item = sort_one("Mum's birthday is on Friday, need to get her a present")
+
+    assert (item.deadline_date, item.postponed_until) == (date(2027, 1, 15), None)
+
+
+def test_appointment_is_postponed_until_its_day():
+    assert sort_one("dentist Thursday 3pm").postponed_until == date(2027, 1, 14)
+
+
+def test_opening_date_covers_the_actions_joined_to_it():
+    items = sort_text("tomorrow I need to call the bank and pay the gardener")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 11)] * 2
+
+
+def test_closing_date_covers_only_its_own_action():
+    items = sort_text("call the bank tomorrow and pay the gardener")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 11), None]
+
+
+def test_greeting_and_signature_of_a_pasted_message_are_dropped():
+    text = "Hi Sam, could you please sign the contract? Thanks, Ana"
+
+    assert get_titles(text) == ["Sign the contract"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Ich muss morgen den Arzt anrufen und Brot kaufen", "明天给妈妈打电话", "Xqzzy", "🥛🍞"],
+)
+def test_text_that_cannot_be_interpreted_is_kept_whole(text):
+    assert get_titles(text) == [text]
+
+
+@pytest.mark.parametrize("text", ["ugh what a day", "um, okay, that's it", "..."])
+def test_capture_with_nothing_to_do_has_no_items(text):
+    assert sort_text(text) == []

@@ -1,0 +1,91 @@
+import pytest
+
+from meantime.sorting.titles import Title, build_title
+
+
+@pytest.mark.parametrize(
+    "clause",
+    [
+        "I really need to call the bank",
+        "um, don't forget to call the bank",
+        "remind me to, like, call the the bank",
+        "I think we should probably call the bank at some point",
+        "urgent: call the bank asap",
+        "I've been thinking about calling the bank",
+        "what if we called the bank",
+        "CALL THE BANK",
+    ],
+)
+def test_words_around_the_action_are_removed(clause):
+    assert build_title(clause) == Title("Call the bank")
+
+
+@pytest.mark.parametrize(
+    ("clause", "expected_title"),
+    [
+        ("the gutters need clearing", "Clear the gutters"),
+        ("The invoices have to be sent", "Send the invoices"),
+        ("invites have to go out", "Send out invites"),
+        ("the car needs a wash", "Wash the car"),
+        ("Finn needs new boots", "Get new boots for Finn"),
+        ("we're running low on coffee", "Buy coffee"),
+        ("I owe Noor a call", "Call Noor"),
+        ("I still haven't replied to Jo", "Reply to Jo"),
+        ("I've got a job interview", "Job interview"),
+        ("rent is due", "Pay rent"),
+        ("eggs, milk and bread", "Buy eggs, milk and bread"),
+        ("after work I need to post the parcel", "Post the parcel after work"),
+        ("I must not miss the bus", "Don't miss the bus"),
+    ],
+)
+def test_statement_becomes_an_imperative(clause, expected_title):
+    assert build_title(clause).text == expected_title
+
+
+@pytest.mark.parametrize(
+    "clause",
+    [
+        "Check if the boiler needs servicing",
+        "Tell Jo the rent is due",
+        "Book MOT",
+        "iPhone backup",
+        "First aid course",
+        "Read https://example.org/guide",
+        "Call 555-0142 about the results",
+    ],
+)
+def test_good_title_is_unchanged(clause):
+    assert build_title(clause) == Title(clause)
+
+
+@pytest.mark.parametrize(
+    ("statement", "clause", "expected_title"),
+    [
+        ("we still haven't got a photographer", "need to book one", "Book a photographer"),
+        ("The car is filthy", "I need to wash it", "Wash the car"),
+        ("the bike light is broken", "buy a new one", "Buy a new bike light"),
+        ("we're out of stamps", "get more", "Get more stamps"),
+        ("Mum's birthday is", "get her a present", "Get Mum a present"),
+        ("my passport expires soon", "need to renew", "Renew my passport"),
+    ],
+)
+def test_pronoun_is_resolved_from_the_statement_before(statement, clause, expected_title):
+    assert build_title(clause, statement).text == expected_title
+
+
+@pytest.mark.parametrize(
+    ("clause", "expected_note"),
+    [
+        ("call the bank on 020 7946 0958", "020 7946 0958"),
+        ("call the bank https://example.org/help?a=1", "https://example.org/help?a=1"),
+        ("call the bank (ask for Jo)", "Ask for Jo"),
+        ("call the bank because the card was declined", "Because the card was declined"),
+        ("#money call the bank", "#money"),
+    ],
+)
+def test_detail_moves_to_the_notes(clause, expected_note):
+    assert build_title(clause) == Title("Call the bank", [expected_note])
+
+
+def test_rewrite_that_drops_meaning_keeps_the_statement_as_a_note():
+    assert build_title("the tap is dripping") == Title("Fix the tap", ["The tap is dripping"])
