@@ -17,6 +17,15 @@ export async function pressControl(name: string | RegExp, role: Role = 'button')
   await act(async () => fireEvent.press(control));
 }
 
+/** Replaces the text of the input with the accessible `label`. */
+export async function typeText(label: string, text: string): Promise<void> {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function advanceTime(milliseconds: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
 /** Renders the whole app on fake services, and opens `tab` where one is given. */
 export async function renderApp({
   tab,

@@ -69,8 +69,9 @@ const searchTextCache = new WeakMap<Item, { steps?: readonly NextStep[]; text: s
 function getSearchText(item: Item, steps: readonly NextStep[] | undefined): string {
   const cached = searchTextCache.get(item);
   if (cached && cached.steps === steps) return cached.text;
-  const parts = [item.title, item.notes ?? '', ...(steps ?? []).map((step) => step.text)];
-  const text = parts.map(normalizeSearchText).join('\n');
+  let rawText = `${item.title}\n${item.notes ?? ''}`;
+  for (const step of steps ?? []) rawText += `\n${step.text}`;
+  const text = normalizeSearchText(rawText);
   searchTextCache.set(item, { steps, text });
   return text;
 }

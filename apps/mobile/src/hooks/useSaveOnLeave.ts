@@ -1,16 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+
+import { useAppSelector } from './useStore';
 
 /** Calls the latest `save` when the component unmounts and when the app leaves the foreground. */
 export function useSaveOnLeave(save: () => void): void {
+  const isInForeground = useAppSelector((state) => state.device.isInForeground);
   const saveLatest = useEffectEvent(save);
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') saveLatest();
-    });
-    return () => {
-      subscription.remove();
-      saveLatest();
-    };
-  }, []);
+    if (!isInForeground) saveLatest();
+  }, [isInForeground]);
+  useEffect(() => () => saveLatest(), []);
 }

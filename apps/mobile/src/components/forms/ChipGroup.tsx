@@ -21,6 +21,8 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
   /** Stretches the chips to fill each line. */
   isJustified?: boolean;
+  /** The most chips on a line, for justified chips of equal width. */
+  columnCount?: number;
 }
 
 /** A single choice among chips that wrap onto further lines. */
@@ -30,7 +32,9 @@ export function ChipGroup<Value extends string | number | null>({
   value,
   onChange,
   isJustified = false,
+  columnCount,
 }: ChipGroupProps<Value>): ReactElement {
+  const columnStyle = columnCount ? ({ minWidth: `${100 / (columnCount + 1)}%` } as const) : null;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ value: optionValue, ...chipProps }) => (
@@ -39,7 +43,7 @@ export function ChipGroup<Value extends string | number | null>({
           role="radio"
           isSelected={optionValue === value}
           onPress={() => onChange(optionValue)}
-          style={isJustified && styles.justified}
+          style={isJustified && [styles.justified, columnStyle]}
           {...chipProps}
         />
       ))}

@@ -65,5 +65,5 @@ export function DatePickerSheet({
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -spacing.page },
+  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -spacing.md },
 });

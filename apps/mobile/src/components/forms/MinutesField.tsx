@@ -5,6 +5,8 @@ import { TextField } from './TextField';
 import { parseMinutes } from '../../domain/itemFields';
 import { formatMinutes } from '../../domain/wording';
 
+const COLUMN_COUNT = 4;
+
 interface MinutesFieldProps {
   value: number | null;
   presets: readonly number[];
@@ -25,6 +27,7 @@ export function MinutesField({
     <>
       <ChipGroup
         isJustified
+        columnCount={COLUMN_COUNT}
         label="Duration"
         options={presets.map((minutes) => ({ value: minutes, label: formatMinutes(minutes) }))}
         value={value ?? undefined}

@@ -30,9 +30,12 @@ const PAPER_SETTINGS = {
   ),
 };
 
-const PAPER_FONTS = configureFonts({
+const BASE_FONTS = configureFonts({
   config: { fontFamily: fontFamilies.medium, fontWeight: 'normal' },
 });
+
+/** The calendar sets its day numbers in `bodySmall`. */
+const PAPER_FONTS = { ...BASE_FONTS, bodySmall: BASE_FONTS.bodyMedium };
 
 /** Gives react-native-paper-dates the app's colours, type and icons. */
 export function PickerTheme({ children }: { children: ReactNode }): ReactElement {
@@ -59,7 +62,7 @@ export function PickerTheme({ children }: { children: ReactNode }): ReactElement
         outline: colors.border,
         outlineVariant: colors.border,
         backdrop: colors.scrim,
-        elevation: { ...baseTheme.colors.elevation, level3: colors.background },
+        elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
       },
     };
   }, [colors, isDark]);

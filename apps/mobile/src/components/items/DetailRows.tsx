@@ -123,7 +123,7 @@ export function DetailRows({
       {openField === 'energy' && (
         <OptionSheet
           title="Energy"
-          subtitle="Pick offers it when you have at least this much"
+          subtitle="The least you need to do it"
           options={ENERGY_OPTIONS}
           value={value.energy}
           onChange={(energy) => onChange({ energy })}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { MAX_NOTES_LENGTH } from '../../domain/itemFields';
 import { useTextDraft } from '../../hooks/useTextDraft';
@@ -18,6 +19,8 @@ export function NotesField({ value, onChange, saveDelayMs }: NotesFieldProps): R
     { value: value ?? '', onChange: (notes) => onChange(notes || null), saveDelayMs },
     (text) => (text.trim() === '' ? '' : text),
   );
+  // A phone's input grows with its text by itself. A browser's does not.
+  const [contentHeight, setContentHeight] = useState<number>();
   return (
     <Section title="Notes">
       <TextField
@@ -27,6 +30,9 @@ export function NotesField({ value, onChange, saveDelayMs }: NotesFieldProps): R
         placeholder="Anything worth remembering"
         maxLength={MAX_NOTES_LENGTH}
         hint={draft.value.length >= MAX_NOTES_LENGTH ? LIMIT_HINT : undefined}
+        scrollEnabled={false}
+        onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+        style={Platform.OS === 'web' && { height: contentHeight }}
         {...draft}
       />
     </Section>

@@ -22,6 +22,8 @@ interface StepsEditorProps {
   onToggle?: (step: EditableStep) => void;
   /** Shown beside the title. */
   action?: ReactNode;
+  /** Shown above the steps. */
+  notice?: ReactNode;
   saveDelayMs?: number;
 }
 
@@ -30,6 +32,7 @@ export function StepsEditor({
   onChange,
   onToggle,
   action,
+  notice,
   saveDelayMs,
 }: StepsEditorProps): ReactElement {
   const { createId, haptics } = useServices();
@@ -40,6 +43,7 @@ export function StepsEditor({
 
   return (
     <Section title="Next steps" action={action}>
+      {notice}
       <Card style={styles.card}>
         <Sortable.Grid
           customHandle

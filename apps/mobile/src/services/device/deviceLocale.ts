@@ -4,6 +4,11 @@ import { AppState } from 'react-native';
 import type { LocaleSettings } from '../../domain/dateFormats';
 import type { LocaleSource } from '../locale';
 
+/** A browser reports no clock setting, so there the language decides. */
+function has24HourClock(languageTag: string): boolean {
+  return !new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 function readLocaleSettings(): LocaleSettings {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
@@ -11,7 +16,7 @@ function readLocaleSettings(): LocaleSettings {
     languageTag: locale.languageTag,
     regionCode: locale.regionCode,
     timezone: calendar.timeZone ?? 'UTC',
-    uses24HourClock: calendar.uses24hourClock ?? false,
+    uses24HourClock: calendar.uses24hourClock ?? has24HourClock(locale.languageTag),
     startsWeekOnSunday: calendar.firstWeekday === Weekday.SUNDAY,
   };
 }

@@ -18,7 +18,7 @@ import { selectSteps } from '../../../store/selectors/records';
 import { convertStepToTask } from '../../../store/thunks/items';
 import { spacing } from '../../../theme';
 
-const CLOSED_MESSAGE = 'It stays out of Pick and Today until you reopen it.';
+const CLOSED_MESSAGE = 'Out of Pick and Today until reopened';
 
 /** Says why Pick does not offer the item, where that is so. */
 export function ItemNotice({ item }: { item: Item }): ReactElement | null {
@@ -48,7 +48,7 @@ export function ItemNotice({ item }: { item: Item }): ReactElement | null {
           <Text variant="caption" color="muted">
             {nextStep
               ? `It can offer ${quoteTitle(nextStep.text)} as a task.`
-              : 'Add a step below, and you can make it a task.'}
+              : 'Add a step, then make it a task.'}
           </Text>
         </View>
       </View>

@@ -1,6 +1,10 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { useStepRegeneration } from './useStepRegeneration';
+import { Button } from '../../../components/common/Button';
+import { NoticeCard } from '../../../components/common/NoticeCard';
 import { StepsEditor } from '../../../components/items/StepsEditor';
 import type { Item } from '../../../domain/records';
 import type { EditableStep } from '../../../domain/steps';
@@ -18,6 +22,7 @@ export function StepsSection({ item }: { item: Item }): ReactElement {
   const steps = useAppSelector((state) => selectSteps(state, item.id));
   const { completeStep } = useCompletion();
   const showUndoToast = useUndoToast();
+  const { isBusy, failure, startRegeneration } = useStepRegeneration(item.id);
 
   function changeSteps(editedSteps: EditableStep[]): void {
     const undoEdit = dispatch(saveSteps(item.id, steps, editedSteps));
@@ -30,9 +35,21 @@ export function StepsSection({ item }: { item: Item }): ReactElement {
     else void completeStep(item, step.id);
   }
 
+  const regenerateButton = (
+    <Button
+      isCompact
+      variant="link"
+      icon={Sparkles}
+      label={steps.length === 0 ? 'Suggest steps' : 'Regenerate steps'}
+      isBusy={isBusy}
+      onPress={startRegeneration}
+    />
+  );
   return (
     <StepsEditor
       value={steps}
+      action={regenerateButton}
+      notice={failure && <NoticeCard tone="warning" {...failure} onPress={startRegeneration} />}
       saveDelayMs={SAVE_DELAY_MS}
       onChange={changeSteps}
       onToggle={toggleStep}

@@ -2,23 +2,20 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { AddButton } from './AddButton';
 import { EmptyList } from './EmptyList';
 import { FilterChips } from './FilterChips';
+import { useListedItemIds } from './useListedItemIds';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { TabHeader } from '../../../components/common/TabHeader';
 import { SearchField } from '../../../components/forms/SearchField';
 import { ItemRow } from '../../../components/items/ItemRow';
-import { getUrgencyBounds } from '../../../domain/deadlines';
 import { DEFAULT_FILTER, isNarrowed, type ItemFilter } from '../../../domain/itemList';
 import { formatCount, STATUS_LABELS } from '../../../domain/wording';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { useNow } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectListedItemIds } from '../../../store/selectors/itemList';
 import { selectCategory, selectItems } from '../../../store/selectors/records';
 import { sizes, spacing } from '../../../theme';
 import { NewItemSheet } from '../NewItemSheet';
@@ -40,11 +37,7 @@ export function ItemList({ selectedItemId, onOpenItem }: ItemListProps): ReactEl
   const listRef = useRef<FlashListRef<string>>(null);
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [isAdding, setIsAdding] = useState(false);
-  const { soonEnd } = getUrgencyBounds(useNow());
-  const itemIds = useAppSelector(
-    (state) => selectListedItemIds(state, filter, soonEnd),
-    shallowEqual,
-  );
+  const itemIds = useListedItemIds(filter);
   const hasItems = useAppSelector((state) => selectItems(state).length > 0);
   const filterCategory = useAppSelector((state) => selectCategory(state, filter.categoryId));
   const isKeptWhenDone = filter.status === null;
