@@ -38,6 +38,14 @@ const config: ExpoConfig = {
     'expo-localization',
     ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_BLUE }],
     [
+      'expo-audio',
+      {
+        microphonePermission: 'Meantime listens while you record a thought, to turn it into text.',
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
+      },
+    ],
+    [
       'expo-location',
       {
         locationWhenInUsePermission:

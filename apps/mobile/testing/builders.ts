@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Capture, Category, Item, NextStep, PickEvent, Place } from '../src/domain/records';
+import type {
+  Capture,
+  Category,
+  Item,
+  NextStep,
+  PickEvent,
+  Place,
+  Proposal,
+  SortResult,
+} from '../src/domain/records';
 
 const CREATED_AT = '2026-01-01T09:00:00.000Z';
 
@@ -60,6 +69,31 @@ export function buildCapture(overrides: Partial<Capture> = {}): Capture {
     errorMessage: null,
     ...overrides,
   };
+}
+
+export function buildProposal(overrides: Partial<Proposal> = {}): Proposal {
+  return {
+    id: randomUUID(),
+    kind: 'task',
+    title: 'Water the plants',
+    notes: null,
+    categoryId: null,
+    priority: 3,
+    estimatedMinutes: 10,
+    energy: 'low',
+    placeId: null,
+    parentId: null,
+    deadline: null,
+    deadlineDate: null,
+    postponedUntil: null,
+    duplicateOfId: null,
+    steps: [{ id: randomUUID(), text: 'Fill the watering can', minutes: 10 }],
+    ...overrides,
+  };
+}
+
+export function buildSortResult(capture: Pick<Capture, 'id'>, items: Proposal[]): SortResult {
+  return { ...buildBase(), id: capture.id, captureId: capture.id, items };
 }
 
 export function buildPickEvent(overrides: Partial<PickEvent> = {}): PickEvent {

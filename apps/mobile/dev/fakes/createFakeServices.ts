@@ -6,6 +6,7 @@ import { FakeFileSharing } from './fakeFileSharing';
 import { FakeHaptics } from './fakeHaptics';
 import { FakeLocation } from './fakeLocation';
 import { FakeNotifier } from './fakeNotifier';
+import { FakeRecorder, FakeRecordingStorage } from './fakeRecorder';
 import { FakeAppState, FakeConnectivity } from './fakeSignals';
 import { FakeRecordStorage, FakeTokenStorage } from './fakeStorage';
 import type { LocaleSettings } from '../../src/domain/dateFormats';
@@ -23,6 +24,8 @@ export interface FakeServices extends Services {
   appState: FakeAppState;
   billing: FakeBilling;
   connectivity: FakeConnectivity;
+  recorder: FakeRecorder;
+  recordingStorage: FakeRecordingStorage;
   recordStorage: FakeRecordStorage;
   tokenStorage: FakeTokenStorage;
   fileSharing: FakeFileSharing;
@@ -42,6 +45,8 @@ export function createFakeServices(): FakeServices {
     changeNotices: api,
     connectivity,
     getDeviceTime: () => Date.now(),
+    recorder: new FakeRecorder(),
+    recordingStorage: new FakeRecordingStorage(),
     recordStorage: new FakeRecordStorage(),
     tokenStorage: new FakeTokenStorage(),
     createId: randomUUID,

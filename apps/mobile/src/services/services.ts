@@ -8,6 +8,7 @@ import type { Haptics } from './haptics';
 import type { LocaleSource } from './locale';
 import type { LocationSource } from './location';
 import type { Notifier } from './notifier';
+import type { Recorder, RecordingStorage } from './recorder';
 import type { RecordStorage } from './recordStorage';
 import type { TokenStorage } from './tokenStorage';
 
@@ -22,6 +23,8 @@ export interface Services {
   connectivity: DeviceSignal;
   /** Returns the device's clock, which may be wrong, in milliseconds since the epoch. */
   getDeviceTime: () => number;
+  recorder: Recorder;
+  recordingStorage: RecordingStorage;
   recordStorage: RecordStorage;
   tokenStorage: TokenStorage;
   /** Returns a random UUID. */

@@ -4,12 +4,15 @@ import { storeLoaded, userDataCleared } from './lifecycle';
 import { accountSlice } from './slices/accountSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { notificationsSlice } from './slices/notificationsSlice';
+import { draftSlice } from './slices/draftSlice';
 import { pickSlice } from './slices/pickSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { recordsReducer } from './slices/recordsSlice';
 import { sessionSlice } from './slices/sessionSlice';
+import { sortingSlice } from './slices/sortingSlice';
 import { syncSlice } from './slices/syncSlice';
 import { timerSlice } from './slices/timerSlice';
+import { voiceSlice } from './slices/voiceSlice';
 
 const slicesReducer = combineReducers({
   account: accountSlice.reducer,
@@ -17,10 +20,13 @@ const slicesReducer = combineReducers({
   notifications: notificationsSlice.reducer,
   pick: pickSlice.reducer,
   timer: timerSlice.reducer,
+  draft: draftSlice.reducer,
   preferences: preferencesSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,
+  sorting: sortingSlice.reducer,
   sync: syncSlice.reducer,
+  voice: voiceSlice.reducer,
 });
 
 type State = ReturnType<typeof slicesReducer>;

@@ -1,8 +1,102 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
+import { Composer } from './Composer';
+import { CaptureSheet } from './sheet/CaptureSheet';
+import { RecentCapturesSheet } from './sheet/RecentCapturesSheet';
+import { useCaptureActions } from './useCaptureActions';
+import { MicrophoneArea } from './voice/MicrophoneArea';
+import { RecordingPanel } from './voice/RecordingPanel';
+import { TranscriptionNotice } from './voice/TranscriptionNotice';
+import { useVoiceRecording } from './voice/useVoiceRecording';
+import { CaptureNotice } from '../../components/captures/CaptureNotice';
+import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useAppSelector } from '../../hooks/useStore';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectCaptureEntries } from '../../store/selectors/captures';
+import { spacing } from '../../theme';
 
-export function CaptureScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Capture" subtitle="" />}>{null}</Screen>;
+export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>): ReactElement {
+  const { captureId, mic } = route.params ?? {};
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasCaptures = useAppSelector((state) => selectCaptureEntries(state).length > 0);
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const recording = useVoiceRecording();
+
+  function closeSheets(): void {
+    setIsHistoryOpen(false);
+    navigation.setParams({ captureId: undefined });
+  }
+
+  const actions = useCaptureActions({
+    openCapture: (id) => navigation.setParams({ captureId: id }),
+    closeSheets,
+  });
+
+  const headerAction = isKeyboardVisible ? (
+    <IconButton icon={KeyboardOff} label="Hide the keyboard" onPress={() => Keyboard.dismiss()} />
+  ) : (
+    hasCaptures &&
+    !recording.isRecording && (
+      <IconButton icon={History} label="Recent captures" onPress={() => setIsHistoryOpen(true)} />
+    )
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader
+          title="Capture"
+          subtitle={recording.isRecording ? 'Listening…' : 'Get it all out. We’ll sort it.'}
+          action={headerAction}
+        />
+      }
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {recording.isRecording ? (
+          <RecordingPanel levels={recording.levels} elapsedSeconds={recording.elapsedSeconds} />
+        ) : (
+          <Composer onSort={actions.sortDraft} onSaveUnsorted={actions.saveDraftUnsorted} />
+        )}
+        {!recording.isRecording && !isKeyboardVisible && (
+          <>
+            <TranscriptionNotice />
+            <CaptureNotice />
+          </>
+        )}
+      </ScrollView>
+      {/* Outside the scroll view, which would take over a hold when the finger moves. */}
+      {(recording.isRecording || !isKeyboardVisible) && (
+        <MicrophoneArea
+          recording={recording}
+          isArmed={mic === 'armed'}
+          onDisarm={() => navigation.setParams({ mic: undefined })}
+        />
+      )}
+      {isFocused && isHistoryOpen && (
+        <RecentCapturesSheet actions={actions} onClose={closeSheets} />
+      )}
+      {isFocused && !isHistoryOpen && captureId !== undefined && (
+        <CaptureSheet captureId={captureId} actions={actions} onClose={closeSheets} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

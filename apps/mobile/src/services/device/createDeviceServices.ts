@@ -3,19 +3,22 @@ import { Linking, Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { createBrowserNotifier } from './browserNotifier';
+import { createBrowserRecordingStorage } from './browserRecordingStorage';
 import { createBrowserRecordStorage } from './browserRecordStorage';
 import { setBrowserAppearance, setPhoneAppearance } from './deviceAppearance';
 import { browserFileSharing, phoneFileSharing } from './deviceFileSharing';
 import { deviceHaptics } from './deviceHaptics';
 import { createDeviceLocale } from './deviceLocale';
+import { deviceLocation } from './deviceLocation';
+import { browserRecorder, phoneRecorder } from './deviceRecorder';
 import { browserConnectivity, deviceAppState, phoneConnectivity } from './deviceSignals';
 import { browserTokenStorage, phoneTokenStorage } from './deviceTokenStorage';
+import { phoneRecordingStorage } from './phoneRecordingStorage';
 import { phoneRecordStorage } from './phoneRecordStorage';
 import { unavailableBilling } from './unavailableBilling';
 import { createHttpApi } from '../../api/createHttpApi';
 import { createSocketNotices } from '../../api/createSocketNotices';
 import type { Services } from '../services';
-import { deviceLocation } from './deviceLocation';
 import { createPhoneNotifier } from './phoneNotifier';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -27,6 +30,8 @@ export function createDeviceServices(apiUrl: string): Services {
     changeNotices: createSocketNotices(apiUrl),
     connectivity: isWeb ? browserConnectivity : phoneConnectivity,
     getDeviceTime: () => Date.now(),
+    recorder: isWeb ? browserRecorder : phoneRecorder,
+    recordingStorage: isWeb ? createBrowserRecordingStorage() : phoneRecordingStorage,
     recordStorage: isWeb ? createBrowserRecordStorage() : phoneRecordStorage,
     tokenStorage: isWeb ? browserTokenStorage : phoneTokenStorage,
     // `crypto.randomUUID` is missing from a page that is served over plain HTTP.

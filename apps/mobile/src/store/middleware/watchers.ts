@@ -1,7 +1,9 @@
+import { watchCaptures } from './watchCaptures';
 import { watchChangeNotices } from './watchChangeNotices';
 import { watchCredentials } from './watchCredentials';
 import { watchDevice } from './watchDevice';
 import { watchPersistence } from './watchPersistence';
+import { watchRecordings } from './watchRecordings';
 import { watchSync } from './watchSync';
 import type { AppStartListening } from '../types';
 import { watchReminders } from './watchReminders';
@@ -14,4 +16,6 @@ export const WATCHERS: ((startListening: AppStartListening) => void)[] = [
   watchSync,
   watchChangeNotices,
   watchReminders,
+  watchCaptures,
+  watchRecordings,
 ];

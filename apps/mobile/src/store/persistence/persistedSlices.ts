@@ -11,8 +11,11 @@ export type SliceName = Exclude<keyof RootState, 'records'>;
 export const PERSISTED_SLICES: { [Name in SliceName]?: SliceStorage<RootState[Name]> } = {
   account: {},
   pick: {},
+  draft: {},
   preferences: {},
   timer: {},
   session: { fields: ['phase', 'ownerId', 'endReason'] },
+  sorting: { fields: ['editsByCaptureId', 'arrivedIds'] },
+  voice: { fields: ['recordingIds'] },
   sync: { fields: ['cursor', 'clockOffsetMs', 'lastSyncedAt'] },
 };

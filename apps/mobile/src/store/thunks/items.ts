@@ -14,7 +14,7 @@ import {
 
 type NewItemFields = Pick<Item, 'id' | 'title'> & Partial<NewRecord<Item>>;
 
-function buildNewItem(fields: NewItemFields): NewRecord<Item> {
+export function buildNewItem(fields: NewItemFields): NewRecord<Item> {
   return {
     captureId: null,
     kind: 'task',

@@ -1,0 +1,108 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useCallback, useState } from 'react';
+import { FlatList } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { listStyles } from './listStyles';
+import { ProposalCard } from './ProposalCard';
+import { ProposalEditor, type ProposalEditorMode } from './ProposalEditor';
+import { Button } from '../../../components/common/Button';
+import { useFeedback } from '../../../components/feedback/feedbackContext';
+import type { ProposalEdit, ReviewedProposal } from '../../../domain/proposals';
+import { formatCount, quoteTitle } from '../../../domain/wording';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectProposalEdits } from '../../../store/selectors/captures';
+import { proposalEdited } from '../../../store/slices/sortingSlice';
+import { durations } from '../../../theme';
+
+/** These rows fill the sheet when it opens, so only they animate in. */
+const FIRST_ROW_COUNT = 5;
+const ENTRY_INTERVAL_MS = 70;
+
+interface ProposalListProps {
+  captureId: string;
+  proposals: readonly ReviewedProposal[];
+  footer: ReactElement;
+}
+
+export function ProposalList({ captureId, proposals, footer }: ProposalListProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { showToast } = useFeedback();
+  const edits = useAppSelector((state) => selectProposalEdits(state, captureId));
+  const [editor, setEditor] = useState<{ id: string; mode: ProposalEditorMode } | null>(null);
+  const editedProposal = proposals.find(({ id }) => id === editor?.id);
+  const removedIds = Object.keys(edits).filter((id) => edits[id]?.isRemoved);
+
+  const editProposal = useCallback(
+    (proposalId: string, edit: ProposalEdit) =>
+      dispatch(proposalEdited({ captureId, proposalId, edit })),
+    [captureId, dispatch],
+  );
+  const removeProposal = useCallback(
+    ({ id, title }: ReviewedProposal) => {
+      editProposal(id, { isRemoved: true });
+      showToast({
+        message: `${quoteTitle(title)} removed`,
+        icon: Trash,
+        action: { label: 'Undo', onPress: () => editProposal(id, { isRemoved: false }) },
+      });
+    },
+    [editProposal, showToast],
+  );
+  const openEditor = useCallback(
+    (id: string, mode: ProposalEditorMode) => setEditor({ id, mode }),
+    [],
+  );
+
+  return (
+    <>
+      <FlatList
+        data={proposals}
+        initialNumToRender={FIRST_ROW_COUNT}
+        maxToRenderPerBatch={FIRST_ROW_COUNT}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listStyles.content}
+        ListFooterComponent={
+          <>
+            {removedIds.length > 0 && (
+              <Button
+                isCompact
+                label={`Bring back ${formatCount(removedIds.length, 'removed thing')}`}
+                variant="link"
+                onPress={() => removedIds.forEach((id) => editProposal(id, { isRemoved: false }))}
+              />
+            )}
+            {footer}
+          </>
+        }
+        renderItem={({ item, index }) => (
+          <Animated.View
+            entering={
+              index < FIRST_ROW_COUNT
+                ? FadeInDown.duration(durations.normal).delay(index * ENTRY_INTERVAL_MS)
+                : undefined
+            }
+          >
+            <ProposalCard
+              proposal={item}
+              proposedParentTitle={proposals.find(({ id }) => id === item.parentId)?.title}
+              onEdit={openEditor}
+              onRemove={removeProposal}
+            />
+          </Animated.View>
+        )}
+      />
+      {editor && editedProposal && (
+        <ProposalEditor
+          key={editor.id}
+          mode={editor.mode}
+          proposal={editedProposal}
+          proposals={proposals}
+          onChange={(edit) => editProposal(editor.id, edit)}
+          onClose={() => setEditor(null)}
+        />
+      )}
+    </>
+  );
+}

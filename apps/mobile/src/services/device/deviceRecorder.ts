@@ -1,0 +1,82 @@
+import {
+  getRecordingPermissionsAsync,
+  type RecordingOptions,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from 'expo-audio';
+import { useMemo } from 'react';
+
+import type { Microphone, Recorder } from '../recorder';
+
+const BIT_RATE = 64_000;
+/** The range of input levels, in dBFS, that the waveform shows. */
+const QUIET_DECIBELS = -55;
+const LOUD_DECIBELS = -10;
+
+/** Mono AAC in m4a on a phone and Opus in webm in a browser: about 1.5 MB for three minutes. */
+const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: BIT_RATE,
+  isMeteringEnabled: true,
+  web: { mimeType: 'audio/webm', bitsPerSecond: BIT_RATE },
+};
+
+function toLevel(decibels = QUIET_DECIBELS): number {
+  return Math.min(1, Math.max(0, (decibels - QUIET_DECIBELS) / (LOUD_DECIBELS - QUIET_DECIBELS)));
+}
+
+function useMicrophone(): Microphone {
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  return useMemo(
+    () => ({
+      async startRecording() {
+        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        // With options, iOS starts a new file instead of overwriting the previous one.
+        await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+        recorder.record();
+      },
+      getStatus() {
+        const { isRecording, metering } = recorder.getStatus();
+        return { isRecording, level: toLevel(metering) };
+      },
+      async stopRecording() {
+        await recorder.stop();
+        const { uri } = recorder;
+        await setAudioModeAsync({ allowsRecording: false });
+        if (!uri) throw new Error('The recorder stopped without a uri.');
+        return uri;
+      },
+    }),
+    [recorder],
+  );
+}
+
+async function requestPermission(): Promise<boolean> {
+  return (await requestRecordingPermissionsAsync()).granted;
+}
+
+export const phoneRecorder: Recorder = {
+  async isPermissionDenied() {
+    const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+    return !granted && !canAskAgain;
+  },
+  requestPermission,
+  useMicrophone,
+};
+
+/** In a browser, expo-audio's permission getter shows the prompt, so the browser is asked directly. */
+export const browserRecorder: Recorder = {
+  async isPermissionDenied() {
+    try {
+      return (await navigator.permissions.query({ name: 'microphone' })).state === 'denied';
+    } catch {
+      // Older browsers do not know this permission's name.
+      return false;
+    }
+  },
+  requestPermission,
+  useMicrophone,
+};

@@ -1,0 +1,119 @@
+/** The ways in which a capture ends: saved, saved without sorting, edited or discarded. */
+import { buildDeletionPatch, editRecords, type RecordEdit } from './editRecords';
+import { buildNewItem, deleteItem, updateItem } from './items';
+import { saveSteps } from './steps';
+import { splitIntoPlainItems } from '../../domain/captures';
+import type { ProposalEdit } from '../../domain/proposals';
+import type { Proposal } from '../../domain/records';
+import {
+  selectCapture,
+  selectProposalEdits,
+  selectProposals,
+  selectSortResult,
+} from '../selectors/captures';
+import { selectSteps } from '../selectors/records';
+import { draftAppended, draftCleared } from '../slices/draftSlice';
+import { arrivalSeen, reviewEnded } from '../slices/sortingSlice';
+import type { AppThunk } from '../types';
+
+const SORTED = { state: 'sorted', errorMessage: null } as const;
+
+/** Items and steps take their proposal's id, as the worker's do, so none can exist twice. */
+function insertMissingItems(captureId: string, proposals: readonly Proposal[]): AppThunk {
+  return (dispatch, getState) => {
+    const missingProposals = proposals.filter(({ id }) => !getState().records.items.has(id));
+    const items = missingProposals.map(({ steps: _steps, duplicateOfId: _id, ...fields }) =>
+      buildNewItem({ ...fields, captureId }),
+    );
+    const steps = missingProposals.flatMap(({ id: itemId, steps: proposedSteps }) =>
+      proposedSteps.map((step, order) => ({
+        ...step,
+        itemId,
+        order,
+        done: false,
+        aiGenerated: true,
+      })),
+    );
+    dispatch(
+      editRecords({
+        create: { items, steps },
+        update: { captures: [{ id: captureId, ...SORTED }] },
+      }),
+    );
+  };
+}
+
+function applyEdit(itemId: string, { isRemoved, steps, ...fields }: ProposalEdit): AppThunk {
+  return (dispatch, getState) => {
+    if (isRemoved) {
+      dispatch(deleteItem(itemId));
+      return;
+    }
+    dispatch(updateItem({ id: itemId, ...fields }));
+    if (steps) dispatch(saveSteps(itemId, selectSteps(getState(), itemId), steps));
+  };
+}
+
+/**
+ * Saves the proposals, and returns how many were kept. The user's edits are applied as edits of
+ * the saved items, and a removal as a deletion, so they also win over the worker's copies.
+ */
+export function saveProposals(captureId: string): AppThunk<number> {
+  return (dispatch, getState) => {
+    const proposals = selectSortResult(getState(), captureId)?.items ?? [];
+    const keptProposals = selectProposals(getState(), captureId);
+    const edits = selectProposalEdits(getState(), captureId);
+    dispatch(insertMissingItems(captureId, proposals));
+    for (const [itemId, edit] of Object.entries(edits)) dispatch(applyEdit(itemId, edit));
+    for (const { id, parentId } of keptProposals) {
+      const savedParentId = getState().records.items.get(id)?.parentId;
+      const hasLostParent =
+        parentId === null && proposals.some((other) => other.id === savedParentId);
+      if (hasLostParent) dispatch(updateItem({ id, parentId }));
+    }
+    dispatch(reviewEnded(captureId));
+    dispatch(arrivalSeen(captureId));
+    return keptProposals.length;
+  };
+}
+
+/** Adds one plain item for each line of the capture, and returns their count. */
+export function saveCaptureUnsorted(captureId: string): AppThunk<number> {
+  return (dispatch, getState, { createId }) => {
+    const capture = selectCapture(getState(), captureId);
+    if (!capture || capture.state === 'sorted') return 0;
+    const items = splitIntoPlainItems(capture.rawText).map((fields) =>
+      buildNewItem({ ...fields, id: createId(), captureId }),
+    );
+    dispatch(
+      editRecords({ create: { items }, update: { captures: [{ id: captureId, ...SORTED }] } }),
+    );
+    return items.length;
+  };
+}
+
+/** Adds one plain item for each line of the draft, and returns their count. */
+export function saveDraftUnsorted(): AppThunk<number> {
+  return (dispatch, getState, { createId }) => {
+    const items = splitIntoPlainItems(getState().draft.text).map((fields) =>
+      buildNewItem({ ...fields, id: createId() }),
+    );
+    dispatch(editRecords({ create: { items } }));
+    dispatch(draftCleared());
+    return items.length;
+  };
+}
+
+export function discardCapture(captureId: string): AppThunk<RecordEdit> {
+  return editRecords({ update: { captures: [buildDeletionPatch(captureId)] } });
+}
+
+/** A capture's text never changes, so editing it discards the capture and starts a new one. */
+export function moveCaptureToDraft(captureId: string): AppThunk {
+  return (dispatch, getState) => {
+    const capture = selectCapture(getState(), captureId);
+    if (!capture) return;
+    dispatch(draftAppended({ text: capture.rawText, source: capture.source }));
+    dispatch(discardCapture(captureId));
+  };
+}
