@@ -16,6 +16,7 @@ import { CaptureNotice } from '../../components/captures/CaptureNotice';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { LinkSuggestion } from '../../components/sync/LinkSuggestion';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -70,6 +71,7 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
           <>
             <TranscriptionNotice />
             <CaptureNotice />
+            <LinkSuggestion />
           </>
         )}
       </ScrollView>

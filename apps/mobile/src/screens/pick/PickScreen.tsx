@@ -9,6 +9,7 @@ import { NoCandidates } from './NoCandidates';
 import { PickInputsForm } from './PickInputsForm';
 import { PickResultView } from './PickResultView';
 import { usePickMoment } from './usePickMoment';
+import { CaptureNotice } from '../../components/captures/CaptureNotice';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
@@ -30,6 +31,7 @@ export function PickScreen({ navigation }: TabScreenProps<'Pick'>): ReactElement
   if (!winner && !ranking.exclusions.some(({ item }) => isPickableKind(item))) {
     return (
       <Screen header={header}>
+        <CaptureNotice />
         <NoCandidates exclusions={ranking.exclusions} />
       </Screen>
     );
@@ -53,6 +55,7 @@ export function PickScreen({ navigation }: TabScreenProps<'Pick'>): ReactElement
           </>
         }
       >
+        <CaptureNotice />
         <PickInputsForm
           inputs={inputs}
           reading={moment.reading}

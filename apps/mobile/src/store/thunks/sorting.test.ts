@@ -1,0 +1,91 @@
+import { discardCapture } from './captures';
+import { captureDraft, retrySort, sortNewCapture } from './sorting';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { buildCapture, buildProposal, buildSortResult } from '../../../testing/builders';
+import { stubSorter } from '../../../testing/stubSorter';
+import { createTestStore } from '../../../testing/createTestStore';
+import { ApiError } from '../../services/apiErrors';
+import { selectCaptureEntries } from '../selectors/captures';
+import { draftTyped } from '../slices/draftSlice';
+
+const getStatuses = (store) => selectCaptureEntries(store.getState()).map(({ status }) => status);
+
+async function sortDraft(sortCapture) {
+  const { store, services } = await createTestStore();
+  services.api.sortCapture = sortCapture;
+  store.dispatch(draftTyped('  water the plants\n'));
+  const { id } = store.dispatch(captureDraft());
+  await store.dispatch(sortNewCapture(id));
+  return { store, id };
+}
+
+test('sends the capture with its time, timezone, locale and gap', async () => {
+  const sortCapture = jest.fn().mockResolvedValue({ items: [] });
+
+  const { id } = await sortDraft(sortCapture);
+
+  expect(sortCapture).toHaveBeenCalledWith({
+    captureId: id,
+    text: 'water the plants',
+    capturedAt: new Date().toISOString(),
+    timezone: 'UTC',
+    locale: 'en-GB',
+    usualGapMinutes: 15,
+  });
+});
+
+test.each([
+  ['unreachable', 'waiting'],
+  ['service_unavailable', 'waiting'],
+  ['sorting_failed', 'failed'],
+  ['rate_limited', 'failed'],
+] as const)('after the error %s the capture is %s', async (code, expectedStatus) => {
+  const { store } = await sortDraft(jest.fn().mockRejectedValue(new ApiError(code)));
+
+  expect(getStatuses(store)).toEqual([expectedStatus]);
+});
+
+test('a retry sends the same capture id', async () => {
+  const sortCapture = jest.fn().mockRejectedValue(new ApiError('sorting_failed'));
+  const { store, id } = await sortDraft(sortCapture);
+
+  await store.dispatch(retrySort(id));
+
+  expect(sortCapture.mock.calls.map(([request]) => request.captureId)).toEqual([id, id]);
+});
+
+test('ignores the result of a capture that was discarded during the request', async () => {
+  const capture = buildCapture({ state: 'failed' });
+  const { store, services } = await createTestStore({ records: { captures: [capture] } });
+  services.api.sortCapture = async () => {
+    store.dispatch(discardCapture(capture.id));
+    return { items: [buildProposal()] };
+  };
+
+  await store.dispatch(retrySort(capture.id));
+
+  expect(store.getState().records.sortResults.size).toBe(0);
+});
+
+test('sends a capture again at launch when its request was interrupted', async () => {
+  const services = createFakeServices();
+  stubSorter(services, [buildProposal()]);
+  const captures = [buildCapture({ state: 'sorting' })];
+
+  const { store } = await createTestStore({ services, records: { captures } });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getStatuses(store)).toEqual(['ready']);
+});
+
+test('does not send a capture at launch when its result is there', async () => {
+  const services = createFakeServices();
+  const sortCapture = stubSorter(services, []);
+  const capture = buildCapture({ state: 'sorting' });
+  const sortResults = [buildSortResult(capture, [buildProposal()])];
+
+  await createTestStore({ services, records: { captures: [capture], sortResults } });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sortCapture).not.toHaveBeenCalled();
+});
