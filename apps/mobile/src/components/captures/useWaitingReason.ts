@@ -1,6 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
-import { startOfMonth } from 'date-fns/startOfMonth';
-
+import { getLimitResetDate } from '../../domain/usage';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
@@ -16,8 +14,7 @@ export function useWaitingReason(): string {
   );
   const syncStatus = useAppSelector(selectSyncStatus);
   if (isOverLimit) {
-    const nextMonthStart = startOfMonth(addMonths(now, 1));
-    return `Your free sorts come back on ${formats.formatDayAndMonth(nextMonthStart)}`;
+    return `Your free sorts come back on ${formats.formatDayAndMonth(getLimitResetDate(now))}`;
   }
   if (syncStatus === 'offline') return 'It sorts itself when you’re back online';
   if (syncStatus === 'failed') return 'It sorts itself once we can reach Meantime';

@@ -8,6 +8,7 @@ import { TodayList } from './TodayList';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { NoticeCard } from '../../components/common/NoticeCard';
+import { CaptureNotice } from '../../components/captures/CaptureNotice';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import { formatCount } from '../../domain/wording';
@@ -36,6 +37,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
   );
   const notices = (
     <>
+      <CaptureNotice />
       <ReminderPermissionNotice />
     </>
   );
