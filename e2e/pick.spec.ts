@@ -22,7 +22,9 @@ async function openPickWith(page: Page, tasks, places = []) {
   return account;
 }
 
-test('acceptance 4: the low-energy task is shown for 15 minutes and low energy', async ({ page }) => {
+test('acceptance 4: the low-energy task is shown for 15 minutes and low energy', async ({
+  page,
+}) => {
   await openPickWith(page, [
     buildTask('Write the report', 10, { priority: 1, energy: 'high' }),
     buildTask('Pay the bill', 10, { priority: 1, energy: 'low' }),
@@ -35,7 +37,9 @@ test('acceptance 4: the low-energy task is shown for 15 minutes and low energy',
   await expect(page.getByText('The one that fits')).toBeVisible();
 });
 
-test('acceptance 5: an overdue priority-3 task beats an undated priority-2 task', async ({ page }) => {
+test('acceptance 5: an overdue priority-3 task beats an undated priority-2 task', async ({
+  page,
+}) => {
   const deadline = new Date(Date.now() - 3_600_000).toISOString();
   await openPickWith(page, [
     buildTask('Book the dentist', 10, { priority: 2 }),
@@ -78,7 +82,10 @@ test('acceptance 7: a Home item is excluded when location is denied', async ({ p
   await expect(page.getByText('The one that fits')).toBeVisible();
 });
 
-test('Pick works offline, and its events reach the server afterwards', async ({ page, context }) => {
+test('Pick works offline, and its events reach the server afterwards', async ({
+  page,
+  context,
+}) => {
   const account = await openPickWith(page, [buildTask('Pay the bill', 10)]);
   await context.setOffline(true);
 
@@ -108,7 +115,11 @@ test.describe('with location allowed', () => {
   });
 
   test('an item of the detected place is picked', async ({ page }) => {
-    await openPickWith(page, [buildTask('Unload the dishwasher', 10, { placeId: home.id })], [home]);
+    await openPickWith(
+      page,
+      [buildTask('Unload the dishwasher', 10, { placeId: home.id })],
+      [home],
+    );
     await expect(page.getByText('Looks like you’re at Home')).toBeVisible();
 
     await pressButton(page, 'Pick for me');
