@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { toDayKey } from '../src/domain/calendar';
 import type {
   Capture,
   Category,
+  DailyPlan,
   Item,
   NextStep,
   PickEvent,
   Place,
+  PlanEntry,
   Proposal,
   SortResult,
 } from '../src/domain/records';
@@ -106,6 +109,25 @@ export function buildPickEvent(overrides: Partial<PickEvent> = {}): PickEvent {
     placeId: null,
     outcome: 'shown',
     at: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+export function buildPlanEntry(
+  item: Pick<Item, 'id'>,
+  overrides: Partial<PlanEntry> = {},
+): PlanEntry {
+  return { itemId: item.id, stepId: null, startTime: '11:00', minutes: 10, ...overrides };
+}
+
+export function buildDailyPlan(overrides: Partial<DailyPlan> = {}): DailyPlan {
+  return {
+    ...buildBase(),
+    date: toDayKey(new Date()),
+    entries: [],
+    regenCount: 0,
+    regenerationsLeft: 3,
+    isDayNearlyOver: false,
     ...overrides,
   };
 }

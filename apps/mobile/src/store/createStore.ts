@@ -15,6 +15,7 @@ export function createStore(services: Services): AppStore {
     ...services,
     stateWriter: new StateWriter(services),
     syncQueue: new TaskQueue(),
+    planQueue: new TaskQueue(),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkContext>({
     extra: context,

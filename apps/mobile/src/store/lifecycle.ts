@@ -14,6 +14,9 @@ export const connectionLost = createAction('lifecycle/connectionLost');
 /** The server has something to pull. */
 export const changeNoticed = createAction('lifecycle/changeNoticed');
 
+/** The morning plan time has passed while the app was running. */
+export const morningTimeReached = createAction('lifecycle/morningTimeReached');
+
 /** The last page of a pull, even an empty one, has been merged. */
 export const pullFinished = createAction('lifecycle/pullFinished');
 

@@ -6,6 +6,7 @@ import { deviceSlice } from './slices/deviceSlice';
 import { notificationsSlice } from './slices/notificationsSlice';
 import { draftSlice } from './slices/draftSlice';
 import { pickSlice } from './slices/pickSlice';
+import { planSlice } from './slices/planSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { recordsReducer } from './slices/recordsSlice';
 import { sessionSlice } from './slices/sessionSlice';
@@ -21,6 +22,7 @@ const slicesReducer = combineReducers({
   pick: pickSlice.reducer,
   timer: timerSlice.reducer,
   draft: draftSlice.reducer,
+  plan: planSlice.reducer,
   preferences: preferencesSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,

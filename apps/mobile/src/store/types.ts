@@ -15,6 +15,8 @@ export interface ThunkContext extends Services {
   stateWriter: StateWriter;
   /** Syncs and changes of account run here, one at a time. */
   syncQueue: TaskQueue;
+  /** Requests for the day's first plan run here, one at a time. */
+  planQueue: TaskQueue;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

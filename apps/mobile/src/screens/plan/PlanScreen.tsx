@@ -1,8 +1,32 @@
 import type { ReactElement } from 'react';
 
+import { MissingPlan } from './MissingPlan';
+import { PlanSkeleton } from './PlanSkeleton';
+import { PlanTimeline } from './PlanTimeline';
+import { UpgradeCard } from './UpgradeCard';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { useDateFormats } from '../../hooks/useDateFormats';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectPlanPhase, selectTodaysPlan } from '../../store/selectors/plan';
 
 export function PlanScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Plan" subtitle="" />}>{null}</Screen>;
+  const now = useNow();
+  const formats = useDateFormats();
+  const phase = useAppSelector((state) => selectPlanPhase(state, now));
+  const plan = useAppSelector((state) => selectTodaysPlan(state, now));
+
+  function renderContent(): ReactElement | undefined {
+    if (phase === 'needsPro') return <UpgradeCard now={now} />;
+    if (phase === 'generating') return <PlanSkeleton />;
+    if (phase === 'ready') return plan && <PlanTimeline plan={plan} now={now} />;
+    return <MissingPlan phase={phase} now={now} />;
+  }
+
+  return (
+    <Screen header={<TabHeader title="Plan" subtitle={formats.formatLongDate(now)} />}>
+      {renderContent()}
+    </Screen>
+  );
 }

@@ -6,6 +6,7 @@ import {
   changeNoticed,
   connectionLost,
   connectionRestored,
+  morningTimeReached,
   storeLoaded,
 } from '../lifecycle';
 import { selectHasSession } from '../selectors/sync';
@@ -31,6 +32,7 @@ const isSyncTrigger = isAnyOf(
   appBackgrounded,
   connectionRestored,
   connectionLost,
+  morningTimeReached,
 );
 
 /** Syncs after each trigger, and retries with backoff until a sync succeeds. */

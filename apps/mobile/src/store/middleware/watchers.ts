@@ -2,6 +2,7 @@ import { watchCaptures } from './watchCaptures';
 import { watchChangeNotices } from './watchChangeNotices';
 import { watchCredentials } from './watchCredentials';
 import { watchDevice } from './watchDevice';
+import { watchMorningPlan } from './watchMorningPlan';
 import { watchPersistence } from './watchPersistence';
 import { watchRecordings } from './watchRecordings';
 import { watchSync } from './watchSync';
@@ -18,4 +19,5 @@ export const WATCHERS: ((startListening: AppStartListening) => void)[] = [
   watchReminders,
   watchCaptures,
   watchRecordings,
+  watchMorningPlan,
 ];
