@@ -8,7 +8,7 @@ from meantime.fields import MAX_PROPOSAL_COUNT, ItemKind
 from meantime.sorting.classification import Classification, ItemText, get_item_classifier
 from meantime.sorting.cleaning import clean_text
 from meantime.sorting.contract import SortedItem, SortInput, StepsInput, SuggestedStep
-from meantime.sorting.dates import find_date_phrases
+from meantime.sorting.dates import Schedule, find_date_phrases
 from meantime.sorting.description import Description, describe_thought
 from meantime.sorting.language.tokens import Span
 from meantime.sorting.normalization import PARENT_KINDS, DraftItem, normalize_items
@@ -79,7 +79,10 @@ def _build_draft(
     kind: ItemKind,
     parent_index: int | None,
 ) -> DraftItem:
-    schedule = description.schedule
+    # The "Sundays" of "maybe a class on Sundays" describes the idea, and nothing is due.
+    schedule = (
+        Schedule() if kind == "idea" and description.is_date_in_title else description.schedule
+    )
     is_available_now = description.is_date_from_context and not classification.is_fixed_to_day
     return DraftItem(
         title=description.title,

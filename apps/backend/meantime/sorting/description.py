@@ -17,8 +17,8 @@ from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting import Thought
 from meantime.sorting.splitting.cues import DATE_CORRECTION_WORDS
 from meantime.sorting.splitting.fragments import is_noun_phrase
-from meantime.sorting.splitting.grouping import is_vague_action
 from meantime.sorting.splitting.headings import is_label
+from meantime.sorting.splitting.links import is_vague_action
 from meantime.sorting.splitting.thought import Clause, Role
 from meantime.sorting.titles import Title, build_title, convert_to_sentence_case, remove_fillers
 
@@ -33,6 +33,7 @@ class Description:
     schedule: Schedule
     is_date_from_context: bool
     """True when the date is that of an event which the item prepares for."""
+    is_date_in_title: bool
     stated_minutes: int | None
 
 
@@ -63,6 +64,7 @@ def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Des
         notes=_write_notes(thought, title, now, locale),
         schedule=schedule,
         is_date_from_context=dating_clause is not None and dated_clause.schedule.deadline is None,
+        is_date_in_title=DATE in thought.clause.words and dated_clause.text == thought.clause.text,
         stated_minutes=timed_clause.minutes or next(filter(None, context_minutes), None),
     )
 

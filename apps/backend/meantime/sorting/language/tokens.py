@@ -37,6 +37,7 @@ LEXEME = re.compile(
     """,
     re.VERBOSE,
 )
+DATE_VERB = re.compile(r"(?:(?:is|are|was|were|due|deadline|expires|closes) )+", re.IGNORECASE)
 MARK_NAMES = {
     **dict.fromkeys(".!?。", "stop"),
     **dict.fromkeys(";|•·", "semicolon"),
@@ -115,7 +116,10 @@ def _is_title_case(text: str) -> bool:
 
 def _scan_line(text: str, date_spans: Sequence[Span]) -> Iterator[Token]:
     position = 0
-    for start, end in date_spans:
+    for phrase_start, end in date_spans:
+        # The verb in "rent is due on Friday" shows the clause's shape, so it stays a word.
+        verb = DATE_VERB.match(text, phrase_start, end)
+        start = verb.end() if verb else phrase_start
         yield from _scan_range(text, position, start)
         yield Token(DATE, DATE, start, end)
         position = end

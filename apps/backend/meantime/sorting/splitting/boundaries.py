@@ -9,9 +9,10 @@ from meantime.sorting.splitting.boundary_features import (
     ClauseState,
     extract_boundary_features,
     get_joined_token,
+    name_verb_pair,
 )
 from meantime.sorting.splitting.cues import RETRACTION_PHRASES
-from meantime.sorting.splitting.examples import ExampleCapture
+from meantime.sorting.splitting.examples import ExampleCapture, StockPhrases
 from meantime.sorting.splitting.linear_model import LinearModel
 
 INCOMPLETE_CLASSES = frozenset({"article", "possessive", "of", "or", INTENT, MODAL, "first_person"})
@@ -22,10 +23,12 @@ RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
 POSSESSED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 1.0
+NEW_ACTION_PRIOR_LOGIT = 1.5
 
 
 class BoundaryModel:
-    def __init__(self, captures: Iterable[ExampleCapture]) -> None:
+    def __init__(self, captures: Iterable[ExampleCapture], stock_phrases: StockPhrases) -> None:
+        self._stock_phrases = stock_phrases
         samples: list[list[str]] = []
         labels: list[int] = []
         for capture in captures:
@@ -52,17 +55,37 @@ class BoundaryModel:
         state = ClauseState()
         retraction_indexes = _find_retraction_indexes(tokens)
         for index, token in enumerate(tokens):
-            is_boundary = index in retraction_indexes
+            is_boundary = index in retraction_indexes or (
+                token.word in (INTENT, MODAL)
+                and len(clauses[-1]) > 1
+                and clauses[-1] in self._stock_phrases
+            )
             if not is_boundary and _can_start_clause(tokens, index, state):
                 features = extract_boundary_features(tokens, index, state)
                 min_logit = min_marked_logit if token.separator else min_unmarked_logit
-                is_boundary = self._model.compute_scores(features)[0] > min_logit
+                logit = self._model.compute_scores(features)[0]
+                is_boundary = logit + _get_prior_logit(tokens, index, state) > min_logit
             if is_boundary:
                 clauses.append([])
                 state = ClauseState()
             clauses[-1].append(token)
             state.add_token(token)
         return clauses
+
+
+def _get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> float:
+    """Favour a verb with its object after a complete action: "ring the vet | pay the rent".
+
+    The examples hold far more exceptions to this pattern than captures do.
+    """
+    follows_action = (
+        state.head_class in VERB_CLASSES and tokens[index - 1].word_class in NOUN_CLASSES
+    )
+    has_object = get_joined_token(tokens, index + 1).word_class in ("article", "possessive")
+    is_independent = (
+        not tokens[index].separator and name_verb_pair(state, tokens[index]) == "separate"
+    )
+    return NEW_ACTION_PRIOR_LOGIT if follows_action and has_object and is_independent else 0.0
 
 
 def _find_retraction_indexes(tokens: Sequence[Token]) -> set[int]:

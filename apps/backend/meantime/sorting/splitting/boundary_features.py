@@ -69,12 +69,10 @@ class ClauseState:
             self.awaits_subclause = False
         if token.word_class in VERB_CLASSES and self.words_after_head > 1:
             self.awaits_subclause = False
-        is_embedded_question = token.word_class == "question" and self.length > 1
-        if (
-            token.word_class == "subordinator"
-            or is_embedded_question
-            or token.word in REPORTING_VERBS
-        ):
+        opens_subclause = self.length > 1 and (
+            token.word_class == "question" or (token.word == "that" and self.words_after_head != 1)
+        )
+        if token.word_class == "subordinator" or opens_subclause or token.word in REPORTING_VERBS:
             self.awaits_subclause = True
         self.has_date |= token.word == DATE
         self.has_comma |= self.length > 1 and "comma" in token.separator
@@ -93,7 +91,7 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
     progress = f"{_generalize(state.head_class)} {min(state.words_after_head, 3)}"
     predicate = f"{state.has_predicate} {state.awaits_subclause}"
     refers_back = second.word in BACK_REFERENCES or third.word in BACK_REFERENCES
-    verb_pair = _name_verb_pair(state, first)
+    verb_pair = name_verb_pair(state, first)
     second_group = _generalize(second.word_class)
     object_shape = f"{second_group} {refers_back} {state.words_after_head > 0}"
     goods = f"{state.has_goods} {is_goods_word(first.word) or is_goods_word(second.word)}"
@@ -172,7 +170,7 @@ def _name_separator(separator: frozenset[str]) -> str:
     return next((name for name in SEPARATOR_PRECEDENCE if name in separator), "+".join(separator))
 
 
-def _name_verb_pair(state: ClauseState, first: Token) -> str:
+def name_verb_pair(state: ClauseState, first: Token) -> str:
     """Name how a verb at `first` may depend on the clause so far, as in "call ... and ask"."""
     if first.word_class not in VERB_CLASSES:
         return "none"

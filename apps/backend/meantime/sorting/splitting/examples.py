@@ -48,6 +48,16 @@ class ExampleCapture:
     """Indexes of the tokens that start a clause."""
 
 
+class StockPhrases:
+    """The chatter examples, for recognizing one word for word."""
+
+    def __init__(self, clauses: Sequence[ExampleClause]) -> None:
+        self._texts = {clause.text.lower() for clause in clauses if clause.role is Role.CHATTER}
+
+    def __contains__(self, tokens: Sequence[Token]) -> bool:
+        return " ".join(token.word for token in tokens) in self._texts
+
+
 def load_example_clauses() -> list[ExampleClause]:
     return [
         ExampleClause(text, role, is_action=file_name == "actions.txt")

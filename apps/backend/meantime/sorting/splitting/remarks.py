@@ -57,7 +57,7 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
     if clause.role is Role.CHATTER:
         has_feeling = any(token.word_class == "feeling" for token in clause.tokens)
         return clause.tokens[0].word_class == "first_person" and not has_feeling
-    is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or " due " in clause.text
+    is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or "due" in clause.words
     return is_list_row and is_statement and previous.tokens[0].word_class in VERB_CLASSES
 
 

@@ -14,12 +14,13 @@ from meantime.sorting.language.tokens import (
     Token,
     is_english,
 )
-from meantime.sorting.language.topics import get_noun_stems
+from meantime.sorting.language.topics import get_noun_stems, get_topics
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.cues import COMPLETION_WORDS, RETRACTION_WORDS
 from meantime.sorting.splitting.examples import (
     RANDOM_SEED,
     ExampleClause,
+    StockPhrases,
     tokenize_example,
     vary_clause,
 )
@@ -44,11 +45,11 @@ class RoleModel:
         samples = [_extract_features(tokens) for tokens, _ in examples if tokens]
         labels = [ROLES.index(role) for tokens, role in examples if tokens]
         self._model = LinearModel(samples, labels, INVERSE_REGULARIZATION)
-        self._chatter_texts = {c.text.lower() for c in clauses if c.role is Role.CHATTER}
+        self._stock_phrases = StockPhrases(clauses)
 
     def classify_clause(self, tokens: Sequence[Token], item_bias: float = 0) -> Role:
         """Return the likeliest role, after adding `item_bias` to the logit of `Role.ITEM`."""
-        if " ".join(token.word for token in tokens) in self._chatter_texts:
+        if tokens in self._stock_phrases:
             return Role.CHATTER
         scores = self._model.compute_scores(_extract_features(tokens))
         scores[ROLES.index(Role.ITEM)] += item_bias
@@ -64,7 +65,10 @@ class RoleModel:
         if not _is_understood(tokens):
             return Role.ITEM
         is_doubtful = best_score - second_score < MIN_DISCARD_MARGIN and get_noun_stems(tokens)
-        return Role.BACKGROUND if is_doubtful or len(tokens) > MAX_DISCARDED_TOKEN_COUNT else role
+        has_substance = len(tokens) > MAX_DISCARDED_TOKEN_COUNT or (
+            role is Role.CHATTER and get_topics(tokens)
+        )
+        return Role.BACKGROUND if is_doubtful or has_substance else role
 
 
 def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:

@@ -1,0 +1,149 @@
+"""Decides whether two neighbouring clauses are about the same item."""
+
+from collections.abc import Sequence
+
+from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
+from meantime.sorting.language.topics import get_noun_stems, get_topics
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.splitting.cues import REMEDY_OBJECTS, REMEDY_VERBS, VAGUE_ACTION_WORDS
+from meantime.sorting.splitting.thought import Clause, Role, Thought
+
+BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", "those", "they"})
+NEW_SUBJECT_SEPARATORS = frozenset({"also", "oh"})
+UNSPECIFIC_CLASSES = frozenset({INTENT, MODAL, DATE, "adverb"})
+OBJECT_CLASSES = NOUN_CLASSES | {"gerund", "genitive", "@link", "@quotation"}
+
+
+def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None) -> bool:
+    """Return whether `clause` says what to do about `thought`, which so far has no action."""
+    statement = thought.clause
+    if _changes_subject(clause) or (statement.role is Role.ITEM and _has_action(statement)):
+        return False
+    if clause.role is not Role.ITEM:
+        return _admits_delay(clause) and DATE in statement.words
+    if "so" in clause.separator or is_vague_action(clause) or _refers_back(clause):
+        return True
+    if statement.role is Role.FINISHED:
+        return clause.tokens[0].word_class == "subject" or _is_bare_remedy(clause)
+    completes_sentence = _has_action(clause) and _is_whole_sentence(thought, clause, next_clause)
+    if statement.role is not Role.ITEM:
+        return (
+            completes_sentence
+            or "dash" in clause.separator
+            or _is_bare_remedy(clause)
+            or _shares_subject(clause.tokens, thought.tokens)
+        )
+    repeats_thing = get_noun_stems(thought.tokens) == get_noun_stems(clause.tokens) != set()
+    is_pointed_to = "dash" in clause.separator and DATE not in statement.words
+    needs_object = completes_sentence and not _get_objects(clause)
+    return _has_action(clause) and (repeats_thing or is_pointed_to or needs_object)
+
+
+def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | None) -> bool:
+    """Return whether `clause` only adds to `thought`."""
+    if clause.role is Role.DETAIL:
+        return True
+    if Role.FINISHED in (clause.role, thought.clause.role) or _changes_subject(clause):
+        return False
+    if clause.role is Role.ITEM:
+        lacks_subject = clause.words[0] in ("need", "needs") and not get_noun_stems(clause.tokens)
+        is_dependent = _refers_back(clause) or ("dash" in clause.separator and _has_action(clause))
+        return (
+            is_vague_action(clause)
+            or (lacks_subject and "and" in clause.separator)
+            or (is_dependent and not _get_objects(clause))
+        )
+    if clause.tokens[0].word_class in ("subject", "subject_verb", "subordinator"):
+        return True
+    if next_clause and next_clause.role is Role.ITEM and "so" in next_clause.separator:
+        return False
+    if "and" in clause.separator and thought.clause.role is Role.ITEM:
+        return bool(get_noun_stems(clause.tokens) & get_noun_stems(thought.tokens))
+    return (
+        not clause.separator.isdisjoint(("dash", "but"))
+        or clause.words[0] in ("it", "her", "his", "their")
+        or _shares_subject(clause.tokens, thought.tokens)
+    )
+
+
+def is_vague_action(clause: Clause) -> bool:
+    """Return whether `clause` is like "I really need to get that done by Friday"."""
+    specific_words = [token.word for token in _get_specific_tokens(clause)]
+    has_lead_in = clause.tokens[0].word in (INTENT, MODAL)
+    return VAGUE_ACTION_WORDS.issuperset(specific_words) and (
+        has_lead_in or not BACK_REFERENCES.isdisjoint(specific_words)
+    )
+
+
+def _changes_subject(clause: Clause) -> bool:
+    return not clause.separator.isdisjoint(NEW_SUBJECT_SEPARATORS)
+
+
+def _admits_delay(clause: Clause) -> bool:
+    """Return whether `clause` is like "and I still haven't picked a plan"."""
+    return (
+        clause.role is Role.SITUATION
+        and "haven't" in clause.words
+        and "stop" not in clause.separator
+    )
+
+
+def _is_whole_sentence(thought: Thought, clause: Clause, next_clause: Clause | None) -> bool:
+    """Return whether the sentence is just `thought`, a comma and `clause`."""
+    opening = thought.clause.separator
+    ends_sentence = next_clause is None or "stop" in next_clause.separator
+    starts_sentence = "stop" in opening or thought.clause.offset == 0
+    return starts_sentence and clause.separator == {"comma"} and ends_sentence
+
+
+def _get_specific_tokens(clause: Clause) -> list[Token]:
+    return [token for token in clause.tokens if token.word_class not in UNSPECIFIC_CLASSES]
+
+
+def _get_predicate(clause: Clause) -> list[Token]:
+    """Return the tokens from the clause's verb on: those after its lead-in, if it has one."""
+    lead_in_indexes = [index for index, word in enumerate(clause.words) if word == INTENT]
+    start_index = lead_in_indexes[0] if lead_in_indexes else 0
+    tokens = [t for t in clause.tokens[start_index:] if t.word_class not in UNSPECIFIC_CLASSES]
+    return tokens or clause.tokens
+
+
+def _has_action(clause: Clause) -> bool:
+    head = _get_predicate(clause)[0]
+    return head.word_class in VERB_CLASSES or head.word == "have" or "need" in clause.words[:2]
+
+
+def _get_objects(clause: Clause) -> list[str]:
+    predicate = _get_predicate(clause)
+    tokens = predicate[1:] if predicate[0].word_class in VERB_CLASSES else predicate
+    return [token.word for token in tokens if token.word_class in OBJECT_CLASSES]
+
+
+def _refers_back(clause: Clause) -> bool:
+    """Return whether a pronoun occurs in `clause` before any noun that it could stand for."""
+    tokens = _get_predicate(clause)
+    for index, token in enumerate(tokens[1:], start=1):
+        if token.word in BACK_REFERENCES:
+            following_classes = {later.word_class for later in tokens[index + 1 : index + 2]}
+            precedes_noun = following_classes & (OBJECT_CLASSES | {"adjective", "feeling"})
+            return not (token.word in ("that", "those", "one") and precedes_noun)
+        if token.word_class in OBJECT_CLASSES or token.word_class == "subordinator":
+            return False
+    return False
+
+
+def _is_bare_remedy(clause: Clause) -> bool:
+    """Return whether `clause` is like "need to renew", "buy more" or "get someone out"."""
+    verb = _get_predicate(clause)[0].word
+    if verb not in REMEDY_VERBS and verb != "need":
+        return False
+    asks_for_help = not {"someone", "somebody"}.isdisjoint(clause.words)
+    has_quality = any(token.word_class in ("adjective", "feeling") for token in clause.tokens[-1:])
+    return asks_for_help or (REMEDY_OBJECTS.issuperset(_get_objects(clause)) and not has_quality)
+
+
+def _shares_subject(tokens: Sequence[Token], other_tokens: Sequence[Token]) -> bool:
+    return bool(
+        get_noun_stems(tokens) & get_noun_stems(other_tokens)
+        or get_topics(tokens) & get_topics(other_tokens)
+    )
