@@ -14,7 +14,14 @@ export async function connectToServer(context: BrowserContext): Promise<void> {
 }
 
 /** Playwright's `test`, connected to this run's servers. An uncaught page error fails the test. */
-export const test = baseTest.extend({
+export const test = baseTest.extend<{ otherDevice: Page }>({
+  /** A page that shares no storage with `page`. */
+  otherDevice: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await connectToServer(context);
+    await provide(await context.newPage());
+    await context.close();
+  },
   context: async ({ context }, provide) => {
     const pageErrors: string[] = [];
     context.on('weberror', (webError) => pageErrors.push(webError.error().message));

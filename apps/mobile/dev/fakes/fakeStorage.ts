@@ -16,17 +16,16 @@ export class FakeRecordStorage implements RecordStorage {
   private usedBytes = 0;
 
   async readEntries(keyPrefix: string): Promise<StorageEntry[]> {
-    const entries = [...this.values].filter(([key]) => key.startsWith(keyPrefix));
-    if (entries.some(([key, value]) => countBytes(key, value) > MAX_VALUE_BYTES)) {
-      throw new Error('Row too big to fit into CursorWindow');
-    }
-    return entries;
+    return [...this.values].filter(([key]) => key.startsWith(keyPrefix));
   }
 
   async writeEntries(entries: StorageEntry[], removedKeys: string[]): Promise<void> {
     let usedBytes = this.usedBytes;
     for (const [key, value] of entries) {
-      usedBytes += countBytes(key, value) - countBytes(key, this.values.get(key));
+      const byteCount = countBytes(key, value);
+      // Android stores such a value, and then cannot read it.
+      if (byteCount > MAX_VALUE_BYTES) throw new Error(`The value of ${key} is over 2 MB.`);
+      usedBytes += byteCount - countBytes(key, this.values.get(key));
     }
     for (const key of removedKeys) usedBytes -= countBytes(key, this.values.get(key));
     if (usedBytes > this.capacityBytes) throw new Error('database or disk is full');

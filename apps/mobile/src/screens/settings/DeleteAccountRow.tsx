@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Row } from '../../components/common/Row';
 import { useFeedback } from '../../components/feedback/feedbackContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { getErrorMessage } from '../../services/apiErrors';
+import { getErrorCode, getErrorMessage } from '../../services/apiErrors';
 import { deleteAccount } from '../../store/thunks/session';
 
 const WARNING =
@@ -23,6 +23,8 @@ export function DeleteAccountRow(): ReactElement {
     try {
       await dispatch(deleteAccount());
     } catch (error) {
+      // An earlier attempt got through, and the 401 erases this device.
+      if (getErrorCode(error) === 'account_deleted') return;
       setIsDeleting(false);
       const choice = await showDialog({
         icon: CloudAlert,

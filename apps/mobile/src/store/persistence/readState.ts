@@ -1,79 +1,11 @@
-import {
-  DEVICE_PREFIX,
-  getOwnerPrefix,
-  getSliceKey,
-  SLICE_NAMES,
-  type StoredRecord,
-} from './layout';
+import { DEVICE_PREFIX, getOwnerPrefix, getSliceKey, SLICE_NAMES } from './layout';
 import { migrateStorage } from './migrations';
-import { type Collection, COLLECTIONS, type EditableCollection } from '../../domain/records';
-import { isNewer } from '../../domain/timestamps';
+import { parseJson, parseRecords } from './parseRecords';
 import type { RecordStorage, StorageEntry } from '../../services/recordStorage';
 import type { Services } from '../../services/services';
 import type { Credentials } from '../../services/tokenStorage';
-import { buildRecordsState, type OutboxEntry, type RecordsState } from '../slices/recordsSlice';
 import type { SessionState } from '../slices/sessionSlice';
-import { groupByCollection } from '../sync/batches';
 import type { RootState } from '../types';
-
-interface RecordVersion extends StoredRecord {
-  key: string;
-  collection: Collection;
-}
-
-interface ParsedRecords {
-  records: RecordsState;
-  /** Unpushed versions that a newer version has replaced, and values that cannot be parsed. */
-  obsoleteKeys: string[];
-  isComplete: boolean;
-}
-
-function parseJson<Value>(json: string | undefined): Partial<Value> | null {
-  try {
-    return JSON.parse(json ?? 'null') as Partial<Value> | null;
-  } catch {
-    return null;
-  }
-}
-
-/** In a tie the server's version wins. */
-function isPreferred(first: StoredRecord, second: StoredRecord): boolean {
-  if (first.earlierStamps === undefined) return !isNewer(second.record, first.record);
-  return isNewer(first.record, second.record);
-}
-
-function parseRecords(entries: StorageEntry[]): ParsedRecords {
-  const versionById = new Map<string, RecordVersion>();
-  const obsoleteKeys: string[] = [];
-  let isComplete = true;
-  for (const [key, json] of entries) {
-    const collection = key.split('/', 2)[1] as Collection;
-    if (!COLLECTIONS.includes(collection)) continue;
-    const { record, earlierStamps } = parseJson<StoredRecord>(json) ?? {};
-    if (!record) {
-      obsoleteKeys.push(key);
-      isComplete = false;
-      continue;
-    }
-    // A sort result shares its id with its capture.
-    const id = collection + record.id;
-    const version = { key, collection, record, earlierStamps };
-    const other = versionById.get(id);
-    const [winner, loser] =
-      other && isPreferred(other, version) ? [other, version] : [version, other];
-    versionById.set(id, winner);
-    if (loser?.earlierStamps !== undefined) obsoleteKeys.push(loser.key);
-  }
-
-  const outbox = new Map<string, OutboxEntry>();
-  for (const { collection, record, earlierStamps } of versionById.values()) {
-    if (earlierStamps === undefined) continue;
-    const editedCollection = collection as EditableCollection;
-    outbox.set(record.id, { collection: editedCollection, earlierStamps, isRejected: false });
-  }
-  const records = buildRecordsState(groupByCollection(versionById.values()), outbox);
-  return { records, obsoleteKeys, isComplete };
-}
 
 function restoreSession(
   stored: Partial<SessionState> | null,

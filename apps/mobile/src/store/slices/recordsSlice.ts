@@ -152,11 +152,8 @@ export function getOutboxEntry(
   return entry?.collection === collection ? entry : undefined;
 }
 
-export function buildRecordsState(
-  batch: RecordBatch,
-  outbox: RecordMap<OutboxEntry>,
-): RecordsState {
-  return { ...putRecords(initialState, batch), outbox };
+export function buildRecordsState(state: Omit<RecordsState, 'stepsByItemId'>): RecordsState {
+  return { ...state, stepsByItemId: indexSteps(new Map(), [...state.steps.values()]) };
 }
 
 export function recordsReducer(state = initialState, action: UnknownAction): RecordsState {

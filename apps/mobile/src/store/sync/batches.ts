@@ -1,9 +1,4 @@
-import type {
-  Collection,
-  EditableCollection,
-  RecordBatch,
-  RecordTypes,
-} from '../../domain/records';
+import type { EditableCollection, RecordTypes } from '../../domain/records';
 import type { UnpushedRecord } from '../selectors/sync';
 
 const MAX_PUSH_RECORD_COUNT = 1_000;
@@ -20,14 +15,11 @@ const PUSH_ORDER: readonly EditableCollection[] = [
   'pickEvents',
 ];
 
-export interface CollectedRecord {
-  collection: Collection;
-  record: RecordTypes[Collection];
-}
+type EditableBatch = { [Name in EditableCollection]?: RecordTypes[Name][] };
 
-export type MutableBatch = { [Name in keyof RecordBatch]?: RecordTypes[Name][] };
-
-export function groupByCollection(records: Iterable<CollectedRecord>): MutableBatch {
+export function groupByCollection(
+  records: readonly Pick<UnpushedRecord, 'collection' | 'record'>[],
+): EditableBatch {
   const batch: Record<string, object[]> = {};
   for (const { collection, record } of records) (batch[collection] ??= []).push(record);
   return batch;
