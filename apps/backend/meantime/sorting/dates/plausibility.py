@@ -217,9 +217,11 @@ def _is_introduced_amount(candidate: Candidate) -> bool:
 
 
 def _is_ordinary_word(candidate: Candidate) -> bool:
-    """Recognize "sun cream", "the SAT", "I may 2" and "these 2 may help"."""
+    """Recognize "sun cream", "the SAT", "first thing is", "I may 2" and "these 2 may help"."""
     tokens = candidate.own_tokens
     last_word = tokens[-1].text.lower()
+    if last_word == "thing" and len(tokens) == 2:
+        return candidate.next_key in ("is", "'s", ":", "i", "to")
     if last_word in WORD_SETS["ambiguous_weekdays"] and len(tokens) <= 2:
         if candidate.first_key in ("on", "by", "this", "next", "before", "due", "until", "every"):
             return tokens[-1].text == "SAT" and tokens[0].text.islower()

@@ -105,9 +105,15 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
     previous, token = tokens[index - 1], tokens[index]
     if index == 0 or previous.word_class in INCOMPLETE_CLASSES or previous.word == "re":
         return False
-    if token.separator:
-        return token.word != "whether"
     following = get_joined_token(tokens, index + 1)
+    if token.separator:
+        is_noun_pair = (
+            token.separator == {"and"}
+            and following is PADDING
+            and {previous.word_class, token.word_class} <= NOUN_CLASSES
+            and not state.has_comma
+        )
+        return token.word != "whether" and not is_noun_pair
     is_lone_word = token.word_class in OPEN_CLASSES and following is PADDING
     dates_current_clause = (
         token.word == DATE

@@ -4,14 +4,19 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from meantime.sorting.language.tokens import DATE, Token, is_english
+from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token, is_english
 from meantime.sorting.splitting.boundaries import BoundaryModel
 from meantime.sorting.splitting.fragments import (
     is_noun_phrase,
     join_enumerations,
     join_opening_dates,
 )
-from meantime.sorting.splitting.headings import is_collection_heading, is_item_heading, is_label
+from meantime.sorting.splitting.headings import (
+    is_collection_heading,
+    is_idea_heading,
+    is_item_heading,
+    is_label,
+)
 from meantime.sorting.splitting.remarks import resolve_remarks
 from meantime.sorting.splitting.roles import RoleModel
 from meantime.sorting.splitting.thought import Clause, Role
@@ -48,8 +53,13 @@ class ClauseReader:
         for sentence in sentences:
             heading_tokens, groups = self._split_sentence(sentence, is_list_row, len(sentences) > 1)
             is_alone = is_list_row or len(sentences) == len(groups) == 1
+            is_idea = bool(heading_tokens) and is_idea_heading(heading_tokens)
             clauses = [
-                self._read_clause(text, group, is_alone and group[0] is tokens[0])
+                self._read_clause(
+                    text,
+                    group,
+                    (is_alone and group[0] is tokens[0]) or (is_idea and group is groups[0]),
+                )
                 for group in groups
             ]
             clauses = resolve_remarks(clauses, is_list_row)
@@ -71,6 +81,8 @@ class ClauseReader:
             for part in _split_at(body, "semicolon")
             for group in self._split_part(part, is_list_row, is_in_prose)
         ]
+        if heading_tokens and is_idea_heading(heading_tokens):
+            return heading_tokens, groups if any(map(_is_marked_as_new, groups[1:])) else [body]
         if not heading_tokens or is_label(heading_tokens):
             return heading_tokens, groups
         lists_things = is_collection_heading(heading_tokens) or is_item_heading(heading_tokens)
@@ -113,6 +125,10 @@ def build_clause(text: str, tokens: Sequence[Token], role: Role) -> Clause:
     prefix = "so " if role is Role.DETAIL and "so" in tokens[0].separator else ""
     full_text = prefix + text[start : marks.end() if marks else end]
     return Clause(text[start:end], list(tokens), role, start, full_text)
+
+
+def _is_marked_as_new(tokens: Sequence[Token]) -> bool:
+    return tokens[0].word in (INTENT, MODAL) or "semicolon" in tokens[0].separator
 
 
 def _split_at(tokens: Sequence[Token], separator_name: str) -> list[list[Token]]:

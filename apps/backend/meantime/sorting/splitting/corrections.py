@@ -27,8 +27,23 @@ def apply_corrections(text: str, tokens: Sequence[Token]) -> str:
         if corrected := _find_first_corrected_token(candidates, tokens[replacement_index:]):
             kept_parts.append(text[kept_start : corrected.start])
             kept_start = tokens[replacement_index].start
+            if _is_enclosed_by_commas(tokens, index, replacement_index):
+                kept_parts.append(text[kept_start : tokens[replacement_index].end] + " ")
+                kept_start = tokens[replacement_index + 1].start
+                replacement_index += 1
             earliest_index = replacement_index
     return "".join([*kept_parts, text[kept_start:]])
+
+
+def _is_enclosed_by_commas(
+    tokens: Sequence[Token], marker_index: int, replacement_index: int
+) -> bool:
+    """Return whether a one-word correction interrupts a clause: "send Sam, I mean Jo, the form"."""
+    following = tokens[replacement_index + 1 : replacement_index + 2]
+    return "comma" in tokens[marker_index].separator and any(
+        token.separator == {"comma"} and token.word_class in ("article", "preposition")
+        for token in following
+    )
 
 
 def _find_first_corrected_token(

@@ -14,6 +14,11 @@ def is_label(tokens: Sequence[Token]) -> bool:
     return all(word in GENERIC_HEADING_WORDS or word in LABEL_WORDS for word in _get_words(tokens))
 
 
+def is_idea_heading(tokens: Sequence[Token]) -> bool:
+    """Return whether the heading announces one idea, as "Business idea" does."""
+    return tokens[-1].word in ("idea", "thought")
+
+
 def is_collection_heading(tokens: Sequence[Token]) -> bool:
     """Return whether the heading introduces things to buy or to pack."""
     return not COLLECTION_WORDS.isdisjoint(_get_words(tokens))

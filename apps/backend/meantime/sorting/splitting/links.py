@@ -71,7 +71,7 @@ def is_vague_action(clause: Clause) -> bool:
     specific_words = [token.word for token in _get_specific_tokens(clause)]
     has_lead_in = clause.tokens[0].word in (INTENT, MODAL)
     return VAGUE_ACTION_WORDS.issuperset(specific_words) and (
-        has_lead_in or not BACK_REFERENCES.isdisjoint(specific_words)
+        has_lead_in or specific_words == ["check"] or not BACK_REFERENCES.isdisjoint(specific_words)
     )
 
 

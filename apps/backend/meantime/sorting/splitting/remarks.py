@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import VERB_CLASSES
+from meantime.sorting.splitting.links import BACK_REFERENCES
 from meantime.sorting.splitting.thought import Clause, Role
 
 WEAK_SEPARATORS = frozenset({"comma", "dash", "colon", "but", "hesitation"})
@@ -26,7 +27,10 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
         elif _is_addressee(clause, previous):
             resolved.append(replace(clause, role=Role.CHATTER))
         elif _changes_subject(clause):
-            resolved.append(replace(clause, role=Role.BACKGROUND))
+            is_personal = clause.tokens[0].word_class == "first_person"
+            resolved.append(
+                replace(clause, role=Role.SITUATION if is_personal else Role.BACKGROUND)
+            )
         else:
             resolved.append(clause)
     return resolved
@@ -72,7 +76,8 @@ def _changes_subject(clause: Clause) -> bool:
     """Return whether a detail has a subject of its own: "also Gran turns 90 soon"."""
     return (
         clause.role is Role.DETAIL
-        and "also" in clause.separator
-        and not _has_pronoun_subject(clause)
+        and ("also" in clause.separator or clause.separator >= {"stop", "and"})
+        and clause.tokens[0].word_class not in ("subject", "subject_verb")
+        and BACK_REFERENCES.isdisjoint(clause.words)
         and bool(get_noun_stems(clause.tokens))
     )

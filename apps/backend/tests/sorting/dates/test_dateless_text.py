@@ -29,6 +29,7 @@ from tests.sorting.dates.clauses import NOW
         "weekend bag",
         "pack for the weekend trip",
         "fix the first thing on the list",
+        "first thing is the dentist",
         "buy night cream",
         "update the BOM",
         "write the month end checklist",

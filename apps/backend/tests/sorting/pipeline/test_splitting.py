@@ -72,7 +72,7 @@ def test_action_that_resembles_a_retraction_is_an_item():
 @pytest.mark.parametrize(
     ("text", "expected_title"),
     [
-        ("email Sam, I mean Sarah, the invoice", "Email Sarah, the invoice"),
+        ("email Sam, I mean Sarah, the invoice", "Email Sarah the invoice"),
         ("buy milk no wait oat milk", "Buy oat milk"),
         ("call the dentist no wait call the doctor", "Call the doctor"),
         ("book a table for 4, no wait, 5 people", "Book a table for 5 people"),
