@@ -15,7 +15,9 @@ TICKED_CHECKBOX = re.compile(r"(?:\[[xX✓✔]\]|\([xX]\)|[☑☒])\s*")
 TICK = re.compile(r"[✓✔✅]")
 STRUCK_THROUGH = re.compile(r"~~.+~~$")
 WHOLE_QUOTATION = re.compile(r'"([^"]+)",?')
-DONE_SUFFIX = re.compile(r"(?:[-=] ?done|[(\[]done[)\]])[.!]*$", re.IGNORECASE)
+FINISHED_PART = re.compile(
+    r"(?:^|(?<=[.,;!?✓✔✅]))[^.,;!?✓✔✅]*(?:[✓✔✅]|(?:- done|[(\[]done[)\]])[.!]*$)", re.IGNORECASE
+)
 MARKDOWN_HEADING = re.compile(r"#{1,6} +|={2,} *")
 INLINE_MARKER = re.compile(r"(?<!\S)\(?(\d{1,2})[.)] ")
 EMOJI = re.compile(
@@ -70,7 +72,6 @@ def _read_rows(text: str) -> list[Row]:
 def _read_row(line: str, are_ticks_bullets: bool) -> Row:
     text = line.lstrip()
     row = Row("", indentation=len(line) - len(text))
-    row.is_finished = bool(TICK.search(text)) and not are_ticks_bullets
     if heading_marker := MARKDOWN_HEADING.match(text):
         row.is_heading = True
         text = text[heading_marker.end() :].rstrip("=# ")
@@ -79,10 +80,16 @@ def _read_row(line: str, are_ticks_bullets: bool) -> Row:
             row.has_marker = True
             row.is_finished |= pattern is TICKED_CHECKBOX
             text = text[marker.end() :]
+    if TICK.match(text):
+        row.has_marker, row.is_finished = True, not are_ticks_bullets
+    else:
+        open_text = FINISHED_PART.sub("", text)
+        row.is_finished |= open_text != text and not any(map(str.isalnum, open_text))
+        text = text if row.is_finished else open_text
     row.text = " ".join(EMOJI.sub(" ", text).split())
     if quotation := WHOLE_QUOTATION.fullmatch(row.text):
         row.text = quotation[1].strip()
-    row.is_finished |= bool(STRUCK_THROUGH.match(row.text) or DONE_SUFFIX.search(row.text))
+    row.is_finished |= bool(STRUCK_THROUGH.match(row.text))
     return row
 
 

@@ -94,3 +94,12 @@ def test_wrapped_line_is_rejoined():
     text = "Ask the council whether we need a permit for the skip on the\nroad outside"
 
     assert sort_one(text).title.endswith("on the road outside")
+
+
+def test_tick_inside_a_paragraph_drops_only_its_own_part():
+    assert get_titles("Call the bank. Water the plants. Pay rent ✅") == TITLES
+
+
+@pytest.mark.parametrize("text", ["Learn C++", "Learn C#", "Pay Jo 20 €", "दवा लेना"])
+def test_closing_symbol_stays_in_the_title(text):
+    assert get_titles(text) == [text]
