@@ -42,8 +42,7 @@ export function describeSteps(item: Item, steps: readonly NextStep[]): string | 
 export type EditableStep = Pick<NextStep, 'id' | 'text' | 'minutes'> &
   Partial<Pick<NextStep, 'done'>>;
 
-export function moveStep<Step>(steps: readonly Step[], fromIndex: number, toIndex: number): Step[] {
-  const movedSteps = [...steps];
-  movedSteps.splice(toIndex, 0, ...movedSteps.splice(fromIndex, 1));
-  return movedSteps;
+/** Finished and user-written steps are never replaced by generated ones. */
+export function isReplaceableStep(step: NextStep): boolean {
+  return step.aiGenerated && !step.done;
 }

@@ -30,7 +30,7 @@ function listIdsByDeadline(datedItems: DatedItem[]): string[] {
     .map(({ item }) => item.id);
 }
 
-/** `plannedItems` are open and in the plan's order. Those that were postponed are left out. */
+/** `plannedItems` are those of the plan's open blocks, in its order. */
 export function groupToday(
   openItems: readonly Item[],
   plannedItems: readonly Item[],
@@ -49,13 +49,12 @@ export function groupToday(
   }
   const plannedIds = plannedItems
     .filter((item) => getUrgency(resolveDeadline(item), bounds) === 'none')
-    .filter((item) => getActivePostponement(item, now) === null)
     .map(({ id }) => id);
   return {
     overdue: listIdsByDeadline(dated.overdue),
     today: listIdsByDeadline(dated.today),
     soon: listIdsByDeadline(dated.soon),
-    planned: [...new Set(plannedIds)],
+    planned: plannedIds,
   };
 }
 

@@ -4,11 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { spacing } from '../../theme';
 
+interface HintLineProps {
+  text: string;
+  color?: 'muted' | 'warning';
+  children?: ReactNode;
+}
+
 /** A quiet line of text, followed by the link buttons in `children`. */
-export function HintLine({ text, children }: { text: string; children?: ReactNode }): ReactElement {
+export function HintLine({ text, color = 'muted', children }: HintLineProps): ReactElement {
   return (
     <View style={styles.line}>
-      <Text variant="caption" color="muted" style={styles.text}>
+      <Text variant="caption" color={color} style={styles.text}>
         {text}
       </Text>
       {children}

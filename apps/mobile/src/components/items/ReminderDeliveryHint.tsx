@@ -19,14 +19,13 @@ export function ReminderDeliveryHint({
   if (remedy && (hasReminder || isDenied)) {
     const problem = hasReminder ? 'This reminder can’t reach you here.' : 'Reminders are off.';
     return (
-      <HintLine text={`${problem} ${remedy.instruction}`}>
+      <HintLine color="warning" text={`${problem} ${remedy.instruction}`}>
         {remedy.action && <Button {...remedy.action} variant="link" isCompact />}
       </HintLine>
     );
   }
   if (!hasReminder) return null;
-  if (needsOpenPage)
-    return <HintLine text="In a browser, reminders need this page to stay open." />;
+  if (needsOpenPage) return <HintLine text="Reminders need this page to stay open." />;
   if (!openExactAlarmSettings) return null;
   return (
     <HintLine text="It can come late unless Meantime may set “Alarms & reminders”.">

@@ -1,5 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,28 +11,26 @@ import { IconButton } from '../common/IconButton';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
 import { MinutesField } from '../forms/MinutesField';
+import { MoveButtons } from '../forms/MoveButtons';
+import type { RowPosition } from '../forms/SortableList';
 import { TextField } from '../forms/TextField';
 
 const PRESETS = [2, 5, 10, 15, 20, 30, 45, 60];
 
 interface StepSheetProps {
   step: EditableStep;
-  index: number;
-  stepCount: number;
+  position: RowPosition;
   saveDelayMs?: number;
   onChange: (changes: Partial<EditableStep>) => void;
-  onMove: (toIndex: number) => void;
   onDelete: () => void;
   onClose: () => void;
 }
 
 export function StepSheet({
   step,
-  index,
-  stepCount,
+  position,
   saveDelayMs,
   onChange,
-  onMove,
   onDelete,
   onClose,
 }: StepSheetProps): ReactElement {
@@ -45,23 +41,16 @@ export function StepSheet({
   const footer = (
     <View style={styles.footer}>
       <IconButton icon={Trash} label="Delete step" onPress={onDelete} />
-      <IconButton
-        icon={ArrowUp}
-        label="Move up"
-        isDisabled={index === 0}
-        onPress={() => onMove(index - 1)}
-      />
-      <IconButton
-        icon={ArrowDown}
-        label="Move down"
-        isDisabled={index === stepCount - 1}
-        onPress={() => onMove(index + 1)}
-      />
+      <MoveButtons {...position} />
       <Button label="Done" onPress={onClose} style={styles.done} />
     </View>
   );
   return (
-    <Sheet title={`Step ${index + 1} of ${stepCount}`} footer={footer} onClose={onClose}>
+    <Sheet
+      title={`Step ${position.index + 1} of ${position.rowCount}`}
+      footer={footer}
+      onClose={onClose}
+    >
       <TextField
         multiline
         blurOnSubmit

@@ -1,18 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { NewStepInput } from './NewStepInput';
 import { StepRow } from './StepRow';
 import { StepSheet } from './StepSheet';
-import { type EditableStep, moveStep } from '../../domain/steps';
+import type { EditableStep } from '../../domain/steps';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUsualGapMinutes } from '../../store/selectors/account';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
-
-const DRAGGED_SCALE = 1.02;
+import { getRowPosition, SortableList } from '../forms/SortableList';
 
 interface StepsEditorProps {
   value: readonly EditableStep[];
@@ -35,7 +33,7 @@ export function StepsEditor({
   notice,
   saveDelayMs,
 }: StepsEditorProps): ReactElement {
-  const { createId, haptics } = useServices();
+  const { createId } = useServices();
   const usualGapMinutes = useAppSelector(selectUsualGapMinutes);
   const [openStepId, setOpenStepId] = useState<string | null>(null);
   const openIndex = steps.findIndex(({ id }) => id === openStepId);
@@ -45,26 +43,14 @@ export function StepsEditor({
     <Section title="Next steps" action={action}>
       {notice}
       <Card style={styles.card}>
-        <Sortable.Grid
-          customHandle
-          data={[...steps]}
-          overDrag="vertical"
-          dragActivationDelay={0}
-          activeItemScale={DRAGGED_SCALE}
-          inactiveItemOpacity={1}
-          enableActiveItemSnap={false}
-          itemEntering={null}
-          itemExiting={null}
-          itemsLayoutTransitionMode="reorder"
-          onDragStart={() => haptics.signalImpact()}
-          onDragEnd={({ data }) => onChange(data)}
-          renderItem={({ item, index }) => (
+        <SortableList
+          values={steps}
+          onReorder={onChange}
+          renderRow={(step, position) => (
             <StepRow
-              step={item}
-              index={index}
-              stepCount={steps.length}
-              onPress={() => setOpenStepId(item.id)}
-              onMove={(toIndex) => onChange(moveStep(steps, index, toIndex))}
+              step={step}
+              position={position}
+              onPress={() => setOpenStepId(step.id)}
               onToggle={onToggle}
             />
           )}
@@ -76,13 +62,11 @@ export function StepsEditor({
       {openStep && (
         <StepSheet
           step={openStep}
-          index={openIndex}
-          stepCount={steps.length}
+          position={getRowPosition(steps, openIndex, onChange)}
           saveDelayMs={saveDelayMs}
           onChange={(changes) =>
             onChange(steps.map((step) => (step === openStep ? { ...step, ...changes } : step)))
           }
-          onMove={(toIndex) => onChange(moveStep(steps, openIndex, toIndex))}
           onDelete={() => {
             setOpenStepId(null);
             onChange(steps.filter((step) => step !== openStep));

@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GapSheet } from './GapSheet';
+import { ResizeOffer } from './ResizeOffer';
 import { ColorDot } from '../../components/common/ColorDot';
 import { Row } from '../../components/common/Row';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Section } from '../../components/common/Section';
 import { TimePickerDialog } from '../../components/forms/TimePickerDialog';
 import { toDayKey, toLocalDate } from '../../domain/calendar';
-import { formatMinutes } from '../../domain/wording';
+import { formatCount, formatMinutes } from '../../domain/wording';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectCategories, selectPlaces } from '../../store/selectors/records';
+import { selectItemsToResize } from '../../store/selectors/resizing';
 import { updateSettings } from '../../store/thunks/settings';
 import { spacing } from '../../theme';
 
@@ -31,11 +34,14 @@ export function DaySection(): ReactElement {
   const { usualGapMinutes, morningPlanTime } = useAppSelector((state) => state.account.settings);
   const placeCount = useAppSelector(selectPlaces).length;
   const categories = useAppSelector(selectCategories);
+  const resizableCount = useAppSelector(selectItemsToResize).length;
   const [openEditor, setOpenEditor] = useState<'gap' | 'planTime' | null>(null);
+  const [isResizeOffered, setIsResizeOffered] = useState(false);
   const closeEditor = (): void => setOpenEditor(null);
 
   function saveGap(minutes: number): void {
     if (minutes !== usualGapMinutes) dispatch(updateSettings({ usualGapMinutes: minutes }));
+    if (minutes < usualGapMinutes) setIsResizeOffered(true);
     closeEditor();
   }
 
@@ -49,6 +55,7 @@ export function DaySection(): ReactElement {
   return (
     <>
       <Section title="Your day">
+        {isResizeOffered && <ResizeOffer onClose={() => setIsResizeOffered(false)} />}
         <RowGroup>
           <Row
             icon={Hourglass}
@@ -56,6 +63,14 @@ export function DaySection(): ReactElement {
             value={formatMinutes(usualGapMinutes)}
             onPress={() => setOpenEditor('gap')}
           />
+          {resizableCount > 0 && !isResizeOffered && (
+            <Row
+              icon={Scissors}
+              label="Resize long steps"
+              value={formatCount(resizableCount, 'item')}
+              onPress={() => setIsResizeOffered(true)}
+            />
+          )}
           <Row
             icon={Sunrise}
             label="Morning plan"

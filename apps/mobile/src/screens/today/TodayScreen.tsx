@@ -49,7 +49,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
         <EmptyState
           icon={Sun}
           title={NO_DEADLINES_TITLE}
-          message="Nothing is chasing you. Have a spare moment?"
+          message={'Nothing is chasing you.\nHave a spare moment?'}
         >
           <Button label="Pick something" icon={Sparkles} onPress={openPick} />
         </EmptyState>

@@ -7,7 +7,7 @@ import {
 } from './editRecords';
 import { StepsRequestSchema } from '../../api/generated/schemas.gen';
 import type { NextStep } from '../../domain/records';
-import type { EditableStep } from '../../domain/steps';
+import { type EditableStep, isReplaceableStep } from '../../domain/steps';
 import { selectUsualGapMinutes } from '../selectors/account';
 import { selectItem, selectSteps } from '../selectors/records';
 import { syncOrThrow } from '../sync/syncNow';
@@ -41,10 +41,6 @@ export function saveSteps(
   return editRecords({ create: { steps: newSteps }, update: { steps: patches } });
 }
 
-function isReplaceable(step: NextStep): boolean {
-  return step.aiGenerated && !step.done;
-}
-
 function listTexts(steps: readonly NextStep[]): string[] {
   return steps.slice(0, MAX_LISTED_STEP_COUNT).map(({ text }) => text);
 }
@@ -55,11 +51,14 @@ function describeContent(steps: readonly Pick<NextStep, 'text' | 'minutes'>[]): 
 
 /**
  * Replaces the item's open generated steps with new ones, after its finished and user-written ones.
+ * To `rethink`, the server takes another approach; to `resize`, it only fits the usual gap.
  * Resolves with the edit that undoes this, or null where nothing changed. Rejects with an `ApiError`.
  */
-export function regenerateSteps(itemId: string): AppThunk<Promise<RecordEdit | null>> {
+export function replaceGeneratedSteps(
+  itemId: string,
+  purpose: 'rethink' | 'resize',
+): AppThunk<Promise<RecordEdit | null>> {
   return async (dispatch, getState, { api, createId }) => {
-    await dispatch(syncOrThrow());
     const item = selectItem(getState(), itemId);
     if (!item) return null;
     const stepsAtRequest = selectSteps(getState(), itemId);
@@ -69,14 +68,15 @@ export function regenerateSteps(itemId: string): AppThunk<Promise<RecordEdit | n
       notes: item.notes,
       estimatedMinutes: item.estimatedMinutes,
       usualGapMinutes: selectUsualGapMinutes(getState()),
-      keptSteps: listTexts(stepsAtRequest.filter((step) => !isReplaceable(step))),
-      replacedSteps: listTexts(stepsAtRequest.filter(isReplaceable)),
+      keptSteps: listTexts(stepsAtRequest.filter((step) => !isReplaceableStep(step))),
+      replacedSteps:
+        purpose === 'rethink' ? listTexts(stepsAtRequest.filter(isReplaceableStep)) : [],
     });
 
     // The user can tick, edit or delete while the request is in flight.
     if (!selectItem(getState(), itemId) || suggestions.length === 0) return null;
     const steps = selectSteps(getState(), itemId);
-    const replacedSteps = steps.filter(isReplaceable);
+    const replacedSteps = steps.filter(isReplaceableStep);
     if (describeContent(suggestions) === describeContent(replacedSteps)) return null;
 
     const firstOrder = (steps.at(-1)?.order ?? -1) + 1;
@@ -95,5 +95,13 @@ export function regenerateSteps(itemId: string): AppThunk<Promise<RecordEdit | n
         update: { steps: replacedSteps.map(({ id }) => buildDeletionPatch(id)) },
       }),
     );
+  };
+}
+
+/** "Regenerate steps". It syncs first, which creates the account where there is none yet. */
+export function regenerateSteps(itemId: string): AppThunk<Promise<RecordEdit | null>> {
+  return async (dispatch) => {
+    await dispatch(syncOrThrow());
+    return dispatch(replaceGeneratedSteps(itemId, 'rethink'));
   };
 }
