@@ -6,20 +6,17 @@ from collections.abc import Sequence
 from datetime import datetime
 from pathlib import Path
 
-import httpx2
-
 from evaluation.cases import CaptureCase, DateCase, TitleCase, load_cases
 from evaluation.client import SortingClient
 from evaluation.metrics import Scoreboard
 from evaluation.scoring import score_capture, score_date, score_title
-from evaluation.server import run_dev_server
+from evaluation.server import connect_to_dev_server
 from meantime.records.schemas import Proposal
 
 OWN_CASES_DIRECTORY = Path(__file__).parent / "rounds"
 GAP_MINUTES = 30
 TITLE_CAPTURE_TIME = datetime.fromisoformat("2027-01-10T10:00:00")
 JUDGED_TITLE_COUNT = 100
-REQUEST_TIMEOUT_SECONDS = 300
 
 
 def main() -> None:
@@ -35,11 +32,8 @@ def main() -> None:
         )
 
     scoreboard = Scoreboard()
-    with (
-        run_dev_server() as base_url,
-        httpx2.Client(base_url=base_url, timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False) as http,
-    ):
-        client = SortingClient(http)
+    with connect_to_dev_server() as http_client:
+        client = SortingClient(http_client)
         _score_captures(client, scoreboard, captures)
         _score_dates(client, scoreboard, dates)
         title_proposals = _score_titles(client, scoreboard, titles)

@@ -83,7 +83,8 @@ def _build_draft(
     schedule = (
         Schedule() if kind == "idea" and description.is_date_in_title else description.schedule
     )
-    is_available_now = description.is_date_from_context and not classification.is_fixed_to_day
+    is_preparation = description.is_date_from_context and not classification.is_fixed_to_day
+    is_available_now = is_preparation or (description.is_occasion and not schedule.has_clock_time)
     return DraftItem(
         title=description.title,
         kind=kind,
@@ -102,4 +103,5 @@ def _build_draft(
             else schedule.get_postponed_until(classification.is_fixed_to_day)
         ),
         duplicate_of_id=classification.duplicate_of_id,
+        is_scheduled=classification.is_fixed_to_day,
     )

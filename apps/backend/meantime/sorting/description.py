@@ -15,7 +15,7 @@ from meantime.sorting.durations import extract_duration
 from meantime.sorting.language.tokens import DATE, tokenize
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting import Thought
-from meantime.sorting.splitting.cues import DATE_CORRECTION_WORDS
+from meantime.sorting.splitting.cues import CONTACT_VERBS, DATE_CORRECTION_WORDS, OCCASION_WORDS
 from meantime.sorting.splitting.fragments import is_noun_phrase
 from meantime.sorting.splitting.headings import is_label
 from meantime.sorting.splitting.links import is_vague_action
@@ -34,6 +34,8 @@ class Description:
     is_date_from_context: bool
     """True when the date is that of an event which the item prepares for."""
     is_date_in_title: bool
+    is_occasion: bool
+    """True for a birthday or the like, which needs something done before its day."""
     stated_minutes: int | None
 
 
@@ -65,8 +67,13 @@ def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Des
         schedule=schedule,
         is_date_from_context=dating_clause is not None and dated_clause.schedule.deadline is None,
         is_date_in_title=DATE in thought.clause.words and dated_clause.text == thought.clause.text,
+        is_occasion=_names_occasion(thought.clause),
         stated_minutes=timed_clause.minutes or next(filter(None, context_minutes), None),
     )
+
+
+def _names_occasion(clause: Clause) -> bool:
+    return not OCCASION_WORDS.isdisjoint(clause.words) and CONTACT_VERBS.isdisjoint(clause.words)
 
 
 def _restore_due(undated_text: str, clause: Clause) -> str:

@@ -18,7 +18,7 @@ from meantime.fields import (
     ItemKind,
 )
 from meantime.sorting.contract import SortedItem, StepsInput, SuggestedStep
-from meantime.sorting.steps import build_steps, fit_steps_to_gap
+from meantime.sorting.steps import build_steps, estimate_total_minutes, fit_steps_to_gap
 
 KINDS_BY_NAME: dict[str, ItemKind] = {kind: kind for kind in get_args(ItemKind)}
 ENERGIES_BY_NAME: dict[str, Energy] = {energy: energy for energy in get_args(Energy)}
@@ -45,6 +45,8 @@ class DraftItem:
     deadline_date: date | None = None
     postponed_until: date | None = None
     duplicate_of_id: UUID | None = None
+    is_scheduled: bool = False
+    """True for an appointment with a date, whose library steps must not book it."""
 
 
 def normalize_items(drafts: Sequence[DraftItem], usual_gap_minutes: int) -> list[SortedItem]:
@@ -78,15 +80,16 @@ def _normalize_item(
     stated_minutes = draft.estimated_minutes
     if stated_minutes is not None:
         stated_minutes = min(stated_minutes, MAX_ESTIMATED_MINUTES) if stated_minutes > 0 else None
-    steps = normalize_steps(draft.steps, usual_gap_minutes) or build_steps(
-        StepsInput(title, kind, usual_gap_minutes, notes=notes, estimated_minutes=stated_minutes)
-    )
+    steps_input = StepsInput(title, kind, usual_gap_minutes, notes, stated_minutes)
+    own_steps = normalize_steps(draft.steps, usual_gap_minutes)
+    steps = own_steps or build_steps(steps_input, draft.is_scheduled)
+    total_minutes = sum(step.minutes for step in own_steps) or estimate_total_minutes(steps_input)
     return SortedItem(
         kind=kind,
         title=title,
         priority=max(HIGHEST_PRIORITY, min(LOWEST_PRIORITY, draft.priority)),
         energy=ENERGIES_BY_NAME.get(draft.energy.strip().lower(), "medium"),
-        estimated_minutes=stated_minutes or sum(step.minutes for step in steps),
+        estimated_minutes=stated_minutes or total_minutes,
         steps=steps,
         notes=notes,
         category_id=draft.category_id,

@@ -27,6 +27,8 @@ def find_parent_indexes(thoughts: Sequence[Thought], kinds: Sequence[ItemKind]) 
             parent_indexes.append(None)
         elif index - 1 in candidates and _announces_step(thought):
             parent_indexes.append(index - 1)
+        elif index - 2 in candidates and _continues_steps(thought, thoughts[index - 1]):
+            parent_indexes.append(index - 2)
         else:
             related = [other for other in candidates if subjects[other] & subjects[index]]
             parent_indexes.append(min(related, key=lambda other: abs(other - index), default=None))
@@ -44,3 +46,8 @@ def _announces_step(thought: Thought) -> bool:
         or clause.text.lower().startswith(LINKING_OPENERS)
         or LINKING_PHRASES.occurs_in(clause.words)
     )
+
+
+def _continues_steps(thought: Thought, previous: Thought) -> bool:
+    separator = thought.clause.separator
+    return bool(separator) and separator <= {"and", "comma", "then"} and _announces_step(previous)

@@ -23,7 +23,7 @@ RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
 POSSESSED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 1.0
-NEW_ACTION_PRIOR_LOGIT = 1.5
+NEW_ITEM_PRIOR_LOGIT = 1.5
 
 
 class BoundaryModel:
@@ -74,10 +74,17 @@ class BoundaryModel:
 
 
 def _get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> float:
-    """Favour a verb with its object after a complete action: "ring the vet | pay the rent".
+    """Favour two patterns to which the examples hold far more exceptions than captures do.
 
-    The examples hold far more exceptions to this pattern than captures do.
+    One is a verb with its object after a complete action: "ring the vet | pay the rent". The
+    other is a comma between things that are not goods: "collect prescription, | gym".
     """
+    if tokens[index].separator == {"comma"}:
+        nearby_classes = {token.word_class for token in tokens[index - 1 : index + 2]}
+        is_thing = tokens[index].word_class in NOUN_CLASSES - {"name", "person"}
+        return NEW_ITEM_PRIOR_LOGIT * (
+            is_thing and not state.has_goods and "goods" not in nearby_classes
+        )
     follows_action = (
         state.head_class in VERB_CLASSES and tokens[index - 1].word_class in NOUN_CLASSES
     )
@@ -85,7 +92,7 @@ def _get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) ->
     is_independent = (
         not tokens[index].separator and name_verb_pair(state, tokens[index]) == "separate"
     )
-    return NEW_ACTION_PRIOR_LOGIT if follows_action and has_object and is_independent else 0.0
+    return NEW_ITEM_PRIOR_LOGIT if follows_action and has_object and is_independent else 0.0
 
 
 def _find_retraction_indexes(tokens: Sequence[Token]) -> set[int]:

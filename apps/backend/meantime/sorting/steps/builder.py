@@ -13,12 +13,18 @@ from meantime.sorting.steps.library import RecipeStep, load_library
 
 _MIN_SHARED_STEM_RATIO = 0.75
 _MIN_TOLERANCE_MINUTES = 5
+_BOOKING = re.compile(r"(?:book|schedule|reserve)\b|.* (?:and|to) book\b", re.IGNORECASE)
 _WORD = re.compile(r"\w+")
 
 
-def build_steps(steps_input: StepsInput) -> list[SuggestedStep]:
-    """Return at least one step, none of them longer than `usual_gap_minutes`."""
+def build_steps(steps_input: StepsInput, is_scheduled: bool = False) -> list[SuggestedStep]:
+    """Return at least one step, none of them longer than `usual_gap_minutes`.
+
+    `is_scheduled` says that the item is an appointment with a date, and so is already booked.
+    """
     candidates = generate_candidates(steps_input.title, steps_input.kind)
+    if is_scheduled:
+        candidates = (_remove_booking(steps, steps_input.title) for steps in candidates)
     if steps_input.replaced_steps:
         best_steps, *other_candidates = candidates
         # A one-step alternative only restates the title.
@@ -38,6 +44,15 @@ def estimate_total_minutes(steps_input: StepsInput) -> int:
     """Return the duration of the whole item, which fitted steps can understate at a short gap."""
     steps = next(generate_candidates(steps_input.title, steps_input.kind))
     return steps_input.estimated_minutes or sum(step.minutes for step in steps)
+
+
+def _remove_booking(steps: list[RecipeStep], title: str) -> list[RecipeStep]:
+    if _BOOKING.match(title) or not any(_BOOKING.match(step.text) for step in steps):
+        return steps
+    # "Take Finn to the dentist" has a step that restates it; a recipe for "Dentist" only books.
+    if steps[-1].text.split()[0].lower() == title.split()[0].lower():
+        return [step for step in steps if not _BOOKING.match(step.text)]
+    return fill_fallbacks("appointment", {"title": title})[0]
 
 
 def _adapt_steps(steps: Sequence[RecipeStep], steps_input: StepsInput) -> list[SuggestedStep]:

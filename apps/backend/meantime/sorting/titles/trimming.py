@@ -87,13 +87,14 @@ def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: 
         return 0
     if words[index] in (INTENT, MODAL):
         return 1
-    if words[index] == "to" and index + 1 < len(words) and words[index + 1] in VERBS:
-        return 1
     if length := LEADING_PHRASES.match_at(words, index):
         return length
+    if words[index] == "to" and index + 1 < len(words) and words[index + 1] in VERBS:
+        return 1
     length = LABELS.match_at(words, index)
     if not length or index + length >= len(tokens):
         return 0
     following = tokens[index + length]
     starts_action = following.word_class in (VERB_CLASSES - {"noun_or_verb"}) | {INTENT, MODAL}
-    return length if following.separator or starts_action else 0
+    starts_opener = LEADING_PHRASES.match_at(words, index + length) > 1
+    return length if following.separator or starts_action or starts_opener else 0

@@ -75,3 +75,9 @@ def test_items_beyond_the_cap_are_listed_in_the_last_item():
 
     assert len(items) == MAX_PROPOSAL_COUNT
     assert items[-1].notes.lower().splitlines() == [f"label box {n}" for n in range(100, 121)]
+
+
+def test_estimate_does_not_depend_on_the_gap():
+    estimates = {normalize_one(DraftItem("Visit Gran"), gap).estimated_minutes for gap in (5, 120)}
+
+    assert len(estimates) == 1

@@ -21,3 +21,9 @@ def test_task_that_names_a_project_belongs_to_it():
     text = "Renovate the kitchen. Call Gran. Measure the kitchen window."
 
     assert get_parent_indexes(text) == [None, None, 0]
+
+
+def test_steps_announced_together_share_their_goal():
+    text = "I want to run a marathon. To get there I need to buy shoes and find a coach."
+
+    assert get_parent_indexes(text) == [None, 0, 0]

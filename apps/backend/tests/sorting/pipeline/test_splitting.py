@@ -163,3 +163,22 @@ def test_text_that_cannot_be_interpreted_is_kept_whole(text):
 @pytest.mark.parametrize("text", ["ugh what a day", "um, okay, that's it", "..."])
 def test_capture_with_nothing_to_do_has_no_items(text):
     assert sort_text(text) == []
+
+
+def test_occasion_is_not_postponed_until_its_day():
+    assert sort_one("Mum's birthday is on the 24th").postponed_until is None
+
+
+def test_action_for_an_occasion_names_the_person():
+    item = sort_one("mum's birthday is on the 24th I have to get her something")
+
+    assert (item.title, item.postponed_until) == ("Get mum something", None)
+
+
+@pytest.mark.parametrize("text", ["dentist thursday 3pm", "take Finn to the dentist thursday 3pm"])
+def test_scheduled_appointment_has_no_booking_step(text):
+    assert not any("book" in step.text.lower() for step in sort_one(text).steps)
+
+
+def test_lone_noun_between_actions_is_an_item():
+    assert len(sort_text("pick up prescription, gym, cancel netflix")) == 3
