@@ -4,11 +4,13 @@ import { FakeApi } from './fakeApi';
 import { FakeBilling } from './fakeBilling';
 import { FakeFileSharing } from './fakeFileSharing';
 import { FakeHaptics } from './fakeHaptics';
+import { FakeLinks } from './fakeLinks';
 import { FakeLocation } from './fakeLocation';
 import { FakeNotifier } from './fakeNotifier';
 import { FakeRecorder, FakeRecordingStorage } from './fakeRecorder';
 import { FakeAppState, FakeConnectivity } from './fakeSignals';
 import { FakeRecordStorage, FakeTokenStorage } from './fakeStorage';
+import { FakeWidget } from './fakeWidget';
 import type { LocaleSettings } from '../../src/domain/dateFormats';
 import type { Services } from '../../src/services/services';
 
@@ -31,7 +33,9 @@ export interface FakeServices extends Services {
   fileSharing: FakeFileSharing;
   haptics: FakeHaptics;
   notifier: FakeNotifier;
+  links: FakeLinks;
   location: FakeLocation;
+  widget: FakeWidget;
 }
 
 /** Services that run in Node, for tests and benchmarks. */
@@ -52,10 +56,12 @@ export function createFakeServices(): FakeServices {
     createId: randomUUID,
     fileSharing: new FakeFileSharing(),
     haptics: new FakeHaptics(),
+    links: new FakeLinks(),
     locale: { getLocaleSettings: () => LOCALE_SETTINGS },
     location: new FakeLocation(),
     notifier: new FakeNotifier(),
     setPlatformAppearance: () => {},
     openSystemSettings: () => {},
+    widget: new FakeWidget(),
   };
 }

@@ -38,9 +38,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
+/** Cuts `title` to `maxLength` characters and an ellipsis, where it is longer. */
+export function shortenTitle(title: string, maxLength: number): string {
+  const characters = [...title];
+  if (characters.length <= maxLength) return title;
+  return `${characters.slice(0, maxLength).join('').trimEnd()}…`;
+}
+
 /** Quotes `title` for use inside a sentence, shortened where it is long. */
 export function quoteTitle(title: string): string {
-  const characters = [...title];
-  if (characters.length <= MAX_QUOTED_TITLE_LENGTH) return `“${title}”`;
-  return `“${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('').trimEnd()}…”`;
+  return `“${shortenTitle(title, MAX_QUOTED_TITLE_LENGTH)}”`;
 }

@@ -1,11 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { linking, welcomeLinking } from './linking';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useLinking } from './useLinking';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useFailedWriteToast } from '../hooks/useFailedWriteToast';
 import { useAppSelector } from '../hooks/useStore';
@@ -26,14 +26,19 @@ const Stack = createStackNavigator<RootRoutes>();
 export function RootNavigator(): ReactElement | null {
   const theme = useNavigationTheme();
   const phase = useAppSelector((state) => state.session.phase);
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
+  const linking = useLinking(phase, isNavigatorReady);
   useFailedWriteToast();
   if (phase === 'loading') return null;
   return (
     <NavigationContainer
       theme={theme}
-      linking={phase === 'welcome' ? welcomeLinking : linking}
+      linking={linking}
       documentTitle={{ formatter: () => 'Meantime' }}
-      onReady={hideSplashScreen}
+      onReady={() => {
+        hideSplashScreen();
+        setIsNavigatorReady(true);
+      }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         {phase === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}

@@ -1,10 +1,11 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
 import type { RootRoutes } from './routes';
+import { URL_SCHEME } from '../domain/links';
 
 /** The deep links on a phone, which are also the addresses on the web. */
 export const linking: LinkingOptions<RootRoutes> = {
-  prefixes: ['meantime://'],
+  prefixes: [`${URL_SCHEME}://`],
   config: {
     // A screen that a link opens has the tabs to go back to.
     initialRouteName: 'Tabs',

@@ -5,12 +5,14 @@ import type { ChangeNotices } from './changeNotices';
 import type { DeviceSignal } from './deviceSignal';
 import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
+import type { LinkSource } from './links';
 import type { LocaleSource } from './locale';
 import type { LocationSource } from './location';
 import type { Notifier } from './notifier';
 import type { Recorder, RecordingStorage } from './recorder';
 import type { RecordStorage } from './recordStorage';
 import type { TokenStorage } from './tokenStorage';
+import type { Widget } from './widget';
 
 /** Everything outside the JavaScript process. An entry point or a test supplies it. */
 export interface Services {
@@ -31,10 +33,13 @@ export interface Services {
   createId: () => string;
   fileSharing: FileSharing;
   haptics: Haptics;
+  links: LinkSource;
   locale: LocaleSource;
   location: LocationSource;
   notifier: Notifier;
   setPlatformAppearance: SetPlatformAppearance;
   /** Opens the app's page in the system settings. Null on the web, which has no such page. */
   openSystemSettings: (() => void) | null;
+  /** Null where there is no home screen widget: on the web and in Expo Go. */
+  widget: Widget | null;
 }

@@ -22,9 +22,9 @@ const GOOD_FIT_POINTS = 6;
 
 const PRIORITY_TEXTS: Record<number, string> = { 1: 'Top priority', 2: 'High priority' };
 
-function describeUrgency(
+export function describeUrgency(
   { deadline, urgency }: Candidate,
-  { now, formats }: ExplanationContext,
+  { now, formats }: Pick<ExplanationContext, 'now' | 'formats'>,
 ): string | undefined {
   if (!deadline || urgency === 'none') return undefined;
   const when = formats

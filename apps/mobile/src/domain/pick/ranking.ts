@@ -109,7 +109,7 @@ function scoreCandidate(
 }
 
 /** Ties go to the earlier deadline, then the older item, then the id, alike on every device. */
-function compareCandidates(first: Candidate, second: Candidate): number {
+export function compareCandidates(first: Candidate, second: Candidate): number {
   return (
     second.score - first.score ||
     (first.deadline?.dueAt ?? Number.MAX_VALUE) - (second.deadline?.dueAt ?? Number.MAX_VALUE) ||

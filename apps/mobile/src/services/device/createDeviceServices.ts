@@ -8,6 +8,7 @@ import { createBrowserRecordStorage } from './browserRecordStorage';
 import { setBrowserAppearance, setPhoneAppearance } from './deviceAppearance';
 import { browserFileSharing, phoneFileSharing } from './deviceFileSharing';
 import { deviceHaptics } from './deviceHaptics';
+import { iosLinks, systemLinks } from './deviceLinks';
 import { createDeviceLocale } from './deviceLocale';
 import { deviceLocation } from './deviceLocation';
 import { browserRecorder, phoneRecorder } from './deviceRecorder';
@@ -20,6 +21,7 @@ import { createHttpApi } from '../../api/createHttpApi';
 import { createSocketNotices } from '../../api/createSocketNotices';
 import type { Services } from '../services';
 import { createPhoneNotifier } from './phoneNotifier';
+import { getDeviceWidget } from './widget/deviceWidget';
 
 export function createDeviceServices(apiUrl: string): Services {
   const isWeb = Platform.OS === 'web';
@@ -38,10 +40,12 @@ export function createDeviceServices(apiUrl: string): Services {
     createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
     fileSharing: isWeb ? browserFileSharing : phoneFileSharing,
     haptics: deviceHaptics,
+    links: Platform.OS === 'ios' ? iosLinks : systemLinks,
     locale: createDeviceLocale(),
     location: deviceLocation,
     notifier: isWeb ? createBrowserNotifier() : createPhoneNotifier(),
     setPlatformAppearance: isWeb ? setBrowserAppearance : setPhoneAppearance,
     openSystemSettings: isWeb ? null : () => void Linking.openSettings(),
+    widget: getDeviceWidget(),
   };
 }

@@ -6,6 +6,7 @@ import { watchMorningPlan } from './watchMorningPlan';
 import { watchPersistence } from './watchPersistence';
 import { watchRecordings } from './watchRecordings';
 import { watchSync } from './watchSync';
+import { watchWidget } from './watchWidget';
 import type { AppStartListening } from '../types';
 import { watchReminders } from './watchReminders';
 
@@ -20,4 +21,5 @@ export const WATCHERS: ((startListening: AppStartListening) => void)[] = [
   watchCaptures,
   watchRecordings,
   watchMorningPlan,
+  watchWidget,
 ];

@@ -1,0 +1,11 @@
+import type { WidgetSnapshot } from '../domain/widget/snapshot';
+
+/** The home screen widget. */
+export interface Widget {
+  showSnapshot(snapshot: WidgetSnapshot): Promise<void>;
+  /**
+   * Has the system call `refresh` from time to time, also while the app is closed. Call it while
+   * the bundle loads, because such a launch may render no component.
+   */
+  registerRefresh(refresh: () => Promise<void>): void;
+}
