@@ -55,11 +55,30 @@ describe('the widget’s link', () => {
 });
 
 describe('the tile’s link', () => {
-  test('opens Capture while the app runs', async () => {
+  const ARMED_HINT = 'Ready. Tap to talk';
+
+  test('opens Capture with the microphone armed while the app runs', async () => {
     const { services } = await renderApp({ tab: 'Items' });
 
     await act(async () => services.links.openUrl(CAPTURE_LINK));
 
-    expect(await findSelectedTab('Capture')).toBeOnTheScreen();
+    expect(await screen.findByText(ARMED_HINT)).toBeOnTheScreen();
+  });
+
+  test('arms the microphone after setup when it launched the app before Start', async () => {
+    await launchWithLink(CAPTURE_LINK, true);
+
+    await finishSetup();
+
+    expect(await screen.findByText(ARMED_HINT)).toBeOnTheScreen();
+  });
+
+  test('arms the microphone after setup when it arrived on Welcome', async () => {
+    const { services } = await renderApp({ isFirstLaunch: true });
+    await act(async () => services.links.openUrl(CAPTURE_LINK));
+
+    await finishSetup();
+
+    expect(await screen.findByText(ARMED_HINT)).toBeOnTheScreen();
   });
 });

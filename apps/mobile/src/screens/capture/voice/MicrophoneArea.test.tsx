@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { advanceTime, getTextBox, typeText } from '../../../../testing/capture';
@@ -117,9 +116,10 @@ describe('recording', () => {
   });
 
   test('the tile’s link arms the microphone without recording', async () => {
-    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('meantime://capture?mic=armed');
+    const services = createFakeServices();
+    services.links.initialUrl = 'meantime://capture?mic=armed';
 
-    const { services } = await renderWithTranscript();
+    await renderApp({ services });
 
     expect(await screen.findByText('Ready. Tap to talk')).toBeOnTheScreen();
     expect(services.recorder.isRecording).toBe(false);
