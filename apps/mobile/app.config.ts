@@ -1,6 +1,11 @@
+// Lets this file import the config plugins, which are TypeScript.
+import 'tsx/cjs';
+
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
+
+import { withStorageSize } from './plugins/withStorageSize';
 
 const BUNDLE_ID = 'app.meantime.mobile';
 const BRAND_BLUE = '#0059A8';
@@ -58,4 +63,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withStorageSize(config);

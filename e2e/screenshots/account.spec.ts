@@ -82,7 +82,7 @@ test('Signing out, deleting and an ended sign-in', async ({ page, context }) => 
   await pressButton(page, 'Sign out');
   await saveWhenShown(page, 'Yes, sign out', 'account-sign-out');
   await pressButton(page, 'Yes, sign out');
-  await saveWhenShown(page, 'would be lost', 'account-sign-out-unpushed');
+  await saveWhenShown(page, 'You would lose', 'account-sign-out-unpushed');
   await pressButton(page, 'Keep my changes');
 
   await account.sendRequest('/auth/password-reset', { email: login.email });

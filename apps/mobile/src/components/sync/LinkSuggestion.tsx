@@ -31,7 +31,7 @@ export function LinkSuggestion(): ReactElement | null {
         <View style={styles.fill}>
           <Text variant="rowTitle">Keep your things safe</Text>
           <Text variant="caption" color="muted">
-            Add an email, so that a lost phone loses nothing.
+            Add an email in case you lose this device.
           </Text>
         </View>
       </View>

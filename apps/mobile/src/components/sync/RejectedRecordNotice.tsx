@@ -31,8 +31,8 @@ export function RejectedRecordNotice(): ReactElement | null {
     <NoticeCard
       icon={SYNC_ICONS.failed}
       tone="warning"
-      title={`${quoteTitle(getRecordName(rejectedRecord))} didn’t sync`}
-      message="It’s only on this device. Edit it to try again."
+      title="A change didn’t sync"
+      message={`Edit ${quoteTitle(getRecordName(rejectedRecord))} to try again.`}
       onPress={() => openRecord(rejectedRecord)}
     />
   );

@@ -69,7 +69,7 @@ test('a rejected record is named', async () => {
   await createItem(store, item);
   await advanceTime(1_000);
 
-  expect(screen.getByText('“Refused” didn’t sync')).toBeOnTheScreen();
+  expect(screen.getByText('Edit “Refused” to try again.')).toBeOnTheScreen();
 });
 
 describe('adding an email', () => {

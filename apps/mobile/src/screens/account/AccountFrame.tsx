@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { AccountForm } from './useAccountForm';
 import { Button } from '../../components/common/Button';
@@ -10,6 +10,9 @@ import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { FieldError } from '../../components/forms/FieldError';
 import { sizes, spacing } from '../../theme';
+
+/** Below this window height the icon would push the fields under the keyboard. */
+const MIN_HEIGHT_FOR_ICON = 700;
 
 interface AccountFrameProps {
   icon: IconSource;
@@ -31,6 +34,7 @@ export function AccountFrame({
   onSubmit,
   children,
 }: AccountFrameProps): ReactElement {
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <Screen
       header={<StackHeader />}
@@ -42,7 +46,7 @@ export function AccountFrame({
       }
     >
       <View style={styles.introduction}>
-        <IconDisc icon={icon} size={sizes.button} />
+        {hasRoomForIcon && <IconDisc icon={icon} size={sizes.button} />}
         <Text role="heading" variant="display">
           {title}
         </Text>

@@ -37,6 +37,15 @@ test('a wrong code is explained', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/wrong or has expired/);
 });
 
+test('a code that is still being typed shows no error', async () => {
+  await requestCode(LOGIN);
+  await typeText('Code', '000000');
+
+  await typeText('Code', '123');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('a code pasted after a wrong one replaces it', async () => {
   const { store } = await requestCode(LOGIN);
   await typeText('Code', '000000');

@@ -15,7 +15,6 @@ export function ResendCodeLine({ form, requestCode }: ResendCodeLineProps): Reac
 
   async function resendCode(values: AccountValues): Promise<void> {
     await requestCode(values);
-    form.clearCode();
     showToast({ message: 'A new code is on its way', icon: MailCheck });
   }
 

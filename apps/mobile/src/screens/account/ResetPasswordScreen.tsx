@@ -23,6 +23,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
 
   async function requestCode({ email }: AccountValues): Promise<void> {
     await api.requestPasswordReset({ email });
+    form.clearCode();
     setCodeEmail(email);
   }
 

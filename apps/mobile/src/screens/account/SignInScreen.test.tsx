@@ -101,7 +101,7 @@ describe('after a sign-in has ended', () => {
 
     await pressControl('Start afresh');
 
-    expect(screen.getByText('1 change would be lost')).toBeOnTheScreen();
+    expect(screen.getByText('You would lose 1 change')).toBeOnTheScreen();
   });
 
   test('another account is not signed in to when the user keeps the changes', async () => {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { INVALID_EMAIL_MESSAGE, normalizeEmail } from '../../domain/credentials';
@@ -30,7 +30,19 @@ export interface AccountForm {
 export function useAccountForm(initialEmail = ''): AccountForm {
   const form = useForm<AccountValues>({
     defaultValues: { email: initialEmail, password: '', code: '' },
+    reValidateMode: 'onSubmit',
   });
+  // An error goes away as soon as its field is typed in.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, type }) => {
+          if (type === 'change') form.clearErrors(name as keyof AccountValues);
+        },
+      }),
+    [form],
+  );
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // A second press can arrive before `isBusy` has rendered.

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createLinkedServices } from '../../../testing/accounts';
 import { buildItem } from '../../../testing/builders';
 import { pressControl, renderApp } from '../../../testing/renderApp';
+import { draftTyped } from '../../store/slices/draftSlice';
 import { updateItem } from '../../store/thunks/items';
 
 const item = buildItem();
@@ -46,7 +47,17 @@ test('signing out offline warns of the edits that would be lost', async () => {
   await pressControl('Sign out');
   await pressControl('Yes, sign out');
 
-  expect(screen.getByText('1 change would be lost')).toBeOnTheScreen();
+  expect(screen.getByText('You would lose 1 change')).toBeOnTheScreen();
+});
+
+test('signing out warns of text that has not been sorted', async () => {
+  const { store } = await openSettings(createLinkedServices());
+  await act(async () => store.dispatch(draftTyped('call the vet')));
+
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+
+  expect(screen.getByText('You would lose your unsorted words')).toBeOnTheScreen();
 });
 
 test('deleting the account returns to Welcome, which confirms it', async () => {

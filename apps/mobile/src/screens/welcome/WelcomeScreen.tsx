@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { Button } from '../../components/common/Button';
 import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { LinkLine } from '../../components/common/LinkLine';
 import { Text } from '../../components/common/Text';
+import { useFeedbackControls } from '../../components/feedback/feedbackContext';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -22,6 +23,13 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
   const endReason = useAppSelector((state) => state.session.endReason);
   const email = useAppSelector((state) => state.account.email);
   const openSignIn = (): void => navigation.navigate('SignIn');
+
+  // A toast or a dialog can outlive the session that it belongs to.
+  const { closeDialog, dismissToast } = useFeedbackControls();
+  useEffect(() => {
+    dismissToast();
+    closeDialog(null);
+  }, [closeDialog, dismissToast]);
 
   async function start(): Promise<void> {
     if (await confirmDiscard('Start anyway')) await dispatch(startSession());

@@ -51,6 +51,11 @@ export function selectChangeCountAtRisk(state: RootState): number {
   return state.account.email === null ? 0 : selectUnpushedChangeCount(state);
 }
 
+/** Typed text and recordings never sync, so a linked user loses them with the session. */
+export function selectHasInputAtRisk({ account, draft, voice }: RootState): boolean {
+  return account.email !== null && (draft.text.trim() !== '' || voice.recordingIds.length > 0);
+}
+
 export const selectFirstRejectedRecord = createSelector(
   [(state: RootState) => state.records],
   (records): RejectedRecord | undefined => {
