@@ -18,3 +18,12 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
     });
   }
 }
+
+export async function saveWhenShown(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).last().waitFor();
+  await saveScreenshots(page, name);
+}

@@ -43,6 +43,12 @@ export class Account {
     return this.sendRequest('/sync/pull');
   }
 
+  /** Uses up `sortCount` of the month's free sorts. */
+  async consumeSorts(sortCount: number): Promise<void> {
+    const request = { text: 'buy milk', timezone: 'UTC', usualGapMinutes: 15 };
+    for (let index = 0; index < sortCount; index += 1) await this.sendRequest('/ai/sort', request);
+  }
+
   async grantPro(): Promise<void> {
     await this.sendRequest('/dev/entitlement', { pro: true, plan: 'monthly' });
   }

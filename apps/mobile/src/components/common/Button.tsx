@@ -49,7 +49,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : onPress}
+      onPress={() => !isBusy && onPress()}
       style={[
         styles.button,
         isCompact && styles.compact,

@@ -22,7 +22,7 @@ const NOTICES: Partial<Record<NoticeKey, ComponentProps<typeof NoticeCard>>> = {
     icon: CircleAlert,
     tone: 'danger',
     title: 'The purchase didn’t finish',
-    message: 'Try again. If you were charged, restore it below.',
+    message: 'Try again, or restore it if you were charged.',
   },
   nothingToRestore: {
     icon: Info,

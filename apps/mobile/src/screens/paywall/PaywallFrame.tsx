@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import Crown from 'lucide-react-native/icons/crown';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientSurface } from '../../components/common/GradientSurface';
+import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { Text } from '../../components/common/Text';
@@ -13,6 +15,10 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 /** The hero does not scroll, so its text must leave room for the offers. */
 const HERO_MAX_FONT_SCALE = 1.3;
+
+/** From this window height, at normal font size, the title has a line of its own. */
+const MIN_HEIGHT_FOR_TALL_HERO = 760;
+const CROWN_SIZE = 32;
 
 interface PaywallFrameProps {
   message: string;
@@ -26,15 +32,22 @@ export function PaywallFrame({ message, footer, children }: PaywallFrameProps): 
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const { height, fontScale } = useWindowDimensions();
+  const isHeroTall = height / fontScale >= MIN_HEIGHT_FOR_TALL_HERO;
+  const title = (
+    <Text role="heading" variant={isHeroTall ? 'display' : 'title'} color="onGradient">
+      Meantime Pro
+    </Text>
+  );
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <LightStatusBar />
       <GradientSurface style={[styles.hero, sideInsets, { paddingTop: insets.top }]}>
         <View style={[styles.column, styles.heroContent]}>
           <View style={styles.titleLine}>
-            <Text role="heading" variant="display" color="onGradient" style={styles.fill}>
-              Meantime Pro
-            </Text>
+            <View style={styles.fill}>
+              {isHeroTall ? <Icon source={Crown} color="accent" size={CROWN_SIZE} /> : title}
+            </View>
             <IconButton
               icon={X}
               label="Close"
@@ -42,7 +55,12 @@ export function PaywallFrame({ message, footer, children }: PaywallFrameProps): 
               onPress={() => navigation.goBack()}
             />
           </View>
-          <Text color="onGradient" maxFontSizeMultiplier={HERO_MAX_FONT_SCALE}>
+          {isHeroTall && title}
+          <Text
+            variant={isHeroTall ? 'body' : 'bodySmall'}
+            color="onGradient"
+            maxFontSizeMultiplier={HERO_MAX_FONT_SCALE}
+          >
             {message}
           </Text>
         </View>
@@ -65,8 +83,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.page,
   },
   hero: { borderBottomLeftRadius: radii.hero, borderBottomRightRadius: radii.hero },
-  heroContent: { gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.page },
+  heroContent: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.page },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   content: { gap: spacing.md, paddingVertical: spacing.lg },
-  footer: { gap: spacing.sm, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));

@@ -3,12 +3,13 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { CheckoutNotice } from './CheckoutNotice';
 import { OfferList } from './OfferList';
 import { PaywallFrame } from './PaywallFrame';
-import { PLAN_WORDING } from './paywallWording';
+import { describeTerms } from './paywallWording';
 import type { Checkout } from './useCheckout';
 import { useOffers } from './useOffers';
 import { Button } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
 import type { SubscriptionPlan } from '../../domain/offers';
+import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/sync';
 
@@ -28,6 +29,7 @@ export function UpgradeView({
   children,
 }: UpgradeViewProps): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
+  const { languageTag } = useServices().locale.getLocaleSettings();
   const { offers, reloadOffers } = useOffers();
   const [chosenPlan, setChosenPlan] = useState<SubscriptionPlan>('annual');
   const loadedOffers = typeof offers === 'string' ? [] : offers;
@@ -55,6 +57,11 @@ export function UpgradeView({
           <CheckoutNotice
             status={isOnline || isUnavailable || status === 'paid' ? status : 'offline'}
           />
+          {selectedOffer && (
+            <Text variant="caption" color="muted" align="center">
+              {describeTerms(selectedOffer, languageTag)}
+            </Text>
+          )}
           {renderMainButton()}
           <Button
             label="Restore purchases"
@@ -73,11 +80,6 @@ export function UpgradeView({
         selectedOffer={selectedOffer}
         onSelect={({ plan }) => status !== 'purchasing' && setChosenPlan(plan)}
       />
-      {selectedOffer && (
-        <Text variant="caption" color="muted" align="center">
-          Renews every {PLAN_WORDING[selectedOffer.plan].period} until you cancel.
-        </Text>
-      )}
     </PaywallFrame>
   );
 }

@@ -1,5 +1,5 @@
 import type { DateFormats } from '../../domain/dateFormats';
-import type { SubscriptionPlan } from '../../domain/offers';
+import { formatPrice, type Offer, type SubscriptionPlan } from '../../domain/offers';
 import type { Entitlement } from '../../domain/records';
 import { type Allowances, getLimitResetDate } from '../../domain/usage';
 import type { PaywallReason } from '../../navigation/routes';
@@ -25,6 +25,11 @@ export function describeReason(
     return `You’ve used this month’s free ${feature}. They come back on ${resetDay}.`;
   }
   return `Sort and Pick as much as you like. The free limits start again on ${resetDay}.`;
+}
+
+export function describeTerms({ plan, price, currencyCode }: Offer, languageTag: string): string {
+  const priceText = formatPrice(price, currencyCode, languageTag);
+  return `${priceText} every ${PLAN_WORDING[plan].period}, until you cancel`;
 }
 
 export function describeSubscription(

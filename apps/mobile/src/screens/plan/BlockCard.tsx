@@ -16,6 +16,7 @@ import { toLocalDate } from '../../domain/calendar';
 import type { DateFormats } from '../../domain/dateFormats';
 import type { PlanBlock } from '../../domain/plan';
 import type { Category } from '../../domain/records';
+import { formatMinutes } from '../../domain/wording';
 import { useCompletion } from '../../hooks/useCompletion';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useStartTimer } from '../../hooks/useStartTimer';
@@ -27,20 +28,18 @@ import { createThemedStyles, sizes, spacing } from '../../theme';
 const MAX_TEXT_LINES = 3;
 
 function getBlockFacts(
-  { item, minutes, status }: PlanBlock,
+  { item, status }: PlanBlock,
   category: Category | undefined,
   formats: DateFormats,
   now: Date,
 ): ItemFact[] {
   if (status === 'postponed' && item.postponedUntil) {
-    return [
-      { text: `Postponed · ${formats.formatRelativeDay(toLocalDate(item.postponedUntil), now)}` },
-    ];
+    const day = formats.formatRelativeDay(toLocalDate(item.postponedUntil), now);
+    return [{ text: `Postponed · ${day}` }];
   }
-  // The line gives the block's length, and shows no deadline as due once the block is done.
-  const plannedItem = { ...item, estimatedMinutes: minutes };
+  // The block's length replaces the item's estimate, and a done block shows no deadline as due.
   return getItemFacts(
-    status === 'done' ? { ...plannedItem, status } : plannedItem,
+    { ...item, estimatedMinutes: null, status: status === 'done' ? 'done' : 'open' },
     category,
     formats,
     now,
@@ -64,8 +63,8 @@ export function BlockCard({ block, isCurrent, hasTimer, now }: BlockCardProps): 
   const { item, stepId, text, minutes, status } = block;
   const category = useAppSelector((state) => selectCategory(state, item.categoryId));
   const facts = getBlockFacts(block, category, formats, now);
-  const itemTitle = text === item.title ? null : item.title;
-  const spokenParts = [text, itemTitle, ...facts.map((fact) => fact.spokenText ?? fact.text)];
+  const details = [formatMinutes(minutes), ...(text === item.title ? [] : [item.title])];
+  const spokenParts = [text, ...details, ...facts.map((fact) => fact.spokenText ?? fact.text)];
 
   function toggleDone(): void {
     if (status === 'open') return void completeStep(item, stepId);
@@ -90,7 +89,7 @@ export function BlockCard({ block, isCurrent, hasTimer, now }: BlockCardProps): 
         />
       )}
       <Touchable
-        aria-label={spokenParts.filter(Boolean).join(', ')}
+        aria-label={spokenParts.join(', ')}
         onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
         style={styles.labels}
       >
@@ -102,12 +101,10 @@ export function BlockCard({ block, isCurrent, hasTimer, now }: BlockCardProps): 
         >
           {text}
         </Text>
-        {itemTitle !== null && (
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {itemTitle}
-          </Text>
-        )}
-        <ItemFacts facts={facts} />
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {details.join(' · ')}
+        </Text>
+        {facts.length > 0 && <ItemFacts facts={facts} />}
       </Touchable>
       {status === 'open' && (
         <IconButton
@@ -124,7 +121,13 @@ export function BlockCard({ block, isCurrent, hasTimer, now }: BlockCardProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 0,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+  },
   current: {
     borderColor: colors.primary,
     boxShadow: `inset 0 0 0 ${sizes.border}px ${colors.primary}`,

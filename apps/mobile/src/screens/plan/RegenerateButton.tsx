@@ -30,8 +30,7 @@ export function RegenerateButton({ plan }: { plan: DailyPlan }): ReactElement {
     setIsRegenerating(true);
     try {
       const hasChanged = await dispatch(regeneratePlan());
-      const message = hasChanged ? 'Here’s your new plan' : 'No other plan fits today';
-      showToast({ icon: RefreshCw, message });
+      if (!hasChanged) showToast({ icon: RefreshCw, message: 'No other plan fits today' });
     } catch (error) {
       showToast({ icon: CircleAlert, message: getErrorMessage(error) });
     }
