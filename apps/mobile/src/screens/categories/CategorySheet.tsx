@@ -55,7 +55,9 @@ export function CategorySheet({ category, onClose }: CategorySheetProps): ReactE
   const name = normalizeLine(nameText);
   const isDirty = name !== savedFields.name || colorHex !== savedFields.colorHex;
   const otherCategories = categories.filter((other) => other !== category);
-  const nameError = getCategoryNameError(name, otherCategories);
+  // Two devices can add the same name; either can still be recoloured.
+  const nameError =
+    name === category?.name ? undefined : getCategoryNameError(name, otherCategories);
   const closeSheet = useDiscardGuard(isDirty, onClose);
   const position =
     category &&

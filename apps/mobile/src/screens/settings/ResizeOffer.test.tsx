@@ -108,5 +108,5 @@ test('"Not now" leaves a row that leads back to the offer', async () => {
   await pressControl('Not now');
   await pressControl('Resize long steps, 2 items');
 
-  expect(screen.getByText('2 items have steps longer than 5 min')).toBeOnTheScreen();
+  expect(screen.getByText(/^2 items have longer steps/)).toBeOnTheScreen();
 });

@@ -46,11 +46,12 @@ export function ResizeOffer({ onClose }: { onClose: () => void }): ReactElement 
       <View style={styles.line}>
         <IconDisc icon={Scissors} size={DISC_SIZE} />
         <Text aria-live="polite" variant="rowTitle" style={styles.fill}>
-          {formatCount(itemCount, 'item has', 'items have')} steps longer than {gapText}
+          Resize steps to fit {gapText}?
         </Text>
       </View>
       <Text variant="bodySmall" color="muted">
-        We can write shorter ones. Steps you’ve finished or written yourself stay as they are.
+        {formatCount(itemCount, 'item has', 'items have')} longer steps. Those you’ve finished or
+        written yourself stay as they are.
       </Text>
       {failure !== null && <FieldError message={failure} />}
       <View style={styles.buttons}>

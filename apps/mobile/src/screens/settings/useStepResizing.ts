@@ -20,7 +20,7 @@ interface StepResizing {
 function describeFailure({ errorCode }: ResizeResult): string {
   switch (errorCode) {
     case 'unreachable':
-      return 'Resizing needs a connection. You can do this later from Settings.';
+      return 'Resizing needs a connection. Try again once you’re online.';
     case 'rate_limited':
       return 'That’s as many as we can resize at once. Carry on in a quarter of an hour.';
     case 'sorting_failed':

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { type SharedValue, useReducedMotion } from 'react-native-reanimated';
@@ -11,7 +11,7 @@ import { Collapse, COLLAPSE_TOTAL_MS } from '../../components/common/Collapse';
 import { ItemRow } from '../../components/items/ItemRow';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { selectItem } from '../../store/selectors/records';
-import { radii, spacing } from '../../theme';
+import { durations, radii, spacing } from '../../theme';
 
 interface TodayRowProps {
   itemId: string;
@@ -38,8 +38,12 @@ export const TodayRow = memo(function TodayRow({
   const [isCollapsing, setIsCollapsing] = useState(false);
   // As a key, it closes the swiped row, which the list keeps or recycles for another item.
   const [swipeCount, setSwipeCount] = useState(0);
+  // In a browser, the release of a drag also clicks the row.
+  const isDragged = useRef(false);
   const openItem = useCallback(
-    (openedId: string) => navigation.navigate('ItemDetail', { itemId: openedId }),
+    (openedId: string) => {
+      if (!isDragged.current) navigation.navigate('ItemDetail', { itemId: openedId });
+    },
     [navigation],
   );
   const screenReaderActions = useMemo(
@@ -51,6 +55,16 @@ export const TodayRow = memo(function TodayRow({
   );
   if (!item) return null;
 
+  function startDrag(): void {
+    isDragged.current = true;
+  }
+
+  function endDrag(): void {
+    setTimeout(() => {
+      isDragged.current = false;
+    }, durations.fast);
+  }
+
   function performSwipe(direction: SwipeDirection): void {
     // A pull can change the item during the collapse.
     const swipedItem = selectItem(store.getState(), itemId);
@@ -61,6 +75,7 @@ export const TodayRow = memo(function TodayRow({
   }
 
   function finishSwipe(direction: SwipeDirection): void {
+    endDrag();
     if (isMotionReduced) return performSwipe(direction);
     setIsCollapsing(true);
     setTimeout(() => performSwipe(direction), COLLAPSE_TOTAL_MS);
@@ -74,6 +89,8 @@ export const TodayRow = memo(function TodayRow({
           rightThreshold={SWIPE_THRESHOLD}
           renderLeftActions={renderCompletePanel}
           renderRightActions={renderPostponePanel}
+          onSwipeableOpenStartDrag={startDrag}
+          onSwipeableWillClose={endDrag}
           onSwipeableWillOpen={finishSwipe}
           containerStyle={styles.swipeable}
         >

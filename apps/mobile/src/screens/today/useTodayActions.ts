@@ -56,7 +56,7 @@ export function useTodayActions(): TodayActions {
         message: 'Each keeps its time of day, unless that has already passed.',
         choices: [
           { value: 'today', label: 'To today' },
-          { value: 'tomorrow', label: 'To tomorrow' },
+          { value: 'tomorrow', label: 'To tomorrow', variant: 'secondary' },
         ],
       });
       if (!day) return;

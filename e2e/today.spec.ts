@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
+import { dragRow, swipeRow } from './support/swipe';
+import { buildItem } from '../apps/mobile/testing/builders';
+
+const SWIPE_DISTANCE = 150;
+
+function getLondonDay(dayOffset) {
+  const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/London' });
+  return new Date(Date.parse(today) + dayOffset * 86_400_000).toISOString().slice(0, 10);
+}
+
+async function openTodayWithDueItem(page: Page) {
+  const account = await startApp(page);
+  const day = getLondonDay(0);
+  const item = buildItem({
+    title: 'Book dentist',
+    deadline: `${day}T22:59:00Z`,
+    deadlineDate: day,
+  });
+  await account.pushRecords({ items: [item] });
+  await openTab(page, 'Today');
+  const row = page.getByRole('button', { name: /^Book dentist/ });
+  await expect(page.getByRole('heading', { name: 'Due today' })).toBeVisible();
+  return { row, pullItem: async () => (await account.pullRecords()).items[0] };
+}
+
+test('acceptance 12: a swipe moves an item to tomorrow and shows the empty state', async ({
+  page,
+}) => {
+  const { row, pullItem } = await openTodayWithDueItem(page);
+
+  await swipeRow(row, -SWIPE_DISTANCE);
+
+  await expect(page.getByText('No deadlines today')).toBeVisible();
+  await expect(row).toContainText('Tomorrow');
+  await expect
+    .poll(pullItem)
+    .toMatchObject({ deadlineDate: getLondonDay(1), postponedUntil: getLondonDay(1) });
+});
+
+test('a swipe to the right completes an item', async ({ page }) => {
+  const { row, pullItem } = await openTodayWithDueItem(page);
+
+  await swipeRow(row, SWIPE_DISTANCE);
+
+  await expect.poll(pullItem).toMatchObject({ status: 'done' });
+  await expect(page.getByRole('heading', { name: 'No deadlines today' })).toBeVisible();
+});
+
+test('a row that Undo brings back can be swiped again', async ({ page }) => {
+  const { row, pullItem } = await openTodayWithDueItem(page);
+  await swipeRow(row, -SWIPE_DISTANCE);
+  await pressButton(page, 'Undo');
+  await expect(row).toContainText('Today');
+
+  await swipeRow(row, SWIPE_DISTANCE);
+
+  await expect.poll(pullItem).toMatchObject({ status: 'done', deadlineDate: getLondonDay(0) });
+});
+
+test('a drag short of the threshold neither moves nor opens the item', async ({ page }) => {
+  const { row } = await openTodayWithDueItem(page);
+
+  await dragRow(row, -40);
+  await page.waitForTimeout(200);
+  await page.mouse.up();
+  await page.waitForTimeout(1000);
+
+  await expect(page).toHaveURL(/today$/);
+  await expect(row).toContainText('Today');
+});
+
+test('a tap opens the item', async ({ page }) => {
+  const { row } = await openTodayWithDueItem(page);
+
+  await row.click();
+
+  await expect(page.getByRole('switch', { name: 'Has a deadline' })).toBeVisible();
+});
+
+test('the keyboard postpones an item', async ({ page }) => {
+  const { row } = await openTodayWithDueItem(page);
+
+  await row.focus();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+
+  await expect(row).toContainText('Tomorrow');
+});
