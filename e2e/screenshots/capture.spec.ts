@@ -88,7 +88,10 @@ test('captures that are not sorted', async ({ page, context }) => {
   await page.getByText('2 things sorted and saved').waitFor();
   await openTab(page, 'Pick');
   await saveScreenshots(page, 'capture-notice-pick');
-  await page.getByRole('button', { name: /sorted and saved/ }).last().click();
+  await page
+    .getByRole('button', { name: /sorted and saved/ })
+    .last()
+    .click();
   await saveScreenshots(page, 'capture-arrived');
   await pressButton(page, 'Close');
 

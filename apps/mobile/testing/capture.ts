@@ -1,20 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressControl } from './renderApp';
+import { pressControl, typeText } from './renderApp';
+
+const TEXT_BOX_LABEL = 'What’s on your mind?';
 
 export function getTextBox(): ReturnType<typeof screen.getByLabelText> {
-  return screen.getByLabelText('What’s on your mind?');
+  return screen.getByLabelText(TEXT_BOX_LABEL);
 }
 
-export async function typeText(text: string): Promise<void> {
-  await act(async () => fireEvent.changeText(getTextBox(), text));
+export function typeDraft(text: string): Promise<void> {
+  return typeText(TEXT_BOX_LABEL, text);
 }
 
 export async function sortText(text: string): Promise<void> {
-  await typeText(text);
+  await typeDraft(text);
   await pressControl('Sort');
-}
-
-export async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -48,6 +48,7 @@ function StatusNotice({ newestEntry, captureCount }: StatusNoticeProps): ReactEl
       tone={tone}
       title={title}
       message={status === 'waiting' ? waitingReason : quoteTitle(normalizeLine(capture.rawText))}
+      messageLineCount={status === 'waiting' ? undefined : 1}
       onPress={() => navigation.navigate('Capture', { captureId: capture.id })}
     />
   );

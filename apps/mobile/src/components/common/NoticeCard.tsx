@@ -13,12 +13,21 @@ interface NoticeCardProps {
   icon: IconSource;
   title: string;
   message?: string;
+  /** Shortens a `message` that is the user's own text. */
+  messageLineCount?: number;
   tone?: Tone;
   onPress?: () => void;
 }
 
 /** A status or explanation inside a screen. With `onPress`, it leads to the remedy. */
-export function NoticeCard({ icon, title, message, tone, onPress }: NoticeCardProps): ReactElement {
+export function NoticeCard({
+  icon,
+  title,
+  message,
+  messageLineCount,
+  tone,
+  onPress,
+}: NoticeCardProps): ReactElement {
   const cardStyles = useCardStyles();
   const Container = onPress ? Touchable : View;
   return (
@@ -27,7 +36,7 @@ export function NoticeCard({ icon, title, message, tone, onPress }: NoticeCardPr
       <View style={styles.labels}>
         <Text variant="rowTitle">{title}</Text>
         {message && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={messageLineCount}>
             {message}
           </Text>
         )}

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildCapture, buildItem, buildProposal } from '../../../testing/builders';
-import { advanceTime, getTextBox, sortText, typeText } from '../../../testing/capture';
+import { getTextBox, sortText, typeDraft } from '../../../testing/capture';
+import { advanceTime, pressControl, renderApp, restartApp } from '../../../testing/renderApp';
 import { stubSorter } from '../../../testing/stubSorter';
-import { pressControl, renderApp, restartApp } from '../../../testing/renderApp';
 import { ApiError } from '../../services/apiErrors';
 import { selectCaptureEntries } from '../../store/selectors/captures';
 import { selectItems } from '../../store/selectors/records';
@@ -20,7 +21,7 @@ function renderWithSortsUsed(sortsUsed: number) {
 describe('the text box', () => {
   test('keeps its text across a restart', async () => {
     const app = await renderApp();
-    await typeText('call the dentist');
+    await typeDraft('call the dentist');
 
     await restartApp(app);
 
@@ -40,13 +41,25 @@ describe('the text box', () => {
 
     await sortText('a'.repeat(5001));
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/more than 5,000 characters/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/5,001 of 5,000 characters/);
     expect(getTextBox()).toHaveDisplayValue('a'.repeat(5001));
+  });
+
+  test('takes the microphone’s space while the keyboard is open', async () => {
+    await renderApp();
+    const event = { endCoordinates: { screenX: 0, screenY: 315, width: 320, height: 253 } };
+
+    await act(async () => {
+      DeviceEventEmitter.emit('keyboardWillShow', event);
+      DeviceEventEmitter.emit('keyboardDidShow', event);
+    });
+
+    expect(screen.queryByRole('button', { name: 'Record' })).not.toBeOnTheScreen();
   });
 
   test('gets cleared text back with Undo', async () => {
     await renderApp();
-    await typeText('call the dentist');
+    await typeDraft('call the dentist');
     await pressControl('Clear');
 
     await pressControl('Undo');
@@ -167,6 +180,15 @@ describe('the free limit', () => {
     expect(screen.getByText('14 of 20 sorts left')).toBeOnTheScreen();
   });
 
+  test('opens the Paywall when the server refuses the sort', async () => {
+    const { services } = await renderApp();
+    services.api.sortCapture = jest.fn().mockRejectedValue(new ApiError('sort_limit_reached'));
+
+    await sortText('water the plants');
+
+    expect(await screen.findByRole('heading', { name: 'Meantime Pro' })).toBeOnTheScreen();
+  });
+
   test('keeps the text and makes no AI call once it is reached', async () => {
     const { services, store } = await renderWithSortsUsed(20);
     const sortCapture = stubSorter(services, []);
@@ -189,7 +211,7 @@ describe('the free limit', () => {
 
   test('still saves one plain item for each line', async () => {
     const { store } = await renderWithSortsUsed(20);
-    await typeText('buy milk\ncall Ana');
+    await typeDraft('buy milk\ncall Ana');
 
     await pressControl('Save without sorting');
 

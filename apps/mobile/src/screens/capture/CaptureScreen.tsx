@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { Composer } from './Composer';
@@ -30,6 +30,10 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
   const hasCaptures = useAppSelector((state) => selectCaptureEntries(state).length > 0);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const recording = useVoiceRecording();
+  // The keyboard takes the microphone's place.
+  useEffect(() => {
+    if (mic === 'armed') Keyboard.dismiss();
+  }, [mic]);
 
   function closeSheets(): void {
     setIsHistoryOpen(false);

@@ -9,7 +9,12 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { useFeedback } from '../../components/feedback/feedbackContext';
 import { FieldError } from '../../components/forms/FieldError';
-import { getCaptureLength, getCaptureTextError, MAX_CAPTURE_LENGTH } from '../../domain/captures';
+import {
+  type CaptureTextError,
+  getCaptureLength,
+  getCaptureTextError,
+  MAX_CAPTURE_LENGTH,
+} from '../../domain/captures';
 import type { Allowance } from '../../domain/usage';
 import { formatCount } from '../../domain/wording';
 import { useNow } from '../../hooks/useNow';
@@ -32,12 +37,20 @@ const LENGTH_SHOWN_FROM = MAX_CAPTURE_LENGTH * 0.9;
 const FEW_SORTS_COUNT = 3;
 
 const PLACEHOLDER = 'Call the dentist tomorrow, renew my passport, maybe learn guitar…';
-const EMPTY_ERROR = 'Type or say something first.';
-const TOO_LONG_ERROR = `That’s more than ${formatCount(MAX_CAPTURE_LENGTH, 'character')}. Sort it in parts; nothing has been cut.`;
 
 interface ComposerProps {
   onSort: () => void;
   onSaveUnsorted: () => void;
+}
+
+function describeLength(length: number): string {
+  return `${length.toLocaleString('en')} of ${formatCount(MAX_CAPTURE_LENGTH, 'character')}`;
+}
+
+function describeError(textError: CaptureTextError | null, length: number): string | null {
+  if (textError === 'empty') return 'Type or say something first.';
+  if (textError === 'tooLong') return `Too long: ${describeLength(length)}. Sort it in parts.`;
+  return null;
 }
 
 function describeAllowance({ limit, remainingCount }: Allowance): string {
@@ -60,7 +73,10 @@ export function Composer({ onSort, onSaveUnsorted }: ComposerProps): ReactElemen
   const length = getCaptureLength(draft.text);
   const textError = getCaptureTextError(draft.text);
   if (wasSubmittedEmpty && textError !== 'empty') setWasSubmittedEmpty(false);
-  const isInvalid = wasSubmittedEmpty || textError === 'tooLong';
+  const error =
+    textError === 'empty' && !wasSubmittedEmpty ? null : describeError(textError, length);
+  const isNearlyFull = length >= LENGTH_SHOWN_FROM;
+  const isRunningOut = isNearlyFull || sorts.remainingCount <= FEW_SORTS_COUNT;
 
   function submitDraft(submit: () => void): void {
     setWasSubmittedEmpty(textError === 'empty');
@@ -78,7 +94,7 @@ export function Composer({ onSort, onSaveUnsorted }: ComposerProps): ReactElemen
 
   return (
     <>
-      <Card style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <Card style={[styles.box, isFocused && styles.focused, error !== null && styles.invalid]}>
         <View style={styles.fill}>
           <TextInput
             multiline
@@ -95,19 +111,16 @@ export function Composer({ onSort, onSaveUnsorted }: ComposerProps): ReactElemen
           />
         </View>
         <View style={styles.footer}>
-          {length >= LENGTH_SHOWN_FROM ? (
-            <Text variant="caption" color={isInvalid ? 'danger' : 'muted'} style={styles.fill}>
-              {length.toLocaleString('en')} of {formatCount(MAX_CAPTURE_LENGTH, 'character')}
-            </Text>
-          ) : (
-            <Text
-              variant="caption"
-              color={sorts.remainingCount <= FEW_SORTS_COUNT ? 'warning' : 'muted'}
-              style={styles.fill}
-            >
-              {describeAllowance(sorts)}
-            </Text>
-          )}
+          {/* An error below the box would push Sort under the keyboard of a small phone. */}
+          <View style={styles.fill}>
+            {error ? (
+              <FieldError message={error} />
+            ) : (
+              <Text variant="caption" color={isRunningOut ? 'warning' : 'muted'}>
+                {isNearlyFull ? describeLength(length) : describeAllowance(sorts)}
+              </Text>
+            )}
+          </View>
           {draft.text !== '' && (
             <Touchable onPress={clearDraft} style={styles.clear}>
               <Text variant="caption" color="muted">
@@ -117,7 +130,6 @@ export function Composer({ onSort, onSaveUnsorted }: ComposerProps): ReactElemen
           )}
         </View>
       </Card>
-      {isInvalid && <FieldError message={wasSubmittedEmpty ? EMPTY_ERROR : TOO_LONG_ERROR} />}
       <Button label="Sort" icon={Sparkles} onPress={() => submitDraft(onSort)} />
       {sorts.remainingCount === 0 && (
         <Button
@@ -139,9 +151,12 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     ...textVariants.body,
     position: 'absolute',
-    inset: 0,
+    top: spacing.sm,
+    right: 0,
+    bottom: 0,
+    left: 0,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.sm,
     paddingBottom: 0,
     color: colors.text,
     verticalAlign: 'top',

@@ -12,8 +12,8 @@ import type { Microphone, Recorder } from '../recorder';
 
 const BIT_RATE = 64_000;
 /** The range of input levels, in dBFS, that the waveform shows. */
-const QUIET_DECIBELS = -55;
-const LOUD_DECIBELS = -10;
+const QUIET_DECIBELS = -50;
+const LOUD_DECIBELS = -3;
 
 /** Mono AAC in m4a on a phone and Opus in webm in a browser: about 1.5 MB for three minutes. */
 const RECORDING_OPTIONS: RecordingOptions = {

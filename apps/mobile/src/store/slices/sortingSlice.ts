@@ -38,6 +38,11 @@ export const sortingSlice = createSlice({
         [proposalId]: { ...edits?.[proposalId], ...edit },
       };
     },
+    removalsUndone(state, { payload: captureId }: PayloadAction<string>) {
+      for (const edit of Object.values(state.editsByCaptureId[captureId] ?? {})) {
+        edit.isRemoved = false;
+      }
+    },
     reviewEnded(state, { payload: captureId }: PayloadAction<string>) {
       delete state.editsByCaptureId[captureId];
     },
@@ -55,6 +60,7 @@ export const {
   sortRequested,
   sortSettled,
   proposalEdited,
+  removalsUndone,
   reviewEnded,
   capturesArrived,
   arrivalSeen,

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   buildCapture,
@@ -8,7 +8,7 @@ import {
   buildProposal,
   buildSortResult,
 } from '../../../../testing/builders';
-import { pressControl, renderApp, restartApp } from '../../../../testing/renderApp';
+import { pressControl, renderApp, restartApp, typeText } from '../../../../testing/renderApp';
 import type { Proposal, RecordBatch } from '../../../domain/records';
 import { selectItems } from '../../../store/selectors/records';
 
@@ -26,7 +26,7 @@ async function openReview(proposals: Proposal[], records: RecordBatch = {}) {
 
 async function renameProposal(title: string, newTitle: string) {
   await pressControl(`Edit ${title}`);
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Title'), newTitle));
+  await typeText('Title', newTitle);
   await pressControl('Done');
 }
 
@@ -110,6 +110,16 @@ test('offers nothing to save once every row is removed', async () => {
   await pressControl('Remove Plan garden');
 
   expect(screen.queryByRole('button', { name: 'Save all' })).not.toBeOnTheScreen();
+});
+
+test('brings every removed row back at once', async () => {
+  await openReview([project, task]);
+  await pressControl('Remove Plan garden');
+  await pressControl('Remove Buy seeds');
+
+  await pressControl('Bring it all back');
+
+  expect(screen.getByRole('heading', { name: 'Sorted into 2' })).toBeOnTheScreen();
 });
 
 test('saves the reminder that was set on a dated proposal', async () => {

@@ -8,6 +8,7 @@ import { SortingPlaceholder } from './SortingPlaceholder';
 import { useWaitingReason } from '../../../components/captures/useWaitingReason';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
+import { useFeedbackControls } from '../../../components/feedback/feedbackContext';
 import type { ReviewedProposal } from '../../../domain/proposals';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { ERROR_MESSAGES } from '../../../services/apiErrors';
@@ -17,7 +18,7 @@ import {
   selectCaptureEntry,
   selectProposals,
 } from '../../../store/selectors/captures';
-import { arrivalSeen } from '../../../store/slices/sortingSlice';
+import { arrivalSeen, removalsUndone } from '../../../store/slices/sortingSlice';
 import { spacing } from '../../../theme';
 import type { CaptureActions } from '../useCaptureActions';
 
@@ -44,6 +45,7 @@ function describeFailure(errorCode: string | null): string {
 }
 
 function useSheetContent({ capture, status }: CaptureEntry, actions: CaptureActions): SheetContent {
+  const dispatch = useAppDispatch();
   const proposals = useAppSelector((state) => selectProposals(state, capture.id));
   const gapMinutes = useAppSelector(selectUsualGapMinutes);
   const waitingReason = useWaitingReason();
@@ -60,22 +62,32 @@ function useSheetContent({ capture, status }: CaptureEntry, actions: CaptureActi
     case 'sorting':
       return {
         title: 'Sorting…',
-        subtitle: 'Finding the things, the dates and the first steps',
+        subtitle: 'Finding dates and first steps',
         isScrollable: false,
         children: <SortingPlaceholder />,
       };
     case 'ready':
+      if (proposals.length === 0) {
+        return {
+          title: 'Nothing left to save',
+          subtitle: 'You removed everything we found',
+          children: captureText,
+          footer: (
+            <Button
+              label="Bring it all back"
+              onPress={() => dispatch(removalsUndone(capture.id))}
+            />
+          ),
+        };
+      }
       return {
-        title: proposals.length > 0 ? `Sorted into ${proposals.length}` : 'Nothing left to save',
-        subtitle:
-          proposals.length > 0 ? describeSteps(proposals, gapMinutes) : 'You removed everything',
+        title: `Sorted into ${proposals.length}`,
+        subtitle: describeSteps(proposals, gapMinutes),
         isScrollable: false,
         children: (
           <ProposalList captureId={capture.id} proposals={proposals} footer={captureText} />
         ),
-        footer: proposals.length > 0 && (
-          <Button label="Save all" onPress={() => actions.saveProposals(capture.id)} />
-        ),
+        footer: <Button label="Save all" onPress={() => actions.saveProposals(capture.id)} />,
       };
     case 'sorted':
       return {
@@ -126,7 +138,10 @@ function StatusSheet({
   onClose,
 }: Omit<CaptureSheetProps, 'captureId'> & { entry: CaptureEntry }): ReactElement {
   const dispatch = useAppDispatch();
+  const { dismissToast } = useFeedbackControls();
   const content = useSheetContent(entry, actions);
+  // A toast about the previous capture would cover this one's buttons.
+  useEffect(() => dismissToast(), [dismissToast]);
   useEffect(() => {
     if (entry.hasArrived) dispatch(arrivalSeen(entry.capture.id));
   }, [dispatch, entry]);

@@ -12,6 +12,7 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
+import { Touchable } from '../../../components/common/Touchable';
 import type { ReviewedProposal } from '../../../domain/proposals';
 import { formatMinutes } from '../../../domain/wording';
 import { createThemedStyles, sizes, spacing, textVariants } from '../../../theme';
@@ -62,7 +63,14 @@ export const ProposalCard = memo(function ProposalCard({
           onPress={() => onRemove(proposal)}
         />
       </View>
-      <View style={styles.body}>
+      {/* A larger target for the Edit button, which screen readers and keyboards use. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onEdit(id, 'allFields')}
+        style={styles.body}
+      >
         <ProposalBadges proposal={proposal} proposedParentTitle={proposedParentTitle} />
         {notes !== null && (
           <Text variant="caption" color="muted" numberOfLines={NOTES_LINE_COUNT}>
@@ -82,7 +90,7 @@ export const ProposalCard = memo(function ProposalCard({
             </Text>
           </View>
         ))}
-      </View>
+      </Touchable>
       {proposal.deadline !== null && (
         <View style={styles.reminder}>
           <Button

@@ -12,7 +12,7 @@ import type { ProposalEdit, ReviewedProposal } from '../../../domain/proposals';
 import { formatCount, quoteTitle } from '../../../domain/wording';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectProposalEdits } from '../../../store/selectors/captures';
-import { proposalEdited } from '../../../store/slices/sortingSlice';
+import { proposalEdited, removalsUndone } from '../../../store/slices/sortingSlice';
 import { durations } from '../../../theme';
 
 /** These rows fill the sheet when it opens, so only they animate in. */
@@ -31,7 +31,7 @@ export function ProposalList({ captureId, proposals, footer }: ProposalListProps
   const edits = useAppSelector((state) => selectProposalEdits(state, captureId));
   const [editor, setEditor] = useState<{ id: string; mode: ProposalEditorMode } | null>(null);
   const editedProposal = proposals.find(({ id }) => id === editor?.id);
-  const removedIds = Object.keys(edits).filter((id) => edits[id]?.isRemoved);
+  const removedCount = Object.values(edits).filter((edit) => edit.isRemoved).length;
 
   const editProposal = useCallback(
     (proposalId: string, edit: ProposalEdit) =>
@@ -65,12 +65,12 @@ export function ProposalList({ captureId, proposals, footer }: ProposalListProps
         contentContainerStyle={listStyles.content}
         ListFooterComponent={
           <>
-            {removedIds.length > 0 && (
+            {removedCount > 0 && (
               <Button
                 isCompact
-                label={`Bring back ${formatCount(removedIds.length, 'removed thing')}`}
+                label={`Bring back ${formatCount(removedCount, 'removed thing')}`}
                 variant="link"
-                onPress={() => removedIds.forEach((id) => editProposal(id, { isRemoved: false }))}
+                onPress={() => dispatch(removalsUndone(captureId))}
               />
             )}
             {footer}

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
-import { advanceTime, getTextBox, typeText } from '../../../../testing/capture';
-import { pressControl, renderApp, restartApp } from '../../../../testing/renderApp';
+import { getTextBox, typeDraft } from '../../../../testing/capture';
+import { advanceTime, pressControl, renderApp, restartApp } from '../../../../testing/renderApp';
 import { ApiError } from '../../../services/apiErrors';
 import { userDataCleared } from '../../../store/lifecycle';
 
@@ -129,7 +129,7 @@ describe('recording', () => {
 describe('the transcript', () => {
   test('is appended to the typed text', async () => {
     await renderWithTranscript();
-    await typeText('buy milk');
+    await typeDraft('buy milk');
 
     await recordByTapping();
 

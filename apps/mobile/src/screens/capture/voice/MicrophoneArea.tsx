@@ -3,7 +3,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { MicrophoneOrb } from './MicrophoneOrb';
@@ -13,13 +13,13 @@ import type { IconSource } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { NoticeCard } from '../../../components/common/NoticeCard';
 import { Text } from '../../../components/common/Text';
-import { Touchable } from '../../../components/common/Touchable';
 import { useServices } from '../../../hooks/useServices';
 import { radii, spacing } from '../../../theme';
 
 const SHORT_WINDOW_HEIGHT = 700;
 const ORB_SIZE = 152;
 const SMALL_ORB_SIZE = 100;
+const PRESSED_SCALE = 1.08;
 
 interface Prompt {
   icon: IconSource;
@@ -83,9 +83,10 @@ export function MicrophoneArea({
             <IconButton icon={Trash} label="Cancel recording" onPress={recording.cancelRecording} />
           )}
         </View>
-        <Touchable
+        <Pressable
+          role="button"
           aria-label={isRecording ? 'Finish recording' : 'Record'}
-          style={styles.button}
+          style={({ pressed }) => [styles.button, pressed && styles.pressed]}
           {...pressableProps}
         >
           <Animated.View style={slide}>
@@ -97,7 +98,7 @@ export function MicrophoneArea({
               isCancelling={isCancelling}
             />
           </Animated.View>
-        </Touchable>
+        </Pressable>
         <View style={styles.side} />
       </View>
       <Text variant="label" color={isCancelling ? 'danger' : promptColor} align="center">
@@ -113,5 +114,6 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   side: { flex: 1, alignItems: 'flex-end' },
   button: { borderRadius: radii.pill, userSelect: 'none' },
+  pressed: { transform: [{ scale: PRESSED_SCALE }] },
   notice: { paddingHorizontal: spacing.page, paddingBottom: spacing.lg },
 });

@@ -1,4 +1,5 @@
 import { secondsInMinute } from 'date-fns/constants';
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -42,6 +43,8 @@ function LevelBar({
 
 /** Takes the text box's place during a recording. */
 export function RecordingPanel({ levels, elapsedSeconds }: RecordingPanelProps): ReactElement {
+  // The lock screen would end a recording that was started with a tap.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const remainingSeconds = MAX_RECORDING_SECONDS - elapsedSeconds;
   const isEnding = remainingSeconds <= WARNING_SECONDS;
   const minutes = Math.floor(elapsedSeconds / secondsInMinute);
