@@ -19,9 +19,14 @@ async function fireMicrophoneEvent(eventName: string, pageX = 200) {
   await act(async () => fireEvent(button, eventName, { nativeEvent: { pageX } }));
 }
 
+/** Moves the clock without rendering every frame of the waveform on the way. */
+async function recordFor(durationMs: number) {
+  jest.setSystemTime(Date.now() + durationMs);
+  await advanceTime(100);
+}
+
 async function recordByTapping() {
   await pressControl('Record');
-  await advanceTime(1000);
   await pressControl('Finish recording');
 }
 
@@ -29,7 +34,7 @@ describe('recording', () => {
   test('a hold records until it ends', async () => {
     await renderWithTranscript();
     await fireMicrophoneEvent('longPress');
-    await advanceTime(1000);
+    await recordFor(1000);
 
     await fireMicrophoneEvent('pressOut');
 
@@ -48,7 +53,7 @@ describe('recording', () => {
   test('sliding left cancels it and drops the audio', async () => {
     const { services, transcribeAudio } = await renderWithTranscript();
     await fireMicrophoneEvent('longPress', 200);
-    await advanceTime(1000);
+    await recordFor(1000);
 
     await fireMicrophoneEvent('pressMove', 100);
     await fireMicrophoneEvent('pressOut');
@@ -70,7 +75,7 @@ describe('recording', () => {
     await renderWithTranscript();
     await pressControl('Record');
 
-    await advanceTime(65_000);
+    await recordFor(65_000);
 
     expect(screen.getByRole('timer')).toHaveTextContent('1:05');
   });
