@@ -53,6 +53,8 @@ class StepsInput:
     """Finished or user-written steps that stay on the item and must not be suggested again."""
     replaced_steps: Sequence[str] = ()
     """Generated steps that the user asked to replace; the result should differ from them."""
+    is_scheduled: bool = False
+    """Whether the item already has a fixed day or time, so that nothing is left to book."""
 
 
 @dataclass(frozen=True)

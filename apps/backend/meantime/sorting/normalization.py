@@ -80,9 +80,11 @@ def _normalize_item(
     stated_minutes = draft.estimated_minutes
     if stated_minutes is not None:
         stated_minutes = min(stated_minutes, MAX_ESTIMATED_MINUTES) if stated_minutes > 0 else None
-    steps_input = StepsInput(title, kind, usual_gap_minutes, notes, stated_minutes)
+    steps_input = StepsInput(
+        title, kind, usual_gap_minutes, notes, stated_minutes, is_scheduled=draft.is_scheduled
+    )
     own_steps = normalize_steps(draft.steps, usual_gap_minutes)
-    steps = own_steps or build_steps(steps_input, draft.is_scheduled)
+    steps = own_steps or build_steps(steps_input)
     total_minutes = sum(step.minutes for step in own_steps) or estimate_total_minutes(steps_input)
     return SortedItem(
         kind=kind,

@@ -12,19 +12,13 @@ from meantime.sorting.steps.inflection import capitalize_first_letter
 from meantime.sorting.steps.library import RecipeStep, load_library
 
 _MIN_SHARED_STEM_RATIO = 0.75
-_MIN_TOLERANCE_MINUTES = 5
-_BOOKING = re.compile(r"(?:book|schedule|reserve)\b|.* (?:and|to) book\b", re.IGNORECASE)
+_MAX_ROUNDING_MINUTES = 5
 _WORD = re.compile(r"\w+")
 
 
-def build_steps(steps_input: StepsInput, is_scheduled: bool = False) -> list[SuggestedStep]:
-    """Return at least one step, none of them longer than `usual_gap_minutes`.
-
-    `is_scheduled` says that the item is an appointment with a date, and so is already booked.
-    """
-    candidates = generate_candidates(steps_input.title, steps_input.kind)
-    if is_scheduled:
-        candidates = (_remove_booking(steps, steps_input.title) for steps in candidates)
+def build_steps(steps_input: StepsInput) -> list[SuggestedStep]:
+    """Return at least one step, none of them longer than `usual_gap_minutes`."""
+    candidates = generate_candidates(steps_input)
     if steps_input.replaced_steps:
         best_steps, *other_candidates = candidates
         # A one-step alternative only restates the title.
@@ -42,33 +36,22 @@ def build_steps(steps_input: StepsInput, is_scheduled: bool = False) -> list[Sug
 
 def estimate_total_minutes(steps_input: StepsInput) -> int:
     """Return the duration of the whole item, which fitted steps can understate at a short gap."""
-    steps = next(generate_candidates(steps_input.title, steps_input.kind))
+    steps = next(generate_candidates(steps_input))
     return steps_input.estimated_minutes or sum(step.minutes for step in steps)
-
-
-def _remove_booking(steps: list[RecipeStep], title: str) -> list[RecipeStep]:
-    if _BOOKING.match(title) or not any(_BOOKING.match(step.text) for step in steps):
-        return steps
-    # "Take Finn to the dentist" has a step that restates it; a recipe for "Dentist" only books.
-    if steps[-1].text.split()[0].lower() == title.split()[0].lower():
-        return [step for step in steps if not _BOOKING.match(step.text)]
-    return fill_fallbacks("appointment", {"title": title})[0]
 
 
 def _adapt_steps(steps: Sequence[RecipeStep], steps_input: StepsInput) -> list[SuggestedStep]:
     gap_minutes = steps_input.usual_gap_minutes
     if steps_input.estimated_minutes:
-        sized_steps = _scale_steps(steps, steps_input.estimated_minutes, steps_input.title)
-    else:
-        sized_steps = _expand_stages(steps, gap_minutes)
-    open_steps = _remove_kept_steps(sized_steps, steps_input.kept_steps)
+        steps = _scale_steps(steps, steps_input.estimated_minutes, steps_input.title)
+    open_steps = _remove_kept_steps(_expand_stages(steps, gap_minutes), steps_input.kept_steps)
     fitted_steps = fit_steps_to_gap(open_steps, gap_minutes)
     return [step for step in fitted_steps if step.text not in steps_input.kept_steps]
 
 
 def _expand_stages(steps: Sequence[RecipeStep], gap_minutes: int) -> list[SuggestedStep]:
     """Replace each long step by its stages, and round one that is just over the gap down to it."""
-    max_minutes = gap_minutes + max(_MIN_TOLERANCE_MINUTES, gap_minutes // 3)
+    max_minutes = gap_minutes + min(gap_minutes // 3, _MAX_ROUNDING_MINUTES)
     stages = [
         stage
         for step in steps
@@ -82,18 +65,19 @@ def _expand_stages(steps: Sequence[RecipeStep], gap_minutes: int) -> list[Sugges
     ]
 
 
-def _scale_steps(
-    steps: Sequence[RecipeStep], total_minutes: int, title: str
-) -> list[SuggestedStep]:
+def _scale_steps(steps: Sequence[RecipeStep], total_minutes: int, title: str) -> list[RecipeStep]:
     """Make `steps` add up to `total_minutes`, or use `title` alone if they need far longer."""
     recipe_minutes = sum(step.minutes for step in steps)
-    if len(steps) > 1 and total_minutes < max(recipe_minutes / 2, 3 * len(steps)):
-        return [SuggestedStep(capitalize_first_letter(title), total_minutes)]
+    if len(steps) > 1 and total_minutes < max(recipe_minutes / 2, 2 * len(steps)):
+        return [RecipeStep(capitalize_first_letter(title), total_minutes)]
     # Preparation takes as long as it does; extra time goes to the longest step.
     factor = min(total_minutes / recipe_minutes, 1)
     minutes = [max(int(step.minutes * factor), 1) for step in steps]
     minutes[minutes.index(max(minutes))] += total_minutes - sum(minutes)
-    return [SuggestedStep(step.text, value) for step, value in zip(steps, minutes, strict=True)]
+    return [
+        RecipeStep(step.text, value, step.stages and _scale_steps(step.stages, value, step.text))
+        for step, value in zip(steps, minutes, strict=True)
+    ]
 
 
 def _remove_kept_steps(

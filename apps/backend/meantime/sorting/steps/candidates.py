@@ -3,29 +3,36 @@
 from collections.abc import Iterator, Sequence
 
 from meantime.fields import ItemKind
+from meantime.sorting.contract import StepsInput
 from meantime.sorting.steps.inflection import capitalize_first_letter
 from meantime.sorting.steps.library import RecipeStep, load_library
-from meantime.sorting.steps.matching import Interpretation, Match, interpret_title
+from meantime.sorting.steps.lists import build_list_steps, extract_list
+from meantime.sorting.steps.matching import Interpretation, Match, interpret_event, interpret_title
 from meantime.sorting.steps.parsing import move_verb_to_front, split_clauses
 from meantime.sorting.steps.slots import build_slots, fill_templates
 from meantime.sorting.steps.tokens import Token, join_tokens, tokenize_title
 
 _MAX_COMBINED_STEP_COUNT = 7
-_CLAUSE_STEP_MINUTES = 15
 
 
-def generate_candidates(title: str, kind: ItemKind) -> Iterator[list[RecipeStep]]:
+def generate_candidates(steps_input: StepsInput) -> Iterator[list[RecipeStep]]:
     """Yield at least two non-empty lists of steps."""
+    title, kind = steps_input.title, steps_input.kind
     tokens = move_verb_to_front(tokenize_title(title))
     if not tokens or _is_foreign(tokens):
         yield from fill_fallbacks("foreign", {"title": title.strip() or "…"})
         return
+    heading, entries = extract_list(title, steps_input.notes)
+    if entries and all(interpret_title(entry).clause.verb for entry in entries):
+        yield [_summarize_clause(entry) for entry in entries]
+    elif list_steps := build_list_steps(heading, entries):
+        yield list_steps
     clauses = split_clauses(tokens)
     if len(clauses) > 1:
         yield _combine_clauses(clauses)
         yield from fill_fallbacks(f"{kind}_command", {"title": join_tokens(tokens)})
     else:
-        yield from _generate_clause_candidates(tokens, kind)
+        yield from _generate_clause_candidates(tokens, kind, steps_input.is_scheduled)
 
 
 def fill_fallbacks(name: str, slots: dict[str, str]) -> list[list[RecipeStep]]:
@@ -33,9 +40,11 @@ def fill_fallbacks(name: str, slots: dict[str, str]) -> list[list[RecipeStep]]:
 
 
 def _generate_clause_candidates(
-    tokens: Sequence[Token], kind: ItemKind
+    tokens: Sequence[Token], kind: ItemKind = "task", is_scheduled: bool = False
 ) -> Iterator[list[RecipeStep]]:
     interpretation = interpret_title(tokens)
+    if is_scheduled and _needs_booking(interpretation):
+        yield from _fill_recipes(interpret_event(interpretation.clause), kind)
     if interpretation.clause.verb or kind != "idea":
         yield from _fill_recipes(interpretation, kind)
     if interpretation.clause.verb:
@@ -44,19 +53,31 @@ def _generate_clause_candidates(
         yield from fill_fallbacks(f"{kind}_noun", {"title": join_tokens(tokens)})
 
 
+def _needs_booking(interpretation: Interpretation) -> bool:
+    """Whether the title names an event that, without a date, would be booked or planned."""
+    grammar = load_library().grammar
+    verb, matches = interpretation.clause.verb, interpretation.matches
+    if not matches:
+        return not verb
+    is_event = not verb or verb in grammar["attending_verbs"]
+    return is_event and matches[0].recipe.default_verb in grammar["booking_verbs"]
+
+
 def _fill_recipes(interpretation: Interpretation, kind: ItemKind) -> Iterator[list[RecipeStep]]:
     for match in interpretation.matches:
         slots = build_slots(interpretation.clause, match.recipe.default_verb)
-        steps = fill_templates(match.recipe.steps, slots)
-        if steps and _suits_kind(match, kind):
-            yield steps
+        for templates in match.recipe.plans:
+            steps = fill_templates(templates, slots)
+            if not steps:
+                break
+            if _suits_kind(match, len(steps), kind):
+                yield steps
 
 
-def _suits_kind(match: Match, kind: ItemKind) -> bool:
+def _suits_kind(match: Match, step_count: int, kind: ItemKind) -> bool:
     """A goal or an idea needs more than the steps of an errand that shares its verb."""
     if kind == "task":
         return True
-    step_count = len(match.recipe.steps)
     if match.specificity:
         return step_count > 1
     return kind != "idea" and step_count > 2
@@ -69,14 +90,20 @@ def _combine_clauses(clauses: Sequence[Sequence[Token]]) -> list[RecipeStep]:
         # "Wash and fold laundry": the steps for washing already include folding.
         verb_prefix = f"{tokens[0].text.capitalize()} it "
         if not any(step.text.startswith(verb_prefix) for step in steps):
-            clause_steps = next(_generate_clause_candidates(tokens, "task"))
+            clause_steps = next(_generate_clause_candidates(tokens))
             steps += [step for step in clause_steps if step not in steps]
     if len(steps) <= _MAX_COMBINED_STEP_COUNT:
         return steps
-    return [
-        RecipeStep(capitalize_first_letter(join_tokens(tokens)), _CLAUSE_STEP_MINUTES)
-        for tokens in clauses
-    ]
+    return [_summarize_clause(tokens) for tokens in clauses]
+
+
+def _summarize_clause(tokens: Sequence[Token]) -> RecipeStep:
+    """Return one step for the command in `tokens`, which takes as long as its recipe."""
+    steps = next(_generate_clause_candidates(tokens))
+    if len(steps) == 1:
+        return steps[0]
+    text = capitalize_first_letter(join_tokens(tokens))
+    return RecipeStep(text, sum(step.minutes for step in steps))
 
 
 def _is_foreign(tokens: Sequence[Token]) -> bool:

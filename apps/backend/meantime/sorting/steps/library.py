@@ -9,6 +9,7 @@ from functools import cache
 from pathlib import Path
 from typing import NotRequired, TypedDict
 
+from meantime.sorting.classification.lexicon import load_topics
 from meantime.sorting.steps.inflection import build_gerund, normalize_phrase, normalize_word
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -31,7 +32,8 @@ class RecipeStep:
 class Recipe:
     """Step templates for one kind of item, and the titles that they apply to."""
 
-    steps: Sequence[RecipeStep]
+    plans: Sequence[Sequence[RecipeStep]]
+    """The recipe's `steps`, then its `alternative` if it has one."""
     verbs: frozenset[str]
     default_verb: str
     """The verb assumed for a title that has none; empty if the recipe requires a verb."""
@@ -57,6 +59,7 @@ class Library:
     verbs_by_gerund: Mapping[str, str]
     verbs_by_action_noun: Mapping[str, str]
     indirect_object_prepositions: Mapping[str, str]
+    list_verbs: Mapping[str, str]
     abbreviations: Mapping[str, str]
     known_nouns: frozenset[str]
     common_words: frozenset[str]
@@ -76,6 +79,7 @@ class _RecipeTable(TypedDict):
     context: NotRequired[list[str]]
     exclusions: NotRequired[list[str]]
     steps: list[_StepRow]
+    alternative: NotRequired[list[_StepRow]]
 
 
 @cache
@@ -83,9 +87,10 @@ def load_library() -> Library:
     vocabulary = tomllib.loads((DATA_DIRECTORY / "vocabulary.toml").read_text("utf-8"))
     noun_lists = tomllib.loads((DATA_DIRECTORY / "nouns.toml").read_text("utf-8"))
     fallbacks = tomllib.loads((DATA_DIRECTORY / "fallbacks.toml").read_text("utf-8"))
-    nouns = {name: _expand_nouns(words, noun_lists) for name, words in noun_lists.items()}
+    noun_classes = noun_lists | _load_topic_classes()
+    nouns = {name: _expand_nouns(words, noun_classes) for name, words in noun_lists.items()}
     recipes = [
-        _build_recipe(table, vocabulary["verbs"], nouns)
+        _build_recipe(table, vocabulary["verbs"], noun_classes)
         for path in sorted((DATA_DIRECTORY / "recipes").glob("*.toml"))
         for table in tomllib.loads(path.read_text("utf-8"))["recipes"]
     ]
@@ -95,7 +100,7 @@ def load_library() -> Library:
     verbs |= grammar["other_verbs"] | grammar["indivisible_verbs"]
     known_nouns = frozenset(recipes_by_object).union(*nouns.values())
     spellings = {word for phrase in known_nouns | verbs for word in phrase.split()}
-    step_text = " ".join(step.text for recipe in recipes for step in recipe.steps)
+    step_text = " ".join(step.text for recipe in recipes for plan in recipe.plans for step in plan)
     step_words = {normalize_word(word) for word in set(_LOWER_CASE_WORD.findall(step_text))}
     function_words = grammar["determiners"] | grammar["prepositions"] | grammar["modifiers"]
     return Library(
@@ -111,11 +116,20 @@ def load_library() -> Library:
         verbs_by_gerund={build_gerund(verb): verb for verb in verbs if " " not in verb},
         verbs_by_action_noun=vocabulary["action_nouns"],
         indirect_object_prepositions=vocabulary["indirect_object_prepositions"],
+        list_verbs=vocabulary["list_verbs"],
         abbreviations=vocabulary["abbreviations"],
         known_nouns=known_nouns,
         common_words=(function_words | spellings | step_words) - nouns["proper_noun"],
         spellings_by_initial=_group_by_initial(spellings - nouns["first_name"]),
     )
+
+
+def _load_topic_classes() -> dict[str, list[str]]:
+    """Return each topic of the classifier as a noun class named "topic.NAME"."""
+    return {
+        f"topic.{name}": [term.replace("-", " ") for term in topic.terms]
+        for name, topic in load_topics().items()
+    }
 
 
 def _expand_classes(entries: Iterable[str], classes: Mapping[str, Iterable[str]]) -> list[str]:
@@ -152,7 +166,7 @@ def _build_recipe(
     default_verb = table.get("default_verb", "")
     verb_only_objects = _expand_nouns(table.get("verb_only_objects", []), noun_classes)
     return Recipe(
-        steps=_build_steps(table["steps"]),
+        plans=[_build_steps(rows) for rows in (table["steps"], table.get("alternative")) if rows],
         verbs=frozenset(_expand_classes([default_verb, *table.get("verbs", [])], verb_classes))
         - {""},
         default_verb=default_verb,

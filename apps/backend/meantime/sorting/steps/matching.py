@@ -1,7 +1,7 @@
 """Finds the recipes that apply to a title, by its verb and the head noun of its object."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from meantime.sorting.steps.library import ANY_OBJECT, NO_OBJECT, Recipe, load_library
 from meantime.sorting.steps.parsing import (
@@ -54,14 +54,18 @@ def interpret_title(tokens: Sequence[Token]) -> Interpretation:
     verb_clause = parse_verb_clause(tokens)
     if verb_clause:
         as_command = _match_clause(verb_clause)
-        if _is_noun_phrase(as_noun, as_command):
-            return as_noun
         is_bare_pair = len(verb_clause.object_tokens) == 1 and not as_command.specificity
-        if not (as_action and is_bare_pair and _can_be_noun(tokens[0])):
+        is_action_noun = as_action and is_bare_pair and _can_be_noun(tokens[0])
+        if not is_action_noun and not _is_noun_phrase(as_noun, as_command):
             return as_command
     if as_action and as_action.object_word_count >= as_noun.object_word_count:
         return as_action
     return as_noun
+
+
+def interpret_event(clause: Clause) -> Interpretation:
+    """Read `clause` as something already booked: "dentist" and "see dentist" are attended."""
+    return _match_clause(replace(clause, verb="attend"))
 
 
 def _can_be_noun(token: Token) -> bool:
@@ -98,25 +102,50 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
 
 
 def _match_clause(clause: Clause) -> Interpretation:
-    if clause.has_coordinated_verb:
+    if clause.has_coordinated_verb or _is_statement(clause):
         return Interpretation(clause, [])
     wildcard = ANY_OBJECT if clause.object_tokens else NO_OBJECT
     matches = _match_object(clause.object_tokens)
     matches += [Match(recipe, wildcard) for recipe in load_library().recipes_by_object[wildcard]]
-    keys = f" {join_keys(clause.complement_tokens)} "
-    applicable_matches = [match for match in matches if _is_applicable(match, clause.verb, keys)]
-    return Interpretation(clause, sorted(applicable_matches, key=lambda match: -match.specificity))
+    phrases = _extract_phrases(clause.complement_tokens)
+    applicable_matches = [match for match in matches if _is_applicable(match, clause.verb, phrases)]
+    # Between two context words, the head noun decides: "math tutor" is not about math.
+    head_phrases = {join_keys(clause.object_tokens[-word_count:]) for word_count in (1, 2)}
+    applicable_matches.sort(
+        key=lambda match: (
+            -match.specificity,
+            match.object_key == ANY_OBJECT,
+            head_phrases.isdisjoint(match.recipe.context),
+        )
+    )
+    return Interpretation(clause, applicable_matches)
 
 
-def _is_applicable(match: Match, verb: str, padded_keys: str) -> bool:
+def _is_statement(clause: Clause) -> bool:
+    """Whether `clause` is neither a command nor a noun phrase: "the boiler is leaking"."""
+    markers = load_library().grammar["statement_markers"]
+    has_marker = any(token.lower in markers for token in clause.complement_tokens)
+    return not clause.verb and (has_marker or not clause.object_tokens)
+
+
+def _extract_phrases(tokens: Sequence[Token]) -> set[str]:
+    """Return the lookup key of every run of up to `_MAX_OBJECT_WORD_COUNT` tokens."""
+    return {
+        join_keys(tokens[start : start + word_count])
+        for start in range(len(tokens))
+        for word_count in range(1, _MAX_OBJECT_WORD_COUNT + 1)
+    }
+
+
+def _is_applicable(match: Match, verb: str, phrases: set[str]) -> bool:
     recipe = match.recipe
     if verb and verb not in recipe.verbs:
         return False
     if not verb and (not recipe.default_verb or match.object_key in recipe.verb_only_objects):
         return False
-    if recipe.context and not any(f" {key} " in padded_keys for key in recipe.context):
+    if recipe.context and phrases.isdisjoint(recipe.context):
         return False
-    return not any(f" {key} " in padded_keys for key in recipe.exclusions)
+    return phrases.isdisjoint(recipe.exclusions)
 
 
 def _match_object(tokens: Sequence[Token]) -> list[Match]:
@@ -134,13 +163,13 @@ def _match_object(tokens: Sequence[Token]) -> list[Match]:
 def _match_head_noun(tokens: Sequence[Token]) -> list[Match]:
     library = load_library()
     keys = [token.key for token in tokens]
-    while keys and keys[-1][:1].isdigit() and keys[-1] not in library.recipes_by_object:
-        keys.pop()
     # The head of "top of the fridge" is "top", but that of "jar of garlic" is "garlic".
     if "of" in keys[1:] and " ".join(keys[-3:]) not in library.recipes_by_object:
         of_index = keys.index("of", 1)
         if keys[of_index - 1] not in library.nouns["quantity"]:
             keys = keys[:of_index]
+    while keys and keys[-1][:1].isdigit() and keys[-1] not in library.recipes_by_object:
+        keys.pop()
     suffixes = [" ".join(keys[start:]) for start in range(len(keys))][-_MAX_OBJECT_WORD_COUNT:]
     return [
         Match(recipe, suffix)

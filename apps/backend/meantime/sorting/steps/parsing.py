@@ -135,12 +135,14 @@ def _starts_with_unlisted_verb(tokens: Sequence[Token]) -> bool:
     """Whether the first word is followed or formed as only a verb is: "regrout the shower"."""
     library = load_library()
     word = tokens[0].lower
-    if len(tokens) < 2 or not word.isalpha() or tokens[0].key in library.known_nouns:
+    if len(tokens) < 2 or not word.isalpha():
         return False
     if any(word in library.grammar[name] for name in ("determiners", "prepositions", "lead_ins")):
         return False
-    return (
-        tokens[1].lower in ("a", "an", "the", "my", "our", "your", "all", "it")
+    if tokens[1].lower in ("the", "my", "our", "your"):
+        return tokens[0].key not in library.nouns["named_person"]
+    return tokens[0].key not in library.known_nouns and (
+        tokens[1].lower in ("a", "an", "all", "it")
         or word.endswith(("ize", "ify"))
         or (word[:2] in ("re", "un", "de") and len(word) > 5 and word[2:] in library.verbs)
     )

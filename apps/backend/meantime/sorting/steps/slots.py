@@ -1,6 +1,7 @@
 """Fills the slots of step templates with the user's own words."""
 
 from collections.abc import Mapping, Sequence
+from functools import cache
 from string import Formatter
 
 from meantime.sorting.steps.inflection import capitalize_first_letter
@@ -12,12 +13,13 @@ _SECOND_PERSON_FORMS = {"my": "your", "our": "your", "myself": "yourself", "me":
 _SINGULAR_SLOTS = {"it": "it", "is": "is", "s": "s"}
 _PLURAL_SLOTS = {"it": "them", "is": "are", "s": ""}
 _THE = Token("the", "the")
+_YOUR = Token("your", "your")
 
 
 def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     """Return the value of every slot that `clause` can fill. See docs/steps.md for examples."""
     verb = clause.verb or default_verb
-    object_tokens = _convert_to_second_person(clause.object_tokens)
+    object_tokens = _add_article_after_of(_convert_to_second_person(clause.object_tokens))
     tail_tokens = _convert_to_second_person(clause.tail_tokens)
     if not clause.verb and tail_tokens and verb.endswith(f" {tail_tokens[0].lower}"):
         tail_tokens = tail_tokens[1:]
@@ -53,8 +55,7 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
 
 def fill_templates(templates: Sequence[RecipeStep], slots: Mapping[str, str]) -> list[RecipeStep]:
     """Return the filled steps, or an empty list if a template needs a slot not in `slots`."""
-    names = {name for step in templates for _, name, _, _ in Formatter().parse(step.text) if name}
-    if not names <= slots.keys():
+    if not all(_get_slot_names(step.text) <= slots.keys() for step in templates):
         return []
     return [
         RecipeStep(
@@ -64,6 +65,11 @@ def fill_templates(templates: Sequence[RecipeStep], slots: Mapping[str, str]) ->
         )
         for step in templates
     ]
+
+
+@cache
+def _get_slot_names(template: str) -> frozenset[str]:
+    return frozenset(name for _, name, _, _ in Formatter().parse(template) if name)
 
 
 def _join_phrases(*phrases: str) -> str:
@@ -127,7 +133,7 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
         first.lower in library.grammar["determiners"]
         or first.lower in library.grammar["pronouns"]
         or first.lower in ("and", "or")
-        or not first.text[0].isalpha()
+        or not (first.text[0].isalpha() or join_keys(tokens) in library.known_nouns)
         or any(token.lower.endswith(("'s", "’s")) for token in tokens[:2])
     )
     is_name = (
@@ -135,11 +141,22 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
         or first.key in library.nouns["form_of_address"]
         or (first.text[0].isupper() and last.text.istitle())
         or (len(tokens) == 1 and not first.text.islower() and first.key not in library.common_words)
-        or last.text[0].isdigit()
+        or (len(tokens) > 1 and (last.text[0].isdigit() or tokens[1].text.isdigit()))
     )
     if is_determined or is_name or join_keys(tokens) in library.nouns["zero_article"]:
         return tokens
+    if len(tokens) == 1 and first.key in library.nouns["relation"]:
+        return [_YOUR, first]
     return [_THE, *tokens]
+
+
+def _add_article_after_of(tokens: Sequence[Token]) -> Sequence[Token]:
+    """Turn "chapter 3 of thesis" into "chapter 3 of the thesis"; "jar of garlic" is unchanged."""
+    parts = load_library().nouns["part"]
+    for index in range(1, len(tokens) - 1):
+        if tokens[index].lower == "of" and any(token.key in parts for token in tokens[:index]):
+            return [*tokens[: index + 1], *_add_article(tokens[index + 1 :])]
+    return tokens
 
 
 def _add_article_to_known_noun(tokens: Sequence[Token]) -> Sequence[Token]:
@@ -153,8 +170,6 @@ def _add_article_to_known_noun(tokens: Sequence[Token]) -> Sequence[Token]:
 
 def _format_person(tokens: Sequence[Token]) -> str:
     """Return "the landlord", "your sister" or "Sam". An unknown word is taken for a name."""
-    if len(tokens) == 1 and tokens[0].key in load_library().nouns["relation"]:
-        return f"your {tokens[0].text}"
     return join_tokens(_add_article_to_known_noun(tokens))
 
 

@@ -32,7 +32,7 @@ class Token:
 def tokenize_title(title: str) -> list[Token]:
     library = load_library()
     text = "".join(char for char in title if unicodedata.category(char) not in ("So", "Cf"))
-    text = text.replace("\ufe0f", "").strip().rstrip(".!?…")
+    text = text.replace("\ufe0f", "").replace(" re: ", " re ").strip().rstrip(".!?…")
     words = [
         expanded_word
         for word in _TOKEN.findall(text)

@@ -1,3 +1,5 @@
+import pytest
+
 from meantime.fields import MAX_STEP_LENGTH
 from meantime.sorting.contract import StepsInput, SuggestedStep
 from meantime.sorting.steps import build_steps, estimate_total_minutes, fit_steps_to_gap
@@ -67,7 +69,7 @@ def test_a_long_text_is_truncated_at_a_word_boundary():
 
 
 def test_a_recipe_step_is_replaced_by_its_stages_at_a_short_gap():
-    assert "Add the charts and pictures" in build_step_texts("Prepare presentation", gap_minutes=15)
+    assert "Write the text of each slide" in build_step_texts("Prepare slides", gap_minutes=15)
 
 
 def test_a_recipe_step_stays_whole_at_a_long_gap():
@@ -88,6 +90,25 @@ def test_a_stated_duration_too_short_for_the_recipe_gives_one_step():
 
 def test_the_estimate_counts_work_that_does_not_fit_the_gap():
     assert estimate_total_minutes(StepsInput("Visit Grandma", "task", 5)) > 60
+
+
+def test_a_step_twice_as_long_as_the_gap_is_not_cut_to_it():
+    steps = build_steps(StepsInput("Archive the emails", "task", 5))
+
+    assert sum(step.minutes for step in steps) == 10
+
+
+def test_stages_are_kept_when_the_duration_is_stated():
+    texts = build_step_texts("Clean kitchen", gap_minutes=5, estimated_minutes=30)
+
+    assert texts == build_step_texts("Clean kitchen", gap_minutes=5)
+
+
+@pytest.mark.parametrize(
+    "title", ["Write chapter 3 of thesis", "Declutter the garage", "Write the quarterly report"]
+)
+def test_large_work_is_estimated_in_hours(title):
+    assert estimate_total_minutes(StepsInput(title, "task", 15)) >= 120
 
 
 def test_the_estimate_is_the_stated_duration():

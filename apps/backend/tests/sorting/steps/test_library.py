@@ -9,7 +9,8 @@ SLOTS = VERB_SLOTS | {
     *("topic", "recipient", "destination", "question", "it", "is", "s"),
 }
 LIBRARY = load_library()
-RECIPE_STEPS = [step for recipe in LIBRARY.recipes for step in recipe.steps]
+PLANS = [plan for recipe in LIBRARY.recipes for plan in recipe.plans]
+RECIPE_STEPS = [step for plan in PLANS for step in plan]
 FALLBACK_STEPS = [step for lists in LIBRARY.fallbacks.values() for steps in lists for step in steps]
 STAGES = [stage for step in RECIPE_STEPS for stage in step.stages]
 ALL_STEPS = RECIPE_STEPS + FALLBACK_STEPS + STAGES
@@ -45,9 +46,7 @@ def test_stages_add_up_to_their_step():
 
 
 def test_no_recipe_repeats_a_step():
-    assert all(
-        len({s.text for s in recipe.steps}) == len(recipe.steps) for recipe in LIBRARY.recipes
-    )
+    assert all(len({step.text for step in plan}) == len(plan) for plan in PLANS)
 
 
 def test_no_two_recipes_have_the_same_conditions_and_slots():
@@ -56,7 +55,7 @@ def test_no_two_recipes_have_the_same_conditions_and_slots():
             recipe.verbs,
             recipe.objects,
             recipe.context,
-            frozenset(get_slot_names(" ".join(step.text for step in recipe.steps))),
+            frozenset(get_slot_names(" ".join(step.text for step in recipe.plans[0]))),
         )
         for recipe in LIBRARY.recipes
     }

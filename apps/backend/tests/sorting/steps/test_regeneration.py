@@ -53,6 +53,12 @@ def test_regeneration_gives_a_new_step(title, kind):
     assert set(build_step_texts(title, kind, replaced_steps=texts)) - set(texts)
 
 
+def test_regeneration_offers_the_alternative_of_the_recipe():
+    texts = build_step_texts("Do taxes", replaced_steps=build_step_texts("Do taxes"))
+
+    assert "Ask two tax preparers for a price" in texts
+
+
 def test_a_second_regeneration_does_not_return_to_the_first_steps():
     first_texts = build_step_texts("Renew passport")
     second_texts = build_step_texts("Renew passport", replaced_steps=first_texts)

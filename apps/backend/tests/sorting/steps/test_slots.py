@@ -4,10 +4,11 @@ from tests.support.steps import build_step_texts
 
 
 def test_an_email_names_its_topic_and_its_recipient():
-    assert build_step_texts("Email landlord about lease") == [
-        "Find the details on the lease and note your questions",
-        "Write and send the email to the landlord",
-    ]
+    assert build_step_texts("Email landlord about lease") == ["Email the landlord about the lease"]
+
+
+def test_a_numbered_part_takes_its_article_after_of():
+    assert build_step_texts("Write chapter 3 of thesis")[0] == "Outline chapter 3 of the thesis"
 
 
 def test_a_recipe_is_skipped_when_the_title_cannot_fill_one_of_its_slots():
@@ -38,10 +39,7 @@ def test_a_separated_particle_joins_its_verb():
 
 
 def test_an_indirect_object_is_not_taken_for_the_object():
-    assert build_step_texts("Send Maria the contract") == [
-        "Get the contract ready to send",
-        "Send the contract to Maria",
-    ]
+    assert build_step_texts("Send Maria the contract") == ["Send the contract to Maria"]
 
 
 def test_a_name_before_a_noun_becomes_possessive():
