@@ -50,7 +50,7 @@ export function DatePickerSheet({
     <Sheet title={title} onClose={onClose}>
       <ChipGroup isJustified label="Day" options={shortcuts} value={value} onChange={chooseDay} />
       <View style={styles.calendar}>
-        <PickerTheme>
+        <PickerTheme backgroundColor="background">
           <Calendar
             mode="single"
             locale={PICKER_LOCALE}

@@ -8,7 +8,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { en, registerTranslation } from 'react-native-paper-dates';
 
-import { fontFamilies, useActiveScheme, useColors } from '../../theme';
+import { type ColorName, fontFamilies, useActiveScheme, useColors } from '../../theme';
 import { Icon, type IconSource } from '../common/Icon';
 
 /** The pickers take only their wording from the locale, and the app's wording is English. */
@@ -37,8 +37,14 @@ const BASE_FONTS = configureFonts({
 /** The calendar sets its day numbers in `bodySmall`. */
 const PAPER_FONTS = { ...BASE_FONTS, bodySmall: BASE_FONTS.bodyMedium };
 
+interface PickerThemeProps {
+  /** The colour behind the picker; the calendar paints its header in it. */
+  backgroundColor: ColorName;
+  children: ReactNode;
+}
+
 /** Gives react-native-paper-dates the app's colours, type and icons. */
-export function PickerTheme({ children }: { children: ReactNode }): ReactElement {
+export function PickerTheme({ backgroundColor, children }: PickerThemeProps): ReactElement {
   const colors = useColors();
   const isDark = useActiveScheme() === 'dark';
   const theme = useMemo(() => {
@@ -55,17 +61,17 @@ export function PickerTheme({ children }: { children: ReactNode }): ReactElement
         onPrimaryContainer: colors.link,
         tertiaryContainer: colors.linkTint,
         onTertiaryContainer: colors.link,
-        surface: colors.background,
+        surface: colors[backgroundColor],
         surfaceVariant: colors.fill,
         onSurface: colors.text,
-        onSurfaceVariant: colors.muted,
+        onSurfaceVariant: colors.text,
         outline: colors.border,
         outlineVariant: colors.border,
         backdrop: colors.scrim,
-        elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
+        elevation: { ...baseTheme.colors.elevation, level3: colors[backgroundColor] },
       },
     };
-  }, [colors, isDark]);
+  }, [backgroundColor, colors, isDark]);
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       {children}

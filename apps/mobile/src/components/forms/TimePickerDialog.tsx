@@ -29,7 +29,7 @@ export function TimePickerDialog({
   const [hours, minutes] = value.split(':').map(Number);
   return (
     <View style={styles.outOfFlow}>
-      <PickerTheme>
+      <PickerTheme backgroundColor="surface">
         <TimePickerModal
           visible
           label={title}

@@ -2,10 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { SAVE_DELAY_MS } from './saveDelay';
+import { createLinkedServices, LOGIN } from '../../../testing/accounts';
 import { buildCategory, buildItem } from '../../../testing/builders';
 import { advanceTime, pressControl, renderApp, typeText } from '../../../testing/renderApp';
 import { COLLAPSE_TOTAL_MS } from '../../components/common/Collapse';
 import { selectItems } from '../../store/selectors/records';
+import { signIn } from '../../store/thunks/session';
 
 const garden = buildCategory({ name: 'Garden' });
 const task = buildItem({ title: 'Water the plants', categoryId: garden.id, priority: 1 });
@@ -77,6 +79,18 @@ describe('the list', () => {
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   });
+});
+
+test('shows placeholders while the items of a signed-in account are on their way', async () => {
+  const services = createLinkedServices();
+  services.api.pullRecords = () => new Promise(() => {});
+  const { store } = await renderApp({ isFirstLaunch: true, services });
+
+  await act(() => store.dispatch(signIn(LOGIN)));
+  await pressControl('Items', 'tab');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('progressbar', { name: 'Loading your items' })).toBeOnTheScreen();
 });
 
 describe('adding by hand', () => {

@@ -41,7 +41,7 @@ export function ItemsScreen({ navigation }: TabScreenProps<'Items'>): ReactEleme
             <EmptyState
               icon={Pointer}
               title="Choose an item"
-              message="Its steps, details and deadline open here."
+              message="Its steps and details open here."
             />
           ) : (
             <ItemDetail

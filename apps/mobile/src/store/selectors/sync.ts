@@ -23,6 +23,14 @@ export function selectIsOnline(state: RootState): boolean {
   return state.device.isConnected || state.sync.lastOutcome === 'succeeded';
 }
 
+/** True from a sign-in until the account's records have arrived, unless the sync has failed. */
+export function selectIsAwaitingFirstPull(state: RootState): boolean {
+  const { lastSyncedAt, isSyncing, lastOutcome } = state.sync;
+  return (
+    state.account.email !== null && lastSyncedAt === null && isSyncing && lastOutcome !== 'failed'
+  );
+}
+
 export function selectSyncStatus(state: RootState): SyncStatus {
   if (!selectIsOnline(state)) return 'offline';
   if (state.sync.lastOutcome === 'failed') return 'failed';
