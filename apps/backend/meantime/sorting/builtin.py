@@ -56,7 +56,7 @@ def _build_item_text(thought: Thought, description: Description) -> ItemText:
     return ItemText(
         title=description.title,
         clause=", ".join([*(clause.full_text for clause in clauses), *thought.list_entries]),
-        heading=" ".join(thought.headings) or None,
+        heading=description.heading,
         deadline_day=deadline.date() if deadline else None,
         has_deadline_time=description.schedule.has_clock_time,
     )

@@ -1,6 +1,7 @@
 """Reads a thought's title, notes, deadline and duration."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -17,7 +18,7 @@ from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting import Thought
 from meantime.sorting.splitting.cues import CONTACT_VERBS, DATE_CORRECTION_WORDS, OCCASION_WORDS
 from meantime.sorting.splitting.fragments import is_noun_phrase
-from meantime.sorting.splitting.headings import is_label
+from meantime.sorting.splitting.headings import is_generic_heading, is_label
 from meantime.sorting.splitting.links import is_vague_action
 from meantime.sorting.splitting.thought import Clause, Role
 from meantime.sorting.titles import Title, build_title, convert_to_sentence_case, remove_fillers
@@ -30,6 +31,8 @@ PAST_TENSE_WORDS = frozenset({"was", "were", "had", "did", "been", "since", "got
 class Description:
     title: str
     notes: str | None
+    heading: str | None
+    """What the headings above the item say, less their dates."""
     schedule: Schedule
     is_date_from_context: bool
     """True when the date is that of an event which the item prepares for."""
@@ -61,9 +64,11 @@ def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Des
         for clause in thought.following_context
         if clause.role is Role.DETAIL
     )
+    headings = [extract_schedule(heading, now, locale).text for heading in thought.headings]
     return Description(
         title=title.text,
-        notes=_write_notes(thought, title, now, locale),
+        notes=_write_notes(thought, title, headings),
+        heading=" ".join(h for h in headings if not is_generic_heading(tokenize(h))) or None,
         schedule=schedule,
         is_date_from_context=dating_clause is not None and dated_clause.schedule.deadline is None,
         is_date_in_title=DATE in thought.clause.words and dated_clause.text == thought.clause.text,
@@ -122,15 +127,11 @@ def _only_states_date(clause: Clause) -> bool:
     return clause.words == [DATE] or (DATE in clause.words and is_bare_correction)
 
 
-def _write_notes(thought: Thought, title: Title, now: datetime, locale: str | None) -> str | None:
+def _write_notes(thought: Thought, title: Title, headings: Sequence[str]) -> str | None:
     """Return everything that the thought says beyond its title and deadline."""
-    subjects = [extract_schedule(heading, now, locale).text for heading in thought.headings]
+    subjects = [heading for heading in headings if not is_label(tokenize(heading))]
     lines = [
-        *(
-            convert_to_sentence_case(subject)
-            for subject in subjects
-            if not is_label(tokenize(subject))
-        ),
+        *map(convert_to_sentence_case, subjects),
         *map(_format_context, [*thought.background, *thought.preceding_context]),
         *title.notes,
         *(

@@ -8,10 +8,18 @@ from meantime.sorting.language.topics import get_noun_stems, get_topics
 from meantime.sorting.normalization import PARENT_KINDS
 from meantime.sorting.splitting import Thought
 
-LINKING_PHRASES = PhraseSet(
-    ["for that", "for this", "for it", "to do that", "to get there", "towards that", "as part of"]
+LINKING_PHRASES = PhraseSet(["for that", "for this", "for it", "towards that", "as part of"])
+LINKING_OPENERS = (
+    "first",
+    "start by",
+    "step one",
+    "the first step",
+    "which means",
+    "to get there",
+    "to do that",
+    "for that",
+    "that means",
 )
-LINKING_OPENERS = ("first", "start by", "step one", "the first step", "which means", "that means")
 
 
 def find_parent_indexes(thoughts: Sequence[Thought], kinds: Sequence[ItemKind]) -> list[int | None]:

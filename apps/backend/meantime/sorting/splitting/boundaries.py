@@ -9,8 +9,8 @@ from meantime.sorting.splitting.boundary_features import (
     ClauseState,
     extract_boundary_features,
     get_joined_token,
-    name_verb_pair,
 )
+from meantime.sorting.splitting.boundary_priors import get_prior_logit
 from meantime.sorting.splitting.cues import RETRACTION_PHRASES
 from meantime.sorting.splitting.examples import ExampleCapture, StockPhrases
 from meantime.sorting.splitting.linear_model import LinearModel
@@ -23,7 +23,6 @@ RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
 POSSESSED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 1.0
-NEW_ITEM_PRIOR_LOGIT = 1.5
 
 
 class BoundaryModel:
@@ -56,7 +55,7 @@ class BoundaryModel:
         retraction_indexes = _find_retraction_indexes(tokens)
         for index, token in enumerate(tokens):
             is_boundary = index in retraction_indexes or (
-                token.word in (INTENT, MODAL)
+                token.word_class in (INTENT, MODAL, "verb")
                 and len(clauses[-1]) > 1
                 and clauses[-1] in self._stock_phrases
             )
@@ -64,35 +63,13 @@ class BoundaryModel:
                 features = extract_boundary_features(tokens, index, state)
                 min_logit = min_marked_logit if token.separator else min_unmarked_logit
                 logit = self._model.compute_scores(features)[0]
-                is_boundary = logit + _get_prior_logit(tokens, index, state) > min_logit
+                is_boundary = logit + get_prior_logit(tokens, index, state) > min_logit
             if is_boundary:
                 clauses.append([])
                 state = ClauseState()
             clauses[-1].append(token)
             state.add_token(token)
         return clauses
-
-
-def _get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> float:
-    """Favour two patterns to which the examples hold far more exceptions than captures do.
-
-    One is a verb with its object after a complete action: "ring the vet | pay the rent". The
-    other is a comma between things that are not goods: "collect prescription, | gym".
-    """
-    if tokens[index].separator == {"comma"}:
-        nearby_classes = {token.word_class for token in tokens[index - 1 : index + 2]}
-        is_thing = tokens[index].word_class in NOUN_CLASSES - {"name", "person"}
-        return NEW_ITEM_PRIOR_LOGIT * (
-            is_thing and not state.has_goods and "goods" not in nearby_classes
-        )
-    follows_action = (
-        state.head_class in VERB_CLASSES and tokens[index - 1].word_class in NOUN_CLASSES
-    )
-    has_object = get_joined_token(tokens, index + 1).word_class in ("article", "possessive")
-    is_independent = (
-        not tokens[index].separator and name_verb_pair(state, tokens[index]) == "separate"
-    )
-    return NEW_ITEM_PRIOR_LOGIT if follows_action and has_object and is_independent else 0.0
 
 
 def _find_retraction_indexes(tokens: Sequence[Token]) -> set[int]:
@@ -117,7 +94,7 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
         is_noun_pair = (
             token.separator == {"and"}
             and following is PADDING
-            and {previous.word_class, token.word_class} <= NOUN_CLASSES
+            and {previous.word_class, token.word_class} <= NOUN_CLASSES | {"gerund"}
             and not state.has_comma
         )
         return token.word != "whether" and not is_noun_pair
@@ -132,6 +109,7 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
         token.word_class in CONTINUING_CLASSES
         or token.word in RELATIVE_PRONOUNS
         or is_lone_word
+        or (state.awaits_subclause and {previous.word_class, token.word_class} <= NOUN_CLASSES)
         or (previous.word == "her" and token.word_class in POSSESSED_CLASSES)
         or dates_current_clause
     )

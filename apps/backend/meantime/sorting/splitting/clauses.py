@@ -8,6 +8,7 @@ from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token, is_engl
 from meantime.sorting.splitting.boundaries import BoundaryModel
 from meantime.sorting.splitting.fragments import (
     is_noun_phrase,
+    join_bare_verbs,
     join_enumerations,
     join_opening_dates,
 )
@@ -105,7 +106,7 @@ class ClauseReader:
         else:
             min_unmarked_logit = 2 * min_logit
         groups = self._boundary_model.split_sentence(tokens, min_logit, min_unmarked_logit)
-        return join_enumerations(join_opening_dates(groups))
+        return join_enumerations(join_bare_verbs(join_opening_dates(groups)))
 
     def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
         if all(token.word == DATE for token in tokens):

@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+from meantime.sorting.classification.words import stem_word
 from meantime.sorting.language.lexicon import PhraseSet, read_toml
 
 _cues = read_toml(Path(__file__).parent / "data" / "cues.toml")
@@ -22,3 +23,6 @@ RETRACTION_WORDS = frozenset(_cues["retraction_words"].split())
 COMPLETION_WORDS = frozenset(_cues["completion_words"].split())
 RETRACTION_PHRASES = PhraseSet(_cues["retraction_phrases"])
 OCCASION_WORDS = frozenset(_cues["occasion_words"].split())
+TROUBLE_STEMS = frozenset(map(stem_word, _cues["trouble_words"].split()))
+COMPLETE_VERBS = frozenset(_cues["complete_verbs"].split())
+CLOSING_WORDS = frozenset(_cues["closing_words"].split())

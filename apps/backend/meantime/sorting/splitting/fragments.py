@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from meantime.sorting.language.tokens import DATE, Token
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import FINITE_CLASSES, NOUN_PHRASE_CLASSES
+from meantime.sorting.splitting.cues import COMPLETE_VERBS
 
 ENUMERATION_SEPARATORS = frozenset({"comma", "and", "hesitation"})
 
@@ -22,6 +23,23 @@ def join_opening_dates(groups: Sequence[list[Token]]) -> list[list[Token]]:
             previous.extend(group)
         else:
             joined_groups.append(list(group))
+    return joined_groups
+
+
+def join_bare_verbs(groups: Sequence[list[Token]]) -> list[list[Token]]:
+    """Join a verb that borrows its object to the action before: "compare insurers and switch"."""
+    joined_groups: list[list[Token]] = []
+    for first, *rest in groups:
+        borrows_object = (
+            first.separator == {"and"}
+            and first.word_class in VERB_CLASSES - {"noun_or_verb"}
+            and first.word not in COMPLETE_VERBS
+            and all(token.word_class in (DATE, "adverb") for token in rest)
+        )
+        if joined_groups and borrows_object and joined_groups[-1][-1].word != DATE:
+            joined_groups[-1] += [first, *rest]
+        else:
+            joined_groups.append([first, *rest])
     return joined_groups
 
 

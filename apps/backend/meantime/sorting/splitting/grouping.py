@@ -58,6 +58,7 @@ def fold_background(thoughts: Sequence[Thought]) -> list[Thought]:
 def _is_background(thought: Thought) -> bool:
     """Return whether nothing in `thought` asks for action, as a deadline in a detail would."""
     has_deadline = any(DATE in clause.words for clause in thought.following_context)
+    has_deadline |= thought.clause.role is Role.DETAIL and DATE in thought.clause.words
     has_situation = any(clause.role is Role.SITUATION for clause in thought.clauses)
     is_remark = thought.clause.role in (Role.BACKGROUND, Role.DETAIL)
     return is_remark and not has_deadline and not has_situation

@@ -9,6 +9,11 @@ from meantime.sorting.splitting.cues import COLLECTION_WORDS, GENERIC_HEADING_WO
 PROJECT_LABELS = ("project", "goal")
 
 
+def is_generic_heading(tokens: Sequence[Token]) -> bool:
+    """Return whether the heading says nothing about its rows, as "Jobs to do" does."""
+    return GENERIC_HEADING_WORDS.issuperset(_get_words(tokens))
+
+
 def is_label(tokens: Sequence[Token]) -> bool:
     """Return whether the heading only files its rows, as "Work stuff" and "Urgent" do."""
     return all(word in GENERIC_HEADING_WORDS or word in LABEL_WORDS for word in _get_words(tokens))

@@ -5,12 +5,19 @@ from collections.abc import Sequence
 from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
 from meantime.sorting.language.topics import get_noun_stems, get_topics
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
-from meantime.sorting.splitting.cues import REMEDY_OBJECTS, REMEDY_VERBS, VAGUE_ACTION_WORDS
+from meantime.sorting.splitting.cues import (
+    CLOSING_WORDS,
+    COMPLETE_VERBS,
+    REMEDY_OBJECTS,
+    REMEDY_VERBS,
+    VAGUE_ACTION_WORDS,
+)
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", "those", "they"})
 NEW_SUBJECT_SEPARATORS = frozenset({"also", "oh"})
 UNSPECIFIC_CLASSES = frozenset({INTENT, MODAL, DATE, "adverb"})
+DATING_WORDS = frozenset({"latest", "earliest", "happen", "deadline", "done", "finished"})
 OBJECT_CLASSES = NOUN_CLASSES | {"gerund", "genitive", "@link", "@quotation"}
 
 
@@ -41,10 +48,15 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
 
 def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | None) -> bool:
     """Return whether `clause` only adds to `thought`."""
+    leads_to_action = bool(
+        next_clause and next_clause.role is Role.ITEM and "so" in next_clause.separator
+    )
     if clause.role is Role.DETAIL:
-        return True
+        return not (leads_to_action and "stop" in clause.separator and _get_objects(clause))
     if Role.FINISHED in (clause.role, thought.clause.role) or _changes_subject(clause):
         return False
+    if _only_dates_thought(clause, thought):
+        return True
     if clause.role is Role.ITEM:
         lacks_subject = clause.words[0] in ("need", "needs") and not get_noun_stems(clause.tokens)
         is_dependent = _refers_back(clause) or ("dash" in clause.separator and _has_action(clause))
@@ -53,10 +65,10 @@ def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | No
             or (lacks_subject and "and" in clause.separator)
             or (is_dependent and not _get_objects(clause))
         )
+    if leads_to_action and _get_objects(clause):
+        return False
     if clause.tokens[0].word_class in ("subject", "subject_verb", "subordinator"):
         return True
-    if next_clause and next_clause.role is Role.ITEM and "so" in next_clause.separator:
-        return False
     if "and" in clause.separator and thought.clause.role is Role.ITEM:
         return bool(get_noun_stems(clause.tokens) & get_noun_stems(thought.tokens))
     return (
@@ -73,6 +85,17 @@ def is_vague_action(clause: Clause) -> bool:
     return VAGUE_ACTION_WORDS.issuperset(specific_words) and (
         has_lead_in or specific_words == ["check"] or not BACK_REFERENCES.isdisjoint(specific_words)
     )
+
+
+def _only_dates_thought(clause: Clause, thought: Thought) -> bool:
+    """Return whether `clause` is like "needs to happen today" or "enrolment closes on Friday"."""
+    if DATE not in clause.words or DATE in thought.clause.words or "and" in clause.separator:
+        return False
+    is_closing = not CLOSING_WORDS.isdisjoint(clause.words[1:])
+    names_nothing = COMPLETE_VERBS.isdisjoint(clause.words) and DATING_WORDS.issuperset(
+        _get_objects(clause)
+    )
+    return is_closing or (names_nothing and not _has_action(clause))
 
 
 def _changes_subject(clause: Clause) -> bool:
@@ -109,8 +132,13 @@ def _get_predicate(clause: Clause) -> list[Token]:
 
 
 def _has_action(clause: Clause) -> bool:
-    head = _get_predicate(clause)[0]
-    return head.word_class in VERB_CLASSES or head.word == "have" or "need" in clause.words[:2]
+    head, *rest = _get_predicate(clause)
+    is_subject = head.word_class != "verb" and any(t.word_class == "finite" for t in rest[:2])
+    return (
+        (head.word_class in VERB_CLASSES and not is_subject)
+        or head.word == "have"
+        or "need" in clause.words[:2]
+    )
 
 
 def _get_objects(clause: Clause) -> list[str]:

@@ -5,6 +5,7 @@ from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import pairwise
 
+from meantime.sorting.language.lexicon import ACRONYMS, VERBS
 from meantime.sorting.language.word_classes import get_word_class
 
 BULLET = re.compile(
@@ -59,7 +60,7 @@ def _read_rows(text: str) -> list[Row]:
         TICK.match(line.lstrip()) or line.endswith(":") for line in filled_lines
     )
     rows = []
-    follows_blank_line = False
+    follows_blank_line = True
     for line in lines:
         row = _read_row(line, are_ticks_bullets)
         if any(character.isalnum() for character in row.text):
@@ -135,7 +136,9 @@ def _is_heading(row: Row, next_row: Row, is_unmarked_heading: Callable[[Row, Row
         return True
     if row.has_marker or len(row.text.split()) > MAX_HEADING_WORD_COUNT:
         return False
-    is_capitalized_alone = row.text.isupper() and not next_row.text.isupper()
+    first_word = row.text.split()[0].lower()
+    is_to_do = first_word in ACRONYMS or (first_word in VERBS and " " in row.text)
+    is_capitalized_alone = row.text.isupper() and not next_row.text.isupper() and not is_to_do
     starts_paragraph = row.follows_blank_line and not next_row.follows_blank_line
     return (
         next_row.has_marker

@@ -4,6 +4,7 @@ import random
 from collections.abc import Sequence
 from itertools import pairwise
 
+from meantime.sorting.classification.words import stem_word
 from meantime.sorting.language.tokens import (
     ASIDE,
     DATE,
@@ -16,7 +17,7 @@ from meantime.sorting.language.tokens import (
 )
 from meantime.sorting.language.topics import get_noun_stems, get_topics
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
-from meantime.sorting.splitting.cues import COMPLETION_WORDS, RETRACTION_WORDS
+from meantime.sorting.splitting.cues import COMPLETION_WORDS, RETRACTION_WORDS, TROUBLE_STEMS
 from meantime.sorting.splitting.examples import (
     RANDOM_SEED,
     ExampleClause,
@@ -30,11 +31,13 @@ from meantime.sorting.splitting.thought import Role
 ROLES = list(Role)
 INVERSE_REGULARIZATION = 8.0
 OPAQUE_CLASSES = NOUN_CLASSES | {LINK, QUOTATION, ASIDE}
+PREDICATE_CLASSES = frozenset({"gerund", "participle", "feeling", "adverb", "article", "negation"})
 STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see"})
 MAX_DISCARDED_TOKEN_COUNT = 16
 MIN_DISCARD_MARGIN = 1.0
 """A clause that names something is kept as background when its role wins by a smaller logit."""
-SITUATION_BIAS = 0.5
+PLAIN_STATEMENT_BIAS = 1.5
+TROUBLE_BIAS = 0.5
 """An unwanted proposal costs one tap, and a lost one is not noticed."""
 
 
@@ -53,7 +56,10 @@ class RoleModel:
             return Role.CHATTER
         scores = self._model.compute_scores(_extract_features(tokens))
         scores[ROLES.index(Role.ITEM)] += item_bias
-        scores[ROLES.index(Role.SITUATION)] += SITUATION_BIAS
+        if _mentions_trouble(tokens):
+            scores[ROLES.index(Role.SITUATION)] += TROUBLE_BIAS
+        elif _is_statement(tokens) and not any(token.word == DATE for token in tokens):
+            scores[ROLES.index(Role.BACKGROUND)] += PLAIN_STATEMENT_BIAS
         ranking: list[tuple[float, Role]] = [
             (float(scores[index]), ROLES[index])
             for index in scores.argsort()[::-1]
@@ -81,9 +87,16 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
     if role is Role.FINISHED:
         has_participle = any(token.word_class == "participle" for token in tokens)
         has_completion = has_participle or not COMPLETION_WORDS.isdisjoint(words)
-        return has_completion and not _states_intention(tokens)
+        is_open = _states_intention(tokens) or _reports_request(tokens)
+        return has_completion and not is_open
     if role in (Role.DETAIL, Role.BACKGROUND):
-        return not _states_intention([t for t in tokens if t.word_class != "adverb"][:2])
+        opening = [token for token in tokens if token.word_class != "adverb"][:2]
+        return not (
+            _states_intention(opening) or _is_imperative(tokens) or _reports_request(tokens)
+        )
+    if role is Role.CHATTER:
+        is_vague = any(token.word_class in ("feeling", "abstraction") for token in tokens)
+        return is_vague or not (_states_intention(tokens[:2]) or _reports_request(tokens))
     return True
 
 
@@ -96,6 +109,34 @@ def _states_intention(tokens: Sequence[Token]) -> bool:
         if token.word in (INTENT, MODAL) and is_action:
             return True
     return False
+
+
+def _is_imperative(tokens: Sequence[Token]) -> bool:
+    """Return whether the clause is a verb with an object of its own: "roll over my pension"."""
+    classes = [token.word_class for token in tokens]
+    has_object = any(word_class in ("article", "possessive") for word_class in classes[1:3])
+    return classes[0] in VERB_CLASSES and has_object and tokens[0].word not in STATE_VERBS
+
+
+def _reports_request(tokens: Sequence[Token]) -> bool:
+    """Return whether the clause is like "she wants me to fill in the log"."""
+    text = " ".join(token.word for token in tokens)
+    return any(f"{verb} me to " in text for verb in ("wants", "asked", "needs", "told"))
+
+
+def _is_statement(tokens: Sequence[Token]) -> bool:
+    """Return whether a subject and its verb open the clause: "the shop is quiet"."""
+    if tokens[0].word_class in VERB_CLASSES or any(t.word in (INTENT, MODAL) for t in tokens):
+        return False
+    return any(token.word_class == "finite" for token in tokens[1:5]) or any(
+        token.word_class == "genitive" and next_token.word_class in PREDICATE_CLASSES
+        for token, next_token in pairwise(tokens[:5])
+    )
+
+
+def _mentions_trouble(tokens: Sequence[Token]) -> bool:
+    is_venting = any(token.word_class == "feeling" for token in tokens)
+    return not is_venting and any(stem_word(token.word) in TROUBLE_STEMS for token in tokens)
 
 
 def _is_understood(tokens: Sequence[Token]) -> bool:
@@ -111,6 +152,7 @@ def _extract_features(tokens: Sequence[Token]) -> list[str]:
         tokens[0],
     )
     noun_count = sum(token.word_class in NOUN_CLASSES for token in tokens)
+    is_statement, has_trouble = _is_statement(tokens), _mentions_trouble(tokens)
     return [
         f"head {head.word}",
         f"head_class {head.word_class}",
@@ -120,6 +162,8 @@ def _extract_features(tokens: Sequence[Token]) -> list[str]:
         f"opening {' '.join(classes[1:4])}",
         f"opening_pair {' '.join(classes[1:3])}",
         f"whole {' '.join(words)}",
+        f"statement {is_statement} {has_trouble} {DATE in words}",
+        f"statement,subject {is_statement} {has_trouble} {classes[1]}",
         *(f"word {word}" for word in words[1:-1]),
         *(f"class {token.word_class}" for token in tokens),
         *(f"words {left} {right}" for left, right in pairwise(words)),

@@ -82,7 +82,7 @@ def _match_slots(pattern: re.Pattern[str], text: str) -> dict[str, str] | None:
     if match is None:
         return None
     slots = match.groupdict(default="")
-    for name in slots.keys() & {"thing", "person"}:
+    for name in filter(slots.get, ("thing", "person")):
         if not _is_noun_phrase(slots[name]):
             return None
         is_single_name = name == "person" and get_word_class(slots[name].lower()) == "noun"

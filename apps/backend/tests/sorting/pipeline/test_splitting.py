@@ -182,3 +182,23 @@ def test_scheduled_appointment_has_no_booking_step(text):
 
 def test_lone_noun_between_actions_is_an_item():
     assert len(sort_text("pick up prescription, gym, cancel netflix")) == 3
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "call the inspector, needs to happen by Friday",
+        "compare insurers and switch by Friday",
+        "choose a pension fund enrolment closes on Friday",
+    ],
+)
+def test_closing_fragment_dates_the_action_before_it(text):
+    assert sort_one(text).deadline_date == date(2027, 1, 15)
+
+
+def test_plain_statement_is_no_item():
+    assert get_titles("The allotment is thriving. Order more netting.") == ["Order more netting"]
+
+
+def test_reported_request_is_an_item():
+    assert get_titles("Therapy was hard. She wants me to keep a journal.") == ["Keep a journal"]

@@ -1,0 +1,58 @@
+"""Corrects the boundary model where its examples hold far more exceptions than captures do."""
+
+from collections.abc import Sequence
+
+from meantime.sorting.language.tokens import Token
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.splitting.boundary_features import (
+    FINITE_CLASSES,
+    ClauseState,
+    get_joined_token,
+    name_verb_pair,
+)
+
+PRIOR_LOGIT = 1.5
+THING_CLASSES = NOUN_CLASSES - {"name", "person"}
+
+
+def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> float:
+    """Return the amount to add to the model's logit for a boundary before `tokens[index]`."""
+    previous, token, following = (
+        tokens[index - 1],
+        tokens[index],
+        get_joined_token(tokens, index + 1),
+    )
+    if _starts_action(previous, token, following, state) or _starts_entry(token, following, state):
+        return PRIOR_LOGIT
+    if _continues_compound(previous, token) or _pairs_names(previous, token, following):
+        return -PRIOR_LOGIT
+    return 0.0
+
+
+def _starts_action(previous: Token, token: Token, following: Token, state: ClauseState) -> bool:
+    """Recognize "ring the vet | pay the rent"."""
+    return (
+        state.head_class in VERB_CLASSES
+        and previous.word_class in NOUN_CLASSES
+        and not token.separator
+        and name_verb_pair(state, token) == "separate"
+        and following.word_class in ("article", "possessive")
+    )
+
+
+def _starts_entry(token: Token, following: Token, state: ClauseState) -> bool:
+    """Recognize "collect prescription, | gym", where neither side is a list of goods."""
+    has_goods = state.has_goods or "goods" in (token.word_class, following.word_class)
+    return token.separator == {"comma"} and token.word_class in THING_CLASSES and not has_goods
+
+
+def _continues_compound(previous: Token, token: Token) -> bool:
+    """Recognize "leftover | wedding food"."""
+    is_noun = token.word_class in (NOUN_CLASSES - {"noun_or_verb"}) | {"gerund"}
+    return not token.separator and previous.word_class in NOUN_CLASSES and is_noun
+
+
+def _pairs_names(previous: Token, token: Token, following: Token) -> bool:
+    """Recognize "talk to Liam | and Beth about it"."""
+    are_names = previous.word_class == token.word_class == "name"
+    return token.separator == {"and"} and are_names and following.word_class not in FINITE_CLASSES
