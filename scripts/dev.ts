@@ -1,4 +1,7 @@
-/** Starts the server's dev entry and Expo together. With `--lan`, a phone on the network can connect. */
+/**
+ * Starts the server's dev entry and Expo together. With `--lan`, a phone on the network can
+ * connect. Other arguments, such as `--dev-client`, go to `expo start`.
+ */
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -10,6 +13,7 @@ const envFilePath = path.join(REPOSITORY_DIRECTORY, '.env');
 if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
 
 const isLan = process.argv.includes('--lan');
+const expoArguments = [...process.argv.slice(2), ...(isLan ? [] : ['--localhost'])];
 const apiPort = process.env.API_PORT ?? '8000';
 const webPort = process.env.WEB_PORT ?? '8081';
 
@@ -23,11 +27,13 @@ const { result } = concurrently(
     },
     {
       name: 'app',
-      command: `expo start --port ${webPort} ${isLan ? '--lan' : '--localhost'}`,
+      command: `expo start --port ${webPort} ${expoArguments.join(' ')}`,
+      // Expo shows its QR code and reads its keys only on the terminal itself.
+      raw: true,
       cwd: path.join(REPOSITORY_DIRECTORY, 'apps/mobile/dev'),
       env: {
         EXPO_PUBLIC_API_PORT: apiPort,
-        EXPO_OFFLINE: '1',
+        EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
       },
@@ -37,6 +43,7 @@ const { result } = concurrently(
 );
 
 console.log(`Meantime on the web: http://localhost:${webPort}`);
+if (!isLan) console.log('For a phone on this network, run `npm run dev:lan` instead.');
 result.catch(() => {
   process.exitCode = 1;
 });
