@@ -1,13 +1,13 @@
-// Lets this file import the config plugins, which are TypeScript.
+// Lets this file and the plugins import TypeScript modules.
 import 'tsx/cjs';
 
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { withStorageSize } from './plugins/withStorageSize';
+import { URL_SCHEME } from './src/domain/links';
+import { APP_GROUP, BUNDLE_ID } from './src/services/device/widget/nativeNames';
 
-const BUNDLE_ID = 'app.meantime.mobile';
 const BRAND_BLUE = '#0059A8';
 
 /** Absolute, because the dev entry's project extends this configuration from another directory. */
@@ -15,15 +15,33 @@ function getAssetPath(fileName: string): string {
   return path.join(__dirname, 'assets', fileName);
 }
 
+function getPluginPath(fileName: string): string {
+  return path.join(__dirname, 'plugins', fileName);
+}
+
 const config: ExpoConfig = {
   name: 'Meantime',
   slug: 'meantime',
-  scheme: 'meantime',
+  scheme: URL_SCHEME,
   version: '1.0.0',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   icon: getAssetPath('icon.png'),
-  ios: { bundleIdentifier: BUNDLE_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: BUNDLE_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // The app group's defaults hold the snapshot, and the app's own the control's link.
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1', 'CA92.1'],
+        },
+      ],
+    },
+  },
   android: {
     package: BUNDLE_ID,
     // Without it, Android may show a reminder many minutes late.
@@ -36,6 +54,12 @@ const config: ExpoConfig = {
   },
   web: { favicon: getAssetPath('favicon.png'), output: 'single' },
   plugins: [
+    getPluginPath('withoutUnusedCapabilities.ts'),
+    getPluginPath('withWidgets.ts'),
+    getPluginPath('withCaptureTile.ts'),
+    getPluginPath('withStorageSize.ts'),
+    'expo-background-task',
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       { image: getAssetPath('icon-foreground.png'), imageWidth: 220, backgroundColor: BRAND_BLUE },
@@ -63,4 +87,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withStorageSize(config);
+export default config;

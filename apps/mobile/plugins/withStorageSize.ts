@@ -2,7 +2,7 @@ import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/con
 
 import { STORAGE_SIZE_MB } from './storageSize';
 
-export const withStorageSize: ConfigPlugin = (config) =>
+const withStorageSize: ConfigPlugin = (config) =>
   withGradleProperties(config, (gradleConfig) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       gradleConfig.modResults,
@@ -11,3 +11,5 @@ export const withStorageSize: ConfigPlugin = (config) =>
     );
     return gradleConfig;
   });
+
+export default withStorageSize;

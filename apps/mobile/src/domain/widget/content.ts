@@ -12,7 +12,7 @@ export interface WidgetContent {
   label: string;
   title: string;
   detail: string;
-  /** Replaces `detail` in the small widget, which has no ring and room for one line. */
+  /** Replaces `detail` in the small widget, which has no ring to show the minutes. */
   shortDetail: string;
   /** The step's minutes, and their share of the usual gap from 0 to 1. */
   ring: { minutes: number; fraction: number } | null;
@@ -36,7 +36,7 @@ export const INVITATION_CONTENT: WidgetContent = {
   kind: 'invitation',
   label: 'Meantime',
   title: 'What’s on your mind?',
-  detail: 'Capture it, and your next step shows up here.',
+  detail: 'Capture it to get your next step.',
   shortDetail: 'Capture it',
   ring: null,
 };

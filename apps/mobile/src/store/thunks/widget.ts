@@ -1,3 +1,4 @@
+import { requestMorningPlan } from './plan';
 import { getDateFormats } from '../../domain/dateFormats';
 import { buildEmptySnapshot, buildWidgetSnapshot } from '../../domain/widget/snapshot';
 import { flushWrites, loadStore } from '../persistence/loadStore';
@@ -36,6 +37,7 @@ export function refreshInBackground(): AppThunk<Promise<void>> {
     if (!selectHasSession(getState())) return;
     await dispatch(syncNow());
     await dispatch(updateWidget());
+    await dispatch(requestMorningPlan());
     await dispatch(flushWrites());
   };
 }

@@ -1,8 +1,8 @@
 /** The library calls these components as plain functions, so they cannot use hooks. */
 import type { ReactElement } from 'react';
 import {
+  type ColorProp,
   FlexWidget,
-  type HexColor,
   OverlapWidget,
   SvgWidget,
   TextWidget,
@@ -18,8 +18,11 @@ import { textVariants } from '../../../theme/typography';
 
 const MIN_MEDIUM_WIDTH = 240;
 const RING_SIZE = 64;
+const DISC_ICON_SIZE = 28;
 const MAX_FONT_SCALE = 1.3;
 const FILL = { width: 'match_parent', height: 'match_parent' } as const;
+const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
+const RING_BOX = { width: RING_SIZE, height: RING_SIZE, marginLeft: spacing.md };
 
 interface AndroidWidgetViewProps {
   content: WidgetContent;
@@ -46,7 +49,7 @@ function WidgetText({ text, variant, color, fontScale, maxLines }: WidgetTextPro
       truncate="END"
       allowFontScaling={false}
       style={{
-        color: color as HexColor,
+        color: color as ColorProp,
         fontFamily: variant === 'caption' ? WIDGET_FONTS.medium : WIDGET_FONTS.semibold,
         fontSize: textVariants[variant].fontSize * fontScale,
         lineHeight: textVariants[variant].lineHeight * fontScale,
@@ -57,9 +60,9 @@ function WidgetText({ text, variant, color, fontScale, maxLines }: WidgetTextPro
 
 function MinutesRing({ minutes, fraction }: NonNullable<WidgetContent['ring']>): ReactElement {
   return (
-    <OverlapWidget style={{ width: RING_SIZE, height: RING_SIZE, marginLeft: spacing.md }}>
+    <OverlapWidget style={RING_BOX}>
       <SvgWidget svg={drawRing(RING_SIZE, fraction)} style={FILL} />
-      <FlexWidget style={{ ...FILL, alignItems: 'center', justifyContent: 'center' }}>
+      <FlexWidget style={{ ...FILL, ...CENTERED }}>
         <WidgetText
           text={String(minutes)}
           variant="heading"
@@ -74,6 +77,28 @@ function MinutesRing({ minutes, fraction }: NonNullable<WidgetContent['ring']>):
 
 function hasGradient({ kind }: WidgetContent): boolean {
   return kind !== 'deadline';
+}
+
+/** Stands where a Pick has its ring. */
+function KindDisc({ content, colors }: AndroidWidgetViewProps): ReactElement {
+  const [background, foreground] = hasGradient(content)
+    ? [colors.gradientTrack, colors.onGradient]
+    : [colors.dangerTint, colors.danger];
+  return (
+    <FlexWidget
+      style={{
+        ...RING_BOX,
+        ...CENTERED,
+        borderRadius: RING_SIZE / 2,
+        backgroundColor: background as ColorProp,
+      }}
+    >
+      <SvgWidget
+        svg={drawIcon(content.kind, foreground)}
+        style={{ width: DISC_ICON_SIZE, height: DISC_ICON_SIZE }}
+      />
+    </FlexWidget>
+  );
 }
 
 function TextColumn(props: AndroidWidgetViewProps): ReactElement {
@@ -137,12 +162,13 @@ function TextColumn(props: AndroidWidgetViewProps): ReactElement {
 
 export function AndroidWidgetView(props: AndroidWidgetViewProps): ReactElement {
   const { content, width, height, colors } = props;
+  const background = hasGradient(content) ? colors.gradientStart : colors.surface;
   return (
     <OverlapWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: PICK_LINK }}
       accessibilityLabel={`${content.label}: ${content.title}. ${content.shortDetail}`}
-      style={{ ...FILL, borderRadius: radii.hero, backgroundColor: colors.surface as HexColor }}
+      style={{ ...FILL, borderRadius: radii.hero, backgroundColor: background as ColorProp }}
     >
       {hasGradient(content) && (
         <SvgWidget svg={drawGradient(width, height, radii.hero)} style={FILL} />
@@ -151,7 +177,8 @@ export function AndroidWidgetView(props: AndroidWidgetViewProps): ReactElement {
         style={{ ...FILL, flexDirection: 'row', alignItems: 'center', padding: spacing.lg }}
       >
         <TextColumn {...props} />
-        {width >= MIN_MEDIUM_WIDTH && content.ring && <MinutesRing {...content.ring} />}
+        {width >= MIN_MEDIUM_WIDTH &&
+          (content.ring ? <MinutesRing {...content.ring} /> : <KindDisc {...props} />)}
       </FlexWidget>
     </OverlapWidget>
   );

@@ -13,11 +13,8 @@ const ICON_SHAPES: Record<WidgetContent['kind'], string> = {
     '<rect x="9" y="2" width="6" height="13" rx="3"/><path d="M5 11a7 7 0 0 0 14 0M12 19v3"/>',
 };
 
-/** The library rasterizes a drawing at its own size, so it is enlarged for dense screens. */
-const RESOLUTION = 4;
-
 function wrapSvg(width: number, height: number, body: string): string {
-  const size = `width="${width * RESOLUTION}" height="${height * RESOLUTION}"`;
+  const size = `width="${width}" height="${height}"`;
   return `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${width} ${height}">${body}</svg>`;
 }
 
