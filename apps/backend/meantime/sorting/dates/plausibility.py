@@ -84,8 +84,12 @@ def is_about_another_time(candidate: Candidate) -> bool:
 
 
 def _is_narrated(candidate: Candidate) -> bool:
-    """Recognize "the parcel came on Friday" and "Mum fell today"."""
+    """Recognize "the parcel came on Friday", "Mum fell today" and "I haven't run in a week"."""
     reading = candidate.reading
+    if candidate.first_key == "in" and _includes(
+        candidate.list_preceding_keys(), "perfect_negations"
+    ):
+        return True
     can_be_past = reading.previous_day or not reading.day or candidate.first_key == "today"
     if not can_be_past or reading.lead_in not in (None, LeadIn.SET, LeadIn.CLOCK):
         return False

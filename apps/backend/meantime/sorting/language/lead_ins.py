@@ -33,13 +33,15 @@ def match_lead_in(words: Sequence[str], index: int) -> LeadIn | None:
     end_index = first.end_index
     while following := _match_single(words, end_index):
         end_index = following.end_index
-    return None if _names_destination(words, end_index) else LeadIn(end_index, first.has_subject)
+    return None if _is_main_verb(words, end_index) else LeadIn(end_index, first.has_subject)
 
 
-def _names_destination(words: Sequence[str], index: int) -> bool:
-    """Return whether "going to" ends at `index` and a place follows, not a verb."""
+def _is_main_verb(words: Sequence[str], index: int) -> bool:
+    """Return whether the match ending at `index` is "going to [a place]" or "could use"."""
+    next_word = words[index] if index < len(words) else ""
     follows_going_to = list(words[index - 2 : index]) == ["going", "to"]
-    return follows_going_to and index < len(words) and words[index] not in VERBS
+    is_wish = words[index - 1] == "could" and next_word == "use"
+    return is_wish or (follows_going_to and next_word not in VERBS)
 
 
 def _match_single(words: Sequence[str], index: int) -> LeadIn | None:

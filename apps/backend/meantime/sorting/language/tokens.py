@@ -133,7 +133,9 @@ def _scan_range(text: str, start: int, end: int) -> Iterator[Token]:
     previous_word = ""
     for match in LEXEME.finditer(text, start, end):
         lexeme = match[0].lower()
-        if match.lastgroup == "word":
+        if match[0] in ("IT", "US") and not text.isupper():
+            yield Token(match[0], "name", *match.span())
+        elif match.lastgroup == "word":
             word = SPELLINGS.get(lexeme.removesuffix("/"), lexeme)
             yield Token(word, get_word_class(word), *match.span())
         elif match.lastgroup != "mark":

@@ -28,7 +28,7 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
         return False
     if clause.role is not Role.ITEM:
         return _admits_delay(clause) and DATE in statement.words
-    if "so" in clause.separator or is_vague_action(clause) or _refers_back(clause):
+    if _is_consequence(clause) or is_vague_action(clause) or _refers_back(clause):
         return True
     if statement.role is Role.FINISHED:
         return clause.tokens[0].word_class == "subject" or _is_bare_remedy(clause)
@@ -49,7 +49,7 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
 def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | None) -> bool:
     """Return whether `clause` only adds to `thought`."""
     leads_to_action = bool(
-        next_clause and next_clause.role is Role.ITEM and "so" in next_clause.separator
+        next_clause and next_clause.role is Role.ITEM and _is_consequence(next_clause)
     )
     if clause.role is Role.DETAIL:
         return not (leads_to_action and "stop" in clause.separator and _get_objects(clause))
@@ -65,8 +65,8 @@ def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | No
             or (lacks_subject and "and" in clause.separator)
             or (is_dependent and not _get_objects(clause))
         )
-    if leads_to_action and _get_objects(clause):
-        return False
+    if leads_to_action:
+        return not _get_objects(clause)
     if clause.tokens[0].word_class in ("subject", "subject_verb", "subordinator"):
         return True
     if "and" in clause.separator and thought.clause.role is Role.ITEM:
@@ -96,6 +96,10 @@ def _only_dates_thought(clause: Clause, thought: Thought) -> bool:
         _get_objects(clause)
     )
     return is_closing or (names_nothing and not _has_action(clause))
+
+
+def _is_consequence(clause: Clause) -> bool:
+    return "so" in clause.separator or clause.text.lower().startswith(("which means", "that means"))
 
 
 def _changes_subject(clause: Clause) -> bool:

@@ -24,6 +24,8 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
             resolved.insert(-1, replace(clause, tokens=[first_token, *clause.tokens[1:]]))
         elif previous and _comments_on_item(clause, previous, is_list_row):
             resolved.append(replace(clause, role=Role.DETAIL))
+        elif previous and _gives_reason(previous, clause):
+            resolved[-1:] = [replace(previous, role=Role.BACKGROUND), clause]
         elif _is_addressee(clause, previous):
             resolved.append(replace(clause, role=Role.CHATTER))
         elif _changes_subject(clause):
@@ -63,6 +65,14 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
         return clause.tokens[0].word_class == "first_person" and not has_feeling
     is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or "due" in clause.words
     return is_list_row and is_statement and previous.tokens[0].word_class in VERB_CLASSES
+
+
+def _gives_reason(remark: Clause, clause: Clause) -> bool:
+    """Return whether `remark` only looked like chatter: "tomorrow is photo day, so iron a shirt"."""
+    has_feeling = any(token.word_class == "feeling" for token in remark.tokens)
+    is_consequence = clause.role is Role.ITEM and clause.separator - {"comma"} == {"so"}
+    names_something = bool(get_noun_stems(remark.tokens))
+    return remark.role is Role.CHATTER and is_consequence and names_something and not has_feeling
 
 
 def _is_addressee(clause: Clause, previous: Clause | None) -> bool:

@@ -32,6 +32,7 @@ ROLES = list(Role)
 INVERSE_REGULARIZATION = 8.0
 OPAQUE_CLASSES = NOUN_CLASSES | {LINK, QUOTATION, ASIDE}
 PREDICATE_CLASSES = frozenset({"gerund", "participle", "feeling", "adverb", "article", "negation"})
+CHATTER_VERBS = frozenset({"let", "hang", "hold", "wait", "thank", "think", "work", "be"})
 STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see"})
 MAX_DISCARDED_TOKEN_COUNT = 16
 MIN_DISCARD_MARGIN = 1.0
@@ -96,7 +97,10 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
         )
     if role is Role.CHATTER:
         is_vague = any(token.word_class in ("feeling", "abstraction") for token in tokens)
-        return is_vague or not (_states_intention(tokens[:2]) or _reports_request(tokens))
+        is_command = tokens[0].word_class in VERB_CLASSES and tokens[0].word not in CHATTER_VERBS
+        return is_vague or not (
+            is_command or _states_intention(tokens[:2]) or _reports_request(tokens)
+        )
     return True
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from meantime.sorting.language.tokens import Token, tokenize
-from meantime.sorting.language.word_classes import NOUN_CLASSES
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
 from meantime.sorting.titles.patterns import find_subject, lowercase_first_word
 
 THING_PRONOUNS = frozenset({"it", "them", "that", "those", "this", "one", "ones"})
@@ -36,7 +36,8 @@ def _get_replacement(
     is_determiner = following_class in NOUN_CLASSES | {"adjective"}
     if word in PERSON_PRONOUNS:
         person = _find_person(statement)
-        return f"{person}'s" if person and word == "her" and is_determiner else person
+        is_possessive = word == "her" and (is_determiner or following_class in VERB_CLASSES)
+        return f"{person}'s" if person and is_possessive else person
     if thing is None or (is_determiner and word not in ("it", "them")):
         return None
     if word in QUANTITY_WORDS and following_class is None:

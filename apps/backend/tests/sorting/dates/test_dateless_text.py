@@ -30,6 +30,7 @@ from tests.sorting.dates.clauses import NOW
         "pack for the weekend trip",
         "fix the first thing on the list",
         "first thing is the dentist",
+        "I haven't been running in a week",
         "buy night cream",
         "update the BOM",
         "write the month end checklist",

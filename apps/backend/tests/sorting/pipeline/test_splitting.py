@@ -202,3 +202,7 @@ def test_plain_statement_is_no_item():
 
 def test_reported_request_is_an_item():
     assert get_titles("Therapy was hard. She wants me to keep a journal.") == ["Keep a journal"]
+
+
+def test_it_in_capitals_is_no_pronoun():
+    assert "Chase IT" in get_titles("The laptop is late. Chase IT.")
