@@ -68,7 +68,7 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
 
 
 def _gives_reason(remark: Clause, clause: Clause) -> bool:
-    """Return whether `remark` only looked like chatter: "tomorrow is photo day, so iron a shirt"."""
+    """Return whether `remark` only looked like chatter: "Friday is photo day, so iron a top"."""
     has_feeling = any(token.word_class == "feeling" for token in remark.tokens)
     is_consequence = clause.role is Role.ITEM and clause.separator - {"comma"} == {"so"}
     names_something = bool(get_noun_stems(remark.tokens))
