@@ -89,3 +89,11 @@ test('Restore purchases gives the server back a subscription that it lacks', asy
   await expect(page.getByText('Welcome to Meantime Pro')).toBeVisible();
   expect((await account.pullRecords()).entitlement).toMatchObject({ pro: true, plan: 'annual' });
 });
+
+test('a link with an unknown reason opens the general Paywall', async ({ page }) => {
+  await startApp(page);
+
+  await page.goto('/pro?reason=other');
+
+  await expect(page.getByText(/^Sort and Pick as much as you like/)).toBeVisible();
+});

@@ -32,7 +32,7 @@ test('acceptance 10: Pro has a plan of 3 to 7 entries, and can regenerate it 3 t
 
   for (const count of [3, 2, 1]) await pressButton(page, `Regenerate · ${count} left today`);
 
-  await expect(page.getByRole('button', { name: 'Regenerate · none left today' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Regenerate · 0 left today' })).toBeDisabled();
   await expect(page.getByText('You’ve had today’s 3 new plans. More tomorrow.')).toBeVisible();
 });
 

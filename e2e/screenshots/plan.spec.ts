@@ -97,12 +97,10 @@ test.describe('in the morning', () => {
     await updateItems(items, { status: 'open' });
     await expect(page.getByText('1/5')).toBeVisible();
     await context.setOffline(true);
-    await page.getByText(/needs a connection/).scrollIntoViewIfNeeded();
     await saveWhenShown(page, /needs a connection/, 'plan-offline-stored');
     await context.setOffline(false);
 
     for (const count of [3, 2, 1]) await pressButton(page, `Regenerate · ${count} left today`);
-    await page.getByText(/More tomorrow/).scrollIntoViewIfNeeded();
     await saveWhenShown(page, /More tomorrow/, 'plan-no-regenerations');
 
     const expiresAt = new Date(Date.now() - 48 * HOUR_MS).toISOString();

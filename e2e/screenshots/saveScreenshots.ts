@@ -24,6 +24,6 @@ export async function saveWhenShown(
   text: string | RegExp,
   name: string,
 ): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).last().waitFor();
+  await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
   await saveScreenshots(page, name);
 }

@@ -16,8 +16,8 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 /** The hero does not scroll, so its text must leave room for the offers. */
 const HERO_MAX_FONT_SCALE = 1.3;
 
-/** From this window height, at normal font size, the title has a line of its own. */
-const MIN_HEIGHT_FOR_TALL_HERO = 760;
+/** Below this window height, at normal font size, the hero is compact and the footer scrolls. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
 const CROWN_SIZE = 32;
 
 interface PaywallFrameProps {
@@ -33,9 +33,9 @@ export function PaywallFrame({ message, footer, children }: PaywallFrameProps): 
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const { height, fontScale } = useWindowDimensions();
-  const isHeroTall = height / fontScale >= MIN_HEIGHT_FOR_TALL_HERO;
+  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const title = (
-    <Text role="heading" variant={isHeroTall ? 'display' : 'title'} color="onGradient">
+    <Text role="heading" variant={isTall ? 'display' : 'title'} color="onGradient">
       Meantime Pro
     </Text>
   );
@@ -46,7 +46,7 @@ export function PaywallFrame({ message, footer, children }: PaywallFrameProps): 
         <View style={[styles.column, styles.heroContent]}>
           <View style={styles.titleLine}>
             <View style={styles.fill}>
-              {isHeroTall ? <Icon source={Crown} color="accent" size={CROWN_SIZE} /> : title}
+              {isTall ? <Icon source={Crown} color="accent" size={CROWN_SIZE} /> : title}
             </View>
             <IconButton
               icon={X}
@@ -55,9 +55,9 @@ export function PaywallFrame({ message, footer, children }: PaywallFrameProps): 
               onPress={() => navigation.goBack()}
             />
           </View>
-          {isHeroTall && title}
+          {isTall && title}
           <Text
-            variant={isHeroTall ? 'body' : 'bodySmall'}
+            variant={isTall ? 'body' : 'bodySmall'}
             color="onGradient"
             maxFontSizeMultiplier={HERO_MAX_FONT_SCALE}
           >
@@ -66,8 +66,11 @@ export function PaywallFrame({ message, footer, children }: PaywallFrameProps): 
         </View>
       </GradientSurface>
       <View style={[styles.fill, sideInsets]}>
-        <ScrollView contentContainerStyle={[styles.column, styles.content]}>{children}</ScrollView>
-        <ToastClearance style={[styles.column, styles.footer]}>{footer}</ToastClearance>
+        <ScrollView contentContainerStyle={[styles.column, styles.content]}>
+          {children}
+          {!isTall && <View style={styles.scrollingFooter}>{footer}</View>}
+        </ScrollView>
+        {isTall && <ToastClearance style={[styles.column, styles.footer]}>{footer}</ToastClearance>}
       </View>
     </View>
   );
@@ -85,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
   hero: { borderBottomLeftRadius: radii.hero, borderBottomRightRadius: radii.hero },
   heroContent: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.page },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  content: { gap: spacing.md, paddingVertical: spacing.lg },
+  scrollingFooter: { gap: spacing.sm, marginTop: 'auto' },
+  content: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.lg },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));

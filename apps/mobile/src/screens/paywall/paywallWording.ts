@@ -20,7 +20,8 @@ export function describeReason(
 ): string {
   if (reason === 'plan') return 'Wake up to a plan for the day, with your deadlines first.';
   const resetDay = formats.formatDayAndMonth(getLimitResetDate(now));
-  if (reason && allowances[reason].remainingCount === 0) {
+  // A link can carry any text as `reason`.
+  if ((reason === 'sorts' || reason === 'picks') && allowances[reason].remainingCount === 0) {
     const feature = reason === 'sorts' ? 'sorts' : 'Picks';
     return `You’ve used this month’s free ${feature}. They come back on ${resetDay}.`;
   }

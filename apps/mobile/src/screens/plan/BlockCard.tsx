@@ -28,7 +28,7 @@ import { createThemedStyles, sizes, spacing } from '../../theme';
 const MAX_TEXT_LINES = 3;
 
 function getBlockFacts(
-  { item, status }: PlanBlock,
+  { item, text, minutes, status }: PlanBlock,
   category: Category | undefined,
   formats: DateFormats,
   now: Date,
@@ -37,9 +37,10 @@ function getBlockFacts(
     const day = formats.formatRelativeDay(toLocalDate(item.postponedUntil), now);
     return [{ text: `Postponed · ${day}` }];
   }
-  // The block's length replaces the item's estimate, and a done block shows no deadline as due.
+  // A step's length stands beside its item's title. A done block shows no deadline as due.
+  const estimatedMinutes = text === item.title ? minutes : null;
   return getItemFacts(
-    { ...item, estimatedMinutes: null, status: status === 'done' ? 'done' : 'open' },
+    { ...item, estimatedMinutes, status: status === 'done' ? 'done' : 'open' },
     category,
     formats,
     now,
@@ -63,7 +64,7 @@ export function BlockCard({ block, isCurrent, hasTimer, now }: BlockCardProps): 
   const { item, stepId, text, minutes, status } = block;
   const category = useAppSelector((state) => selectCategory(state, item.categoryId));
   const facts = getBlockFacts(block, category, formats, now);
-  const details = [formatMinutes(minutes), ...(text === item.title ? [] : [item.title])];
+  const details = text === item.title ? [] : [formatMinutes(minutes), item.title];
   const spokenParts = [text, ...details, ...facts.map((fact) => fact.spokenText ?? fact.text)];
 
   function toggleDone(): void {
@@ -101,9 +102,11 @@ export function BlockCard({ block, isCurrent, hasTimer, now }: BlockCardProps): 
         >
           {text}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {details.join(' · ')}
-        </Text>
+        {details.length > 0 && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {details.join(' · ')}
+          </Text>
+        )}
         {facts.length > 0 && <ItemFacts facts={facts} />}
       </Touchable>
       {status === 'open' && (

@@ -25,7 +25,8 @@ export function PlanScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<TabHeader title="Plan" subtitle={formats.formatLongDate(now)} />}>
+    // The key resets the scroll position when the content is replaced.
+    <Screen key={phase} header={<TabHeader title="Plan" subtitle={formats.formatLongDate(now)} />}>
       {renderContent()}
     </Screen>
   );

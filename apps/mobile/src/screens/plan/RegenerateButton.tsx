@@ -24,7 +24,6 @@ export function RegenerateButton({ plan }: { plan: DailyPlan }): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const [isRegenerating, setIsRegenerating] = useState(false);
   const disabledReason = getDisabledReason(plan, isOnline);
-  const countText = plan.regenerationsLeft === 0 ? 'none' : plan.regenerationsLeft;
 
   async function requestNewPlan(): Promise<void> {
     setIsRegenerating(true);
@@ -40,7 +39,11 @@ export function RegenerateButton({ plan }: { plan: DailyPlan }): ReactElement {
   return (
     <>
       <Button
-        label={isRegenerating ? 'Making a new plan…' : `Regenerate · ${countText} left today`}
+        label={
+          isRegenerating
+            ? 'Making a new plan…'
+            : `Regenerate · ${plan.regenerationsLeft} left today`
+        }
         icon={RefreshCw}
         variant="secondary"
         isBusy={isRegenerating}
