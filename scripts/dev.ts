@@ -35,7 +35,8 @@ const { result } = concurrently(
         EXPO_PUBLIC_API_PORT: apiPort,
         EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
         EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
+        // Headless mode skips the debugger's window, but also the QR code and the keys.
+        EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
       },
     },
   ],
