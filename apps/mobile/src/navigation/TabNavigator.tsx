@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { TabRoutes } from './routes';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 import { useReminderTaps } from './useReminderTaps';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}
+      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       tabBar={(props) => (isWideLayout ? <SideRail {...props} /> : <TabBar {...props} />)}
     >
       <Tab.Screen name="Capture" component={CaptureScreen} />
