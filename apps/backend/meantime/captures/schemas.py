@@ -44,6 +44,7 @@ class StepsRequest(Schema):
     estimated_minutes: EstimatedMinutes | None = None
     kept_steps: StepTexts = Field(default=[], description="Steps not to suggest again.")
     replaced_steps: StepTexts = Field(default=[], description="Steps that the result replaces.")
+    is_scheduled: bool = Field(default=False, description="The item has a fixed time already.")
 
 
 class SuggestedStep(Schema):

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import replace
 
 import snowballstemmer
 
@@ -21,6 +22,9 @@ def build_steps(steps_input: StepsInput) -> list[SuggestedStep]:
     candidates = generate_candidates(steps_input)
     if steps_input.replaced_steps:
         best_steps, *other_candidates = candidates
+        # An estimate that came from `best_steps` says nothing about how long other steps take.
+        if steps_input.estimated_minutes == sum(step.minutes for step in best_steps):
+            steps_input = replace(steps_input, estimated_minutes=None)
         # A one-step alternative only restates the title.
         useful_candidates = [best_steps, *(steps for steps in other_candidates if len(steps) > 1)]
         alternatives = [_adapt_steps(steps, steps_input) for steps in useful_candidates]

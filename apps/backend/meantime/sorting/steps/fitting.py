@@ -6,7 +6,7 @@ from itertools import pairwise
 
 from meantime.fields import MAX_STEP_LENGTH, MIN_STEP_MINUTES
 from meantime.sorting.contract import SuggestedStep
-from meantime.sorting.steps.inflection import build_gerund, normalize_word
+from meantime.sorting.steps.inflection import build_gerund, capitalize_first_letter, normalize_word
 from meantime.sorting.steps.library import load_library
 
 MAX_STEP_COUNT = 8
@@ -19,9 +19,9 @@ _SCHEDULING_MINUTES = 2
 def fit_steps_to_gap(steps: Sequence[SuggestedStep], gap_minutes: int) -> list[SuggestedStep]:
     """Return `steps` with none longer than `gap_minutes` or `MAX_STEP_LENGTH`.
 
-    A long step becomes up to three sittings, or one repeatable sitting if it needs more or the
-    result would exceed `MAX_STEP_COUNT`. A long step that cannot be interrupted, such as an
-    appointment, becomes a step that reserves time for it. Blank steps are dropped.
+    A long step becomes its two actions, up to three sittings, or one repeatable sitting if it needs
+    more or the result would exceed `MAX_STEP_COUNT`. A long step that cannot be interrupted, such
+    as an appointment, becomes a step that reserves time for it. Blank steps are dropped.
     """
     clean_steps = [
         SuggestedStep(" ".join(step.text.split()), max(step.minutes, MIN_STEP_MINUTES))
@@ -49,8 +49,10 @@ def _fit_step(step: SuggestedStep, gap_minutes: int, max_sitting_count: int) -> 
     sitting_count = math.ceil(step.minutes / gap_minutes)
     if sitting_count > max_sitting_count:
         return [SuggestedStep(f"{text}, {_format_duration(gap_minutes)} at a time", gap_minutes)]
-    first_text, middle_text, last_text = _build_sitting_texts(text)
-    leading_texts = [first_text, middle_text][: sitting_count - 1]
+    actions = _split_actions(text)
+    *leading_texts, last_text = (
+        actions if len(actions) == sitting_count else _build_sitting_texts(text, sitting_count)
+    )
     minutes = min(math.ceil(step.minutes / sitting_count / 5) * 5, gap_minutes)
     last_step = SuggestedStep(last_text, step.minutes - minutes * len(leading_texts))
     return [*(SuggestedStep(text, minutes) for text in leading_texts), last_step]
@@ -63,12 +65,29 @@ def _is_indivisible(text: str) -> bool:
     return bool(phrases & grammar["indivisible_verbs"]) and not phrases & grammar["divisible_verbs"]
 
 
-def _build_sitting_texts(text: str) -> list[str]:
-    activity = _convert_to_gerund(text)
-    if activity is None:
+def _split_actions(text: str) -> list[str]:
+    """Split "Trim the hedge and rake the lawn" in two, if each half has its own verb and object."""
+    library = load_library()
+    first_action, _, second_action = text.partition(" and ")
+    first_words, second_words = first_action.lower().split(), second_action.split()
+    is_independent = (
+        len(first_words) > 2
+        and len(second_words) > 2
+        and "," not in first_action
+        and {first_words[0], second_words[0]} <= library.verbs
+        and second_words[1] in ("a", "an", "the", "your")
+        and library.grammar["pronouns"].isdisjoint(second_words)
+    )
+    return [first_action, capitalize_first_letter(second_action)] if is_independent else [text]
+
+
+def _build_sitting_texts(text: str, sitting_count: int) -> list[str]:
+    if activity := _convert_to_gerund(text):
+        texts = [f"Start {activity}", f"Continue {activity}", f"Finish {activity}"]
+    else:
         stages = ("make a start", "pick up where you stopped", "finish the rest")
-        return [f"{text}: {stage}" for stage in stages]
-    return [f"Start {activity}", f"Continue {activity}", f"Finish {activity}"]
+        texts = [f"{text}: {stage}" for stage in stages]
+    return [*texts[: sitting_count - 1], texts[-1]]
 
 
 def _convert_to_gerund(text: str) -> str | None:

@@ -30,6 +30,8 @@ steps_inputs = st.builds(
     title=titles,
     kind=st.sampled_from(get_args(ItemKind)),
     usual_gap_minutes=gaps,
+    notes=st.none() | st.lists(titles.map("- {}".format), max_size=4).map("\n".join),
+    is_scheduled=st.booleans(),
     estimated_minutes=st.none() | st.integers(1, MAX_ESTIMATED_MINUTES),
     kept_steps=st.lists(titles, max_size=2),
     replaced_steps=st.lists(titles, max_size=2),

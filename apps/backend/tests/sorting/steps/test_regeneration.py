@@ -59,6 +59,17 @@ def test_regeneration_offers_the_alternative_of_the_recipe():
     assert "Ask two tax preparers for a price" in texts
 
 
+def test_the_estimate_of_the_replaced_steps_does_not_shorten_their_alternative():
+    texts = build_step_texts(
+        "Call the dentist", estimated_minutes=5, replaced_steps=["Call the dentist"]
+    )
+
+    assert texts == [
+        "Find the number for the dentist and note what you need to ask",
+        "Call the dentist",
+    ]
+
+
 def test_a_second_regeneration_does_not_return_to_the_first_steps():
     first_texts = build_step_texts("Renew passport")
     second_texts = build_step_texts("Renew passport", replaced_steps=first_texts)

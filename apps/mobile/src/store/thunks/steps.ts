@@ -67,6 +67,7 @@ export function replaceGeneratedSteps(
       kind: item.kind,
       notes: item.notes,
       estimatedMinutes: item.estimatedMinutes,
+      isScheduled: Boolean(item.deadline) && !item.deadlineDate,
       usualGapMinutes: selectUsualGapMinutes(getState()),
       keptSteps: listTexts(stepsAtRequest.filter((step) => !isReplaceableStep(step))),
       replacedSteps:
