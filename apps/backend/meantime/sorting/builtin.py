@@ -79,10 +79,10 @@ def _build_draft(
     kind: ItemKind,
     parent_index: int | None,
 ) -> DraftItem:
+    schedule = description.schedule
     # The "Sundays" of "maybe a class on Sundays" describes the idea, and nothing is due.
-    schedule = (
-        Schedule() if kind == "idea" and description.is_date_in_title else description.schedule
-    )
+    if kind == "idea" and description.is_date_in_title:
+        schedule = Schedule()
     is_preparation = description.is_date_from_context and not classification.is_fixed_to_day
     is_available_now = is_preparation or (description.is_occasion and not schedule.has_clock_time)
     return DraftItem(

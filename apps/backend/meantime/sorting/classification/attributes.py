@@ -12,8 +12,9 @@ _KINDS: tuple[ItemKind, ...] = get_args(ItemKind)
 _HIGH_PRIORITY = 2
 _NORMAL_PRIORITY = 3
 
-# Pick never offers a goal or an idea, so a doubtful item stays a task, above all a dated one.
-_TASK_BIAS = 0.3
+# Tasks outnumber projects among the examples, and Pick offers both, so doubt favors a project.
+_PROJECT_BIAS = 0.4
+# Pick never offers a goal or an idea, so a dated item is rarely either.
 _DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
 
 _MIN_LOW_ENERGY_PROBABILITY = 0.42
@@ -40,7 +41,7 @@ _APPOINTMENT_TOPICS = frozenset(
 
 def decide_kind(evidence: Evidence) -> ItemKind:
     scores = {kind: evidence.title.scores["kind"][kind] for kind in _KINDS}
-    scores["task"] += _TASK_BIAS
+    scores["project"] += _PROJECT_BIAS
     for cue in evidence.cues:
         for kind, score in cue.kind_scores.items():
             scores[kind] += score

@@ -192,12 +192,16 @@ def _is_ordinary_word(words: Sequence[str], index: int) -> bool:
             is_graded = get_word_class(next_word) in ("adjective", "feeling")
             return previous_word in COPULAS or next_word in ("much", "many") or is_graded
         case "ok" | "okay" | "alright":
-            return previous_word in COPULAS or previous_word.endswith("'s")
+            return (
+                previous_word in COPULAS or previous_word == "went" or previous_word.endswith("'s")
+            )
         case "then":
             return previous_word in ("by", "before", "until", "till", "for")
         case "also":
             is_before_verb = get_word_class(next_word) == "finite" or previous_word in COPULAS
             return is_before_verb or previous_word in ("i", "we", "i've", "we've")
+        case "em":
+            return bool(previous_word) and previous_word not in CONNECTORS
         case "er" | "um" | "mm":
             return get_word_class(previous_word) in ("preposition", "number") and not next_word
     return False

@@ -8,7 +8,7 @@ from meantime.sorting.language.tokens import Token
 from meantime.sorting.language.word_classes import NOUN_CLASSES
 
 SUBJECT_CLASSES = NOUN_CLASSES | {"genitive"}
-GENERIC_NOUNS = frozenset({"work", "home", "house", "people"})
+GENERIC_NOUNS = frozenset({"work", "home", "house", "people", "book", "books"})
 
 
 def _load_topics_by_stem() -> dict[str, set[str]]:

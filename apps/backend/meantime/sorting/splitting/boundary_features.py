@@ -90,7 +90,8 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
     upcoming = _describe_upcoming_clause(tokens, index)
     progress = f"{_generalize(state.head_class)} {min(state.words_after_head, 3)}"
     predicate = f"{state.has_predicate} {state.awaits_subclause}"
-    refers_back = second.word in BACK_REFERENCES or third.word in BACK_REFERENCES
+    is_possessive = second.word == "her" and third.word_class in NOUN_CLASSES
+    refers_back = not (is_possessive or BACK_REFERENCES.isdisjoint((second.word, third.word)))
     verb_pair = name_verb_pair(state, first)
     second_group = _generalize(second.word_class)
     object_shape = f"{second_group} {refers_back} {state.words_after_head > 0}"

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+from meantime.sorting.language.tokens import INTENT, MODAL
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.links import BACK_REFERENCES
@@ -60,11 +61,22 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
         return False
     if not clause.separator <= WEAK_SEPARATORS:
         return False
+    if _cannot_stand_alone(clause):
+        return INTENT not in clause.words
     if clause.role is Role.CHATTER:
         has_feeling = any(token.word_class == "feeling" for token in clause.tokens)
         return clause.tokens[0].word_class == "first_person" and not has_feeling
     is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or "due" in clause.words
     return is_list_row and is_statement and previous.tokens[0].word_class in VERB_CLASSES
+
+
+def _cannot_stand_alone(clause: Clause) -> bool:
+    """Return whether `clause` is like "which I dread", "could be fun" or "from start to end"."""
+    is_appraisal = clause.text.lower().startswith(("could be ", "might be ", "would be "))
+    is_prepositional = clause.tokens[0].word_class == "preposition" and not any(
+        token.word_class in (INTENT, MODAL, "verb", "verb_or_noun") for token in clause.tokens
+    )
+    return clause.words[0] in ("which", "who") or is_appraisal or is_prepositional
 
 
 def _gives_reason(remark: Clause, clause: Clause) -> bool:

@@ -123,9 +123,16 @@ def _is_imperative(tokens: Sequence[Token]) -> bool:
 
 
 def _reports_request(tokens: Sequence[Token]) -> bool:
-    """Return whether the clause is like "she wants me to fill in the log"."""
+    """Return whether the clause is like "she wants me to call" or "they need the form signed"."""
     text = " ".join(token.word for token in tokens)
-    return any(f"{verb} me to " in text for verb in ("wants", "asked", "needs", "told"))
+    is_needed = (
+        text.startswith(("they need ", "she needs ", "he needs "))
+        and tokens[-1].word_class == "participle"
+        and len(tokens) > 4
+    )
+    return is_needed or any(
+        f"{verb} me to " in text for verb in ("wants", "asked", "needs", "told")
+    )
 
 
 def _is_statement(tokens: Sequence[Token]) -> bool:

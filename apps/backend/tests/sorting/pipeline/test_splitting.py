@@ -206,3 +206,12 @@ def test_reported_request_is_an_item():
 
 def test_it_in_capitals_is_no_pronoun():
     assert "Chase IT" in get_titles("The laptop is late. Chase IT.")
+
+
+@pytest.mark.parametrize(
+    "remark", ["which I can't face", "could be a nice job for the twins", "from top to bottom"]
+)
+def test_dependent_fragment_is_a_note(remark):
+    assert sort_one(f"We should repaint the whole stairwell, {remark}").title == (
+        "Repaint the whole stairwell"
+    )
