@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildDailyPlan, buildItem, buildPlanEntry } from '../../../testing/builders';
+import { createProServices } from '../../../testing/createProServices';
 import { advanceTime, pressControl, renderApp } from '../../../testing/renderApp';
 import { COLLAPSE_TOTAL_MS } from '../../components/common/Collapse';
 import { buildDeadlineFields } from '../../domain/deadlines';
@@ -20,9 +20,7 @@ async function openToday(items) {
 
 async function openTodayWithPlan(items) {
   const dailyPlans = [buildDailyPlan({ entries: items.map((item) => buildPlanEntry(item)) })];
-  const services = createFakeServices();
-  services.api.account.entitlement = { pro: true, plan: 'monthly', expiresAt: null };
-  await renderApp({ tab: 'Today', records: { items, dailyPlans }, services });
+  await renderApp({ tab: 'Today', records: { items, dailyPlans }, services: createProServices() });
 }
 
 function getRow({ title }) {
