@@ -76,6 +76,7 @@ test('edits saved while the worker sorts the same capture stay, and nothing is d
   await pressButton(page, 'Edit Buy stamps');
   await page.getByRole('textbox', { name: 'Title' }).fill('Buy ten stamps');
   await pressButton(page, 'Done');
+  await expect.poll(async () => (await account.pullRecords()).captures).toHaveLength(1);
   await context.setOffline(true);
   await pressButton(page, 'Save all');
 

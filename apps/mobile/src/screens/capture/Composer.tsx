@@ -36,7 +36,7 @@ const MAX_BOX_HEIGHT = 300;
 const LENGTH_SHOWN_FROM = MAX_CAPTURE_LENGTH * 0.9;
 const FEW_SORTS_COUNT = 3;
 
-const PLACEHOLDER = 'Call the dentist tomorrow, renew my passport, maybe learn guitar…';
+const PLACEHOLDER = 'Call the dentist tomorrow, maybe learn guitar…';
 
 interface ComposerProps {
   onSort: () => void;

@@ -1,9 +1,15 @@
 import { discardCapture } from './captures';
+import { editRecords } from './editRecords';
 import { captureDraft, retrySort, sortNewCapture } from './sorting';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { buildCapture, buildProposal, buildSortResult } from '../../../testing/builders';
-import { stubSorter } from '../../../testing/stubSorter';
+import {
+  buildCapture,
+  buildCategory,
+  buildProposal,
+  buildSortResult,
+} from '../../../testing/builders';
 import { createTestStore } from '../../../testing/createTestStore';
+import { stubSorter } from '../../../testing/stubSorter';
 import { ApiError } from '../../services/apiErrors';
 import { selectCaptureEntries } from '../selectors/captures';
 import { draftTyped } from '../slices/draftSlice';
@@ -43,6 +49,22 @@ test.each([
   const { store } = await sortDraft(jest.fn().mockRejectedValue(new ApiError(code)));
 
   expect(getStatuses(store)).toEqual([expectedStatus]);
+});
+
+test('pushes a new category before the sorter is asked', async () => {
+  const capture = buildCapture({ state: 'failed' });
+  const category = buildCategory();
+  const { store, services } = await createTestStore({ records: { captures: [capture] } });
+  let storedCategory;
+  services.api.sortCapture = async () => {
+    storedCategory = services.api.account.getRecord('categories', category.id);
+    return { items: [] };
+  };
+  store.dispatch(editRecords({ create: { categories: [category] } }));
+
+  await store.dispatch(retrySort(capture.id));
+
+  expect(storedCategory).toMatchObject({ name: category.name });
 });
 
 test('a retry sends the same capture id', async () => {

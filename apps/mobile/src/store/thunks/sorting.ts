@@ -26,6 +26,15 @@ function isAwaitingResult(state: RootState, captureId: string): boolean {
   return selectCaptureEntry(state, captureId)?.status === 'sorting';
 }
 
+/** True when the server has everything that the sorter reads, which saves a sync's two requests. */
+function isServerUpToDate({ records, session, sync }: RootState): boolean {
+  return (
+    session.credentials !== null &&
+    sync.lastOutcome === 'succeeded' &&
+    [...records.outbox.values()].every(({ collection }) => collection === 'captures')
+  );
+}
+
 function updateProgress(id: string, progress: CaptureProgress): AppThunk<unknown> {
   return editRecords({ update: { captures: [{ id, ...progress }] } });
 }
@@ -56,7 +65,7 @@ function requestSort(captureId: string): AppThunk<Promise<ApiErrorCode | null>> 
     if (getState().sorting.requestedIds.includes(captureId)) return null;
     dispatch(sortRequested(captureId));
     try {
-      await dispatch(syncOrThrow());
+      if (!isServerUpToDate(getState())) await dispatch(syncOrThrow());
       const capture = selectCapture(getState(), captureId);
       if (!capture || !isAwaitingResult(getState(), captureId)) return null;
       const { timezone, languageTag } = locale.getLocaleSettings();

@@ -61,12 +61,7 @@ export function RecentCapturesSheet({ actions, onClose }: RecentCapturesSheetPro
   const entries = useAppSelector(selectCaptureEntries);
   const [openCaptureId, setOpenCaptureId] = useState<string | null>(null);
   return (
-    <Sheet
-      title="Recent captures"
-      subtitle="Everything you got out, newest first"
-      isScrollable={false}
-      onClose={onClose}
-    >
+    <Sheet title="Recent captures" subtitle="Newest first" isScrollable={false} onClose={onClose}>
       <FlatList
         data={entries}
         keyExtractor={({ capture }) => capture.id}

@@ -18,7 +18,7 @@ import { radii, spacing } from '../../../theme';
 
 const SHORT_WINDOW_HEIGHT = 700;
 const ORB_SIZE = 152;
-const SMALL_ORB_SIZE = 100;
+const SMALL_ORB_SIZE = 88;
 const PRESSED_SCALE = 1.08;
 
 interface Prompt {
