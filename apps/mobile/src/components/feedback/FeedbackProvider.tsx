@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   type DialogContent,
@@ -9,6 +10,9 @@ import {
 } from './feedbackContext';
 import { FeedbackLayer } from './FeedbackLayer';
 
+const TOAST_MS = 4000;
+const TOAST_WITH_ACTION_MS = 7000;
+
 /** Owns the app's one toast and one dialog. */
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastContent | null>(null);
@@ -16,6 +20,16 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   const [layerIds, setLayerIds] = useState<string[]>([]);
   const [clearanceByOwner, setClearanceByOwner] = useState<Record<string, number>>({});
   const resolveDialog = useRef<(choice: string | null) => void>(undefined);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(
+      () => setToast(null),
+      toast.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [toast]);
 
   const controls = useMemo<FeedbackControls>(
     () => ({
@@ -33,6 +47,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
         resolveDialog.current?.(choice);
       },
       addLayer: (layerId) => {
+        // The toast belongs to what the new sheet covers.
+        setToast(null);
         setLayerIds((ids) => [...ids, layerId]);
         return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
       },

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,9 +8,6 @@ import { createThemedStyles, durations, radii, shadows, sizes, spacing } from '.
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-
-const VISIBLE_MS = 4000;
-const VISIBLE_WITH_ACTION_MS = 7000;
 
 interface ToastProps {
   toast: ToastContent;
@@ -22,12 +19,6 @@ export function Toast({ toast, clearance, onDismiss }: ToastProps): ReactElement
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, icon, action } = toast;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(onDismiss, toast.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS);
-    return () => clearTimeout(timeout);
-  }, [onDismiss, toast]);
 
   return (
     <View style={[styles.frame, { bottom: Math.max(clearance, insets.bottom) + spacing.sm }]}>
