@@ -50,6 +50,6 @@ export function SyncIndicator(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // As high as the subtitle's line, so that the header keeps its height.
-  indicator: { minHeight: spacing.xl, marginVertical: -spacing.xxs, justifyContent: 'flex-end' },
+  // Takes the height of the subtitle's line, so that the header keeps its own.
+  indicator: { minHeight: spacing.xl, marginBottom: -spacing.xs, justifyContent: 'flex-end' },
 });

@@ -72,7 +72,7 @@ export function CodeField({ control, onComplete }: CodeFieldProps): ReactElement
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { maxWidth: sizes.dialogWidth, gap: spacing.sm },
+  field: { gap: spacing.sm },
   boxes: { flexDirection: 'row', gap: spacing.sm },
   box: {
     flex: 1,

@@ -21,7 +21,7 @@ export function SignOutRow(): ReactElement {
   const email = useAppSelector((state) => state.account.email);
   const itemCount = useAppSelector((state) => selectItems(state).length);
   const hasUnpushedChanges = useAppSelector((state) => selectChangeCountAtRisk(state) > 0);
-  const [isSyncing, setIsSyncing] = useState(false);
+  const [progressLabel, setProgressLabel] = useState<string>();
 
   async function confirmAnonymousSignOut(): Promise<boolean> {
     const loss = itemCount > 0 ? `your ${formatCount(itemCount, 'item')}` : 'everything here';
@@ -47,23 +47,26 @@ export function SignOutRow(): ReactElement {
     });
     if (choice === null) return false;
     if (hasUnpushedChanges) {
-      setIsSyncing(true);
+      setProgressLabel('Syncing first…');
       await dispatch(syncNow());
-      setIsSyncing(false);
+      setProgressLabel(undefined);
     }
     return confirmDiscard('Sign out anyway');
   }
 
   async function handlePress(): Promise<void> {
     const isConfirmed = await (email ? confirmLinkedSignOut() : confirmAnonymousSignOut());
-    if (isConfirmed) await dispatch(signOut());
+    if (!isConfirmed) return;
+    // A request that is in flight ends first.
+    setProgressLabel('Signing out…');
+    await dispatch(signOut());
   }
 
   return (
     <Row
       icon={LogOut}
       label="Sign out"
-      value={isSyncing ? 'Syncing first…' : undefined}
+      value={progressLabel}
       onPress={() => void handlePress()}
     />
   );
