@@ -16,7 +16,7 @@ export class FakeRecordStorage implements RecordStorage {
   private usedBytes = 0;
 
   async readEntries(keyPrefix: string): Promise<StorageEntry[]> {
-    return [...this.values].filter(([key]) => key.startsWith(keyPrefix));
+    return [...this.values].filter((entry) => entry[0].startsWith(keyPrefix));
   }
 
   async writeEntries(entries: StorageEntry[], removedKeys: string[]): Promise<void> {

@@ -63,11 +63,6 @@ export function SignOutRow(): ReactElement {
   }
 
   return (
-    <Row
-      icon={LogOut}
-      label="Sign out"
-      value={progressLabel}
-      onPress={() => void handlePress()}
-    />
+    <Row icon={LogOut} label="Sign out" value={progressLabel} onPress={() => void handlePress()} />
   );
 }

@@ -34,6 +34,10 @@ export function getSliceKey(ownerPrefix: string, name: SliceName): string {
   return prefix + name;
 }
 
+export function isSliceKey(key: string): boolean {
+  return !key.includes('/', key.indexOf('/') + 1);
+}
+
 export function getRecordKey(
   ownerPrefix: string,
   collection: Collection,

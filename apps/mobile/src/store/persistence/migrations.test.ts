@@ -1,4 +1,4 @@
-import { migrateStorage } from './migrations';
+import { readMigratedEntries } from './migrations';
 import { FakeRecordStorage } from '../../../dev/fakes/fakeStorage';
 
 const appendToValue = (suffix) => (entries) => entries.map(([key, value]) => [key, value + suffix]);
@@ -12,7 +12,7 @@ async function createStorage(values) {
 test('gives empty storage the current version', async () => {
   const storage = await createStorage({});
 
-  await migrateStorage(storage, [appendToValue('b')]);
+  await readMigratedEntries(storage, [appendToValue('b')]);
 
   expect(Object.fromEntries(storage.values)).toEqual({ formatVersion: '2' });
 });
@@ -20,7 +20,7 @@ test('gives empty storage the current version', async () => {
 test('applies the migrations after the stored version, in order', async () => {
   const storage = await createStorage({ formatVersion: '2', draft: 'a' });
 
-  await migrateStorage(storage, ['b', 'c', 'd'].map(appendToValue));
+  await readMigratedEntries(storage, ['b', 'c', 'd'].map(appendToValue));
 
   expect(Object.fromEntries(storage.values)).toEqual({ formatVersion: '4', draft: 'acd' });
 });
@@ -30,7 +30,7 @@ test('removes a key that a migration renames', async () => {
   const renameDraft = (entries) =>
     entries.map(([key, value]) => [key.replace('draft', 'note'), value]);
 
-  await migrateStorage(storage, [renameDraft]);
+  await readMigratedEntries(storage, [renameDraft]);
 
   expect(Object.fromEntries(storage.values)).toEqual({ formatVersion: '2', note: 'a' });
 });
@@ -38,7 +38,7 @@ test('removes a key that a migration renames', async () => {
 test('leaves storage of a later version as it is', async () => {
   const storage = await createStorage({ formatVersion: '3', draft: 'a' });
 
-  await migrateStorage(storage, [appendToValue('b')]);
+  await readMigratedEntries(storage, [appendToValue('b')]);
 
   expect(Object.fromEntries(storage.values)).toEqual({ formatVersion: '3', draft: 'a' });
 });

@@ -11,20 +11,21 @@ const MIGRATIONS: readonly Migration[] = [];
 
 const VERSION_KEY = 'formatVersion';
 
-/** Applies the migrations that storage has not had yet, in one atomic write. */
-export async function migrateStorage(
+/** Returns every entry, after one atomic write of the migrations that storage has not had yet. */
+export async function readMigratedEntries(
   storage: RecordStorage,
   migrations: readonly Migration[] = MIGRATIONS,
-): Promise<void> {
-  const [versionEntry] = await storage.readEntries(VERSION_KEY);
-  const pendingMigrations = migrations.slice(Number(versionEntry?.[1] ?? 1) - 1);
-  if (versionEntry && pendingMigrations.length === 0) return;
-
+): Promise<StorageEntry[]> {
   const oldEntries = await storage.readEntries('');
+  const version = oldEntries.find((entry) => entry[0] === VERSION_KEY)?.[1];
+  const pendingMigrations = migrations.slice(Number(version ?? 1) - 1);
+  if (version && pendingMigrations.length === 0) return oldEntries;
+
   const values = new Map(
     pendingMigrations.reduce((entries, migrate) => migrate(entries), oldEntries),
   );
   values.set(VERSION_KEY, String(migrations.length + 1));
   const removedKeys = oldEntries.map(([key]) => key).filter((key) => !values.has(key));
   await storage.writeEntries([...values], removedKeys);
+  return [...values];
 }

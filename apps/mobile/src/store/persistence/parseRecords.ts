@@ -1,4 +1,4 @@
-import type { StoredRecord } from './layout';
+import { isSliceKey, type StoredRecord } from './layout';
 import {
   type Collection,
   COLLECTIONS,
@@ -36,15 +36,16 @@ function compareNewestFirst(first: StoredEdit, second: StoredEdit): number {
   return Date.parse(second.record.updatedAt) - Date.parse(first.record.updatedAt);
 }
 
-/** Takes the newest stored version of each record, and the server's in a tie. */
-export function parseRecords(entries: readonly StorageEntry[]): ParsedRecords {
+/** Takes the newest stored version of each of the owner's records, and the server's in a tie. */
+export function parseRecords(entries: readonly StorageEntry[], ownerPrefix: string): ParsedRecords {
   const maps = new Map(
     COLLECTIONS.map((name) => [name as string, new Map<string, RecordTypes[Collection]>()]),
   );
   const edits: StoredEdit[] = [];
   const obsoleteKeys: string[] = [];
   for (const [key, json] of entries) {
-    const [, collection = ''] = key.split('/', 2);
+    if (isSliceKey(key) || !key.startsWith(ownerPrefix)) continue;
+    const collection = key.slice(ownerPrefix.length, key.indexOf('/', ownerPrefix.length));
     const recordMap = maps.get(collection);
     if (!recordMap) continue;
     const { record, earlierStamps } = parseJson<StoredRecord>(json) ?? {};

@@ -1,7 +1,6 @@
-import { DEVICE_PREFIX, getOwnerPrefix, getSliceKey, SLICE_NAMES } from './layout';
-import { migrateStorage } from './migrations';
+import { DEVICE_PREFIX, getOwnerPrefix, getSliceKey, isSliceKey, SLICE_NAMES } from './layout';
+import { readMigratedEntries } from './migrations';
 import { parseJson, parseRecords } from './parseRecords';
-import type { RecordStorage, StorageEntry } from '../../services/recordStorage';
 import type { Services } from '../../services/services';
 import type { Credentials } from '../../services/tokenStorage';
 import type { SessionState } from '../slices/sessionSlice';
@@ -22,33 +21,27 @@ function restoreSession(
   return { phase: 'welcome', ownerId, credentials: null, endReason: 'tokenRefused' };
 }
 
-/** Storage that cannot be read counts as empty: the records then come from the server again. */
-function readEntriesOrNone(storage: RecordStorage, keyPrefix: string): Promise<StorageEntry[]> {
-  return storage.readEntries(keyPrefix).catch(() => []);
-}
-
 /** Returns the stored state, with `initialState`'s values wherever storage has none. */
 export async function readState(
   { recordStorage, tokenStorage }: Services,
   initialState: RootState,
 ): Promise<{ state: RootState; obsoleteKeys: string[] }> {
-  await migrateStorage(recordStorage).catch(() => {});
-  const [credentials, deviceEntries] = await Promise.all([
+  // Storage that cannot be read counts as empty: the records then come from the server again.
+  const [credentials, entries] = await Promise.all([
     tokenStorage.readCredentials().catch(() => null),
-    readEntriesOrNone(recordStorage, DEVICE_PREFIX),
+    readMigratedEntries(recordStorage).catch(() => []),
   ]);
-  const sessionJson = new Map(deviceEntries).get(getSliceKey(DEVICE_PREFIX, 'session'));
+  const sliceJsonByKey = new Map(entries.filter((entry) => isSliceKey(entry[0])));
+  const sessionJson = sliceJsonByKey.get(getSliceKey(DEVICE_PREFIX, 'session'));
   const session = restoreSession(parseJson(sessionJson), credentials);
   const ownerPrefix = getOwnerPrefix(session.ownerId);
-  const entries = [...deviceEntries, ...(await readEntriesOrNone(recordStorage, ownerPrefix))];
 
   let state = initialState;
   for (const name of SLICE_NAMES) {
-    const sliceKey = getSliceKey(ownerPrefix, name);
-    const fields = parseJson<object>(entries.find(([key]) => key === sliceKey)?.[1]);
+    const fields = parseJson<object>(sliceJsonByKey.get(getSliceKey(ownerPrefix, name)));
     if (fields) state = { ...state, [name]: { ...state[name], ...fields } };
   }
-  const { records, obsoleteKeys, isComplete } = parseRecords(entries);
+  const { records, obsoleteKeys, isComplete } = parseRecords(entries, ownerPrefix);
   const sync = isComplete ? state.sync : { ...state.sync, cursor: null };
   return { state: { ...state, session, records, sync }, obsoleteKeys };
 }
