@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-
+import { expectNoAccessibilityViolations } from './support/accessibility';
 import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
 import {
   createLinkedAccount,
@@ -156,7 +155,5 @@ test('the code step of a password reset passes the WCAG checks', async ({ page }
   await pressButton(page, 'Send code');
   await expect(page.getByText('Check your email')).toBeVisible();
 
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-
-  expect(violations).toEqual([]);
+  await expectNoAccessibilityViolations(page);
 });

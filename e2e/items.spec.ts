@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { expectNoAccessibilityViolations } from './support/accessibility';
 import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
 import { buildDeadlineFields } from '../apps/mobile/src/domain/deadlines';
 import { buildItem, buildStep } from '../apps/mobile/testing/builders';
@@ -154,7 +154,5 @@ test('the list and the detail beside it pass the WCAG checks', async ({ page }) 
   await expect(page.getByRole('searchbox')).toBeVisible();
   await expect(getStepButton(page, 1)).toBeVisible();
 
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-
-  expect(violations).toEqual([]);
+  await expectNoAccessibilityViolations(page);
 });
