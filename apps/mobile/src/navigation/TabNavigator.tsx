@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import type { TabRoutes } from './routes';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 import { useReminderTaps } from './useReminderTaps';
+import { useFeedbackControls } from '../components/feedback/feedbackContext';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { ItemsScreen } from '../screens/items/ItemsScreen';
@@ -20,6 +21,9 @@ export function TabNavigator(): ReactElement {
   const isWideLayout = useIsWideLayout();
   useReminderTaps();
   useTimerLifecycle();
+  const { dismissToast } = useFeedbackControls();
+  // The tabs unmount when the session ends, and its last toast may name one of its items.
+  useEffect(() => dismissToast, [dismissToast]);
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}

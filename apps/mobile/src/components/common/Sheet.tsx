@@ -70,7 +70,7 @@ export function Sheet({
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
+          style={[styles.frame, { paddingTop: insets.top + spacing.md }]}
         >
           <Animated.View
             onAccessibilityEscape={onClose}

@@ -3,7 +3,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/common/Button';
-import { IconButton } from '../../../components/common/IconButton';
 import { StackHeader } from '../../../components/common/StackHeader';
 import type { Item } from '../../../domain/records';
 import { useCompletion } from '../../../hooks/useCompletion';
@@ -24,13 +23,8 @@ export function DetailHeader({ item, isPane, isTitleShown }: DetailHeaderProps):
     <StackHeader
       hasBackButton={!isPane}
       title={isTitleShown ? item.title : undefined}
-      action={
-        isTitleShown ? (
-          <IconButton {...action} />
-        ) : (
-          <Button isCompact variant="secondary" {...action} />
-        )
-      }
+      // Beside the title there is room only for a bare tick, which would read as Save.
+      action={!isTitleShown && <Button isCompact variant="secondary" {...action} />}
     />
   );
 }
