@@ -1,25 +1,29 @@
 """Decides the fields that do not depend on the user's records."""
 
 from datetime import date
-from typing import get_args
 
 from meantime.fields import HIGHEST_PRIORITY, LOWEST_PRIORITY, Energy, ItemKind
 from meantime.sorting.classification.evidence import Evidence
 from meantime.sorting.classification.lexicon import parse_title
 from meantime.sorting.classification.model import compute_probabilities
 
-_KINDS: tuple[ItemKind, ...] = get_args(ItemKind)
 _HIGH_PRIORITY = 2
 _NORMAL_PRIORITY = 3
 
-# Tasks outnumber projects among the examples, and Pick offers both, so doubt favors a project.
-_PROJECT_BIAS = 0.4
+# Tasks outnumber the other kinds among the examples. Pick offers a project too, so a wrong
+# "project" costs less than a wrong "goal".
+_KIND_BIASES: dict[ItemKind, float] = {"task": 0.0, "project": 1.2, "goal": 0.7, "idea": 0.5}
 # Pick never offers a goal or an idea, so a dated item is rarely either.
 _DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
 
 _MIN_LOW_ENERGY_PROBABILITY = 0.42
-_MIN_HIGH_ENERGY_PROBABILITY = 0.45
-_MIN_HIGH_PRIORITY_PROBABILITY = 0.28
+_MIN_HIGH_ENERGY_PROBABILITIES: dict[ItemKind, float] = {
+    "task": 0.55,
+    "project": 0.05,
+    "goal": 0.1,
+    "idea": 0.3,
+}
+_MIN_HIGH_PRIORITY_PROBABILITY = 0.2
 _MIN_LOWEST_PRIORITY_PROBABILITY = 0.55
 _IMMINENT_DEADLINE_DAYS = 3
 _NEAR_DEADLINE_DAYS = 31
@@ -40,8 +44,7 @@ _APPOINTMENT_TOPICS = frozenset(
 
 
 def decide_kind(evidence: Evidence) -> ItemKind:
-    scores = {kind: evidence.title.scores["kind"][kind] for kind in _KINDS}
-    scores["project"] += _PROJECT_BIAS
+    scores = {kind: evidence.title.scores["kind"][kind] + bias for kind, bias in _KIND_BIASES.items()}
     for cue in evidence.cues:
         for kind, score in cue.kind_scores.items():
             scores[kind] += score
@@ -92,7 +95,7 @@ def find_stated_energy(evidence: Evidence) -> Energy | None:
 
 def estimate_energy(evidence: Evidence, kind: ItemKind) -> Energy:
     probabilities = compute_probabilities(evidence.title.scores["energy"])
-    if probabilities["high"] >= _MIN_HIGH_ENERGY_PROBABILITY:
+    if probabilities["high"] >= _MIN_HIGH_ENERGY_PROBABILITIES[kind]:
         return "high"
     if probabilities["low"] >= _MIN_LOW_ENERGY_PROBABILITY and kind in ("task", "goal"):
         return "low"

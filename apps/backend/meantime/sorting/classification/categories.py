@@ -19,7 +19,7 @@ _FALLBACK_LABEL = "Personal"
 
 _CLAUSE_WEIGHT = 0.3
 _HEADING_WEIGHT = 0.7
-_NEIGHBOR_WEIGHT = 0.6
+_NEIGHBOR_WEIGHT = 0.75
 # The number of imaginary, evenly spread neighbors that dampens the vote of a few real ones.
 _NEIGHBOR_SMOOTHING = 3.0
 # Without it, text with no known word would get the category that has the most examples.

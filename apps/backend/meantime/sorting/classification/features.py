@@ -24,13 +24,18 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
     domains = [topics[topic].category for topic in title.topics]
     energies = [topics[topic].energy for topic in title.topics]
     places = [topics[topic].place for topic in title.topics]
+    object_topics = [topics[topic] for topic in title.object_topics]
     topic_names = [*title.topics, *(["first_name"] if title.has_unknown_name else [])]
     feature_groups = [
         (_WORD_WEIGHT, [f"word:{stem}" for stem in stems]),
         (_BIGRAM_WEIGHT, [f"bigram:{left} {right}" for left, right in pairwise(["^", *stems])]),
         (_NGRAM_WEIGHT, [ngram for word in title.words for ngram in _extract_ngrams(word)]),
         (_TOPIC_WEIGHT, [f"topic:{topic}" for topic in topic_names]),
+        (_MINOR_WEIGHT, [f"last word:{stem}" for stem in stems[-1:]]),
         (_MINOR_WEIGHT, [f"first topic:{topic}" for topic in title.topics[:1]]),
+        (_MINOR_WEIGHT, [f"object topic:{topic.name}" for topic in object_topics]),
+        (_MINOR_WEIGHT, [f"object domain:{topic.category}" for topic in object_topics]),
+        (_MINOR_WEIGHT, [f"object energy:{topic.energy}" for topic in object_topics]),
         (_MINOR_WEIGHT, [f"domain:{domain}" for domain in domains]),
         (_MINOR_WEIGHT, [f"place:{place}" for place in places]),
         (_MINOR_WEIGHT, [f"action energy:{action} {energy}" for energy in energies]),
@@ -38,6 +43,8 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
         (_MINOR_WEIGHT, [f"action topic:{action} {topic}" for topic in topic_names or ["none"]]),
         (_MINOR_WEIGHT, [f"action domain:{action} {domain}" for domain in domains]),
         (_MINOR_WEIGHT, [f"later action:{later_action}" for later_action in title.later_actions]),
+        # The ending tells "get the car washed" from "get fit".
+        (_MINOR_WEIGHT, [f"action ending:{action} {word[-2:]}" for word in title.words[-1:]]),
         (_MINOR_WEIGHT / 2, [f"length:{min(len(stems), _MAX_LENGTH_BUCKET)}"]),
     ]
     features: dict[str, float] = {}

@@ -19,6 +19,11 @@ from meantime.sorting.classification.words import (
 NO_LABEL = "-"
 
 _CAPITALIZED_AFTER_WORD = re.compile(r"(?<=[a-z] )[A-Z][a-z]{2,}")
+# What follows one of these is a purpose, a recipient or a reason, and not the title's object.
+_OBJECT_TERMINATORS = frozenset(
+    {"about", "after", "at", "because", "before", "for", "from", "in", "on", "re", "so", "that"}
+    | {"to", "with"}
+)
 
 
 @dataclass(frozen=True)
@@ -40,6 +45,8 @@ class ParsedTitle:
     later_actions: Sequence[str]
     topics: Sequence[str]
     """The topics of the words after the leading verb, in order of appearance."""
+    object_topics: Sequence[str]
+    """The topics of the object's last noun: "cake" in "order a birthday cake for Mum"."""
     has_unknown_name: bool
     """Whether a capitalized word after the first is missing from the vocabulary."""
 
@@ -91,11 +98,18 @@ def parse_title(title: str) -> ParsedTitle:
         elif leading_verb.end_index < len(words):
             nouns = nouns[1:]
 
+    object_end_index = next(
+        (index for index, word in enumerate(words) if index and word in _OBJECT_TERMINATORS),
+        len(words),
+    )
+    object_nouns = [noun for noun in nouns if noun.start_index < object_end_index]
+
     return ParsedTitle(
         words=words,
         stems=stems,
         action=leading_verb.labels[0] if leading_verb else None,
         later_actions=[verb.labels[0] for verb in verbs if verb.start_index > 0],
         topics=[topic for noun in nouns for topic in noun.labels],
+        object_topics=object_nouns[-1].labels if object_nouns else [],
         has_unknown_name=not unknown_words.isdisjoint(names),
     )

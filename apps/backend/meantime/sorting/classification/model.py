@@ -14,7 +14,7 @@ from meantime.sorting.classification.lexicon import ParsedTitle, parse_title
 Scores = dict[str, float]
 """Unnormalized log-probabilities by label, so further evidence is simply added."""
 
-_REGULARIZATION_C = 0.3
+_REGULARIZATION_C = 0.4
 # Converts a support vector margin to a log-probability.
 _MARGIN_SCALE = 2.5
 
