@@ -4,7 +4,7 @@ from datetime import date
 
 from meantime.fields import HIGHEST_PRIORITY, LOWEST_PRIORITY, Energy, ItemKind
 from meantime.sorting.classification.evidence import Evidence
-from meantime.sorting.classification.lexicon import parse_title
+from meantime.sorting.classification.lexicon import ParsedTitle, parse_title
 from meantime.sorting.classification.model import compute_probabilities
 
 _HIGH_PRIORITY = 2
@@ -12,19 +12,22 @@ _NORMAL_PRIORITY = 3
 
 # Tasks outnumber the other kinds among the examples. Pick offers a project too, so a wrong
 # "project" costs less than a wrong "goal".
-_KIND_BIASES: dict[ItemKind, float] = {"task": 0.0, "project": 1.2, "goal": 0.7, "idea": 0.5}
+_KIND_BIASES: dict[ItemKind, float] = {"task": 0.0, "project": 0.9, "goal": 0.5, "idea": 0.3}
 # Pick never offers a goal or an idea, so a dated item is rarely either.
 _DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
 
 _MIN_LOW_ENERGY_PROBABILITY = 0.42
 _MIN_HIGH_ENERGY_PROBABILITIES: dict[ItemKind, float] = {
     "task": 0.55,
-    "project": 0.05,
+    "project": 0.2,
     "goal": 0.1,
     "idea": 0.3,
 }
 _MIN_HIGH_PRIORITY_PROBABILITY = 0.2
 _MIN_LOWEST_PRIORITY_PROBABILITY = 0.55
+_DELIVERY_ACTIONS = frozenset({"message", "send", "submit"})
+_SUBSTANTIAL_TOPICS = frozenset({"coursework", "deliverable"})
+
 _IMMINENT_DEADLINE_DAYS = 3
 _NEAR_DEADLINE_DAYS = 31
 # Little is lost if one of these slips past its day.
@@ -44,7 +47,9 @@ _APPOINTMENT_TOPICS = frozenset(
 
 
 def decide_kind(evidence: Evidence) -> ItemKind:
-    scores = {kind: evidence.title.scores["kind"][kind] + bias for kind, bias in _KIND_BIASES.items()}
+    scores = {
+        kind: evidence.title.scores["kind"][kind] + bias for kind, bias in _KIND_BIASES.items()
+    }
     for cue in evidence.cues:
         for kind, score in cue.kind_scores.items():
             scores[kind] += score
@@ -97,9 +102,15 @@ def estimate_energy(evidence: Evidence, kind: ItemKind) -> Energy:
     probabilities = compute_probabilities(evidence.title.scores["energy"])
     if probabilities["high"] >= _MIN_HIGH_ENERGY_PROBABILITIES[kind]:
         return "high"
-    if probabilities["low"] >= _MIN_LOW_ENERGY_PROBABILITY and kind in ("task", "goal"):
-        return "low"
-    return "medium"
+    if kind in ("project", "idea") or _is_delivery_of_work(evidence.title.parsed):
+        return "medium"
+    return "low" if probabilities["low"] >= _MIN_LOW_ENERGY_PROBABILITY else "medium"
+
+
+def _is_delivery_of_work(title: ParsedTitle) -> bool:
+    """Return True for a title such as "send the report", which includes finishing the report."""
+    is_substantial = not _SUBSTANTIAL_TOPICS.isdisjoint(title.object_topics)
+    return is_substantial and title.action in _DELIVERY_ACTIONS
 
 
 def is_fixed_to_day(evidence: Evidence, kind: ItemKind) -> bool:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from functools import cache
 
 from meantime.sorting.classification.data_files import read_sections
+from meantime.sorting.classification.spelling import SpellingIndex
 from meantime.sorting.classification.words import (
     PhraseIndex,
     Words,
@@ -19,6 +20,7 @@ from meantime.sorting.classification.words import (
 NO_LABEL = "-"
 
 _CAPITALIZED_AFTER_WORD = re.compile(r"(?<=[a-z] )[A-Z][a-z]{2,}")
+_INFLECTED_WORD = re.compile(r".{3,}(?:ing|[^s]s)")
 # What follows one of these is a purpose, a recipient or a reason, and not the title's object.
 _OBJECT_TERMINATORS = frozenset(
     {"about", "after", "at", "because", "before", "for", "from", "in", "on", "re", "so", "that"}
@@ -77,8 +79,14 @@ def _build_action_index() -> PhraseIndex:
     )
 
 
+@cache
+def _build_spelling_index() -> SpellingIndex:
+    sections = [*read_sections("topics/*.txt"), *read_sections("actions.txt")]
+    return SpellingIndex(word for _, body in sections for word in split_words(body))
+
+
 def parse_title(title: str) -> ParsedTitle:
-    words = split_words(title)
+    words = tuple(map(_build_spelling_index().correct_word, split_words(title)))
     stems = tuple(map(stem_word, words))
     singulars = tuple(map(singularize_word, words))
     verbs = _build_action_index().find_matches(stems)
@@ -92,8 +100,8 @@ def parse_title(title: str) -> ParsedTitle:
 
     leading_verb = verbs[0] if verbs and verbs[0].start_index == 0 else None
     if leading_verb and nouns and nouns[0].start_index == 0:
-        # "Book club" starts with a noun phrase, "book flights" with a verb.
-        if nouns[0].end_index > leading_verb.end_index:
+        # "Book club" and "meeting prep" start with a noun phrase, "book flights" with a verb.
+        if nouns[0].end_index > leading_verb.end_index or _INFLECTED_WORD.fullmatch(words[0]):
             leading_verb = None
         elif leading_verb.end_index < len(words):
             nouns = nouns[1:]

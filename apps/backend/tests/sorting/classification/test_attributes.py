@@ -67,6 +67,10 @@ def test_energy_follows_the_effort_of_the_task(title, expected_energy):
     assert classify_title(title).energy == expected_energy
 
 
+def test_sending_a_deliverable_is_not_low_energy():
+    assert classify_title("Email the forecast to Ines").energy == "medium"
+
+
 def test_energy_follows_a_cue_in_the_clause():
     assert classify_title("Tidy the shed", clause="quickly tidy the shed").energy == "low"
 
