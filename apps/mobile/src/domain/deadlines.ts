@@ -17,8 +17,10 @@ export interface Deadline {
 export type Urgency = 'overdue' | 'today' | 'soon' | 'none';
 
 function getEndOfDay(dayKey: DayKey): number {
-  const [year = 0, month = 1, day = 1] = dayKey.split('-').map(Number);
-  return new Date(year, month - 1, day + 1).getTime() - 1;
+  // This runs for every dated item in a pass, so it avoids a general date parser.
+  const year = Number(dayKey.slice(0, 4));
+  const monthIndex = Number(dayKey.slice(5, 7)) - 1;
+  return new Date(year, monthIndex, Number(dayKey.slice(8)) + 1).getTime() - 1;
 }
 
 /** `deadlineDate` decides where it is set, so that Friday stays Friday in every timezone. */

@@ -1,6 +1,6 @@
 /** Text matching that ignores case and accents. */
 
-const NON_ASCII_PATTERN = /[^\0-\x7f]/;
+const NON_ASCII_PATTERN = /[^\0-\x7f]/gu;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
 /** Characters that Unicode decomposition does not reduce to the ones that people type for them. */
@@ -18,15 +18,22 @@ const REPLACEMENTS: Record<string, string> = {
   '“': '"',
   '”': '"',
 };
-const REPLACED_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+
+/** Decomposing each distinct character once is faster than decomposing every text. */
+const foldedCharacters = new Map<string, string>();
+
+function foldCharacter(character: string): string {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) {
+    const base = character.normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
+    folded = REPLACEMENTS[base] ?? base;
+    foldedCharacters.set(character, folded);
+  }
+  return folded;
+}
 
 export function normalizeSearchText(text: string): string {
-  const lowerCaseText = text.toLowerCase();
-  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
-  return lowerCaseText
-    .normalize('NFD')
-    .replace(COMBINING_MARK_PATTERN, '')
-    .replace(REPLACED_PATTERN, (character) => REPLACEMENTS[character] ?? character);
+  return text.toLowerCase().replace(NON_ASCII_PATTERN, foldCharacter);
 }
 
 export function parseSearchTerms(query: string): string[] {

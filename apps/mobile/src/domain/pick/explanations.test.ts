@@ -12,7 +12,7 @@ const formats = getDateFormats({
 
 function getReasonTexts(...items) {
   const inputs = { minutesAvailable: 15, energy: 'high', placeId: null };
-  const [winner, runnerUp] = rankRecords({ items }, inputs).candidates;
+  const { winner, runnerUp } = rankRecords({ items }, inputs);
   const context = { inputs, places: new Map(), now: new Date(), formats };
   return explainWinner(winner, runnerUp, context).map(({ text }) => text);
 }

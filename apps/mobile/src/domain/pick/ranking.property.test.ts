@@ -68,7 +68,7 @@ function getExpectedScore({ item, step }, { minutesAvailable }) {
 
 function rankEntries(entries, context) {
   const items = entries.map(({ item }) => item);
-  return rankRecords({ items, steps: entries.map(({ step }) => step), places }, context).candidates;
+  return rankRecords({ items, steps: entries.map(({ step }) => step), places }, context);
 }
 
 test('the candidates are exactly the items that pass the filter', () => {
@@ -76,7 +76,7 @@ test('the candidates are exactly the items that pass the filter', () => {
     fc.property(entriesArbitrary, contextArbitrary, (entries, context) => {
       const expectedEntries = entries.filter((entry) => passesFilter(entry, context));
 
-      const candidateIds = rankEntries(entries, context).map(({ item }) => item.id);
+      const candidateIds = rankEntries(entries, context).candidates.map(({ item }) => item.id);
 
       expect(candidateIds.sort()).toEqual(expectedEntries.map(({ item }) => item.id).sort());
     }),
@@ -87,7 +87,7 @@ test('the candidates are exactly the items that pass the filter', () => {
 test('no item that passes the filter outscores the Pick', () => {
   fc.assert(
     fc.property(entriesArbitrary, contextArbitrary, (entries, context) => {
-      const [winner] = rankEntries(entries, context);
+      const { winner } = rankEntries(entries, context);
       fc.pre(winner !== undefined);
       const scores = entries
         .filter((entry) => passesFilter(entry, context))

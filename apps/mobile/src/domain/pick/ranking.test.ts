@@ -11,8 +11,9 @@ function getScoreTerms(item, context = {}) {
   return rankRecords({ items: [item] }, context).candidates[0].scoreTerms;
 }
 
-function getRankedItems(items) {
-  return rankRecords({ items }).candidates.map(({ item }) => item);
+function getBestTwoItems(items) {
+  const { winner, runnerUp } = rankRecords({ items });
+  return [winner.item, runnerUp.item];
 }
 
 describe('filter', () => {
@@ -184,7 +185,7 @@ describe('order', () => {
     const undated = buildItem({ priority: 2 });
     const overdue = buildItem({ priority: 3, deadlineDate: '2027-01-09' });
 
-    expect(getRankedItems([undated, overdue])).toEqual([overdue, undated]);
+    expect(getBestTwoItems([undated, overdue])).toEqual([overdue, undated]);
   });
 
   test('breaks a tie by the earlier deadline, with no deadline last', () => {
@@ -192,13 +193,13 @@ describe('order', () => {
     const later = buildItem({ deadlineDate: '2027-03-01' });
     const earlier = buildItem({ deadlineDate: '2027-02-01' });
 
-    expect(getRankedItems([undated, later, earlier])).toEqual([earlier, later, undated]);
+    expect(getBestTwoItems([undated, later, earlier])).toEqual([earlier, later]);
   });
 
   test('breaks a remaining tie by the older item', () => {
     const newer = buildItem({ createdAt: '2027-01-02T09:00:00Z' });
     const older = buildItem({ createdAt: '2027-01-01T09:00:00Z' });
 
-    expect(getRankedItems([newer, older])).toEqual([older, newer]);
+    expect(getBestTwoItems([newer, older])).toEqual([older, newer]);
   });
 });

@@ -1,4 +1,4 @@
-/** Which items fit a moment, in which order, and why the others do not. */
+/** Which items fit a moment, which of them fits best, and why the others do not. */
 import {
   type Deadline,
   getUrgency,
@@ -48,7 +48,6 @@ interface Assessment {
 export interface Candidate extends Assessment {
   scoreTerms: { priority: number; urgency: number; fit: number };
   score: number;
-  createdAt: number;
 }
 
 export type ExclusionReason = 'kind' | 'postponed' | 'time' | 'energy' | 'place' | 'skipped';
@@ -59,7 +58,9 @@ export interface Exclusion extends Assessment {
 }
 
 export interface Ranking {
-  /** Best first. */
+  winner: Candidate | undefined;
+  runnerUp: Candidate | undefined;
+  /** Every item that passes the filter, unsorted: no caller needs more than the best two. */
   candidates: Candidate[];
   /** The other open items. */
   exclusions: Exclusion[];
@@ -97,15 +98,7 @@ function scoreCandidate(
     fit: (10 * action.minutes) / minutesAvailable,
   };
   const score = scoreTerms.priority + scoreTerms.urgency + scoreTerms.fit;
-  return {
-    item,
-    action,
-    deadline,
-    urgency,
-    scoreTerms,
-    score,
-    createdAt: Date.parse(item.createdAt),
-  };
+  return { item, action, deadline, urgency, scoreTerms, score };
 }
 
 /** Ties go to the earlier deadline, then the older item, then the id, alike on every device. */
@@ -113,9 +106,18 @@ export function compareCandidates(first: Candidate, second: Candidate): number {
   return (
     second.score - first.score ||
     (first.deadline?.dueAt ?? Number.MAX_VALUE) - (second.deadline?.dueAt ?? Number.MAX_VALUE) ||
-    first.createdAt - second.createdAt ||
+    Date.parse(first.item.createdAt) - Date.parse(second.item.createdAt) ||
     (first.item.id < second.item.id ? -1 : 1)
   );
+}
+
+function findBest(candidates: readonly Candidate[], excluded?: Candidate): Candidate | undefined {
+  let best: Candidate | undefined;
+  for (const candidate of candidates) {
+    if (candidate === excluded) continue;
+    if (!best || compareCandidates(candidate, best) < 0) best = candidate;
+  }
+  return best;
 }
 
 export function rankItems(records: PickRecords, context: PickContext): Ranking {
@@ -136,5 +138,6 @@ export function rankItems(records: PickRecords, context: PickContext): Ranking {
     if (reasons.length > 0) exclusions.push({ item, action, deadline, urgency, reasons });
     else candidates.push(scoreCandidate(assessment, context.minutesAvailable));
   }
-  return { candidates: candidates.sort(compareCandidates), exclusions };
+  const winner = findBest(candidates);
+  return { winner, runnerUp: findBest(candidates, winner), candidates, exclusions };
 }

@@ -156,13 +156,13 @@ test('shows the winner of a full ranking at any time in the coming days', () => 
   fc.assert(
     fc.property(fc.array(itemFields, { maxLength: 25, size: 'max' }), times, (fields, time) => {
       const items = fields.map((values, index) => buildItem({ ...values, title: `Item ${index}` }));
-      const [winner] = rankItems(buildRecords(items), {
+      const { winner } = rankItems(buildRecords(items), {
         ...CONTEXT,
         now: time,
         minutesAvailable: 15,
         placeId: null,
         skippedItemIds: [],
-      }).candidates;
+      });
 
       const entry = getEntryAt(time, items);
 

@@ -82,7 +82,7 @@ function* generateEntries(
   while (startsAt < endTime) {
     const wordingContext = { ...context, now: new Date(startsAt) };
     const items = new Map(contenders.map(({ item }) => [item.id, item]));
-    const [winner] = rankAt(startsAt, { ...records, items }, context).candidates;
+    const { winner } = rankAt(startsAt, { ...records, items }, context);
 
     if (winner) {
       yield { startsAt, ...describePick(winner, wordingContext) };

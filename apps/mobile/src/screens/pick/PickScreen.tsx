@@ -23,7 +23,7 @@ export function PickScreen({ navigation }: TabScreenProps<'Pick'>): ReactElement
   const dispatch = useAppDispatch();
   const moment = usePickMoment();
   const { inputs, ranking, isShowingResult } = moment;
-  const [winner] = ranking.candidates;
+  const { winner } = ranking;
   const isOverLimit = moment.isOverLimit(winner);
   const openPaywall = (): void => navigation.navigate('Paywall', { reason: 'picks' });
   const header = <TabHeader title="What now?" subtitle="Tell us about this moment." />;

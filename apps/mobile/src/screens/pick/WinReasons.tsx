@@ -28,7 +28,7 @@ export function WinReasons({
 }: WinReasonsProps): ReactElement {
   const formats = useDateFormats();
   const places = useAppSelector((state) => state.records.places);
-  const reasons = explainWinner(winner, ranking.candidates[1], { inputs, places, now, formats });
+  const reasons = explainWinner(winner, ranking.runnerUp, { inputs, places, now, formats });
   const icons: Record<WinReason['topic'], { source: IconSource; color: ColorName }> = {
     urgency: { source: CalendarClock, color: isDue(winner.urgency) ? 'danger' : 'link' },
     priority: { source: Flag, color: 'warning' },

@@ -34,7 +34,7 @@ export function usePickActions(winner: Candidate, moment: PickMoment): PickActio
   return {
     openItem: () => navigation.navigate('ItemDetail', { itemId: item.id }),
     skipItem() {
-      if (moment.isOverLimit(ranking.candidates[1])) {
+      if (moment.isOverLimit(ranking.runnerUp)) {
         return navigation.navigate('Paywall', { reason: 'picks' });
       }
       dispatch(skipPick(target, inputs));
