@@ -8,14 +8,17 @@ import type { ReactElement } from 'react';
 import { NothingFits } from './NothingFits';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { LoadingItems } from '../../components/items/LoadingItems';
 import { getEmptyCause } from '../../domain/pick/adjustments';
 import type { Exclusion } from '../../domain/pick/ranking';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectIsAwaitingFirstPull } from '../../store/selectors/sync';
 import { restoreSkippedItems } from '../../store/thunks/pick';
 
 export function NoCandidates({ exclusions }: { exclusions: readonly Exclusion[] }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const isLoading = useAppSelector(selectIsAwaitingFirstPull);
   const openCapture = (): void => navigation.navigate('Tabs', { screen: 'Capture' });
   const openItems = (): void => navigation.navigate('Tabs', { screen: 'Items' });
   const captureButton = (
@@ -24,6 +27,7 @@ export function NoCandidates({ exclusions }: { exclusions: readonly Exclusion[] 
 
   switch (getEmptyCause(exclusions)) {
     case 'noItems':
+      if (isLoading) return <LoadingItems />;
       return (
         <EmptyState
           icon={Sparkles}

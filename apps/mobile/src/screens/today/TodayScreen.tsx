@@ -5,17 +5,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 import { TodayList } from './TodayList';
+import { CaptureNotice } from '../../components/captures/CaptureNotice';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { NoticeCard } from '../../components/common/NoticeCard';
-import { CaptureNotice } from '../../components/captures/CaptureNotice';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
+import { LoadingItems } from '../../components/items/LoadingItems';
 import { formatCount } from '../../domain/wording';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routes';
+import { selectIsAwaitingFirstPull } from '../../store/selectors/sync';
 import { selectTodayGroups } from '../../store/selectors/today';
 import { spacing } from '../../theme';
 
@@ -27,6 +29,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
   const groups = useAppSelector((state) => selectTodayGroups(state, now));
   const dueCount = groups.overdue.length + groups.today.length;
   const isEmpty = dueCount + groups.soon.length + groups.planned.length === 0;
+  const isLoading = useAppSelector(selectIsAwaitingFirstPull);
   const openPick = (): void => navigation.navigate('Pick');
 
   const header = (
@@ -42,6 +45,13 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
     </>
   );
 
+  if (isEmpty && isLoading) {
+    return (
+      <Screen header={header}>
+        <LoadingItems />
+      </Screen>
+    );
+  }
   if (isEmpty) {
     return (
       <Screen header={header}>

@@ -6,19 +6,16 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mic from 'lucide-react-native/icons/mic';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { Skeleton } from '../../../components/common/Skeleton';
+import { LoadingItems } from '../../../components/items/LoadingItems';
 import { DEFAULT_FILTER, isNarrowed, type ItemFilter } from '../../../domain/itemList';
 import { quoteTitle } from '../../../domain/wording';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsAwaitingFirstPull } from '../../../store/selectors/sync';
 import { sizes, spacing } from '../../../theme';
-
-const SKELETON_COUNT = 5;
-const SKELETON_HEIGHT = 72;
 
 const STATUS_CONTENT = {
   done: {
@@ -52,15 +49,7 @@ function EmptyContent({ hasItems, filter, onChangeFilter, onAdd }: EmptyListProp
     />
   );
 
-  if (!hasItems && isLoading) {
-    return (
-      <View accessible role="progressbar" aria-label="Loading your items" style={styles.skeletons}>
-        {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-          <Skeleton key={index} height={SKELETON_HEIGHT} />
-        ))}
-      </View>
-    );
-  }
+  if (!hasItems && isLoading) return <LoadingItems />;
   if (!hasItems) {
     return (
       <EmptyState
@@ -123,6 +112,5 @@ export function EmptyList(props: EmptyListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skeletons: { gap: spacing.md, paddingTop: spacing.xs },
   content: { flexGrow: 1, paddingHorizontal: spacing.page, paddingBottom: sizes.button },
 });
