@@ -18,6 +18,14 @@ export function selectHasSession({ session }: RootState): boolean {
   return session.phase === 'gapSetup' || session.phase === 'ready';
 }
 
+/**
+ * True while the device holds no user's data. Screens outlast a session by their transition and
+ * save their input as they close, which must not reach the next user.
+ */
+export function selectIsSignedOut({ session }: RootState): boolean {
+  return session.phase === 'welcome' && session.ownerId === null;
+}
+
 /** A server on the same machine or network can answer a device that reports no connection. */
 export function selectIsOnline(state: RootState): boolean {
   return state.device.isConnected || state.sync.lastOutcome === 'succeeded';

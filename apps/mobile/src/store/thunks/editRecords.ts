@@ -5,6 +5,7 @@ import {
   type Timestamps,
 } from '../../domain/records';
 import { createStamp } from '../../domain/timestamps';
+import { selectIsSignedOut } from '../selectors/sync';
 import { recordsEdited } from '../slices/recordsSlice';
 import { getCorrectedTime } from '../sync/clock';
 import type { AppThunk } from '../types';
@@ -31,6 +32,8 @@ function getPreviousFields(record: EditableRecord, patch: object): object {
  */
 export function editRecords({ create = {}, update = {} }: RecordEdit): AppThunk<RecordEdit> {
   return (dispatch, getState) => {
+    if (selectIsSignedOut(getState())) return {};
+
     const now = dispatch(getCorrectedTime());
     const timestamp = new Date(now).toISOString();
 

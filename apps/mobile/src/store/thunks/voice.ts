@@ -2,6 +2,7 @@
 import type { AudioUpload } from '../../services/api';
 import { type ApiErrorCode, getErrorCode } from '../../services/apiErrors';
 import { flushWrites } from '../persistence/loadStore';
+import { selectIsSignedOut } from '../selectors/sync';
 import { draftAppended } from '../slices/draftSlice';
 import {
   type EmptyReason,
@@ -24,10 +25,11 @@ const PERMANENT_CODES: readonly ApiErrorCode[] = [
 type Transcription = { text: string } | { emptyReason: EmptyReason };
 
 export function queueRecording(audioUri: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { createId, recordingStorage }) => {
+  return async (dispatch, getState, { createId, recordingStorage }) => {
     const recordingId = createId();
     await recordingStorage.keepAudio(audioUri, recordingId);
-    dispatch(recordingQueued(recordingId));
+    if (selectIsSignedOut(getState())) await recordingStorage.deleteRecording(recordingId);
+    else dispatch(recordingQueued(recordingId));
   };
 }
 
