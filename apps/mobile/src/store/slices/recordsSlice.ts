@@ -134,12 +134,12 @@ function removeRecords(state: RecordsState, ids: readonly string[]): RecordsStat
   return nextState;
 }
 
-/** Sort results and plans stay behind, since only the server writes them. */
+/** Plans stay behind. Sort results cannot be pushed, but stay on the device for their review. */
 function queueAllRecords(state: RecordsState): RecordsState {
   const batch = Object.fromEntries(
     EDITABLE_COLLECTIONS.map((collection) => [collection, [...state[collection].values()]]),
   );
-  return queueRecords({ ...state, sortResults: new Map(), dailyPlans: new Map() }, batch);
+  return queueRecords({ ...state, dailyPlans: new Map() }, batch);
 }
 
 /** A sort result shares its id with its capture, so the id alone does not name a record. */

@@ -1,3 +1,4 @@
+import { deleteCategory, updateCategory } from './categories';
 import { editRecords } from './editRecords';
 import { updateItem } from './items';
 import {
@@ -17,10 +18,12 @@ import {
   LOGIN,
   OTHER_LOGIN,
 } from '../../../testing/accounts';
-import { buildItem } from '../../../testing/builders';
+import { buildCapture, buildItem, buildProposal, buildSortResult } from '../../../testing/builders';
 import { createTestStore, restartTestStore } from '../../../testing/createTestStore';
+import { DEFAULT_CATEGORIES } from '../../domain/defaultCategories';
 import { ApiError } from '../../services/apiErrors';
-import { selectCategories, selectItems } from '../selectors/records';
+import { selectCaptureEntry } from '../selectors/captures';
+import { selectCategories, selectCategory, selectItems } from '../selectors/records';
 import { appearanceChosen } from '../slices/preferencesSlice';
 import { syncNow } from '../sync/syncNow';
 
@@ -193,6 +196,36 @@ describe('signing in to another account', () => {
     await finishTasks();
 
     expect(store.getState().account.settings.usualGapMinutes).toBe(60);
+  });
+
+  test.each([
+    ['edited', (id) => updateCategory(id, { name: 'Work', colorHex: '#EF4444' })],
+    ['deleted', deleteCategory],
+  ])('leaves its renamed default category, which the anonymous user %s', async (_name, change) => {
+    const [work] = DEFAULT_CATEGORIES;
+    const { store, services } = await createTestStore({ records: { categories: [work] } });
+    addLinkedAccount(services).storeRecords({
+      categories: [{ ...work, name: 'Studio', updatedAt: '2027-01-01T09:00:00Z' }],
+    });
+    store.dispatch(change(work.id));
+
+    await store.dispatch(signIn(OTHER_LOGIN));
+    await finishTasks();
+
+    expect(selectCategory(store.getState(), work.id)?.name).toBe('Studio');
+  });
+
+  test('keeps an unsaved capture ready to review, without another sort', async () => {
+    const capture = buildCapture({ state: 'sorting' });
+    const { store, services } = await createTestStore({
+      records: { captures: [capture], sortResults: [buildSortResult(capture, [buildProposal()])] },
+    });
+    addLinkedAccount(services);
+
+    await store.dispatch(signIn(OTHER_LOGIN));
+    await finishTasks();
+
+    expect(selectCaptureEntry(store.getState(), capture.id).status).toBe('ready');
   });
 
   test('gives it none of the records of a linked user', async () => {

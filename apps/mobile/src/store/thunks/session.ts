@@ -28,11 +28,21 @@ function changeOwner(credentials: Credentials | null): AppThunk {
   };
 }
 
+/** Default categories have the same ids in every account, so an edit would replace the account's. */
+function discardDefaultCategoryEdits(): AppThunk {
+  return (dispatch, getState) => {
+    const { categories } = getState().records;
+    const heldDefaults = DEFAULT_CATEGORIES.filter(({ id }) => categories.has(id));
+    dispatch(recordsReceived({ categories: heldDefaults }));
+  };
+}
+
 function adoptCredentials(credentials: Credentials): AppThunk {
   return (dispatch, getState) => {
     if (credentials.userId !== getState().session.ownerId) {
       dispatch(changeOwner(credentials));
       dispatch(settingsDiscarded());
+      dispatch(discardDefaultCategoryEdits());
     }
     dispatch(credentialsReceived(credentials));
   };
