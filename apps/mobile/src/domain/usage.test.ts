@@ -37,6 +37,12 @@ test('counts Picks from local midnight on the first of the month', () => {
   expect(getAllowances(USAGE, NO_ENTITLEMENT, events, NOW).picks.usedCount).toBe(1);
 });
 
+test('does not count the Picks of a device whose clock is a month ahead', () => {
+  const event = buildPickEvent({ at: new Date(2027, 1, 1).toISOString() });
+
+  expect(getAllowances(USAGE, NO_ENTITLEMENT, [event], NOW).picks.usedCount).toBe(0);
+});
+
 test('sets no limit for Pro', () => {
   expect(getAllowances(USAGE, PRO, [], NOW)).toMatchObject({
     sorts: { remainingCount: Infinity },

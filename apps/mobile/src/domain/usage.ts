@@ -36,9 +36,11 @@ export function hasActivePro(entitlement: Entitlement | null, now: Date): boolea
 
 function countPicksThisMonth(pickEvents: Iterable<PickEvent>, now: Date): number {
   const monthStart = startOfMonth(now).getTime();
-  return [...pickEvents].filter(
-    (event) => event.outcome === 'shown' && Date.parse(event.at) >= monthStart,
-  ).length;
+  const monthEnd = getLimitResetDate(now).getTime();
+  return [...pickEvents].filter(({ outcome, at }) => {
+    const time = Date.parse(at);
+    return outcome === 'shown' && time >= monthStart && time < monthEnd;
+  }).length;
 }
 
 /** Picks are counted from the events, so that they count offline and across devices. */
