@@ -118,7 +118,7 @@ async def _load_next_steps(
             _step.deleted_at.is_(None),
             ~_step.done,
         )
-        .order_by(_step.item_id, _step.order, _step.created_at, _step.id)
+        .order_by(_step.item_id, _step.order, _step.id)
     )
     connection = await session.connection()
     return {item_id: OpenStep(*fields) for item_id, *fields in await connection.execute(statement)}

@@ -2,6 +2,7 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 import pytest
 
@@ -104,6 +105,15 @@ def test_entry_is_the_first_open_step(pro_account):
     assert get_plan(pro_account)["entries"] == [
         {"itemId": item["id"], "stepId": open_step["id"], "startTime": "07:45", "minutes": 25}
     ]
+
+
+def test_steps_of_equal_order_are_ordered_by_id_as_on_the_device(pro_account):
+    item = build_item()
+    newer_step = build_step(item, id=str(UUID(int=1)), createdAt=format_time_ago(minutes=5))
+    older_step = build_step(item, id=str(UUID(int=2)), createdAt=format_time_ago(minutes=10))
+    pro_account.push(items=[item], steps=[older_step, newer_step])
+
+    assert get_plan(pro_account)["entries"][0]["stepId"] == newer_step["id"]
 
 
 @pytest.mark.parametrize(
