@@ -1,5 +1,4 @@
 import type { Category } from './records';
-import { normalizeSearchText } from './search';
 import { CategorySchema } from '../api/generated/schemas.gen';
 
 export const MAX_CATEGORY_NAME_LENGTH: number = CategorySchema.properties.name.maxLength;
@@ -29,16 +28,4 @@ export function suggestColorHex(categories: readonly Category[]): string {
   return SWATCHES.map(({ colorHex }) => colorHex).reduce((leastUsed, colorHex) =>
     countUses(colorHex) < countUses(leastUsed) ? colorHex : leastUsed,
   );
-}
-
-/** Returns what is wrong with `name`, in the user's words. */
-export function getCategoryNameError(
-  name: string,
-  otherCategories: readonly Category[],
-): string | undefined {
-  if (name === '') return 'Give this category a name.';
-  const isTaken = otherCategories.some(
-    (category) => normalizeSearchText(category.name) === normalizeSearchText(name),
-  );
-  return isTaken ? 'You already have a category with this name.' : undefined;
 }

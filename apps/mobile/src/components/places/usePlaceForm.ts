@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
+import { normalizeLine } from '../../domain/itemFields';
+import { getNameError } from '../../domain/names';
 import type { Coordinates } from '../../domain/places';
 import type { Place } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useStore';
@@ -25,12 +27,6 @@ export interface PlaceForm {
   submitForm: (onValid: (fields: PlaceFields) => void) => void;
 }
 
-function getNameError(name: string, otherPlaces: readonly Place[]): string | undefined {
-  if (!name) return 'Give this place a name.';
-  const isTaken = otherPlaces.some((place) => place.name.toLowerCase() === name.toLowerCase());
-  return isTaken ? 'You already have a place with this name.' : undefined;
-}
-
 function getPositionError({ coordinatesText }: PlaceFormValues): string {
   return coordinatesText === null
     ? 'We don’t have your position yet. Type the coordinates instead.'
@@ -41,7 +37,7 @@ export function usePlaceForm(
   place: Place | undefined,
   devicePosition: Coordinates | null,
 ): PlaceForm {
-  const otherPlaces = useAppSelector(selectPlaces).filter(({ id }) => id !== place?.id);
+  const places = useAppSelector(selectPlaces);
   // Only touched fields are held, so the others follow a change from another device.
   const [changedValues, setChangedValues] = useState<Partial<PlaceFormValues>>({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -52,8 +48,8 @@ export function usePlaceForm(
     ...changedValues,
   };
 
-  const name = values.name.trim();
-  const nameError = getNameError(name, otherPlaces);
+  const name = normalizeLine(values.name);
+  const nameError = getNameError('place', name, places, place);
   const position =
     values.coordinatesText === null ? devicePosition : parseCoordinates(values.coordinatesText);
   const errors = { name: nameError, position: position ? undefined : getPositionError(values) };

@@ -14,11 +14,11 @@ import { getRowPosition } from '../../components/forms/SortableList';
 import { TextField } from '../../components/forms/TextField';
 import {
   type CategoryFields,
-  getCategoryNameError,
   MAX_CATEGORY_NAME_LENGTH,
   suggestColorHex,
 } from '../../domain/categories';
 import { normalizeLine } from '../../domain/itemFields';
+import { getNameError } from '../../domain/names';
 import type { Category } from '../../domain/records';
 import { formatCount, quoteTitle } from '../../domain/wording';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -54,10 +54,7 @@ export function CategorySheet({ category, onClose }: CategorySheetProps): ReactE
   const { name: nameText, colorHex } = { ...savedFields, ...changedFields };
   const name = normalizeLine(nameText);
   const isDirty = name !== savedFields.name || colorHex !== savedFields.colorHex;
-  const otherCategories = categories.filter((other) => other !== category);
-  // Two devices can add the same name; either can still be recoloured.
-  const nameError =
-    name === category?.name ? undefined : getCategoryNameError(name, otherCategories);
+  const nameError = getNameError('category', name, categories, category);
   const closeSheet = useDiscardGuard(isDirty, onClose);
   const position =
     category &&

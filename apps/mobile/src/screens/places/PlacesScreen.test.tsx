@@ -7,10 +7,10 @@ import { selectPlaces } from '../../store/selectors/records';
 
 const home = buildPlace({ name: 'Home' });
 
-async function openPlaces(location = {}) {
+async function openPlaces(location = {}, places = [home]) {
   const services = createFakeServices();
   Object.assign(services.location, location);
-  const { store } = await renderApp({ services, records: { places: [home] } });
+  const { store } = await renderApp({ services, records: { places } });
   await pressControl('Settings');
   await pressControl(/^Places/);
   return () => selectPlaces(store.getState());
@@ -88,4 +88,14 @@ test('deletes a place after confirmation', async () => {
   await pressControl('Delete');
 
   expect(getPlaces()).toEqual([]);
+});
+
+test('edits a place whose name another device has also used', async () => {
+  const getPlaces = await openPlaces({}, [home, buildPlace({ name: 'Home', radiusM: 300 })]);
+  await pressControl(/^Home.*300 m/);
+
+  await pressControl('500 metres', 'radio');
+  await pressControl('Save place');
+
+  expect(getPlaces().map(({ radiusM }) => radiusM)).toEqual([150, 500]);
 });
