@@ -1,4 +1,4 @@
-import { saveScreenshots } from './saveScreenshots';
+import { saveWhenShown } from './saveScreenshots';
 import { buildCapture, buildItem } from '../../apps/mobile/testing/builders';
 import { getApiUrl } from '../support/account';
 import { openTab, pressButton, startApp, test } from '../support/fixtures';
@@ -16,11 +16,6 @@ const LONG_TITLE =
 
 const buildItems = () =>
   [LONG_TITLE, 'Book the dentist', 'Return the parcel'].map((title) => buildItem({ title }));
-
-async function saveWhenShown(page, text, name) {
-  await page.getByText(text).filter({ visible: true }).last().waitFor();
-  await saveScreenshots(page, name);
-}
 
 test('Sign in and the password reset', async ({ page }) => {
   const login = createLogin();

@@ -6,7 +6,7 @@ import type { AuthResponse } from '../../apps/mobile/src/api/generated';
 export { expect };
 
 /** Points the dev entry, in every page of `context`, at this run's server. */
-export async function connectToServer(context: BrowserContext): Promise<void> {
+async function connectToServer(context: BrowserContext): Promise<void> {
   await context.addInitScript(
     (apiUrl) => Object.assign(globalThis, { meantimeApiUrl: apiUrl }),
     getApiUrl(),

@@ -5,11 +5,12 @@ test.each([
   ['240', 240],
   [' 45 ', 45],
   ['45 min', 45],
+  ['2 h', 120],
 ])('reads %j as %i minutes', (text, expectedMinutes) => {
   expect(parseGapMinutes(text)).toBe(expectedMinutes);
 });
 
-test.each(['', '4', '241', '7.5', '-10', 'ten', '2 h'])('rejects %j', (text) => {
+test.each(['', '4', '241', '7.5', '-10', 'ten', '5 h'])('rejects %j', (text) => {
   expect(parseGapMinutes(text)).toBeNull();
 });
 

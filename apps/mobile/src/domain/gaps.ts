@@ -1,3 +1,4 @@
+import { parseMinutes } from './itemFields';
 import { UserSchema } from '../api/generated/schemas.gen';
 
 export const MIN_GAP_MINUTES: number = UserSchema.properties.usualGapMinutes.minimum;
@@ -5,10 +6,10 @@ export const MAX_GAP_MINUTES: number = UserSchema.properties.usualGapMinutes.max
 export const DEFAULT_GAP_MINUTES = 15;
 export const GAP_PRESETS = [5, 15, 30, 60, 120] as const;
 
-/** Reads "45", " 45 " or "45 min". Returns null for anything but a whole gap within the bounds. */
+/** Like `parseMinutes`, within the bounds of a gap. */
 export function parseGapMinutes(text: string): number | null {
-  const minutes = Number(/^\s*(\d+)\s*(m|mins?|minutes?)?\s*$/i.exec(text)?.[1]);
-  return minutes >= MIN_GAP_MINUTES && minutes <= MAX_GAP_MINUTES ? minutes : null;
+  const minutes = parseMinutes(text, MAX_GAP_MINUTES);
+  return minutes !== null && minutes >= MIN_GAP_MINUTES ? minutes : null;
 }
 
 const FINE_STEP_LIMIT = 60;

@@ -1,4 +1,5 @@
 /** The bounds of an item's and a step's fields, and how typed text becomes a valid value. */
+import { shortenText } from './wording';
 import { ItemSchema, NextStepSchema } from '../api/generated/schemas.gen';
 
 export const MAX_TITLE_LENGTH: number = ItemSchema.properties.title.maxLength;
@@ -23,12 +24,6 @@ export function parseMinutes(text: string, maxMinutes: number): number | null {
   return totalMinutes >= 1 && totalMinutes <= maxMinutes ? totalMinutes : null;
 }
 
-/** Shortens `text` to the length of a title, ending in an ellipsis where it was longer. */
 export function shortenToTitle(text: string): string {
-  const characters = [...text];
-  if (characters.length <= MAX_TITLE_LENGTH) return text;
-  return `${characters
-    .slice(0, MAX_TITLE_LENGTH - 1)
-    .join('')
-    .trimEnd()}…`;
+  return shortenText(text, MAX_TITLE_LENGTH);
 }

@@ -1,4 +1,4 @@
-import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { PickInputs } from './pick/ranking';
 
@@ -42,14 +42,4 @@ export function extendTimer(timer: Timer, extraMinutes: number, now: number): Ti
 /** What remains of the gap. Pauses count, because the gap runs on during them. */
 export function getGapMinutesLeft(timer: Timer, gapMinutes: number, now: number): number {
   return Math.max(0, gapMinutes - Math.round((now - timer.startedAt) / millisecondsInMinute));
-}
-
-/** "6:24" or "1:06:24". */
-export function formatCountdown(remainingMs: number): string {
-  const totalSeconds = Math.ceil(remainingMs / millisecondsInSecond);
-  const padNumber = (value: number): string => String(value).padStart(2, '0');
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutes = Math.floor(totalSeconds / 60) % 60;
-  const seconds = padNumber(totalSeconds % 60);
-  return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }

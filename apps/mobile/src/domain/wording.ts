@@ -33,19 +33,29 @@ export function formatMinutes(totalMinutes: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** "6:24" or "1:06:24". */
+export function formatSeconds(totalSeconds: number): string {
+  const padNumber = (value: number): string => String(value).padStart(2, '0');
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padNumber(totalSeconds % 60);
+  return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
+
 /** "1 thing" or "3 things". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
-/** Cuts `title` to `maxLength` characters and an ellipsis, where it is longer. */
-export function shortenTitle(title: string, maxLength: number): string {
-  const characters = [...title];
-  if (characters.length <= maxLength) return title;
-  return `${characters.slice(0, maxLength).join('').trimEnd()}…`;
+/** Shortens `text` to `maxLength` characters, ending in an ellipsis where it was longer. */
+export function shortenText(text: string, maxLength: number): string {
+  const characters = [...text];
+  if (characters.length <= maxLength) return text;
+  const keptText = characters.slice(0, maxLength - 1).join('');
+  return `${keptText.trimEnd()}…`;
 }
 
 /** Quotes `title` for use inside a sentence, shortened where it is long. */
 export function quoteTitle(title: string): string {
-  return `“${shortenTitle(title, MAX_QUOTED_TITLE_LENGTH)}”`;
+  return `“${shortenText(title, MAX_QUOTED_TITLE_LENGTH)}”`;
 }

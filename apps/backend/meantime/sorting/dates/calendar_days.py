@@ -9,7 +9,6 @@ from dateutil.relativedelta import relativedelta, weekday
 from meantime.sorting.dates.reading import Reading
 
 FRIDAY = 4
-SATURDAY = 5
 SUNDAY = 6
 
 

@@ -3,7 +3,7 @@ import type { DateFormats } from '../dateFormats';
 import type { Deadline } from '../deadlines';
 import { describeUrgency } from '../pick/explanations';
 import type { Candidate } from '../pick/ranking';
-import { formatMinutes, shortenTitle } from '../wording';
+import { formatMinutes, shortenText } from '../wording';
 
 /** `WidgetEntry.swift` decodes the same fields. */
 export interface WidgetContent {
@@ -30,7 +30,7 @@ export interface DatedTitle {
 }
 
 /** Leaves room for the deadline after an item's title. */
-const MAX_DETAIL_TITLE_LENGTH = 36;
+const MAX_DETAIL_TITLE_LENGTH = 37;
 
 export const INVITATION_CONTENT: WidgetContent = {
   kind: 'invitation',
@@ -59,7 +59,7 @@ export function describePick(candidate: Candidate, context: WordingContext): Wid
   const { item, action, urgency } = candidate;
   const due = urgency === 'overdue' ? 'Overdue' : describeUrgency(candidate, context);
   const itemTitle =
-    action.text === item.title ? undefined : shortenTitle(item.title, MAX_DETAIL_TITLE_LENGTH);
+    action.text === item.title ? undefined : shortenText(item.title, MAX_DETAIL_TITLE_LENGTH);
   return {
     kind: 'pick',
     label: 'Up next',

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { useFeedback } from '../../components/feedback/feedbackContext';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useAccountExitConfirmation } from '../../hooks/useAccountExitConfirmation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { AppThunk } from '../../store/types';
 
@@ -13,7 +13,7 @@ export function useAccountSwitch(): SwitchAccount {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const confirmDiscard = useDiscardConfirmation();
+  const confirmDiscard = useAccountExitConfirmation();
   const currentEmail = useAppSelector((state) => state.account.email);
   const isAboveTabs = useAppSelector((state) => state.session.phase === 'ready');
 

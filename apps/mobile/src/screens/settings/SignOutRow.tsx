@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { Row } from '../../components/common/Row';
 import { useFeedback } from '../../components/feedback/feedbackContext';
 import { formatCount } from '../../domain/wording';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useAccountExitConfirmation } from '../../hooks/useAccountExitConfirmation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectItems } from '../../store/selectors/records';
 import { selectChangeCountAtRisk } from '../../store/selectors/sync';
@@ -17,7 +17,7 @@ export function SignOutRow(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { showDialog } = useFeedback();
-  const confirmDiscard = useDiscardConfirmation();
+  const confirmDiscard = useAccountExitConfirmation();
   const email = useAppSelector((state) => state.account.email);
   const itemCount = useAppSelector((state) => selectItems(state).length);
   const hasUnpushedChanges = useAppSelector((state) => selectChangeCountAtRisk(state) > 0);

@@ -1,7 +1,8 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 
-import { formatCountdown, getRemainingMs, type Timer } from '../../domain/timer';
+import { getRemainingMs, type Timer } from '../../domain/timer';
+import { formatSeconds } from '../../domain/wording';
 
 /** Shorter than a second, so that the display never skips one. */
 const POLL_INTERVAL_MS = 250;
@@ -20,14 +21,13 @@ function subscribeToTicks(onTick: () => void): () => void {
 
 /** The component renders again each time the displayed second changes. */
 export function useCountdown(timer: Timer): Countdown {
-  const remainingMs = useSyncExternalStore(
-    subscribeToTicks,
-    () => Math.ceil(getRemainingMs(timer, Date.now()) / 1000) * 1000,
+  const remainingSeconds = useSyncExternalStore(subscribeToTicks, () =>
+    Math.ceil(getRemainingMs(timer, Date.now()) / millisecondsInSecond),
   );
   return {
-    text: formatCountdown(remainingMs),
-    remainingFraction: remainingMs / (timer.durationMinutes * millisecondsInMinute),
-    isFinished: remainingMs === 0,
+    text: formatSeconds(remainingSeconds),
+    remainingFraction: remainingSeconds / (timer.durationMinutes * secondsInMinute),
+    isFinished: remainingSeconds === 0,
     isPaused: timer.pausedAt !== null,
   };
 }

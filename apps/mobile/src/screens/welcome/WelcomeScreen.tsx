@@ -10,7 +10,7 @@ import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { LinkLine } from '../../components/common/LinkLine';
 import { Text } from '../../components/common/Text';
 import { useFeedbackControls } from '../../components/feedback/feedbackContext';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useAccountExitConfirmation } from '../../hooks/useAccountExitConfirmation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { startSession } from '../../store/thunks/session';
@@ -19,7 +19,7 @@ import { sizes, spacing } from '../../theme';
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const confirmDiscard = useDiscardConfirmation();
+  const confirmDiscard = useAccountExitConfirmation();
   const endReason = useAppSelector((state) => state.session.endReason);
   const email = useAppSelector((state) => state.account.email);
   const openSignIn = (): void => navigation.navigate('SignIn');

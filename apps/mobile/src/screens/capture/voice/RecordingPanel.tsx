@@ -7,7 +7,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { LEVEL_COUNT, MAX_RECORDING_SECONDS } from './useVoiceRecording';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
-import { formatCount } from '../../../domain/wording';
+import { formatCount, formatSeconds } from '../../../domain/wording';
 import { radii, spacing, useColors } from '../../../theme';
 
 const BAR_WIDTH = 4;
@@ -47,8 +47,6 @@ export function RecordingPanel({ levels, elapsedSeconds }: RecordingPanelProps):
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const remainingSeconds = MAX_RECORDING_SECONDS - elapsedSeconds;
   const isEnding = remainingSeconds <= WARNING_SECONDS;
-  const minutes = Math.floor(elapsedSeconds / secondsInMinute);
-  const seconds = String(elapsedSeconds % secondsInMinute).padStart(2, '0');
   return (
     <Card style={styles.panel}>
       <View aria-hidden style={styles.waveform}>
@@ -57,7 +55,7 @@ export function RecordingPanel({ levels, elapsedSeconds }: RecordingPanelProps):
         ))}
       </View>
       <Text role="timer" variant="display" style={styles.time}>
-        {minutes}:{seconds}
+        {formatSeconds(elapsedSeconds)}
       </Text>
       <Text variant="caption" color={isEnding ? 'warning' : 'muted'}>
         {isEnding

@@ -1,6 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useStore } from 'react-redux';
 
+import { useAppStore } from './useStore';
 import { useFeedback } from '../components/feedback/feedbackContext';
 import { formatCount } from '../domain/wording';
 import {
@@ -31,8 +31,8 @@ function describeLoss(state: RootState): { title: string; message: string } | nu
  * Returns the check to run before leaving a linked account. Where that would discard work, it says
  * how to keep it and resolves to whether the user chose `discardLabel`; otherwise to true.
  */
-export function useDiscardConfirmation(): (discardLabel: string) => Promise<boolean> {
-  const store = useStore<RootState>();
+export function useAccountExitConfirmation(): (discardLabel: string) => Promise<boolean> {
+  const store = useAppStore();
   const { showDialog } = useFeedback();
 
   return async (discardLabel) => {
