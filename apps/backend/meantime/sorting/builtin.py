@@ -9,7 +9,7 @@ from meantime.sorting.classification import Classification, ItemText, get_item_c
 from meantime.sorting.cleaning import clean_text
 from meantime.sorting.contract import SortedItem, SortInput, StepsInput, SuggestedStep
 from meantime.sorting.dates import Schedule, find_date_phrases
-from meantime.sorting.description import Description, describe_thought
+from meantime.sorting.description import Description, describe_thoughts
 from meantime.sorting.language.tokens import Span
 from meantime.sorting.normalization import PARENT_KINDS, DraftItem, normalize_items
 from meantime.sorting.parent_links import find_parent_indexes
@@ -39,7 +39,7 @@ class BuiltinSorter:
 
         thoughts = self._splitter.split_capture(clean_text(sort_input.text), find_date_spans)
         thoughts, overflow = thoughts[:MAX_PROPOSAL_COUNT], thoughts[MAX_PROPOSAL_COUNT:]
-        descriptions = [describe_thought(thought, now, locale) for thought in thoughts]
+        descriptions = describe_thoughts(thoughts, now, locale)
         item_texts = list(map(_build_item_text, thoughts, descriptions))
         classifications = self._classifier.classify_items(item_texts, sort_input)
         kinds = _resolve_kinds(thoughts, classifications)

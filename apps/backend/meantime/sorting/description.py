@@ -42,8 +42,37 @@ class Description:
     stated_minutes: int | None
 
 
-def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Description:
-    heading_date = _find_heading_date(thought, now, locale)
+@dataclass(frozen=True)
+class _Heading:
+    text: str
+    """The heading less its dates."""
+    date: DatePhrase | None
+    is_generic: bool
+    is_label: bool
+
+
+def describe_thoughts(
+    thoughts: Sequence[Thought], now: datetime, locale: str | None
+) -> list[Description]:
+    heading_texts = {text for thought in thoughts for text in thought.headings}
+    headings = {text: _read_heading(text, now, locale) for text in heading_texts}
+    return [
+        _describe_thought(thought, [headings[text] for text in thought.headings], now, locale)
+        for thought in thoughts
+    ]
+
+
+def _read_heading(text: str, now: datetime, locale: str | None) -> _Heading:
+    undated_text = extract_schedule(text, now, locale).text
+    tokens = tokenize(undated_text)
+    date = next(iter(find_date_phrases(text, now, locale)), None)
+    return _Heading(undated_text, date, is_generic_heading(tokens), is_label(tokens))
+
+
+def _describe_thought(
+    thought: Thought, headings: Sequence[_Heading], now: datetime, locale: str | None
+) -> Description:
+    heading_date = next((heading.date for heading in reversed(headings) if heading.date), None)
     dated_clause = DatedClause(thought.clause.text, Schedule())
     if heading_date or DATE in thought.clause.words:
         dated_clause = extract_schedule(thought.clause.text, now, locale, heading_date)
@@ -64,11 +93,10 @@ def describe_thought(thought: Thought, now: datetime, locale: str | None) -> Des
         for clause in thought.following_context
         if clause.role is Role.DETAIL
     )
-    headings = [extract_schedule(heading, now, locale).text for heading in thought.headings]
     return Description(
         title=title.text,
         notes=_write_notes(thought, title, headings),
-        heading=" ".join(h for h in headings if not is_generic_heading(tokenize(h))) or None,
+        heading=" ".join(heading.text for heading in headings if not heading.is_generic) or None,
         schedule=schedule,
         is_date_from_context=dating_clause is not None and dated_clause.schedule.deadline is None,
         is_date_in_title=DATE in thought.clause.words and dated_clause.text == thought.clause.text,
@@ -99,13 +127,6 @@ def _choose_title(thought: Thought, clause_text: str, now: datetime, locale: str
     return Title(build_title(statement).text) if is_unresolved and statement else title
 
 
-def _find_heading_date(thought: Thought, now: datetime, locale: str | None) -> DatePhrase | None:
-    for heading in reversed(thought.headings):
-        if phrases := find_date_phrases(heading, now, locale):
-            return phrases[0]
-    return None
-
-
 def _find_dating_clause(thought: Thought) -> Clause | None:
     """Return the context clause that corrects, completes or supplies the item's date."""
     dated_clauses = [
@@ -127,9 +148,9 @@ def _only_states_date(clause: Clause) -> bool:
     return clause.words == [DATE] or (DATE in clause.words and is_bare_correction)
 
 
-def _write_notes(thought: Thought, title: Title, headings: Sequence[str]) -> str | None:
+def _write_notes(thought: Thought, title: Title, headings: Sequence[_Heading]) -> str | None:
     """Return everything that the thought says beyond its title and deadline."""
-    subjects = [heading for heading in headings if not is_label(tokenize(heading))]
+    subjects = [heading.text for heading in headings if not heading.is_label]
     lines = [
         *map(convert_to_sentence_case, subjects),
         *map(_format_context, [*thought.background, *thought.preceding_context]),

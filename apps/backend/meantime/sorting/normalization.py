@@ -18,7 +18,7 @@ from meantime.fields import (
     ItemKind,
 )
 from meantime.sorting.contract import SortedItem, StepsInput, SuggestedStep
-from meantime.sorting.steps import build_steps, estimate_total_minutes, fit_steps_to_gap
+from meantime.sorting.steps import build_breakdown, fit_steps_to_gap
 
 KINDS_BY_NAME: dict[str, ItemKind] = {kind: kind for kind in get_args(ItemKind)}
 ENERGIES_BY_NAME: dict[str, Energy] = {energy: energy for energy in get_args(Energy)}
@@ -80,12 +80,14 @@ def _normalize_item(
     stated_minutes = draft.estimated_minutes
     if stated_minutes is not None:
         stated_minutes = min(stated_minutes, MAX_ESTIMATED_MINUTES) if stated_minutes > 0 else None
-    steps_input = StepsInput(
-        title, kind, usual_gap_minutes, notes, stated_minutes, is_scheduled=draft.is_scheduled
-    )
-    own_steps = normalize_steps(draft.steps, usual_gap_minutes)
-    steps = own_steps or build_steps(steps_input)
-    total_minutes = sum(step.minutes for step in own_steps) or estimate_total_minutes(steps_input)
+    steps = normalize_steps(draft.steps, usual_gap_minutes)
+    total_minutes = sum(step.minutes for step in steps)
+    if not steps:
+        steps_input = StepsInput(
+            title, kind, usual_gap_minutes, notes, stated_minutes, is_scheduled=draft.is_scheduled
+        )
+        breakdown = build_breakdown(steps_input)
+        steps, total_minutes = breakdown.steps, breakdown.total_minutes
     return SortedItem(
         kind=kind,
         title=title,

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from typing import NamedTuple
 
 from meantime.sorting.language.lead_ins import match_lead_in
 from meantime.sorting.language.lexicon import (
@@ -54,8 +54,7 @@ COMPLEMENT_CLASSES = frozenset({"finite", "preposition", "of", "to", "subordinat
 NAME_LIKE_CLASSES = frozenset({"noun", "bare_noun", "unknown", "plural", "noun_or_verb"})
 
 
-@dataclass(frozen=True, slots=True)
-class Token:
+class Token(NamedTuple):
     word: str
     """The lowercase standard spelling, or a placeholder such as `DATE`."""
     word_class: str
@@ -75,7 +74,7 @@ def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
         if lexeme.word_class == "separator":
             separator.add(lexeme.word)
         elif lexeme.word == ASIDE and tokens and not separator:
-            tokens[-1] = replace(tokens[-1], end=lexeme.end)
+            tokens[-1] = tokens[-1]._replace(end=lexeme.end)
         else:
             is_capitalized = has_meaningful_capitals and text[lexeme.start].isupper()
             word_class = _refine_word_class(

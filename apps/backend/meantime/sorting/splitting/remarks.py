@@ -21,7 +21,7 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
     for clause in clauses:
         previous = resolved[-1] if resolved else None
         if previous and _introduces_item(previous, clause, is_first=len(resolved) == 1):
-            first_token = replace(clause.tokens[0], separator=previous.separator)
+            first_token = clause.tokens[0]._replace(separator=previous.separator)
             resolved.insert(-1, replace(clause, tokens=[first_token, *clause.tokens[1:]]))
         elif previous and _comments_on_item(clause, previous, is_list_row):
             resolved.append(replace(clause, role=Role.DETAIL))

@@ -1,7 +1,7 @@
 """Decides what a clause does in a capture: state an item, add a detail, vent, and so on."""
 
 import random
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from itertools import pairwise
 
 from meantime.sorting.classification.words import stem_word
@@ -61,16 +61,17 @@ class RoleModel:
             scores[ROLES.index(Role.SITUATION)] += TROUBLE_BIAS
         elif _is_statement(tokens) and not any(token.word == DATE for token in tokens):
             scores[ROLES.index(Role.BACKGROUND)] += PLAIN_STATEMENT_BIAS
-        ranking: list[tuple[float, Role]] = [
+        ranking: Iterator[tuple[float, Role]] = (
             (float(scores[index]), ROLES[index])
             for index in scores.argsort()[::-1]
             if _has_required_words(ROLES[index], tokens)
-        ]
-        (best_score, role), (second_score, _) = ranking[:2]
+        )
+        best_score, role = next(ranking)
         if role in (Role.ITEM, Role.SITUATION, Role.DETAIL):
             return role
         if not _is_understood(tokens):
             return Role.ITEM
+        second_score, _ = next(ranking)
         is_doubtful = best_score - second_score < MIN_DISCARD_MARGIN and get_noun_stems(tokens)
         has_substance = len(tokens) > MAX_DISCARDED_TOKEN_COUNT or (
             role is Role.CHATTER and get_topics(tokens)

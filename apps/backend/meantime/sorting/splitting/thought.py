@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from enum import Enum
+from functools import cached_property
 
 from meantime.sorting.language.tokens import Token
 
@@ -34,7 +35,7 @@ class Clause:
     def separator(self) -> frozenset[str]:
         return self.tokens[0].separator
 
-    @property
+    @cached_property
     def words(self) -> list[str]:
         return [token.word for token in self.tokens]
 

@@ -1,8 +1,8 @@
 """Chooses the steps for an item, taking account of the steps that it already has."""
 
 import re
-from collections.abc import Sequence
-from dataclasses import replace
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
 
 import snowballstemmer
 
@@ -17,31 +17,49 @@ _MAX_ROUNDING_MINUTES = 5
 _WORD = re.compile(r"\w+")
 
 
+@dataclass(frozen=True)
+class Breakdown:
+    steps: list[SuggestedStep]
+    """At least one step, none of them longer than `usual_gap_minutes`."""
+    total_minutes: int
+    """The duration of the whole item, which `steps` can understate at a short gap."""
+
+
 def build_steps(steps_input: StepsInput) -> list[SuggestedStep]:
-    """Return at least one step, none of them longer than `usual_gap_minutes`."""
+    return build_breakdown(steps_input).steps
+
+
+def build_breakdown(steps_input: StepsInput) -> Breakdown:
     candidates = generate_candidates(steps_input)
+    best_steps = next(candidates)
     if steps_input.replaced_steps:
-        best_steps, *other_candidates = candidates
-        # An estimate that came from `best_steps` says nothing about how long other steps take.
-        if steps_input.estimated_minutes == sum(step.minutes for step in best_steps):
-            steps_input = replace(steps_input, estimated_minutes=None)
-        # A one-step alternative only restates the title.
-        useful_candidates = [best_steps, *(steps for steps in other_candidates if len(steps) > 1)]
-        alternatives = [_adapt_steps(steps, steps_input) for steps in useful_candidates]
-        steps = _select_next_alternative(alternatives, steps_input.replaced_steps)
+        steps = _build_replacement_steps(best_steps, candidates, steps_input)
     else:
-        steps = _adapt_steps(next(candidates), steps_input)
-    if steps:
-        return steps
-    wrap_up_steps = fill_fallbacks("wrap_up", {"title": steps_input.title})[0]
+        steps = _adapt_steps(best_steps, steps_input)
+    return Breakdown(
+        steps or _build_wrap_up_steps(steps_input),
+        steps_input.estimated_minutes or sum(step.minutes for step in best_steps),
+    )
+
+
+def _build_replacement_steps(
+    best_steps: list[RecipeStep],
+    other_candidates: Iterable[list[RecipeStep]],
+    steps_input: StepsInput,
+) -> list[SuggestedStep]:
+    # An estimate that came from `best_steps` says nothing about how long other steps take.
+    if steps_input.estimated_minutes == sum(step.minutes for step in best_steps):
+        steps_input = replace(steps_input, estimated_minutes=None)
+    # A one-step alternative only restates the title.
+    useful_candidates = [best_steps, *(steps for steps in other_candidates if len(steps) > 1)]
+    alternatives = [_adapt_steps(steps, steps_input) for steps in useful_candidates]
+    return _select_next_alternative(alternatives, steps_input.replaced_steps)
+
+
+def _build_wrap_up_steps(steps_input: StepsInput) -> list[SuggestedStep]:
+    steps = fill_fallbacks("wrap_up", {"title": steps_input.title})[0]
     gap_minutes = steps_input.usual_gap_minutes
-    return fit_steps_to_gap(_expand_stages(wrap_up_steps, gap_minutes), gap_minutes)
-
-
-def estimate_total_minutes(steps_input: StepsInput) -> int:
-    """Return the duration of the whole item, which fitted steps can understate at a short gap."""
-    steps = next(generate_candidates(steps_input))
-    return steps_input.estimated_minutes or sum(step.minutes for step in steps)
+    return fit_steps_to_gap(_expand_stages(steps, gap_minutes), gap_minutes)
 
 
 def _adapt_steps(steps: Sequence[RecipeStep], steps_input: StepsInput) -> list[SuggestedStep]:

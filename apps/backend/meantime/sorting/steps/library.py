@@ -50,6 +50,8 @@ class Recipe:
 class Library:
     recipes: Sequence[Recipe]
     recipes_by_object: Mapping[str, Sequence[Recipe]]
+    wildcard_recipes: Mapping[tuple[str, str], Sequence[Recipe]]
+    """By `ANY_OBJECT` or `NO_OBJECT` and then verb. The empty verb has those with a default."""
     fallbacks: Mapping[str, Sequence[Sequence[RecipeStep]]]
     grammar: Mapping[str, frozenset[str]]
     """Closed word classes, in lower case and not normalized."""
@@ -106,6 +108,7 @@ def load_library() -> Library:
     return Library(
         recipes=recipes,
         recipes_by_object=recipes_by_object,
+        wildcard_recipes=_index_wildcard_recipes(recipes_by_object),
         fallbacks={
             name: [_build_steps(table["steps"]) for table in tables]
             for name, tables in fallbacks.items()
@@ -183,6 +186,17 @@ def _index_by_object(recipes: Iterable[Recipe]) -> dict[str, list[Recipe]]:
     for recipe in sorted(recipes, key=lambda recipe: len(recipe.objects)):
         for object_key in recipe.objects:
             index[object_key].append(recipe)
+    return dict(index)
+
+
+def _index_wildcard_recipes(
+    recipes_by_object: Mapping[str, Sequence[Recipe]],
+) -> dict[tuple[str, str], list[Recipe]]:
+    index = defaultdict(list)
+    for wildcard in (ANY_OBJECT, NO_OBJECT):
+        for recipe in recipes_by_object[wildcard]:
+            for verb in recipe.verbs | {""} if recipe.default_verb else recipe.verbs:
+                index[wildcard, verb].append(recipe)
     return dict(index)
 
 

@@ -106,7 +106,8 @@ def _match_clause(clause: Clause) -> Interpretation:
         return Interpretation(clause, [])
     wildcard = ANY_OBJECT if clause.object_tokens else NO_OBJECT
     matches = _match_object(clause.object_tokens)
-    matches += [Match(recipe, wildcard) for recipe in load_library().recipes_by_object[wildcard]]
+    wildcard_recipes = load_library().wildcard_recipes.get((wildcard, clause.verb), ())
+    matches += [Match(recipe, wildcard) for recipe in wildcard_recipes]
     phrases = _extract_phrases(clause.complement_tokens)
     applicable_matches = [match for match in matches if _is_applicable(match, clause.verb, phrases)]
     # Between two context words, the head noun decides: "math tutor" is not about math.

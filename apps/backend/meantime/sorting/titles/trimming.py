@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from functools import lru_cache
 from pathlib import Path
 
 from meantime.sorting.language.lexicon import VERBS, PhraseSet, read_toml
@@ -28,7 +29,7 @@ def remove_fillers(text: str) -> str:
 
 def remove_lead_in(text: str) -> str:
     """Return `text` from its first meaningful word, with a verb after a lead-in in base form."""
-    tokens = tokenize(text)
+    tokens = _tokenize_once(text)
     words = [token.word for token in tokens]
     index = 0
     while (length := _count_leading_tokens(tokens, words, index)) and index + length < len(tokens):
@@ -48,7 +49,7 @@ def remove_lead_in(text: str) -> str:
 
 def move_opening_adverbial(text: str) -> str:
     """Turn "after work I need to call Jo" into "I need to call Jo after work"."""
-    tokens = tokenize(text)
+    tokens = _tokenize_once(text)
     if not tokens or tokens[0].word_class not in ("preposition", "subordinator"):
         return text
     for index, token in enumerate(tokens[2:-1], start=2):
@@ -72,7 +73,7 @@ def remove_trailing_phrases(text: str) -> str:
 
 def split_explanation(text: str) -> tuple[str, str]:
     """Return the action in `text` and the explanation that follows it, which may be empty."""
-    tokens = tokenize(text)
+    tokens = _tokenize_once(text)
     words = [token.word for token in tokens]
     is_long = len(text) > LONG_TITLE_LENGTH
     for index, token in enumerate(tokens[MIN_ACTION_TOKEN_COUNT:], MIN_ACTION_TOKEN_COUNT):
@@ -80,6 +81,12 @@ def split_explanation(text: str) -> tuple[str, str]:
         if EXPLANATIONS.match_at(words, index) or (is_long and index > 2 and starts_qualifier):
             return text[: tokens[index - 1].end], text[token.start :]
     return text, ""
+
+
+@lru_cache(maxsize=16)
+def _tokenize_once(text: str) -> Sequence[Token]:
+    """Most stages leave a title unchanged, so the next stage can reuse its tokens."""
+    return tokenize(text)
 
 
 def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: int) -> int:

@@ -2,7 +2,7 @@ import pytest
 
 from meantime.fields import MAX_STEP_LENGTH
 from meantime.sorting.contract import StepsInput, SuggestedStep
-from meantime.sorting.steps import build_steps, estimate_total_minutes, fit_steps_to_gap
+from meantime.sorting.steps import build_breakdown, build_steps, fit_steps_to_gap
 from meantime.sorting.steps.fitting import MAX_STEP_COUNT
 from tests.support.steps import build_step_texts
 
@@ -96,7 +96,7 @@ def test_a_stated_duration_too_short_for_the_recipe_gives_one_step():
 
 
 def test_the_estimate_counts_work_that_does_not_fit_the_gap():
-    assert estimate_total_minutes(StepsInput("Visit Grandma", "task", 5)) > 60
+    assert build_breakdown(StepsInput("Visit Grandma", "task", 5)).total_minutes > 60
 
 
 def test_a_step_twice_as_long_as_the_gap_is_not_cut_to_it():
@@ -115,8 +115,10 @@ def test_stages_are_kept_when_the_duration_is_stated():
     "title", ["Write chapter 3 of thesis", "Declutter the garage", "Write the quarterly report"]
 )
 def test_large_work_is_estimated_in_hours(title):
-    assert estimate_total_minutes(StepsInput(title, "task", 15)) >= 120
+    assert build_breakdown(StepsInput(title, "task", 15)).total_minutes >= 120
 
 
 def test_the_estimate_is_the_stated_duration():
-    assert estimate_total_minutes(StepsInput("Stretch", "task", 5, estimated_minutes=45)) == 45
+    assert (
+        build_breakdown(StepsInput("Stretch", "task", 5, estimated_minutes=45)).total_minutes == 45
+    )
