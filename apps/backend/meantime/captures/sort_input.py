@@ -54,10 +54,18 @@ def _build_saved_items_query() -> Select[Any]:
     being missed as a duplicate or as an example of the user's habits.
     """
     text_vector = func.to_tsvector("english", bindparam("text", type_=Text))
-    text_stems = select(func.tsvector_to_array(text_vector)).scalar_subquery()
-    unshared_count = func.length(func.ts_delete(col(ItemRow.title_stems), text_stems))
+    text_stems = select(func.unnest(func.tsvector_to_array(text_vector)))
+    title_stems = (
+        select(func.unnest(func.tsvector_to_array(col(ItemRow.title_stems))).label("stem"))
+        .correlate(ItemRow)
+        .subquery()
+    )
+    # PostgreSQL hashes `text_stems` once. `ts_delete` would walk all of them for every item.
+    unshared_count = select(func.count()).where(title_stems.c.stem.not_in(text_stems))
     stem_count = func.length(col(ItemRow.title_stems))
-    unshared_fraction = cast(unshared_count, Float) / func.nullif(stem_count, 0, type_=Float)
+    unshared_fraction = cast(unshared_count.scalar_subquery(), Float) / func.nullif(
+        stem_count, 0, type_=Float
+    )
     closest_items = (
         select(
             col(ItemRow.id),
