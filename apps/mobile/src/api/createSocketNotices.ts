@@ -8,8 +8,12 @@ export function createSocketNotices(baseUrl: string): ChangeNotices {
         const socket = new WebSocket(socketUrl);
         const closeSocket = (): void => socket.close();
         signal.addEventListener('abort', closeSocket);
-        // A token in the URL would end up in access logs.
-        socket.onopen = () => socket.send(token);
+        socket.onopen = () => {
+          // Android ignores `close` while the socket is still connecting.
+          if (signal.aborted) return closeSocket();
+          // A token in the URL would end up in access logs.
+          socket.send(token);
+        };
         socket.onmessage = onNotice;
         socket.onclose = () => {
           signal.removeEventListener('abort', closeSocket);
