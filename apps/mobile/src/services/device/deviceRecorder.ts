@@ -4,6 +4,7 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   useAudioRecorder,
 } from 'expo-audio';
 import { useMemo } from 'react';
@@ -28,12 +29,23 @@ function toLevel(decibels = QUIET_DECIBELS): number {
   return Math.min(1, Math.max(0, (decibels - QUIET_DECIBELS) / (LOUD_DECIBELS - QUIET_DECIBELS)));
 }
 
+/** Lets the music that the recording paused play again. */
+async function releaseAudioSession(): Promise<void> {
+  await setIsAudioActiveAsync(false);
+  await setAudioModeAsync({ allowsRecording: false });
+}
+
 function useMicrophone(): Microphone {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   return useMemo(
     () => ({
       async startRecording() {
-        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        // By default, iOS lets another app's music play on into the microphone.
+        await setAudioModeAsync({
+          allowsRecording: true,
+          playsInSilentMode: true,
+          interruptionMode: 'doNotMix',
+        });
         // With options, iOS starts a new file instead of overwriting the previous one.
         await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
         recorder.record();
@@ -45,7 +57,8 @@ function useMicrophone(): Microphone {
       async stopRecording() {
         await recorder.stop();
         const { uri } = recorder;
-        await setAudioModeAsync({ allowsRecording: false });
+        // A phone call owns the audio session, and that failure must not lose the recording.
+        await releaseAudioSession().catch(() => {});
         if (!uri) throw new Error('The recorder stopped without a uri.');
         return uri;
       },
@@ -63,7 +76,9 @@ export const phoneRecorder: Recorder = {
     const { granted, canAskAgain } = await getRecordingPermissionsAsync();
     return !granted && !canAskAgain;
   },
-  requestPermission,
+  // On Android a request pauses the activity, which ends a hold, even when it shows no prompt.
+  requestPermission: async () =>
+    (await getRecordingPermissionsAsync()).granted || requestPermission(),
   useMicrophone,
 };
 
