@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
 
 import type { Credentials, TokenStorage } from '../tokenStorage';
 
@@ -12,9 +13,32 @@ function parseCredentials(json: string | null): Credentials | null {
   return json === null ? null : (JSON.parse(json) as Credentials);
 }
 
+function waitUntilActive(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
+/**
+ * The keychain refuses a launch in the background until the phone's first unlock. Reporting that
+ * as a failure would sign the user out, so the read waits until the app is opened.
+ */
+async function readKeychain(): Promise<string | null> {
+  try {
+    return await SecureStore.getItemAsync(CREDENTIALS_KEY, KEYCHAIN_OPTIONS);
+  } catch (error) {
+    if (AppState.currentState === 'active') throw error;
+    await waitUntilActive();
+    return readKeychain();
+  }
+}
+
 export const phoneTokenStorage: TokenStorage = {
-  readCredentials: async () =>
-    parseCredentials(await SecureStore.getItemAsync(CREDENTIALS_KEY, KEYCHAIN_OPTIONS)),
+  readCredentials: async () => parseCredentials(await readKeychain()),
   writeCredentials: (credentials) =>
     credentials
       ? SecureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials), KEYCHAIN_OPTIONS)

@@ -26,11 +26,10 @@ export async function readState(
   { recordStorage, tokenStorage }: Services,
   initialState: RootState,
 ): Promise<{ state: RootState; obsoleteKeys: string[] }> {
+  // The credentials come first: on a locked phone they wait for the unlock, which files need too.
+  const credentials = await tokenStorage.readCredentials().catch(() => null);
   // Storage that cannot be read counts as empty: the records then come from the server again.
-  const [credentials, entries] = await Promise.all([
-    tokenStorage.readCredentials().catch(() => null),
-    readMigratedEntries(recordStorage).catch(() => []),
-  ]);
+  const entries = await readMigratedEntries(recordStorage).catch(() => []);
   const sliceJsonByKey = new Map(entries.filter((entry) => isSliceKey(entry[0])));
   const sessionJson = sliceJsonByKey.get(getSliceKey(DEVICE_PREFIX, 'session'));
   const session = restoreSession(parseJson(sessionJson), credentials);
