@@ -40,7 +40,12 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the bottom inset, so the two must not add up.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeArea.paddingBottom}
+      style={styles.screen}
+    >
       <View style={[styles.fill, safeArea]}>
         {header && <View style={[styles.column, styles.header]}>{header}</View>}
         {isScrollable ? (

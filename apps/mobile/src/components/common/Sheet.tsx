@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './IconButton';
+import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
 import { createThemedStyles, durations, radii, sizes, spacing } from '../../theme';
 import { FeedbackLayer } from '../feedback/FeedbackLayer';
@@ -20,6 +21,8 @@ interface SheetProps {
   subtitle?: string;
   /** Called for the close button, the scrim, a downward drag and Android's back button. */
   onClose: () => void;
+  /** Close a sheet through this, not by unmounting it, where another can be open above it. */
+  isOpen?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Fills the window instead of fitting `children`. */
@@ -29,11 +32,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * A modal bottom sheet, open while it is mounted. Render a sheet that opens from another sheet
- * among that sheet's `children`: iOS presents only one modal per parent.
- */
-export function Sheet({
+function SheetBody({
   title,
   subtitle,
   onClose,
@@ -58,63 +57,64 @@ export function Sheet({
     });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.frame, { paddingTop: insets.top + spacing.md }]}
+    <GestureHandlerRootView style={styles.fill}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.frame, { paddingTop: insets.top + spacing.md }]}
+      >
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fill,
+            { paddingBottom: insets.bottom },
+            translation,
+          ]}
         >
-          <Animated.View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              isFullHeight && styles.fill,
-              { paddingBottom: insets.bottom },
-              translation,
-            ]}
-          >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false} style={styles.header}>
-                <View style={styles.handle} />
-                <View style={styles.titleLine}>
-                  <View style={styles.fill}>
-                    <Text role="heading" variant="title" numberOfLines={2}>
-                      {title}
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <View style={styles.titleLine}>
+                <View style={styles.fill}>
+                  <Text role="heading" variant="title" numberOfLines={2}>
+                    {title}
+                  </Text>
+                  {subtitle && (
+                    <Text variant="bodySmall" color="muted">
+                      {subtitle}
                     </Text>
-                    {subtitle && (
-                      <Text variant="bodySmall" color="muted">
-                        {subtitle}
-                      </Text>
-                    )}
-                  </View>
-                  <IconButton icon={X} label="Close" onPress={onClose} />
+                  )}
                 </View>
+                <IconButton icon={X} label="Close" onPress={onClose} />
               </View>
-            </GestureDetector>
-            {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-            {footer && <ToastClearance style={styles.footer}>{footer}</ToastClearance>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-        <FeedbackLayer />
-      </GestureHandlerRootView>
-    </Modal>
+            </View>
+          </GestureDetector>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && <ToastClearance style={styles.footer}>{footer}</ToastClearance>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <FeedbackLayer />
+    </GestureHandlerRootView>
+  );
+}
+
+/**
+ * A modal bottom sheet, open while it is mounted and its screen has the focus. Render a sheet that
+ * opens from another sheet among that sheet's `children`: iOS presents only one modal per parent.
+ */
+export function Sheet({ isOpen = true, ...props }: SheetProps): ReactElement {
+  return (
+    <ScreenModal label={props.title} isOpen={isOpen} onRequestClose={props.onClose}>
+      <SheetBody {...props} />
+    </ScreenModal>
   );
 }
 

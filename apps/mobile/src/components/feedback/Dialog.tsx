@@ -1,10 +1,19 @@
-import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import type { DialogContent } from './feedbackContext';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Button } from '../common/Button';
 import { IconDisc } from '../common/IconDisc';
+import { OVERLAY_MODAL_PROPS } from '../common/ScreenModal';
 import { Text } from '../common/Text';
 
 interface DialogProps {
@@ -12,21 +21,45 @@ interface DialogProps {
   onClose: (choice: string | null) => void;
 }
 
+interface DialogFrameProps {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Android's back button and a browser's focus need a native modal. */
+function ModalFrame({ title, onDismiss, children }: DialogFrameProps): ReactElement {
+  return (
+    <Modal {...OVERLAY_MODAL_PROPS} aria-label={title} onRequestClose={onDismiss}>
+      {children}
+    </Modal>
+  );
+}
+
+/** A choice can close the sheet below, and iOS cannot dismiss two native modals at once. */
+function InlineFrame({ title, children }: DialogFrameProps): ReactElement {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  return (
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+const DialogFrame = Platform.OS === 'ios' ? InlineFrame : ModalFrame;
+
 export function Dialog({ dialog, onClose }: DialogProps): ReactElement {
   const styles = useStyles();
   const { title, message, icon, choices, dismissLabel = 'Cancel' } = dialog;
   const isDestructive = choices.some(({ variant }) => variant === 'danger');
   const dismissDialog = (): void => onClose(null);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={dismissDialog}
-    >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.frame}>
+    <DialogFrame title={title} onDismiss={dismissDialog}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.frame}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={dismissDialog} style={styles.outside} />
         <View onAccessibilityEscape={dismissDialog} style={styles.dialog}>
           {icon && (
@@ -48,7 +81,7 @@ export function Dialog({ dialog, onClose }: DialogProps): ReactElement {
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </DialogFrame>
   );
 }
 

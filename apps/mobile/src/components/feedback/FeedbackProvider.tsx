@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import {
   type DialogContent,
@@ -9,6 +9,7 @@ import {
   type ToastContent,
 } from './feedbackContext';
 import { FeedbackLayer } from './FeedbackLayer';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 7000;
@@ -19,6 +20,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   const [dialog, setDialog] = useState<DialogContent | null>(null);
   const [layerIds, setLayerIds] = useState<string[]>([]);
   const [clearanceByOwner, setClearanceByOwner] = useState<Record<string, number>>({});
+  const keyboardHeight = useKeyboardHeight();
   const resolveDialog = useRef<(choice: string | null) => void>(undefined);
 
   useEffect(() => {
@@ -37,6 +39,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
       dismissToast: () => setToast(null),
       showDialog: (content) =>
         new Promise((resolve) => {
+          Keyboard.dismiss();
           resolveDialog.current?.(null);
           resolveDialog.current = (choice) =>
             resolve(content.choices.find(({ value }) => value === choice)?.value ?? null);
@@ -63,7 +66,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     toast,
     dialog,
     topLayerId: layerIds.at(-1),
-    toastClearance: Math.max(0, ...Object.values(clearanceByOwner)),
+    toastClearance: Math.max(keyboardHeight, ...Object.values(clearanceByOwner)),
   };
 
   return (

@@ -4,6 +4,7 @@ import { TimePickerModal } from 'react-native-paper-dates';
 
 import { PICKER_LOCALE, PickerTheme } from './PickerTheme';
 import { useServices } from '../../hooks/useServices';
+import { ModalPresence, useCanShowModal } from '../common/ScreenModal';
 
 const CLOCK_FACE_MIN_WIDTH = 340;
 const INPUT_FONT_SIZE = 44;
@@ -23,12 +24,15 @@ export function TimePickerDialog({
   value,
   onChange,
   onClose,
-}: TimePickerDialogProps): ReactElement {
+}: TimePickerDialogProps): ReactElement | null {
   const { uses24HourClock } = useServices().locale.getLocaleSettings();
   const isNarrow = useWindowDimensions().width < CLOCK_FACE_MIN_WIDTH;
+  if (!useCanShowModal()) return null;
+
   const [hours, minutes] = value.split(':').map(Number);
   return (
     <View style={styles.outOfFlow}>
+      <ModalPresence />
       <PickerTheme backgroundColor="surface">
         <TimePickerModal
           visible

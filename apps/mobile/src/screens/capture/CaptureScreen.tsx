@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -17,7 +16,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import { LinkSuggestion } from '../../components/sync/LinkSuggestion';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectCaptureEntries } from '../../store/selectors/captures';
@@ -25,8 +24,7 @@ import { spacing } from '../../theme';
 
 export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>): ReactElement {
   const { captureId, mic } = route.params ?? {};
-  const isFocused = useIsFocused();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const hasCaptures = useAppSelector((state) => selectCaptureEntries(state).length > 0);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const recording = useVoiceRecording();
@@ -87,10 +85,8 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
           onDisarm={() => navigation.setParams({ mic: undefined })}
         />
       )}
-      {isFocused && isHistoryOpen && (
-        <RecentCapturesSheet actions={actions} onClose={closeSheets} />
-      )}
-      {isFocused && !isHistoryOpen && captureId !== undefined && (
+      <RecentCapturesSheet isOpen={isHistoryOpen} actions={actions} onClose={closeSheets} />
+      {!isHistoryOpen && captureId !== undefined && (
         <CaptureSheet captureId={captureId} actions={actions} onClose={closeSheets} />
       )}
     </Screen>

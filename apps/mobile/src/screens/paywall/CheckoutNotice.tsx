@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
-import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import type { CheckoutStatus } from './useCheckout';
 import { NoticeCard } from '../../components/common/NoticeCard';
@@ -51,5 +51,9 @@ const NOTICES: Partial<Record<NoticeKey, ComponentProps<typeof NoticeCard>>> = {
 
 export function CheckoutNotice({ status }: { status: NoticeKey }): ReactElement {
   const notice = NOTICES[status];
+  useEffect(() => {
+    // iOS has no live regions.
+    if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.title);
+  }, [notice]);
   return <View aria-live="polite">{notice && <NoticeCard {...notice} />}</View>;
 }

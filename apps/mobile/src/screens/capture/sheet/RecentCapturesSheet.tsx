@@ -52,16 +52,11 @@ function CaptureRow({ entry: { capture, status }, onPress }: CaptureRowProps): R
   );
 }
 
-interface RecentCapturesSheetProps {
-  actions: CaptureActions;
-  onClose: () => void;
-}
-
-export function RecentCapturesSheet({ actions, onClose }: RecentCapturesSheetProps): ReactElement {
+function CaptureList({ actions }: { actions: CaptureActions }): ReactElement {
   const entries = useAppSelector(selectCaptureEntries);
   const [openCaptureId, setOpenCaptureId] = useState<string | null>(null);
   return (
-    <Sheet title="Recent captures" subtitle="Newest first" isScrollable={false} onClose={onClose}>
+    <>
       <FlatList
         data={entries}
         keyExtractor={({ capture }) => capture.id}
@@ -80,6 +75,23 @@ export function RecentCapturesSheet({ actions, onClose }: RecentCapturesSheetPro
           onClose={() => setOpenCaptureId(null)}
         />
       )}
+    </>
+  );
+}
+
+interface RecentCapturesSheetProps {
+  isOpen: boolean;
+  actions: CaptureActions;
+  onClose: () => void;
+}
+
+export function RecentCapturesSheet({
+  actions,
+  ...sheetProps
+}: RecentCapturesSheetProps): ReactElement {
+  return (
+    <Sheet title="Recent captures" subtitle="Newest first" isScrollable={false} {...sheetProps}>
+      <CaptureList actions={actions} />
     </Sheet>
   );
 }

@@ -13,7 +13,12 @@ const BADGE_HEIGHT = 22;
 /** Cards in the shape of the proposals to come. */
 export function SortingPlaceholder(): ReactElement {
   return (
-    <View role="progressbar" aria-label="Sorting" style={[listStyles.content, styles.frame]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Sorting"
+      style={[listStyles.content, styles.frame]}
+    >
       {TITLE_WIDTHS.map((titleWidth, index) => (
         <Card key={index} style={styles.card}>
           <Skeleton height={spacing.lg} width={titleWidth} />
