@@ -17,6 +17,11 @@ export function createStamp(time: number, baseUpdatedAt: string = EPOCH): string
   return new Date(Math.max(time, Date.parse(baseUpdatedAt) + 1)).toISOString();
 }
 
+/** Returns the earliest stamp that wins over `baseUpdatedAt`. */
+export function createNextStamp(baseUpdatedAt: string): string {
+  return createStamp(Date.parse(baseUpdatedAt), baseUpdatedAt);
+}
+
 export interface ClockCorrection {
   serverTime: number;
   /** How far the device's stamps have been ahead of the server's clock. */

@@ -111,3 +111,20 @@ test('does not send a capture at launch when its result is there', async () => {
 
   expect(sortCapture).not.toHaveBeenCalled();
 });
+
+test('a failed request does not bring back a capture that another device discarded', async () => {
+  const services = createFakeServices();
+  const capture = buildCapture({ state: 'sorting' });
+  services.connectivity.setConnected(false);
+  const { store } = await createTestStore({ services, records: { captures: [capture] } });
+  await jest.advanceTimersByTimeAsync(0);
+  const deletedAt = '2027-01-10T09:00:00Z';
+  services.api.account.storeRecords({
+    captures: [{ ...capture, deletedAt, updatedAt: deletedAt }],
+  });
+
+  services.connectivity.setConnected(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getStatuses(store)).toEqual([]);
+});

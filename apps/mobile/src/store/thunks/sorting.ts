@@ -3,12 +3,13 @@ import { moveCaptureToDraft } from './captures';
 import { editRecords } from './editRecords';
 import { NOTHING_FOUND } from '../../domain/captures';
 import type { Capture, Proposal } from '../../domain/records';
+import { createNextStamp } from '../../domain/timestamps';
 import { type ApiErrorCode, getErrorCode } from '../../services/apiErrors';
 import { selectUsualGapMinutes } from '../selectors/account';
 import { selectCapture, selectCaptureEntries, selectCaptureEntry } from '../selectors/captures';
 import { selectIsOnline } from '../selectors/sync';
 import { draftCleared } from '../slices/draftSlice';
-import { recordsReceived } from '../slices/recordsSlice';
+import { recordsEdited, recordsReceived } from '../slices/recordsSlice';
 import { sortRequested, sortSettled } from '../slices/sortingSlice';
 import { syncNow, syncOrThrow } from '../sync/syncNow';
 import type { AppThunk, RootState } from '../types';
@@ -35,14 +36,16 @@ function isServerUpToDate({ records, session, sync }: RootState): boolean {
   );
 }
 
-function updateProgress(id: string, progress: CaptureProgress): AppThunk<unknown> {
-  return editRecords({ update: { captures: [{ id, ...progress }] } });
-}
-
-/** Does nothing where the capture was discarded, or finished elsewhere, during the request. */
+/**
+ * Does nothing where the capture was discarded, or finished elsewhere, during the request. The
+ * stamp is only just newer than the stored one, so that such a change also wins when it syncs later.
+ */
 function recordFailure(captureId: string, progress: CaptureProgress): AppThunk {
   return (dispatch, getState) => {
-    if (isAwaitingResult(getState(), captureId)) dispatch(updateProgress(captureId, progress));
+    const capture = selectCapture(getState(), captureId);
+    if (!capture || !isAwaitingResult(getState(), captureId)) return;
+    const updatedAt = createNextStamp(capture.updatedAt);
+    dispatch(recordsEdited({ captures: [{ ...capture, ...progress, updatedAt }] }));
   };
 }
 
@@ -118,7 +121,11 @@ export function sortNewCapture(captureId: string): AppThunk<Promise<ApiErrorCode
 
 export function retrySort(captureId: string): AppThunk<Promise<ApiErrorCode | null>> {
   return (dispatch) => {
-    dispatch(updateProgress(captureId, { state: 'sorting', errorMessage: null }));
+    dispatch(
+      editRecords({
+        update: { captures: [{ id: captureId, state: 'sorting', errorMessage: null }] },
+      }),
+    );
     return dispatch(requestSort(captureId));
   };
 }
