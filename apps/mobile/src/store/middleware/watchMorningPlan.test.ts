@@ -207,3 +207,17 @@ test('drops a plan that arrives after sign-out', async () => {
 
   expect(store.getState().records.dailyPlans.size).toBe(0);
 });
+
+test('drops a failure that arrives after sign-out', async () => {
+  let rejectRequest;
+  services.api.createPlan.mockReturnValue(
+    new Promise((_resolve, reject) => (rejectRequest = reject)),
+  );
+  const { store } = await launchApp();
+  store.dispatch(userDataCleared());
+
+  rejectRequest(new ApiError('planning_failed'));
+  await advanceTime();
+
+  expect(store.getState().plan.failure).toBeNull();
+});

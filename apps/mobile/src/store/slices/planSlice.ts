@@ -23,8 +23,7 @@ export const planSlice = createSlice({
   initialState,
   reducers: {
     planRequested: () => ({ isRequesting: true, failure: null }),
-    planReceived: () => initialState,
-    planFailed: (_state, { payload }: PayloadAction<PlanFailure>) => ({
+    planRequestEnded: (_state, { payload }: PayloadAction<PlanFailure | null>) => ({
       isRequesting: false,
       failure: payload,
     }),
@@ -35,4 +34,4 @@ export const planSlice = createSlice({
     }),
 });
 
-export const { planRequested, planReceived, planFailed } = planSlice.actions;
+export const { planRequested, planRequestEnded } = planSlice.actions;

@@ -3,7 +3,7 @@ import type { DailyPlan } from '../../domain/records';
 import { isNewer } from '../../domain/timestamps';
 import { getErrorMessage } from '../../services/apiErrors';
 import { selectIsPlanDue, selectTodaysPlan } from '../selectors/plan';
-import { planFailed, planReceived, planRequested } from '../slices/planSlice';
+import { planRequested, planRequestEnded } from '../slices/planSlice';
 import { recordsReceived } from '../slices/recordsSlice';
 import { syncNow, syncOrThrow } from '../sync/syncNow';
 import type { AppThunk } from '../types';
@@ -27,18 +27,20 @@ function fetchPlan(regenerate: boolean): AppThunk<Promise<DailyPlan>> {
 
 /** Keeps the progress and any failure of the request in the store. Runs inside the plan queue. */
 function fetchFirstPlan({ needsSync }: { needsSync: boolean }): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const date = toDayKey(new Date());
+    const { ownerId } = getState().session;
+    let message: string | undefined;
     dispatch(planRequested());
     try {
       if (needsSync) await dispatch(syncOrThrow());
       const plan = await dispatch(fetchPlan(false));
-      dispatch(
-        plan.date === date ? planReceived() : planFailed({ date, message: DATE_MISMATCH_MESSAGE }),
-      );
+      if (plan.date !== date) message = DATE_MISMATCH_MESSAGE;
     } catch (error) {
-      dispatch(planFailed({ date, message: getErrorMessage(error) }));
+      message = getErrorMessage(error);
     }
+    const isSameOwner = getState().session.ownerId === ownerId;
+    dispatch(planRequestEnded(message && isSameOwner ? { date, message } : null));
   };
 }
 
