@@ -87,6 +87,15 @@ describe('a capture that is not sorted', () => {
     expect(screen.getByRole('heading', { name: 'Nothing to sort' })).toBeOnTheScreen();
   });
 
+  test('names the time zone when the server does not know it', async () => {
+    const { services } = await renderApp();
+    services.api.sortCapture = jest.fn().mockRejectedValue(new ApiError('invalid_request'));
+
+    await sortText('water the plants');
+
+    expect(screen.getByText(/this device’s time zone/)).toBeOnTheScreen();
+  });
+
   test('is sorted by Retry after a failure', async () => {
     const { services } = await renderApp();
     await sortText('water the plants');
