@@ -9,7 +9,7 @@ from meantime.sorting.classification.lexicon import NO_LABEL, load_topics
 FIELDS = ("kind", "category", "energy", "priority", "place")
 
 # A lexicon term counts for less than a whole title: its labels are those of its topic.
-_TERM_WEIGHT = 0.2
+_TERM_WEIGHT = 0.15
 
 
 @dataclass(frozen=True)

@@ -9,7 +9,7 @@ from meantime.sorting.classification.lexicon import ParsedTitle, load_topics
 _NGRAM_LENGTH = 4
 _MAX_LENGTH_BUCKET = 8
 
-_WORD_WEIGHT = 1.0
+_WORD_WEIGHT = 1.25
 _BIGRAM_WEIGHT = 0.9
 _NGRAM_WEIGHT = 0.7
 _TOPIC_WEIGHT = 0.8
