@@ -32,7 +32,7 @@ class TitleModel:
         estimators = {}
         for field in FIELDS:
             rows = [index for index, example in enumerate(examples) if field in example.labels]
-            estimators[field] = LinearSVC(C=_REGULARIZATION_C, tol=0.01, random_state=0).fit(
+            estimators[field] = LinearSVC(C=_REGULARIZATION_C, tol=0.1, random_state=0).fit(
                 features[rows],
                 [examples[row].labels[field] for row in rows],
                 sample_weight=[examples[row].weight for row in rows],

@@ -13,6 +13,7 @@ MODALS_AFTER_SUBJECT = PhraseSet(_phrases["modals"] + _phrases["subject_modals"]
 OPENERS = PhraseSet(_phrases["openers"])
 PREFIXES = PhraseSet(_phrases["hedges"] + ["maybe", "perhaps", "really", "still", "probably"])
 FIRST_WORDS = SUBJECTS.first_words | MODALS.first_words | OPENERS.first_words | PREFIXES.first_words
+OBJECT_OPENERS = frozenset({"a", "an", "her", "him", "it", "my", "our", "some", "the", "them"})
 MAX_MODIFIER_COUNT = 4
 
 
@@ -33,7 +34,17 @@ def match_lead_in(words: Sequence[str], index: int) -> LeadIn | None:
     end_index = first.end_index
     while following := _match_single(words, end_index):
         end_index = following.end_index
-    return None if _is_main_verb(words, end_index) else LeadIn(end_index, first.has_subject)
+    if _is_main_verb(words, end_index) or _is_comparative(words, index, end_index):
+        return None
+    return LeadIn(end_index, first.has_subject)
+
+
+def _is_comparative(words: Sequence[str], start_index: int, end_index: int) -> bool:
+    """Return True for the "better" of "better sleep habits", and False for "better call a vet"."""
+    if list(words[start_index:end_index]) != ["better"]:
+        return False
+    following = words[end_index : end_index + 2]
+    return not (len(following) == 2 and following[0] in VERBS and following[1] in OBJECT_OPENERS)
 
 
 def _is_main_verb(words: Sequence[str], index: int) -> bool:

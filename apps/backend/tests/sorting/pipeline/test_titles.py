@@ -13,6 +13,7 @@ from meantime.sorting.titles import Title, build_title
         "urgent: call the bank asap",
         "I've been thinking about calling the bank",
         "what if we called the bank",
+        "better call the bank",
         "CALL THE BANK",
     ],
 )
@@ -89,3 +90,7 @@ def test_detail_moves_to_the_notes(clause, expected_note):
 
 def test_rewrite_that_drops_meaning_keeps_the_statement_as_a_note():
     assert build_title("the tap is dripping") == Title("Fix the tap", ["The tap is dripping"])
+
+
+def test_comparative_better_is_not_a_lead_in():
+    assert build_title("better sleep habits") == Title("Better sleep habits")
