@@ -9,7 +9,9 @@ from meantime.sorting.classification.lexicon import NO_LABEL, load_topics
 FIELDS = ("kind", "category", "energy", "priority", "place")
 
 # A lexicon term counts for less than a whole title: its labels are those of its topic.
-_TERM_WEIGHT = 0.15
+_TERM_WEIGHT = 0.5
+# The terms of a topic share its features, so a sample teaches as much and trains faster.
+_TERM_STRIDE = 6
 
 
 @dataclass(frozen=True)
@@ -29,7 +31,7 @@ def load_title_examples() -> list[Example]:
 
 
 def load_term_examples() -> list[Example]:
-    """Return each lexicon term as a title of its own: a bare noun on a list is a task."""
+    """Return a sample of the lexicon terms as titles: a bare noun on a list is a task."""
     examples = []
     for topic in load_topics().values():
         if topic.category != NO_LABEL:
@@ -40,7 +42,8 @@ def load_term_examples() -> list[Example]:
                 "place": topic.place,
             }
             examples += [
-                Example(term, _drop_missing_labels(labels), _TERM_WEIGHT) for term in topic.terms
+                Example(term, _drop_missing_labels(labels), _TERM_WEIGHT)
+                for term in topic.terms[::_TERM_STRIDE]
             ]
     return examples
 
