@@ -72,5 +72,7 @@ export function TranscriptionNotice(): ReactElement | null {
   }
 
   const isWaiting = recordingCount > 0 && !(voice.isTranscribing && isOnline);
-  return notice && <NoticeCard {...notice} onPress={isWaiting ? () => void askWhatToDo() : undefined} />;
+  return (
+    notice && <NoticeCard {...notice} onPress={isWaiting ? () => void askWhatToDo() : undefined} />
+  );
 }
