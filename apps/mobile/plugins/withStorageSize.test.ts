@@ -1,4 +1,4 @@
-import { withStorageSize } from './withStorageSize';
+import withStorageSize from './withStorageSize';
 
 test('sets the size of AsyncStorage in the Gradle properties', async () => {
   const { mods } = withStorageSize({ name: 'Meantime', slug: 'meantime' });
