@@ -27,6 +27,9 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const hasCaptures = useAppSelector((state) => selectCaptureEntries(state).length > 0);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  // A link can clear `captureId` while an editor is open above the sheet, so the sheet stays mounted.
+  const [lastCaptureId, setLastCaptureId] = useState(captureId);
+  if (captureId !== undefined && captureId !== lastCaptureId) setLastCaptureId(captureId);
   const recording = useVoiceRecording();
   // The keyboard takes the microphone's place.
   useEffect(() => {
@@ -86,8 +89,13 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
         />
       )}
       <RecentCapturesSheet isOpen={isHistoryOpen} actions={actions} onClose={closeSheets} />
-      {!isHistoryOpen && captureId !== undefined && (
-        <CaptureSheet captureId={captureId} actions={actions} onClose={closeSheets} />
+      {lastCaptureId !== undefined && (
+        <CaptureSheet
+          captureId={lastCaptureId}
+          isOpen={!isHistoryOpen && captureId !== undefined}
+          actions={actions}
+          onClose={closeSheets}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import {
   buildCapture,
@@ -9,6 +9,7 @@ import {
   buildSortResult,
 } from '../../../../testing/builders';
 import { pressControl, renderApp, restartApp, typeText } from '../../../../testing/renderApp';
+import { CAPTURE_LINK } from '../../../domain/links';
 import type { Proposal, RecordBatch } from '../../../domain/records';
 import { selectItems } from '../../../store/selectors/records';
 
@@ -150,4 +151,14 @@ test('renders only the first rows of 100 proposals, and saves them all', async (
 
   expect(renderedCount).toBeLessThan(20);
   expect(getItems()).toHaveLength(100);
+});
+
+test('the tile’s link closes an open editor before the review below it', async () => {
+  const { services } = await openReview([project]);
+  await pressControl('Edit Plan garden');
+
+  await act(async () => services.links.openUrl(CAPTURE_LINK));
+
+  expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen();
+  expect(screen.getByText('Sorted into 1')).toBeOnTheScreen();
 });

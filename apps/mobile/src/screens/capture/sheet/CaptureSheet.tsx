@@ -7,8 +7,8 @@ import { SavedItemList } from './SavedItemList';
 import { SortingPlaceholder } from './SortingPlaceholder';
 import { useWaitingReason } from '../../../components/captures/useWaitingReason';
 import { Button } from '../../../components/common/Button';
+import { useCanShowModal } from '../../../components/common/ScreenModal';
 import { Sheet } from '../../../components/common/Sheet';
-import { useFeedbackControls } from '../../../components/feedback/feedbackContext';
 import type { ReviewedProposal } from '../../../domain/proposals';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { ERROR_MESSAGES } from '../../../services/apiErrors';
@@ -26,6 +26,7 @@ type SheetContent = Omit<ComponentProps<typeof Sheet>, 'onClose'>;
 
 interface CaptureSheetProps {
   captureId: string;
+  isOpen: boolean;
   actions: CaptureActions;
   onClose: () => void;
 }
@@ -138,24 +139,23 @@ function useSheetContent({ capture, status }: CaptureEntry, actions: CaptureActi
 /** One `Sheet` for every status, so that it stays in place when the status changes. */
 function StatusSheet({
   entry,
+  isOpen,
   actions,
   onClose,
 }: Omit<CaptureSheetProps, 'captureId'> & { entry: CaptureEntry }): ReactElement {
   const dispatch = useAppDispatch();
-  const { dismissToast } = useFeedbackControls();
+  const isShown = useCanShowModal() && isOpen;
   const content = useSheetContent(entry, actions);
-  // A toast about the previous capture would cover this one's buttons.
-  useEffect(() => dismissToast(), [dismissToast]);
   useEffect(() => {
-    if (entry.hasArrived) dispatch(arrivalSeen(entry.capture.id));
-  }, [dispatch, entry]);
-  return <Sheet {...content} onClose={onClose} />;
+    if (isShown && entry.hasArrived) dispatch(arrivalSeen(entry.capture.id));
+  }, [dispatch, entry, isShown]);
+  return <Sheet {...content} isOpen={isOpen} onClose={onClose} />;
 }
 
 /** A capture from Sort to "Save all". It closes when the capture is discarded, on any device. */
 export function CaptureSheet({ captureId, ...props }: CaptureSheetProps): ReactElement | null {
   const entry = useAppSelector((state) => selectCaptureEntry(state, captureId));
-  const isMissing = entry === undefined;
+  const isMissing = props.isOpen && entry === undefined;
   const closeSheet = useEffectEvent(props.onClose);
   useEffect(() => {
     if (isMissing) closeSheet();

@@ -70,6 +70,7 @@ function CaptureList({ actions }: { actions: CaptureActions }): ReactElement {
       />
       {openCaptureId !== null && (
         <CaptureSheet
+          isOpen
           captureId={openCaptureId}
           actions={actions}
           onClose={() => setOpenCaptureId(null)}
