@@ -1,16 +1,21 @@
-"""Chooses the production implementation of each service."""
+"""Chooses the production implementation of each service.
 
-from meantime.language_model.client import LanguageModelClient
+scikit-learn and openai each take about a second to import, so the implementations that need them
+are imported only once they are chosen.
+"""
+
+from typing import TYPE_CHECKING
+
 from meantime.mail.smtp import SmtpMailer
 from meantime.planning.built_in import BuiltInPlanner
 from meantime.planning.contract import Planner
-from meantime.planning.language_model import LanguageModelPlanner
 from meantime.services import Services
 from meantime.settings import Settings
-from meantime.sorting.builtin import BuiltinSorter
 from meantime.sorting.contract import Sorter
-from meantime.sorting.language_model import LanguageModelSorter
 from meantime.transcription.factory import create_transcriber
+
+if TYPE_CHECKING:
+    from meantime.language_model.client import LanguageModelClient
 
 
 def create_services(settings: Settings) -> Services:
@@ -23,18 +28,28 @@ def create_services(settings: Settings) -> Services:
 
 
 def create_sorter(settings: Settings) -> Sorter:
-    client = _create_language_model_client(settings)
-    return LanguageModelSorter(client) if client else BuiltinSorter()
+    if client := _create_language_model_client(settings):
+        from meantime.sorting.language_model import LanguageModelSorter
+
+        return LanguageModelSorter(client)
+    from meantime.sorting.builtin import BuiltinSorter
+
+    return BuiltinSorter()
 
 
 def create_planner(settings: Settings) -> Planner:
-    client = _create_language_model_client(settings)
-    return LanguageModelPlanner(client) if client else BuiltInPlanner()
+    if client := _create_language_model_client(settings):
+        from meantime.planning.language_model import LanguageModelPlanner
+
+        return LanguageModelPlanner(client)
+    return BuiltInPlanner()
 
 
-def _create_language_model_client(settings: Settings) -> LanguageModelClient | None:
+def _create_language_model_client(settings: Settings) -> "LanguageModelClient | None":
     if settings.llm_base_url is None:
         return None
+    from meantime.language_model.client import LanguageModelClient
+
     return LanguageModelClient(
         base_url=settings.llm_base_url,
         model=settings.llm_model,

@@ -1,7 +1,6 @@
 from meantime.settings import Settings
 from meantime.transcription.built_in import BuiltInTranscriber
 from meantime.transcription.pipeline import Transcriber
-from meantime.transcription.speech_server import SpeechServerTranscriber
 
 
 def create_transcriber(settings: Settings) -> Transcriber:
@@ -9,6 +8,9 @@ def create_transcriber(settings: Settings) -> Transcriber:
         return BuiltInTranscriber(
             settings.transcription_process_count, settings.transcription_max_concurrency
         )
+    # Imported only when chosen, because openai takes about a second to import.
+    from meantime.transcription.speech_server import SpeechServerTranscriber
+
     return SpeechServerTranscriber(
         base_url=settings.transcription_base_url,
         model=settings.transcription_model,
