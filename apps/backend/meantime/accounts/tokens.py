@@ -4,6 +4,8 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from meantime.accounts.models import DeletedAccountRow, UserRow
@@ -12,6 +14,9 @@ from meantime.errors import ApiError, ErrorCode, create_deleted_account_error
 from meantime.settings import Settings
 
 ALGORITHM = "HS256"
+
+# Every request runs this query, and `session.get` would build it again each time.
+_USER_QUERY = select(UserRow).where(col(UserRow.id) == bindparam("user_id"))
 
 
 def issue_token(settings: Settings, user: UserRow) -> str:
@@ -35,7 +40,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     except (jwt.InvalidTokenError, ValueError):
         raise create_token_error("The token is malformed or has a wrong signature.") from None
 
-    user = await session.get(UserRow, user_id)
+    user = (await session.exec(_USER_QUERY, params={"user_id": user_id})).first()
     if user is None and await session.get(DeletedAccountRow, user_id) is not None:
         raise create_deleted_account_error()
     if user is None or claims["ver"] != user.token_version:
