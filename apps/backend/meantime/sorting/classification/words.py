@@ -7,7 +7,7 @@ from collections.abc import Iterable, Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
-import snowballstemmer
+from Stemmer import Stemmer
 
 Words = tuple[str, ...]
 
@@ -26,7 +26,7 @@ def split_words(text: str) -> Words:
 @lru_cache(maxsize=100_000)
 def stem_word(word: str) -> str:
     # A stemmer instance holds state, so threads cannot share one.
-    return str(snowballstemmer.stemmer("english").stemWord(word))
+    return str(Stemmer("english").stemWord(word))
 
 
 @lru_cache(maxsize=100_000)

@@ -6,6 +6,7 @@ import numpy as np
 from numpy.typing import NDArray
 from sklearn.feature_extraction.text import CountVectorizer
 from sklearn.linear_model import LogisticRegression
+from threadpoolctl import threadpool_limits
 
 
 class LinearModel:
@@ -19,7 +20,9 @@ class LinearModel:
     ) -> None:
         vectorizer = CountVectorizer(analyzer=list, binary=True, dtype=np.float64)
         regression = LogisticRegression(C=inverse_regularization, solver="newton-cg", tol=1e-3)
-        regression.fit(vectorizer.fit_transform(samples), labels)
+        # The vectors are so short that more BLAS threads would only wait for each other.
+        with threadpool_limits(1):
+            regression.fit(vectorizer.fit_transform(samples), labels)
         self._feature_indexes: dict[str, int] = vectorizer.vocabulary_
         self._weights: NDArray[np.float64] = np.ascontiguousarray(regression.coef_.T)
         self._intercepts: NDArray[np.float64] = regression.intercept_

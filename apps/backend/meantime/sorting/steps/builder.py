@@ -4,8 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 
-import snowballstemmer
-
+from meantime.sorting.classification.words import stem_word
 from meantime.sorting.contract import StepsInput, SuggestedStep
 from meantime.sorting.steps.candidates import fill_fallbacks, generate_candidates
 from meantime.sorting.steps.fitting import SITTING_PREFIXES, fit_steps_to_gap
@@ -126,9 +125,7 @@ def _remove_kept_steps(
 def _extract_stems(text: str) -> set[str]:
     grammar = load_library().grammar
     stop_words = grammar["determiners"] | grammar["prepositions"] | {"and", "or", "of"}
-    words = [word for word in _WORD.findall(text.lower()) if word not in stop_words]
-    # A stemmer instance is not thread-safe, so none is shared between calls.
-    return set(snowballstemmer.stemmer("english").stemWords(words))
+    return {stem_word(word) for word in _WORD.findall(text.lower()) if word not in stop_words}
 
 
 def _select_next_alternative(
