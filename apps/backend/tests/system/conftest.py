@@ -1,4 +1,7 @@
-"""A production deployment: two API processes and a worker, on a database of their own."""
+"""A production deployment: two API processes and a worker, on a database of their own.
+
+Its tests are in one xdist group, so that a parallel run starts only one deployment.
+"""
 
 from contextlib import ExitStack
 

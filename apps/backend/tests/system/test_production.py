@@ -5,6 +5,8 @@ from dev.processes import TIMEOUT_SECONDS, run_module, wait_until
 from tests.support.account import PASSWORD, Account, extract_code, sign_in
 from tests.support.records import build_capture, build_item
 
+pytestmark = pytest.mark.xdist_group("deployment")
+
 
 def link_through_smtp(account, smtp_server, email):
     """Return the linked account and the mailed code."""

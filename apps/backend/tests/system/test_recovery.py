@@ -12,6 +12,8 @@ from dev.processes import TIMEOUT_SECONDS, wait_until
 from tests.support.account import get_error
 from tests.support.records import build_capture, build_item, build_step
 
+pytestmark = pytest.mark.xdist_group("deployment")
+
 TWO_TASKS = "call the bank; buy milk"
 
 
