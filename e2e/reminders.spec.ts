@@ -55,6 +55,7 @@ test('acceptance 8: a notification arrives at the deadline, and not before', asy
 test('acceptance 8: marking the item done prevents the notification', async ({ page }) => {
   const getShownTitles = await setReminderInTwoMinutes(page);
 
+  await page.getByRole('textbox', { name: 'Title', exact: true }).scrollIntoViewIfNeeded();
   await pressButton(page, 'Mark done');
   await expect(page.getByText('“Call the plumber” done')).toBeVisible();
   await page.clock.fastForward(3 * MINUTE);
