@@ -132,11 +132,16 @@ def _find_dating_clause(thought: Thought) -> Clause | None:
     dated_clauses = [
         clause
         for clause in (*thought.following_context, *thought.preceding_context)
-        if DATE in clause.words and PAST_TENSE_WORDS.isdisjoint(clause.words[:3])
+        if DATE in clause.words and not _looks_back(clause)
     ]
     if DATE not in thought.clause.words:
         return next(iter(dated_clauses), None)
     return next((c for c in dated_clauses if _corrects_date(c) or c.words == [DATE]), None)
+
+
+def _looks_back(clause: Clause) -> bool:
+    """Return whether `clause` is like "it was on Monday" or "following today's meeting"."""
+    return clause.words[0] == "following" or not PAST_TENSE_WORDS.isdisjoint(clause.words[:3])
 
 
 def _corrects_date(clause: Clause) -> bool:

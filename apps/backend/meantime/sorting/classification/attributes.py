@@ -13,6 +13,9 @@ _NORMAL_PRIORITY = 3
 # Tasks outnumber the other kinds among the examples. Pick offers a project too, so a wrong
 # "project" costs less than a wrong "goal".
 _KIND_BIASES: dict[ItemKind, float] = {"task": 0.0, "project": 0.9, "goal": 0.5, "idea": 0.3}
+# One of these verbs names a single act, however unfamiliar its object is.
+_ERRAND_ACTIONS = frozenset({"call", "cancel", "collect", "message", "order", "return", "submit"})
+_ERRAND_BIAS = 1.5
 # Pick never offers a goal or an idea, so a dated item is rarely either.
 _DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
 
@@ -25,6 +28,10 @@ _MIN_HIGH_ENERGY_PROBABILITIES: dict[ItemKind, float] = {
 }
 _MIN_HIGH_PRIORITY_PROBABILITY = 0.2
 _MIN_LOWEST_PRIORITY_PROBABILITY = 0.55
+# Money, health, a home or a child's essentials are at stake, whatever the wording.
+_HIGH_STAKES_TOPICS = frozenset(
+    {"baby_goods", "banking", "care", "clinician", "housing", "trade_work", "tradesperson"}
+)
 _DELIVERY_ACTIONS = frozenset({"message", "send", "submit"})
 _SUBSTANTIAL_TOPICS = frozenset({"coursework", "deliverable"})
 
@@ -50,6 +57,8 @@ def decide_kind(evidence: Evidence) -> ItemKind:
     scores = {
         kind: evidence.title.scores["kind"][kind] + bias for kind, bias in _KIND_BIASES.items()
     }
+    if evidence.title.parsed.action in _ERRAND_ACTIONS:
+        scores["task"] += _ERRAND_BIAS
     for cue in evidence.cues:
         for kind, score in cue.kind_scores.items():
             scores[kind] += score
@@ -74,7 +83,8 @@ def decide_priority(evidence: Evidence, kind: ItemKind, today: date) -> int:
     is_chore = (
         evidence.title.parsed.action in _CHORE_ACTIONS or "bins" in evidence.title.parsed.topics
     )
-    if remaining_days <= 0 and priority == _NORMAL_PRIORITY and not is_chore:
+    is_routine = is_chore or is_fixed_to_day(evidence, kind)
+    if remaining_days <= 0 and priority == _NORMAL_PRIORITY and not is_routine:
         return HIGHEST_PRIORITY
     if remaining_days <= _IMMINENT_DEADLINE_DAYS and priority == _HIGH_PRIORITY:
         return HIGHEST_PRIORITY
@@ -86,6 +96,8 @@ def decide_priority(evidence: Evidence, kind: ItemKind, today: date) -> int:
 def _estimate_priority(evidence: Evidence, kind: ItemKind) -> int:
     if kind == "goal":
         return _NORMAL_PRIORITY
+    if not _HIGH_STAKES_TOPICS.isdisjoint(evidence.title.parsed.topics):
+        return _HIGH_PRIORITY
     probabilities = compute_probabilities(evidence.title.scores["priority"])
     if probabilities[str(_HIGH_PRIORITY)] >= _MIN_HIGH_PRIORITY_PROBABILITY:
         return _HIGH_PRIORITY

@@ -60,10 +60,12 @@ def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | No
     if clause.role is Role.ITEM:
         lacks_subject = clause.words[0] in ("need", "needs") and not get_noun_stems(clause.tokens)
         is_dependent = _refers_back(clause) or ("dash" in clause.separator and _has_action(clause))
+        # In "read it and then reply to him by Friday" the date belongs to the reply alone.
+        is_later_action = "then" in clause.separator and DATE in clause.words
         return (
             is_vague_action(clause)
             or (lacks_subject and "and" in clause.separator)
-            or (is_dependent and not _get_objects(clause))
+            or (is_dependent and not is_later_action and not _get_objects(clause))
         )
     if leads_to_action:
         return not _get_objects(clause)

@@ -12,6 +12,7 @@ from meantime.sorting.splitting.thought import Clause, Role
 WEAK_SEPARATORS = frozenset({"comma", "dash", "colon", "but", "hesitation"})
 OPENING_SEPARATORS = frozenset({"stop", "semicolon", "and", "also", "oh", "then"})
 SALUTATIONS = frozenset({"hi", "hello", "dear", "thanks", "cheers", "regards"})
+ADVERBIAL_OPENERS = frozenset({"following", "after", "given", "regarding", "besides"})
 PRONOUN_SUBJECT_CLASSES = ("subject", "subject_verb", "pronoun", "demonstrative", "first_person")
 
 
@@ -20,6 +21,8 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
     resolved: list[Clause] = []
     for clause in clauses:
         previous = resolved[-1] if resolved else None
+        if previous and len(resolved) == 1 and _is_opening_adverbial(previous, clause):
+            previous = resolved[0] = replace(previous, role=Role.DETAIL)
         if previous and _introduces_item(previous, clause, is_first=len(resolved) == 1):
             first_token = clause.tokens[0]._replace(separator=previous.separator)
             resolved.insert(-1, replace(clause, tokens=[first_token, *clause.tokens[1:]]))
@@ -41,6 +44,13 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
 
 def _has_pronoun_subject(clause: Clause) -> bool:
     return clause.tokens[0].word_class in PRONOUN_SUBJECT_CLASSES
+
+
+def _is_opening_adverbial(opening: Clause, clause: Clause) -> bool:
+    """Return whether `opening` is like the first words of "After the audit, we should hire"."""
+    is_fragment = opening.words[0] in ADVERBIAL_OPENERS or opening.words[-1] == "term"
+    has_intention = clause.role is Role.ITEM and clause.words[0] in (INTENT, MODAL)
+    return is_fragment and has_intention and clause.separator == {"comma"}
 
 
 def _introduces_item(remark: Clause, clause: Clause, is_first: bool) -> bool:

@@ -63,6 +63,7 @@ class Library:
     indirect_object_prepositions: Mapping[str, str]
     list_verbs: Mapping[str, str]
     abbreviations: Mapping[str, str]
+    phrase_spellings: Mapping[str, str]
     known_nouns: frozenset[str]
     common_words: frozenset[str]
     """Lookup keys of every word in the library that is not a proper noun."""
@@ -121,6 +122,7 @@ def load_library() -> Library:
         indirect_object_prepositions=vocabulary["indirect_object_prepositions"],
         list_verbs=vocabulary["list_verbs"],
         abbreviations=vocabulary["abbreviations"],
+        phrase_spellings=vocabulary["phrase_spellings"],
         known_nouns=known_nouns,
         common_words=(function_words | spellings | step_words) - nouns["proper_noun"],
         spellings_by_initial=_group_by_initial(spellings - nouns["first_name"]),

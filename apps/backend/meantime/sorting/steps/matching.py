@@ -80,6 +80,8 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
     library = load_library()
     if len(noun_tokens) > 1 and noun_tokens[0].lower in library.grammar["attributive_gerunds"]:
         return not as_command.object_word_count
+    if _starts_with_compound_noun(noun_tokens) and not as_command.object_word_count:
+        return True
     if not as_noun.matches or not noun_tokens:
         return False
     match = as_noun.matches[0]
@@ -99,6 +101,13 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
         and as_noun.object_word_count > as_command.object_word_count
     )
     return is_known_phrase or is_compound
+
+
+def _starts_with_compound_noun(tokens: Sequence[Token]) -> bool:
+    """Whether a verb is only the first half of a modifier: "post office run"."""
+    library = load_library()
+    key = join_keys(tokens[:2])
+    return len(tokens) > 2 and key in library.known_nouns and key not in library.verbs
 
 
 def _match_clause(clause: Clause) -> Interpretation:
@@ -171,6 +180,9 @@ def _match_head_noun(tokens: Sequence[Token]) -> list[Match]:
             keys = keys[:of_index]
     while keys and keys[-1][:1].isdigit() and keys[-1] not in library.recipes_by_object:
         keys.pop()
+        # The head of "seating chart period 3" is "chart".
+        if len(keys) > 1 and keys[-1] in library.grammar["numbered_divisions"]:
+            keys.pop()
     suffixes = [" ".join(keys[start:]) for start in range(len(keys))][-_MAX_OBJECT_WORD_COUNT:]
     return [
         Match(recipe, suffix)

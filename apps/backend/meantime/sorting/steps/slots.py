@@ -139,7 +139,7 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
     is_name = (
         first.key in library.nouns["first_name"]
         or first.key in library.nouns["form_of_address"]
-        or (first.text[0].isupper() and last.text.istitle())
+        or (first.text[0].isupper() and last.text.istitle() and not last.text[-1].isdigit())
         or (len(tokens) == 1 and not first.text.islower() and first.key not in library.common_words)
         or (len(tokens) > 1 and (last.text[0].isdigit() or tokens[1].text.isdigit()))
     )

@@ -4,14 +4,23 @@ import re
 import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from meantime.sorting.steps.inflection import normalize_word
 from meantime.sorting.steps.library import load_library
+from meantime.sorting.steps.spelling import (
+    is_surname,
+    is_unlisted_acronym,
+    is_unlisted_common_word,
+    restore_brand_case,
+    restore_punctuation,
+)
 
 _MIN_TYPO_LENGTH = 6
+_TYPED_ACRONYM_LENGTH = 3
 _TOKEN = re.compile(r'"[^"]+"|“[^”]+”|' + r"(?:[^\s(),:;]|[,:](?=[\d/]))+|[(),:;]")
 _SPACE_INSIDE_PUNCTUATION = re.compile(r" (?=[),:;])|(?<=\() ")
 _REPEATED_LETTER = re.compile(r"(.)\1")
@@ -33,12 +42,15 @@ def tokenize_title(title: str) -> list[Token]:
     library = load_library()
     text = "".join(char for char in title if unicodedata.category(char) not in ("So", "Cf"))
     text = text.replace("\ufe0f", "").replace(" re: ", " re ").strip().rstrip(".!?…")
+    # "Manuscript due" is about the manuscript, and "due" would be read as "dues".
+    text = text.removesuffix(" due")
     words = [
         expanded_word
-        for word in _TOKEN.findall(text)
+        for word in _TOKEN.findall(restore_punctuation(text))
         for expanded_word in library.abbreviations.get(word.lower(), word).split()
     ]
-    return [_build_token(word) for word in _normalize_case(words)]
+    words = restore_brand_case(_capitalize_names(_normalize_case(words)))
+    return [_build_token(word) for word in words]
 
 
 def join_tokens(tokens: Sequence[Token]) -> str:
@@ -52,16 +64,46 @@ def join_keys(tokens: Sequence[Token]) -> str:
 def _normalize_case(words: Sequence[str]) -> list[str]:
     """Lower the common words that only sentence case, title case or caps lock capitalized."""
     if not words or not _is_common_word(words[0]):
-        return list(words)
+        return _lower_unlisted_first_word(words)
     if any(word.islower() for word in words if len(word) > 3):
-        return [words[0].lower(), *words[1:]]
+        return [words[0] if _is_typed_acronym(words[0]) else words[0].lower(), *words[1:]]
     if all(word.upper() == word for word in words):
         return [word.lower() if _is_common_word(word) else word for word in words]
     names = load_library().grammar["common_word_names"]
-    return [words[0].lower()] + [
+    return [words[0] if _is_typed_acronym(words[0]) else words[0].lower()] + [
         word.lower() if word.istitle() and _is_common_word(word) and word not in names else word
         for word in words[1:]
     ]
+
+
+def _lower_unlisted_first_word(words: Sequence[str]) -> list[str]:
+    """Turn "Boardroom chairs" into "boardroom chairs"; "Henderson quote" is unchanged."""
+    if len(words) < 2 or not words[0].istitle() or not words[1].islower():
+        return list(words)
+    is_name = normalize_word(words[0]) in load_library().nouns["proper_noun"]
+    if is_name or not is_unlisted_common_word(words[0]):
+        return list(words)
+    return [words[0].lower(), *words[1:]]
+
+
+def _capitalize_names(words: Sequence[str]) -> list[str]:
+    """Capitalize a surname, and an unlisted word after a title such as "aunt" or "dr"."""
+    titles = load_library().grammar["personal_titles"]
+    return [
+        word.capitalize()
+        if word.islower()
+        and not _is_common_word(word)
+        and (is_surname(word) or (previous.lower() in titles and not is_unlisted_common_word(word)))
+        else word
+        for previous, word in pairwise(["", *words])
+    ]
+
+
+def _is_typed_acronym(word: str) -> bool:
+    """Whether `word` is like "SOW" or "KPIs", and not a verb in capitals such as "PAY"."""
+    letters = word.removesuffix("s")
+    is_noun = normalize_word(word) in load_library().known_nouns
+    return len(letters) == _TYPED_ACRONYM_LENGTH and letters.isupper() and is_noun
 
 
 def _is_common_word(word: str) -> bool:
@@ -72,7 +114,7 @@ def _is_common_word(word: str) -> bool:
 def _build_token(word: str) -> Token:
     library = load_library()
     key = normalize_word(word)
-    if word.islower() and word in library.grammar["acronyms"]:
+    if word.lower().replace("-", "") in library.grammar["acronyms"] or is_unlisted_acronym(word):
         return Token(word.upper(), key)
     if word.islower() and key in library.nouns["proper_noun"]:
         return Token(word.capitalize(), key)

@@ -91,5 +91,9 @@ def test_undated_appointment_is_not_fixed_to_a_day():
     assert not classify_title("Dentist").is_fixed_to_day
 
 
+def test_routine_appointment_today_is_not_top_priority():
+    assert classify_title("Pilates class", deadline_day=TODAY).priority == 2
+
+
 def test_chore_that_is_due_today_is_not_top_priority():
     assert classify_title("Water the ferns", deadline_day=TODAY).priority == 2

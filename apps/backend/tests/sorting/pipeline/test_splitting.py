@@ -215,3 +215,17 @@ def test_dependent_fragment_is_a_note(remark):
     assert sort_one(f"We should repaint the whole stairwell, {remark}").title == (
         "Repaint the whole stairwell"
     )
+
+
+def test_opening_adverbial_is_no_item():
+    assert get_titles("Longer term, we should rebuild the website.") == ["Rebuild the website"]
+
+
+def test_date_of_an_earlier_event_is_no_deadline():
+    assert sort_one("Following today's call, I need to send the notes").deadline is None
+
+
+def test_date_of_a_later_action_stays_with_it():
+    items = sort_text("I need to check the quote carefully and then write to her by Friday")
+
+    assert [item.deadline_date for item in items] == [None, date(2027, 1, 15)]

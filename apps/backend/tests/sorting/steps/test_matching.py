@@ -102,7 +102,7 @@ def test_an_unknown_noun_is_quoted_in_a_single_step():
     [
         ("Besan", "Buy besan"),
         ("Leetcode", "Work through Leetcode"),
-        ("Snowblower", "Sort out the snowblower"),
+        ("Snowblower", "Check the snowblower and note what needs doing"),
     ],
 )
 def test_a_noun_without_a_recipe_gets_the_action_for_its_topic(title, expected_text):
@@ -144,3 +144,11 @@ def test_an_idea_without_a_recipe_ends_in_a_decision():
 
 def test_a_project_does_not_get_the_single_step_of_its_verb():
     assert len(build_step_texts("Move the studio", "project")) > 2
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_step"),
+    [("Towels in dryer", "Put the towels in the dryer"), ("Copy shop", "Go to the copy shop")],
+)
+def test_the_shape_of_a_verbless_title_implies_its_verb(title, expected_step):
+    assert build_step_texts(title) == [expected_step]

@@ -1,0 +1,62 @@
+"""Restores the punctuation and the case that a hastily typed or exported title lost."""
+
+import re
+from collections.abc import Sequence
+from functools import cache
+from itertools import pairwise
+
+from meantime.sorting.language.word_statistics import get_association, is_english_word
+from meantime.sorting.steps.library import load_library
+
+_DETACHED_S = re.compile(r"\b([A-Za-z][A-Za-z\d-]+) s\b(?![-/.'’&])")
+_CONSONANTS = re.compile(r"[b-df-hj-np-tv-xz]{3,4}")
+_MIN_SURNAME_ASSOCIATION = 1.0
+
+
+def restore_punctuation(title: str) -> str:
+    """Turn "dad s w 2" into "dad’s W-2"."""
+    spellings = load_library().phrase_spellings
+    title = _compile_phrase_pattern().sub(lambda match: spellings[match[0].casefold()], title)
+    return _DETACHED_S.sub(_attach_s, title)
+
+
+def restore_brand_case(words: Sequence[str]) -> list[str]:
+    """Capitalize each two-word brand name in `words`, as "home depot"."""
+    restored_words = list(words)
+    for index, pair in enumerate(pairwise(words)):
+        name = " ".join(pair).title()
+        if name in load_library().grammar["brand_names"]:
+            restored_words[index : index + 2] = name.split()
+    return restored_words
+
+
+def is_unlisted_acronym(word: str) -> bool:
+    """Whether `word` is short and has no vowel, as "nctm"."""
+    return bool(_CONSONANTS.fullmatch(word.lower())) and not is_english_word(word.lower())
+
+
+def is_unlisted_common_word(word: str) -> bool:
+    """Whether `word` often follows "a" or "an", unlike a name."""
+    word = word.lower()
+    return is_english_word(word) and any(get_association(a, word) > 0 for a in ("a", "an"))
+
+
+def is_surname(word: str) -> bool:
+    return (
+        is_english_word(word)
+        and get_association("mr", word) > _MIN_SURNAME_ASSOCIATION
+        and not is_unlisted_common_word(word)
+    )
+
+
+@cache
+def _compile_phrase_pattern() -> re.Pattern[str]:
+    phrases = "|".join(map(re.escape, load_library().phrase_spellings))
+    return re.compile(rf"(?<!\S)(?:{phrases})(?!\S)", re.IGNORECASE | re.ASCII)
+
+
+def _attach_s(match: re.Match[str]) -> str:
+    """Return a plural for an acronym and a possessive for any other word."""
+    word = match[1]
+    is_acronym = word.lower().replace("-", "") in load_library().grammar["acronyms"]
+    return f"{word.upper()}s" if is_acronym else f"{word}’s"

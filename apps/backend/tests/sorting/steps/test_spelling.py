@@ -1,0 +1,23 @@
+import pytest
+
+from tests.support.steps import build_step_texts
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_step"),
+    [
+        ("Charge dad s phone", "Charge Dad’s phone"),
+        ("Print SOP s", "Print the SOPs"),
+        ("Print w 4", "Print the W-4"),
+    ],
+)
+def test_stripped_punctuation_is_restored(title, expected_step):
+    assert build_step_texts(title) == [expected_step]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_step"),
+    [("Text uncle kwame", "Text Uncle Kwame"), ("Call wells fargo", "Call Wells Fargo")],
+)
+def test_a_name_is_capitalized(title, expected_step):
+    assert build_step_texts(title) == [expected_step]
