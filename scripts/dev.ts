@@ -2,6 +2,7 @@
  * Starts the server's dev entry and Expo together. With `--lan`, a phone on the network can
  * connect. Other arguments, such as `--dev-client`, go to `expo start`.
  */
+import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -16,6 +17,13 @@ const isLan = process.argv.includes('--lan');
 const expoArguments = [...process.argv.slice(2), ...(isLan ? [] : ['--localhost'])];
 const apiPort = process.env.API_PORT ?? '8000';
 const webPort = process.env.WEB_PORT ?? '8081';
+
+// Runs first, so that a database error and its remedy are the only output.
+const databaseSetup = spawnSync(getPythonPath(), ['-m', 'dev.database'], {
+  cwd: BACKEND_DIRECTORY,
+  stdio: 'inherit',
+});
+if (databaseSetup.status !== 0) process.exit(1);
 
 const { result } = concurrently(
   [

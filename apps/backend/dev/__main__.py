@@ -1,6 +1,7 @@
 """The dev entry, `python -m dev`: the API and the worker's jobs in one process."""
 
 import asyncio
+import signal
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import replace
@@ -43,6 +44,8 @@ def main() -> None:
     app = create_app(settings, services)
     app.include_router(create_dev_router(mailer))
     app.include_router(APIRouter(lifespan=run_worker))
+    # The server handles SIGINT while it runs. A repeated one must not interrupt the cleanup after.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
     serve_app(app, settings)
 
 

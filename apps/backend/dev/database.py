@@ -1,7 +1,10 @@
-"""Creates, migrates and drops the databases of development, tests and benchmarks."""
+"""Creates, migrates and drops the databases of development, tests and benchmarks.
+
+`python -m dev.database` prepares the development database.
+"""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from pathlib import Path
 from uuid import uuid4
 
@@ -79,3 +82,8 @@ def _describe_failure(error: psycopg.Error) -> str:
         f"Cannot use the database ({cause}). {remedy}, "
         "or set DATABASE_URL to a server and a role that may create databases."
     )
+
+
+if __name__ == "__main__":
+    with suppress(KeyboardInterrupt):
+        prepare_database(load_settings(DevSettings).database_url)

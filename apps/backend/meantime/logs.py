@@ -1,5 +1,6 @@
 """Logging that keeps users' text out of the log."""
 
+import asyncio
 import logging
 import traceback
 from types import TracebackType
@@ -22,9 +23,15 @@ class RedactingFormatter(logging.Formatter):
         return "\nCaused by:\n".join(sections)
 
 
+def is_not_cancellation(record: logging.LogRecord) -> bool:
+    return not (record.exc_info and isinstance(record.exc_info[1], asyncio.CancelledError))
+
+
 def configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(RedactingFormatter("%(asctime)s %(levelname)s %(name)s: %(message)s"))
     logging.basicConfig(level=level, handlers=[handler])
     # The scheduler would otherwise log every poll, and every poll skipped during a long sort.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    # Shutdown cancels the running jobs, which the scheduler would log as failures.
+    logging.getLogger("apscheduler.executors.default").addFilter(is_not_cancellation)

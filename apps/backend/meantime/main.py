@@ -1,6 +1,7 @@
 """The API's production entry: `python -m meantime.main`."""
 
 import gc
+from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
@@ -14,11 +15,22 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
+class GracefulServer(uvicorn.Server):
+    """Always shuts down gracefully, within `SHUTDOWN_TIMEOUT_SECONDS`.
+
+    Uvicorn's own handler skips the lifespan's shutdown on a second SIGINT, and one Ctrl-C sends
+    two under a process runner: the terminal's, and the one that the runner forwards.
+    """
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
+
+
 def serve_app(app: FastAPI, settings: Settings) -> None:
     """Serve `app` until SIGINT or SIGTERM."""
     # Otherwise each full collection pauses a request to traverse the sorter's long-lived objects.
     gc.freeze()
-    uvicorn.run(
+    config = uvicorn.Config(
         app,
         host=settings.api_host,
         port=settings.api_port,
@@ -26,6 +38,7 @@ def serve_app(app: FastAPI, settings: Settings) -> None:
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
+    GracefulServer(config).run()
 
 
 def main() -> None:

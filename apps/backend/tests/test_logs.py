@@ -1,7 +1,10 @@
+import asyncio
 import logging
 import sys
 
-from meantime.logs import RedactingFormatter
+import pytest
+
+from meantime.logs import RedactingFormatter, is_not_cancellation
 
 
 def test_exception_is_logged_with_its_stack_but_without_its_message():
@@ -15,3 +18,12 @@ def test_exception_is_logged_with_its_stack_but_without_its_message():
 
     assert all(text in output for text in ("RuntimeError", "KeyError", "test_logs.py"))
     assert capture_text not in output
+
+
+@pytest.mark.parametrize(
+    ("error", "is_logged"), [(asyncio.CancelledError(), False), (RuntimeError(), True)]
+)
+def test_job_error_is_logged_unless_it_is_a_cancellation(error, is_logged):
+    record = logging.makeLogRecord({"exc_info": (type(error), error, None)})
+
+    assert is_not_cancellation(record) == is_logged

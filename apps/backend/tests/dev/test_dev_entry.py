@@ -48,9 +48,34 @@ def test_dev_entry_prints_logins_runs_the_worker_and_stops_on_interrupt(tmp_path
     assert len(log_path.read_text().splitlines()) == 3
 
 
+def test_repeated_interrupt_stops_the_dev_entry_without_a_traceback(tmp_path):
+    port, log_path = find_free_port(), tmp_path / "log"
+    with (
+        create_temporary_database("meantime_test") as url,
+        run_module("dev", {"DATABASE_URL": url, "API_PORT": str(port)}, log_path) as process,
+        httpx2.Client(base_url=f"http://127.0.0.1:{port}", timeout=60, trust_env=False) as client,
+    ):
+        wait_until_healthy(process, client)
+
+        # Sends SIGINT on every poll, until the process has exited.
+        wait_until(lambda: process.send_signal(signal.SIGINT) or process.poll() is not None)
+
+    assert log_path.read_text().splitlines()[3:] == []
+
+
 def test_unreachable_database_ends_in_one_line_with_the_remedy(tmp_path):
     with pytest.raises(SystemExit, match=r"^[^\n]*Start PostgreSQL[^\n]*$"):
         prepare_database(f"postgresql:///meantime?host={tmp_path}")
+
+
+def test_database_entry_fails_with_one_line_of_output(tmp_path):
+    variables = {"DATABASE_URL": f"postgresql:///meantime?host={tmp_path}"}
+    log_path = tmp_path / "log"
+
+    with run_module("dev.database", variables, log_path) as process:
+        assert process.wait(TIMEOUT_SECONDS) == 1
+
+    assert len(log_path.read_text().splitlines()) == 1
 
 
 def test_missing_role_ends_in_one_line_with_the_remedy(monkeypatch):
