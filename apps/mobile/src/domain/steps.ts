@@ -28,6 +28,11 @@ export function getNextAction(
   return { stepId: null, text: item.title, minutes: item.estimatedMinutes ?? usualGapMinutes };
 }
 
+/** Whether a step's `text` only says its item's title again, so that one of the two is shown. */
+export function isTitleRepeated(text: string, item: Pick<Item, 'title'>): boolean {
+  return text.toLowerCase() === item.title.toLowerCase();
+}
+
 /** A row's second line: a started project's progress, or else the next step if it adds anything. */
 export function describeSteps(item: Item, steps: readonly NextStep[]): string | null {
   const doneCount = steps.filter((step) => step.done).length;
@@ -35,7 +40,7 @@ export function describeSteps(item: Item, steps: readonly NextStep[]): string | 
   if (doneCount > 0 && (item.kind === 'project' || !nextStep)) {
     return `${doneCount} of ${formatCount(steps.length, 'step')} done`;
   }
-  return nextStep && nextStep.text !== item.title ? `Next: ${nextStep.text}` : null;
+  return nextStep && !isTitleRepeated(nextStep.text, item) ? `Next: ${nextStep.text}` : null;
 }
 
 /** A step as a form edits it. A proposal's steps have only the required fields. */

@@ -68,7 +68,7 @@ function SheetBody({
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            isFullHeight && styles.fill,
+            isFullHeight && styles.fullHeight,
             { paddingBottom: insets.bottom },
             translation,
           ]}
@@ -122,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  fullHeight: { flexGrow: 1, flexBasis: 0 },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -55,7 +55,7 @@ test('names the earliest of several left-out due items and counts the rest', () 
   ];
 
   expect(getExcludedDueText(items, { energy: 'low' })).toBe(
-    '“Fix the gate” is overdue but needs high energy. 1 more in Today.',
+    '“Fix the gate” is overdue but needs high energy. Today lists 1 more.',
   );
 });
 

@@ -69,7 +69,7 @@ function describeObstacle({ item, action, reasons }: Exclusion, places: RecordMa
     postponed: 'is set aside for now',
     time: `needs ${formatCount(action.minutes, 'minute')}`,
     energy: `needs ${item.energy} energy`,
-    place: `needs you at ${getLiveRecord(places, item.placeId)?.name}`,
+    place: `can only be done at ${getLiveRecord(places, item.placeId)?.name}`,
     skipped: 'was skipped',
   };
   return reasons.map((reason) => obstacles[reason]).join(' and ');
@@ -91,6 +91,6 @@ export function explainExcludedDueItem(
   const otherCount = dueExclusions.length - 1;
   return {
     itemId: earliest.item.id,
-    text: otherCount > 0 ? `${sentence} ${otherCount} more in Today.` : sentence,
+    text: otherCount > 0 ? `${sentence} Today lists ${otherCount} more.` : sentence,
   };
 }

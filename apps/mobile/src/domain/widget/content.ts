@@ -3,6 +3,7 @@ import type { DateFormats } from '../dateFormats';
 import type { Deadline } from '../deadlines';
 import { describeUrgency } from '../pick/explanations';
 import type { Candidate } from '../pick/ranking';
+import { isTitleRepeated } from '../steps';
 import { formatMinutes, shortenText } from '../wording';
 
 /** `WidgetEntry.swift` decodes the same fields. */
@@ -58,8 +59,9 @@ function joinPhrases(...phrases: (string | undefined)[]): string {
 export function describePick(candidate: Candidate, context: WordingContext): WidgetContent {
   const { item, action, urgency } = candidate;
   const due = urgency === 'overdue' ? 'Overdue' : describeUrgency(candidate, context);
-  const itemTitle =
-    action.text === item.title ? undefined : shortenText(item.title, MAX_DETAIL_TITLE_LENGTH);
+  const itemTitle = isTitleRepeated(action.text, item)
+    ? undefined
+    : shortenText(item.title, MAX_DETAIL_TITLE_LENGTH);
   return {
     kind: 'pick',
     label: 'Up next',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Mic from 'lucide-react-native/icons/mic';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
@@ -34,7 +35,7 @@ export function NoCandidates({ exclusions }: { exclusions: readonly Exclusion[] 
           title="Nothing to pick from"
           message="Tell us what’s on your mind, and we’ll find the right thing for each spare moment."
         >
-          <Button label="Capture something" onPress={openCapture} />
+          <Button label="Capture something" icon={Mic} onPress={openCapture} />
         </EmptyState>
       );
     case 'onlyGoalsAndIdeas':

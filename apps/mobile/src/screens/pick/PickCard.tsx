@@ -7,6 +7,7 @@ import { Ring } from '../../components/common/Ring';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import type { Candidate } from '../../domain/pick/ranking';
+import { isTitleRepeated } from '../../domain/steps';
 import { formatCount } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCategory, selectSteps } from '../../store/selectors/records';
@@ -41,7 +42,7 @@ export function PickCard({ candidate, minutesAvailable, onPress }: PickCardProps
           )}
         </View>
         <View style={styles.titles}>
-          {action.text !== item.title && (
+          {!isTitleRepeated(action.text, item) && (
             <Text color="onGradientMuted" numberOfLines={3}>
               {item.title}
             </Text>

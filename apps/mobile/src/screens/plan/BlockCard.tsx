@@ -16,6 +16,7 @@ import { toLocalDate } from '../../domain/calendar';
 import type { DateFormats } from '../../domain/dateFormats';
 import type { PlanBlock } from '../../domain/plan';
 import type { Category } from '../../domain/records';
+import { isTitleRepeated } from '../../domain/steps';
 import { formatMinutes } from '../../domain/wording';
 import { useCompletion } from '../../hooks/useCompletion';
 import { useDateFormats } from '../../hooks/useDateFormats';
@@ -38,7 +39,7 @@ function getBlockFacts(
     return [{ text: `Postponed · ${day}` }];
   }
   // A step's length stands beside its item's title. A done block shows no deadline as due.
-  const estimatedMinutes = text === item.title ? minutes : null;
+  const estimatedMinutes = isTitleRepeated(text, item) ? minutes : null;
   return getItemFacts(
     { ...item, estimatedMinutes, status: status === 'done' ? 'done' : 'open' },
     category,
@@ -64,7 +65,7 @@ export function BlockCard({ block, isCurrent, hasTimer, now }: BlockCardProps): 
   const { item, stepId, text, minutes, status } = block;
   const category = useAppSelector((state) => selectCategory(state, item.categoryId));
   const facts = getBlockFacts(block, category, formats, now);
-  const details = text === item.title ? [] : [formatMinutes(minutes), item.title];
+  const details = isTitleRepeated(text, item) ? [] : [formatMinutes(minutes), item.title];
   const spokenParts = [text, ...details, ...facts.map((fact) => fact.spokenText ?? fact.text)];
 
   function toggleDone(): void {

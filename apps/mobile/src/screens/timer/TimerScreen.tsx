@@ -20,7 +20,7 @@ export function TimerScreen({ navigation }: RootScreenProps<'Timer'>): ReactElem
   return (
     <GradientSurface style={styles.fill}>
       <LightStatusBar />
-      <SafeAreaView style={styles.fill}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
         {active && <TimerView active={active} onMinimize={navigation.goBack} />}
       </SafeAreaView>
     </GradientSurface>

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCountdown } from './useCountdown';
 import { useTimerControls } from './useTimerControls';
@@ -11,6 +13,8 @@ import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Ring } from '../../components/common/Ring';
 import { Text } from '../../components/common/Text';
+import { ToastClearance } from '../../components/feedback/ToastClearance';
+import { isTitleRepeated } from '../../domain/steps';
 import { formatCount } from '../../domain/wording';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ActiveTimer } from '../../store/selectors/timer';
@@ -34,6 +38,8 @@ interface TimerViewProps {
 
 export function TimerView({ active, onMinimize }: TimerViewProps): ReactElement {
   const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const { timer, item, text } = active;
   const countdown = useCountdown(timer);
   const { pauseControl, finishStep } = useTimerControls(active);
@@ -61,7 +67,7 @@ export function TimerView({ active, onMinimize }: TimerViewProps): ReactElement 
       </View>
       <ScrollView contentContainerStyle={styles.content}>
         <View>
-          {text !== item.title && (
+          {!isTitleRepeated(text, item) && (
             <Text color="onGradientMuted" align="center" numberOfLines={2}>
               {item.title}
             </Text>
@@ -99,7 +105,9 @@ export function TimerView({ active, onMinimize }: TimerViewProps): ReactElement 
           />
         </View>
       </ScrollView>
-      <Button label="Done" icon={Check} variant="accent" onPress={finishStep} />
+      <ToastClearance isActive={isFocused} style={{ paddingBottom: insets.bottom + spacing.lg }}>
+        <Button label="Done" icon={Check} variant="accent" onPress={finishStep} />
+      </ToastClearance>
     </View>
   );
 }
@@ -112,7 +120,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.page,
     paddingTop: spacing.md,
-    paddingBottom: spacing.lg,
   },
   header: { flexDirection: 'row', justifyContent: 'space-between' },
   content: {
