@@ -18,3 +18,16 @@ export function toLocalDate(dayKey: DayKey, clockTime = '00:00'): Date {
 export function toClockTime(date: Date): string {
   return lightFormat(date, 'HH:mm');
 }
+
+/** Whether clocks in two IANA timezones agree at `date`. One timezone can have several names. */
+export function isSameLocalTime(first: string, second: string, date: Date): boolean {
+  try {
+    return (
+      date.toLocaleString('en', { timeZone: first }) ===
+      date.toLocaleString('en', { timeZone: second })
+    );
+  } catch {
+    // The device's timezone data can lack a name that the server has.
+    return first === second;
+  }
+}

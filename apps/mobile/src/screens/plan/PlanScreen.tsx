@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { MissingPlan } from './MissingPlan';
 import { PlanSkeleton } from './PlanSkeleton';
 import { PlanTimeline } from './PlanTimeline';
+import { TimezoneNotice } from './TimezoneNotice';
 import { UpgradeCard } from './UpgradeCard';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
@@ -27,6 +28,7 @@ export function PlanScreen(): ReactElement {
   return (
     // The key resets the scroll position when the content is replaced.
     <Screen key={phase} header={<TabHeader title="Plan" subtitle={formats.formatLongDate(now)} />}>
+      {phase !== 'needsPro' && <TimezoneNotice now={now} />}
       {renderContent()}
     </Screen>
   );

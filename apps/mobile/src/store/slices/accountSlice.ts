@@ -17,6 +17,8 @@ export interface AccountState {
   unpushedSettings: SettingsEdit | null;
   /** This device's timezone and locale when it last looked. Only a change in them is pushed. */
   systemSettings: SystemSettings | null;
+  /** The account's timezone, in which the server makes the plan. Null before the first pull. */
+  timezone: string | null;
   /** Null for an anonymous account. */
   email: string | null;
   usage: Usage | null;
@@ -36,13 +38,15 @@ const initialState: AccountState = {
   settingsUpdatedAt: EPOCH,
   unpushedSettings: null,
   systemSettings: null,
+  timezone: null,
   email: null,
   usage: null,
   entitlement: null,
   wasLinkSuggested: false,
 };
 
-function applySettings(state: AccountState, changes: Partial<UserSettings>): void {
+function applySettings(state: AccountState, changes: Partial<UserSettings & SystemSettings>): void {
+  state.timezone = changes.timezone ?? state.timezone;
   state.settings.usualGapMinutes = changes.usualGapMinutes ?? state.settings.usualGapMinutes;
   state.settings.morningPlanTime = changes.morningPlanTime ?? state.settings.morningPlanTime;
 }
@@ -90,6 +94,7 @@ export const accountSlice = createSlice({
     builder.addCase(ownerChanged, (state) => ({
       ...state,
       settingsUpdatedAt: EPOCH,
+      timezone: null,
       email: null,
       usage: null,
       entitlement: null,
