@@ -55,7 +55,7 @@ test('signals its end with haptics', async () => {
   const { services } = await startTimer();
   await pressControl('Minimize timer');
 
-  act(() => jest.advanceTimersByTime(10 * MINUTE));
+  await act(async () => jest.advanceTimersByTime(10 * MINUTE));
 
   expect(services.haptics.signals).toEqual(['success']);
 });
