@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { GradientSurface } from './GradientSurface';
 import { Icon, type IconSource } from './Icon';
@@ -7,6 +7,8 @@ import { Text } from './Text';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 const ORB_SIZE = 92;
+/** In a shorter window the picture would push the buttons out of view. */
+const MIN_HEIGHT_FOR_ORB = 640;
 const MAX_TEXT_WIDTH = 320;
 const MAX_ACTIONS_WIDTH = 280;
 
@@ -20,13 +22,16 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const hasRoomForOrb = useWindowDimensions().height >= MIN_HEIGHT_FOR_ORB;
   return (
     <View style={styles.state}>
-      <View style={styles.halo}>
-        <GradientSurface style={styles.orb}>
-          <Icon source={icon} color="onGradient" size={ORB_SIZE * 0.42} />
-        </GradientSurface>
-      </View>
+      {hasRoomForOrb && (
+        <View style={styles.halo}>
+          <GradientSurface style={styles.orb}>
+            <Icon source={icon} color="onGradient" size={ORB_SIZE * 0.42} />
+          </GradientSurface>
+        </View>
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

@@ -11,12 +11,18 @@ import { isTitleRepeated } from '../../domain/steps';
 import { formatCount } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCategory, selectSteps } from '../../store/selectors/records';
-import { radii, shadows, spacing } from '../../theme';
+import { radii, shadows, spacing, type TextVariant } from '../../theme';
 
 const RING_SIZE = 60;
 const MIN_CARD_HEIGHT = 260;
-/** Longer text is set smaller, so that the ring stays in view. */
 const MAX_DISPLAY_LENGTH = 48;
+const MAX_TITLE_VARIANT_LENGTH = 90;
+
+/** Longer text is set smaller, so that the ring stays in view. */
+function getTextVariant(text: string): TextVariant {
+  if (text.length <= MAX_DISPLAY_LENGTH) return 'display';
+  return text.length <= MAX_TITLE_VARIANT_LENGTH ? 'title' : 'heading';
+}
 
 interface PickCardProps {
   candidate: Candidate;
@@ -47,10 +53,7 @@ export function PickCard({ candidate, minutesAvailable, onPress }: PickCardProps
               {item.title}
             </Text>
           )}
-          <Text
-            variant={action.text.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-            color="onGradient"
-          >
+          <Text variant={getTextVariant(action.text)} color="onGradient">
             {action.text}
           </Text>
         </View>
