@@ -9,6 +9,7 @@ import { REPOSITORY_DIRECTORY } from './backendPaths';
 const APP_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile');
 const MAX_WEB_GZIP_BYTES = 1_100_000;
 const DEV_SOURCE_PATTERN = /apps\/mobile\/(dev|testing|benchmarks)\//;
+const API_URL = 'https://api.example.com';
 const ENTRY_SOURCE = 'apps/mobile/index.ts';
 
 function listBundleFiles(platform: string, extension: string): string[] {
@@ -32,6 +33,13 @@ function checkSources(platform: string): void {
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }
 
+function checkApiUrl(platform: string): void {
+  const bundlePaths = listBundleFiles(platform, '.js');
+  if (!bundlePaths.some((bundlePath) => readFileSync(bundlePath, 'utf8').includes(API_URL))) {
+    throw new Error(`The ${platform} bundle does not contain EXPO_PUBLIC_API_URL.`);
+  }
+}
+
 function checkWebSize(): void {
   const byteCount = listBundleFiles('web', '.js')
     .map((bundlePath) => gzipSync(readFileSync(bundlePath)).length)
@@ -45,7 +53,11 @@ function checkWebSize(): void {
 // Hermes's compiler is not shipped for Linux on Arm, and bytecode changes nothing checked here.
 execFileSync('npx', ['expo', 'export', '--platform', 'all', '--source-maps', '--no-bytecode'], {
   cwd: APP_DIRECTORY,
+  env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },
   stdio: ['ignore', 'ignore', 'inherit'],
 });
-['ios', 'android', 'web'].forEach(checkSources);
+for (const platform of ['ios', 'android', 'web']) {
+  checkSources(platform);
+  checkApiUrl(platform);
+}
 checkWebSize();
