@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from meantime.sorting.dates.reading import Evidence, LeadIn, Reading
 from meantime.sorting.dates.tokens import NUMBER, OPAQUE, ORDINAL, Token
@@ -13,6 +14,7 @@ SEGMENT_STARTS = SENTENCE_BREAKS | {"", ":", "-", "(", ",", "*", "•", "#"}
 DURATION_UNITS = frozenset({"minute", "hour", "week", "month", "year"})
 NEARBY_TOKEN_COUNT = 7
 PAST_VERB_REACH = 3
+MIN_HORIZON_YEAR_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -64,6 +66,8 @@ def is_plausible(candidate: Candidate) -> bool:
     """Whether the tokens are a date or time at all."""
     return _has_required_evidence(candidate) and not (
         _is_part_of_name(candidate)
+        or _is_title_of_work(candidate)
+        or _is_horizon(candidate)
         or _is_quantity(candidate)
         or _is_introduced_amount(candidate)
         or _is_ordinary_word(candidate)
@@ -194,6 +198,21 @@ def _is_part_of_name(candidate: Candidate) -> bool:
     return is_day_name and has_suffix and not is_introduced
 
 
+def _is_title_of_work(candidate: Candidate) -> bool:
+    """Recognize "watch Friday Night Lights", but not "watch tonight" or "watch tonight's match"."""
+    is_object = candidate.previous_key in WORD_SETS["media_verbs"]
+    is_continued = candidate.next_key != "'s" and not _is_at_boundary(candidate)
+    return is_object and is_continued and candidate.reading.lead_in is None
+
+
+def _is_horizon(candidate: Candidate) -> bool:
+    """Recognize "retire in 10 years", which names no particular day."""
+    return any(
+        amount.key == NUMBER and amount.value >= MIN_HORIZON_YEAR_COUNT and unit.key == "year"
+        for amount, unit in pairwise(candidate.own_tokens)
+    )
+
+
 def _is_quantity(candidate: Candidate) -> bool:
     first, last = candidate.own_tokens[0], candidate.own_tokens[-1]
     if first.numbers and candidate.previous_key in WORD_SETS["labels"]:
@@ -225,7 +244,9 @@ def _is_ordinary_word(candidate: Candidate) -> bool:
     tokens = candidate.own_tokens
     last_word = tokens[-1].text.lower()
     if last_word == "thing" and len(tokens) == 2:
-        return candidate.next_key in ("is", "'s", ":", "i", "to")
+        # Before an action, "first thing" gives its order and not its day.
+        is_opener = not candidate.list_preceding_keys() and candidate.next_key != ""
+        return is_opener or candidate.next_key in ("is", "'s", ":", "i", "to")
     if last_word in WORD_SETS["ambiguous_weekdays"] and len(tokens) <= 2:
         if candidate.first_key in ("on", "by", "this", "next", "before", "due", "until", "every"):
             return tokens[-1].text == "SAT" and tokens[0].text.islower()

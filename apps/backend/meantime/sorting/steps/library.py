@@ -44,6 +44,8 @@ class Recipe:
     """If not empty, one of these phrases must occur after the title's verb."""
     exclusions: frozenset[str]
     """None of these phrases may occur after the title's verb."""
+    modifier_exclusions: frozenset[str]
+    """`default_verb` is not assumed if one of these words comes before the head noun."""
 
 
 @dataclass(frozen=True)
@@ -81,6 +83,7 @@ class _RecipeTable(TypedDict):
     verb_only_objects: NotRequired[list[str]]
     context: NotRequired[list[str]]
     exclusions: NotRequired[list[str]]
+    modifier_exclusions: NotRequired[list[str]]
     steps: list[_StepRow]
     alternative: NotRequired[list[_StepRow]]
 
@@ -90,8 +93,10 @@ def load_library() -> Library:
     vocabulary = tomllib.loads((DATA_DIRECTORY / "vocabulary.toml").read_text("utf-8"))
     noun_lists = tomllib.loads((DATA_DIRECTORY / "nouns.toml").read_text("utf-8"))
     fallbacks = tomllib.loads((DATA_DIRECTORY / "fallbacks.toml").read_text("utf-8"))
-    noun_classes = noun_lists | _load_topic_classes()
+    sense_lists = tomllib.loads((DATA_DIRECTORY / "senses.toml").read_text("utf-8"))
+    noun_classes = noun_lists | sense_lists | _load_topic_classes()
     nouns = {name: _expand_nouns(words, noun_classes) for name, words in noun_lists.items()}
+    senses = {name: _expand_nouns(words, noun_classes) for name, words in sense_lists.items()}
     recipes = [
         _build_recipe(table, vocabulary["verbs"], noun_classes)
         for path in sorted((DATA_DIRECTORY / "recipes").glob("*.toml"))
@@ -115,7 +120,7 @@ def load_library() -> Library:
             for name, tables in fallbacks.items()
         },
         grammar=grammar,
-        nouns=nouns,
+        nouns=nouns | senses,
         verbs=verbs,
         verbs_by_gerund={build_gerund(verb): verb for verb in verbs if " " not in verb},
         verbs_by_action_noun=vocabulary["action_nouns"],
@@ -178,6 +183,7 @@ def _build_recipe(
         objects=_expand_nouns(table.get("objects", [NO_OBJECT]), noun_classes) | verb_only_objects,
         verb_only_objects=verb_only_objects,
         exclusions=_expand_nouns(table.get("exclusions", []), noun_classes),
+        modifier_exclusions=_expand_nouns(table.get("modifier_exclusions", []), noun_classes),
         context=_expand_nouns(table.get("context", []), noun_classes),
     )
 

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from meantime.sorting.language.word_statistics import get_association
 from meantime.sorting.steps.library import ANY_OBJECT, NO_OBJECT, Recipe, load_library
 from meantime.sorting.steps.parsing import (
     CONJUNCTIONS,
@@ -14,6 +15,8 @@ from meantime.sorting.steps.parsing import (
 from meantime.sorting.steps.tokens import Token, join_keys
 
 _MAX_OBJECT_WORD_COUNT = 4
+_MIN_COMPOUND_ASSOCIATION = 1.5
+"""How much likelier a noun is after the first word of its compound, as a base-10 logarithm."""
 
 
 @dataclass(frozen=True)
@@ -99,8 +102,26 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
         and _can_be_noun(noun_tokens[0])
         and match.recipe.default_verb in library.grammar["compound_noun_verbs"]
         and as_noun.object_word_count > as_command.object_word_count
+        and not _is_terse_command(noun_tokens[0], noun_tokens[1], match.recipe)
     )
-    return is_known_phrase or is_compound
+    # "Shed door": the first word is mostly a noun, and no recipe has it as this object's verb.
+    is_modifier = (
+        len(noun_tokens) == 2
+        and noun_tokens[0].lower in library.grammar["noun_like_verbs"]
+        and noun_tokens[0].lower not in library.grammar["command_verbs"]
+        and not as_command.matches
+    )
+    return is_known_phrase or is_compound or is_modifier
+
+
+def _is_terse_command(verb: Token, noun: Token, noun_recipe: Recipe) -> bool:
+    """Tell "file bills" and "program remote" from "audit report" and "oil filters"."""
+    if verb.lower not in load_library().grammar["command_verbs"]:
+        return False
+    association = max(get_association(verb.lower, word) for word in (noun.lower, noun.key))
+    is_plural = noun.lower.endswith("s") and noun.lower != noun.key
+    is_likely_object = is_plural or noun_recipe.default_verb in ("buy", "get")
+    return is_likely_object and association < _MIN_COMPOUND_ASSOCIATION
 
 
 def _starts_with_compound_noun(tokens: Sequence[Token]) -> bool:
@@ -118,7 +139,11 @@ def _match_clause(clause: Clause) -> Interpretation:
     wildcard_recipes = load_library().wildcard_recipes.get((wildcard, clause.verb), ())
     matches += [Match(recipe, wildcard) for recipe in wildcard_recipes]
     phrases = _extract_phrases(clause.complement_tokens)
-    applicable_matches = [match for match in matches if _is_applicable(match, clause.verb, phrases)]
+    if _has_other_sense(clause):
+        head_key = clause.object_tokens[-1].key
+        matches = [match for match in matches if match.object_key != head_key]
+        phrases.discard(head_key)
+    applicable_matches = [match for match in matches if _is_applicable(match, clause, phrases)]
     # Between two context words, the head noun decides: "math tutor" is not about math.
     head_phrases = {join_keys(clause.object_tokens[-word_count:]) for word_count in (1, 2)}
     applicable_matches.sort(
@@ -138,20 +163,40 @@ def _is_statement(clause: Clause) -> bool:
     return not clause.verb and (has_marker or not clause.object_tokens)
 
 
+def _has_other_sense(clause: Clause) -> bool:
+    """Whether the word before an ambiguous head noun is not about the home: "pricing sheet"."""
+    if clause.verb or len(clause.object_tokens) < 2:
+        return False
+    library = load_library()
+    modifier, head = clause.object_tokens[-2:]
+    is_neutral = (
+        modifier.lower in library.grammar["determiners"] | library.grammar["modifiers"]
+        or modifier.lower in CONJUNCTIONS
+        or modifier.key.isdigit()
+    )
+    return head.key in library.nouns["ambiguous_head"] and not (
+        is_neutral or modifier.key in library.nouns["household_modifier"]
+    )
+
+
 def _extract_phrases(tokens: Sequence[Token]) -> set[str]:
     """Return the lookup key of every run of up to `_MAX_OBJECT_WORD_COUNT` tokens."""
-    return {
+    units = {token.key.lstrip("0123456789.") for token in tokens}  # The "kg" of "10kg".
+    return units | {
         join_keys(tokens[start : start + word_count])
         for start in range(len(tokens))
         for word_count in range(1, _MAX_OBJECT_WORD_COUNT + 1)
     }
 
 
-def _is_applicable(match: Match, verb: str, phrases: set[str]) -> bool:
-    recipe = match.recipe
+def _is_applicable(match: Match, clause: Clause, phrases: set[str]) -> bool:
+    recipe, verb = match.recipe, clause.verb
     if verb and verb not in recipe.verbs:
         return False
     if not verb and (not recipe.default_verb or match.object_key in recipe.verb_only_objects):
+        return False
+    modifiers = clause.object_tokens[: -max(1, match.object_word_count)]
+    if not verb and any(token.key in recipe.modifier_exclusions for token in modifiers):
         return False
     if recipe.context and phrases.isdisjoint(recipe.context):
         return False

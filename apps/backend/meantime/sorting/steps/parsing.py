@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from meantime.sorting.language.word_classes import get_word_class
 from meantime.sorting.steps.library import load_library
 from meantime.sorting.steps.tokens import Token, join_keys
 
@@ -144,6 +145,7 @@ def _starts_with_unlisted_verb(tokens: Sequence[Token]) -> bool:
     return tokens[0].key not in library.known_nouns and (
         tokens[1].lower in ("a", "an", "all", "it")
         or word.endswith(("ize", "ify"))
+        or get_word_class(word) == "verb"
         or (word[:2] in ("re", "un", "de") and len(word) > 5 and word[2:] in library.verbs)
     )
 

@@ -2,15 +2,16 @@
 
 from collections.abc import Sequence
 
+from meantime.sorting.classification.lexicon import load_topics
 from meantime.sorting.language.tokens import Token, tokenize
-from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES, get_word_class
 from meantime.sorting.titles.patterns import find_subject, lowercase_first_word
 
 THING_PRONOUNS = frozenset({"it", "them", "that", "those", "this", "one", "ones"})
 PERSON_PRONOUNS = frozenset({"him", "her"})
 QUANTITY_WORDS = frozenset({"more", "some", "another"})
 OBJECT_TAKING_VERBS = frozenset({"renew", "cancel", "pay", "return", "fix", "replace", "reorder"})
-PERSON_CLASSES = ("name", "person", "bare_noun", "unknown", "genitive")
+NAME_CLASSES = frozenset({"name", "unknown", "genitive", "bare_noun", "plural"})
 MAX_BARE_ANTECEDENT_TOKEN_COUNT = 4
 
 
@@ -57,13 +58,28 @@ def _find_thing(statement: str) -> str | None:
 
 
 def _find_person(statement: str) -> str | None:
+    """Return the first person in `statement`, who may be a possessor: "moms bday" gives "mom"."""
     tokens = tokenize(statement)
     for index, token in enumerate(tokens):
-        if token.word_class in PERSON_CLASSES:
+        if name := _read_person(statement[token.start : token.end], token.word_class):
             has_determiner = index > 0 and tokens[index - 1].word_class in ("article", "possessive")
             start = tokens[index - 1].start if has_determiner else token.start
-            return lowercase_first_word(statement[start : token.end].removesuffix("'s"))
+            return lowercase_first_word(statement[start : token.start] + name)
     return None
+
+
+def _read_person(text: str, word_class: str) -> str | None:
+    """Return `text` without a possessive ending, or None if it may name a thing."""
+    topics = load_topics()
+    name = text.removesuffix("'s")
+    forms = (name, name.removesuffix("s"))
+    for form in forms:
+        if get_word_class(form.lower()) == "person":
+            return form
+        if word_class in NAME_CLASSES and form.lower() in topics["first_name"].terms:
+            return form[0].upper() + form[1:]
+    is_thing = any(form.lower() in topic.terms for topic in topics.values() for form in forms)
+    return name if word_class in NAME_CLASSES and name.istitle() and not is_thing else None
 
 
 def _remove_determiner(phrase: str) -> str:

@@ -31,6 +31,9 @@ def test_offset_in_weeks_keeps_the_clock_time_across_dst():
     [
         ("I may repaint the hall", "Repaint the hall"),
         ("check money", "Check money"),
+        ("watch Friday Night Lights", "Watch Friday Night Lights"),
+        ("first thing fix the gate", "Fix the gate"),
+        ("pay off the loan in 10 years", "Pay off the loan in 10 years"),
         ("buy sun cream", "Buy sun cream"),
         ("read The 5th Wave", "Read The 5th Wave"),
     ],
@@ -51,3 +54,15 @@ def test_tomorrow_counts_from_the_capture_time():
     monday = datetime(2027, 1, 4, 10, tzinfo=LONDON)
 
     assert sort_one("call the bank tomorrow", monday).deadline_date == date(2027, 1, 5)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_title"),
+    [
+        ("moms bday is on the 20th get her a gift", "Get mom a gift"),
+        ("priyas bday is on the 20th get her a gift", "Get Priya a gift"),
+        ("birthday on friday get her a gift", "Get her a gift"),
+    ],
+)
+def test_personal_pronoun_resolves_only_to_a_person(text, expected_title):
+    assert sort_one(text).title == expected_title

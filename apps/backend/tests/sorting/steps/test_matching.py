@@ -152,3 +152,28 @@ def test_a_project_does_not_get_the_single_step_of_its_verb():
 )
 def test_the_shape_of_a_verbless_title_implies_its_verb(title, expected_step):
     assert build_step_texts(title) == [expected_step]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_step"),
+    [("File bills", "File the bills"), ("Test batteries", "Test the batteries")],
+)
+def test_a_verb_and_a_noun_that_form_no_compound_are_a_command(title, expected_step):
+    assert build_step_texts(title) == [expected_step]
+
+
+@pytest.mark.parametrize(
+    ("title", "unexpected_word"),
+    [("Pricing sheet", "bed"), ("Shed door", "Weigh"), ("Sick leave", "Rake")],
+)
+def test_an_ambiguous_word_does_not_select_the_recipe_of_another_sense(title, unexpected_word):
+    assert not any(unexpected_word in text for text in build_step_texts(title))
+
+
+@pytest.mark.parametrize("title", ["Basement boxes", "OSHA binder", "Jira board"])
+def test_buying_is_not_assumed_when_a_modifier_contradicts_it(title):
+    assert not any("Buy" in text for text in build_step_texts(title))
+
+
+def test_picking_up_clothing_is_not_shopping():
+    assert build_step_texts("Pick up dress") == ["Pick up the dress"]
