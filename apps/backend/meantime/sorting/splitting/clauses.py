@@ -26,6 +26,7 @@ from meantime.sorting.splitting.thought import Clause, Role
 MAX_SHORT_ROW_TOKEN_COUNT = 7
 SHORT_ROW_MIN_LOGIT = 2.0
 LIST_ROW_MIN_LOGIT = 1.0
+MAX_SINGLE_CHARACTER_SHARE = 0.75
 WHOLE_ROW_ITEM_BIAS = 2.5
 PUNCTUATED_SENTENCE_MIN_LOGIT = 1.5
 MAX_INLINE_HEADING_TOKEN_COUNT = 7
@@ -96,7 +97,7 @@ class ClauseReader:
     def _split_part(
         self, tokens: Sequence[Token], is_list_row: bool, is_in_prose: bool
     ) -> list[list[Token]]:
-        if not is_english(tokens):
+        if _is_spelled_out(tokens) or not is_english(tokens):
             return [list(tokens)]
         min_logit = LIST_ROW_MIN_LOGIT if is_list_row else 0.0
         if len(tokens) <= MAX_SHORT_ROW_TOKEN_COUNT:
@@ -126,6 +127,11 @@ def build_clause(text: str, tokens: Sequence[Token], role: Role) -> Clause:
     prefix = "so " if role is Role.DETAIL and "so" in tokens[0].separator else ""
     full_text = prefix + text[start : marks.end() if marks else end]
     return Clause(text[start:end], list(tokens), role, start, full_text)
+
+
+def _is_spelled_out(tokens: Sequence[Token]) -> bool:
+    """Return whether `tokens` are mostly single characters, which form no clauses."""
+    return sum(len(token.word) == 1 for token in tokens) > MAX_SINGLE_CHARACTER_SHARE * len(tokens)
 
 
 def _is_marked_as_new(tokens: Sequence[Token]) -> bool:

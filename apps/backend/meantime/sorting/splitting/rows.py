@@ -37,6 +37,7 @@ class RowReader:
         self._find_date_spans = find_date_spans
         self._thoughts: list[Thought] = []
         self._tokens_by_text: dict[str, list[Token]] = {}
+        self._passages_by_row: dict[tuple[str, bool], list[Passage]] = {}
         self._is_list = False
 
     def read_capture(self, text: str) -> list[Thought]:
@@ -51,6 +52,13 @@ class RowReader:
         if text not in self._tokens_by_text:
             self._tokens_by_text[text] = tokenize(text, self._find_date_spans(text))
         return self._tokens_by_text[text]
+
+    def _read_passages(self, text: str, is_list_row: bool) -> list[Passage]:
+        key = (text, is_list_row)
+        if key not in self._passages_by_row:
+            tokens = self._tokenize(text)
+            self._passages_by_row[key] = self._clause_reader.read_row(text, tokens, is_list_row)
+        return self._passages_by_row[key]
 
     def _is_unmarked_heading(self, row: Row, next_row: Row) -> bool:
         tokens = self._tokenize(row.text)
@@ -113,7 +121,7 @@ class RowReader:
         if corrected_text != text:
             text, tokens = corrected_text, self._tokenize(corrected_text)
         is_list_row = has_marker or (self._is_list and len(tokens) <= MAX_LIST_ROW_TOKEN_COUNT)
-        passages = self._clause_reader.read_row(text, tokens, is_list_row)
+        passages = self._read_passages(text, is_list_row)
         clauses = [clause for passage in passages for clause in passage.clauses]
         if not clauses or any(clause.role is not Role.DETAIL for clause in clauses):
             for passage in passages:

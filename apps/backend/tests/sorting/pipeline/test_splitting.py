@@ -229,3 +229,7 @@ def test_date_of_a_later_action_stays_with_it():
     items = sort_text("I need to check the quote carefully and then write to her by Friday")
 
     assert [item.deadline_date for item in items] == [None, date(2027, 1, 15)]
+
+
+def test_spelled_out_characters_stay_one_item():
+    assert len(sort_text("k x 7 w q b 2 i a m z p r 9 u c d")) == 1
