@@ -13,6 +13,8 @@ export const sizes = {
   dot: 8,
   border: 1,
   borderStrong: 2,
+  /** How far beyond the window a list renders rows. Each row adds to the time it takes to open. */
+  listDrawDistance: 200,
   contentWidth: 640,
   dialogWidth: 400,
   sideRail: 230,

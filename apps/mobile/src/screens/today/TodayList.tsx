@@ -11,9 +11,6 @@ import { SOON_DAY_COUNT } from '../../domain/deadlines';
 import type { TodayGroups } from '../../domain/today';
 import { type ColorName, sizes, spacing } from '../../theme';
 
-/** A swipeable row is costly to mount, so few are prepared beyond the visible ones. */
-const DRAW_DISTANCE = 200;
-
 interface Heading {
   title: string;
   color?: ColorName;
@@ -70,7 +67,7 @@ export function TodayList({ groups, header }: TodayListProps): ReactElement {
       data={entries}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.title)}
       getItemType={(entry) => typeof entry}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={sizes.listDrawDistance}
       renderItem={renderEntry}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}

@@ -100,6 +100,7 @@ export function ItemList({ selectedItemId, onOpenItem }: ItemListProps): ReactEl
           data={itemIds}
           keyExtractor={(itemId) => itemId}
           renderItem={renderRow}
+          drawDistance={sizes.listDrawDistance}
           onScrollBeginDrag={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
