@@ -33,16 +33,18 @@ export function Row({
       style={styles.row}
     >
       {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'muted'} />}
-      <Text variant="rowLabel" color={isDestructive ? 'danger' : 'text'} style={styles.label}>
-        {label}
-      </Text>
-      <View style={styles.detail}>
-        {accessory}
-        {value && (
-          <Text variant="rowLabel" color="muted" numberOfLines={1} style={styles.value}>
-            {value}
-          </Text>
-        )}
+      <View style={styles.texts}>
+        <Text variant="rowLabel" color={isDestructive ? 'danger' : 'text'} style={styles.label}>
+          {label}
+        </Text>
+        <View style={styles.detail}>
+          {accessory}
+          {value && (
+            <Text variant="rowLabel" color="muted" numberOfLines={1} style={styles.value}>
+              {value}
+            </Text>
+          )}
+        </View>
       </View>
       <Icon source={ChevronRight} color="muted" size={sizes.iconInline} />
     </Touchable>
@@ -57,7 +59,15 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  // With large text the value moves below the label.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   label: { flexGrow: 1, flexShrink: 1 },
-  detail: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  detail: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { flexShrink: 1 },
 });
