@@ -3,7 +3,7 @@
 from datetime import datetime
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from meantime.accounts.models import UserRow
@@ -22,8 +22,8 @@ PAGE_SIZE = 2_000
 async def render_page(session: AsyncSession, user: UserRow, since: datetime | None) -> str:
     """Return, as the JSON of a `PullResponse`, up to `PAGE_SIZE` records stored after `since`.
 
-    Everything up to `user.last_stored_at` is committed, and a record that changes during the pull
-    moves past that time, so no snapshot is needed for the following pull to miss nothing.
+    The cursor and the records are read from one snapshot. Otherwise a record that changed during
+    the pull would move past the cursor, and be missing from a page that claims to be the last.
     """
     usage, entitlement = await load_billing_status(session, user)
     page = PullResponse(
@@ -38,7 +38,10 @@ async def render_page(session: AsyncSession, user: UserRow, since: datetime | No
     if page_start >= page.cursor:
         return page.model_dump_json(by_alias=True)
 
-    connection = await session.connection()
+    await session.commit()  # Releases the connection, whose isolation level is already fixed.
+    connection = await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    cursor_query = select(UserRow.last_stored_at).where(col(UserRow.id) == user.id)
+    page.cursor = await connection.scalar(cursor_query) or page.cursor
     parameters = {"user_id": user.id, "page_start": page_start}
     full_page_end = await connection.scalar(PAGE_END_QUERY, parameters | {"page_size": PAGE_SIZE})
     if full_page_end is not None and full_page_end < page.cursor:

@@ -10,20 +10,12 @@ from websockets.sync.client import connect
 
 from dev.processes import TIMEOUT_SECONDS, wait_until
 from tests.support.account import get_error
+from tests.support.locks import block_writes
 from tests.support.records import build_capture, build_item, build_step
 
 pytestmark = pytest.mark.xdist_group("deployment")
 
 TWO_TASKS = "call the bank; buy milk"
-
-
-@contextmanager
-def block_writes(database, table_name):
-    """Block writers of the table, and yield a function that waits until one is blocked."""
-    waiters = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    with database.transaction():
-        database.execute(f"LOCK TABLE {table_name} IN SHARE MODE")
-        yield lambda: wait_until(lambda: database.execute(waiters).fetchone())
 
 
 @pytest.fixture
