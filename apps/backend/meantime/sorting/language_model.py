@@ -129,6 +129,7 @@ def _build_draft(reply: ItemReply, sort_input: SortInput) -> DraftItem:
         deadline=schedule.deadline,
         deadline_date=schedule.deadline_date,
         postponed_until=schedule.get_postponed_until(reply.is_appointment),
+        is_scheduled=reply.is_appointment and schedule.deadline is not None,
     )
 
 

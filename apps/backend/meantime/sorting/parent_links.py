@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from meantime.fields import ItemKind
-from meantime.sorting.language.lexicon import PhraseSet
+from meantime.sorting.language.phrases import PhraseSet
 from meantime.sorting.language.topics import get_noun_stems, get_topics
 from meantime.sorting.normalization import PARENT_KINDS
 from meantime.sorting.splitting import Thought

@@ -11,8 +11,9 @@ from meantime.sorting.classification.evidence import Evidence
 from meantime.sorting.classification.habits import Habit
 from meantime.sorting.classification.meanings import Meaning, MeaningIndex
 from meantime.sorting.classification.model import Scores, compute_probabilities, get_best_label
-from meantime.sorting.classification.words import PhraseIndex, split_singulars
 from meantime.sorting.contract import NamedRecord
+from meantime.sorting.language.phrases import PhraseIndex
+from meantime.sorting.language.words import split_singulars
 
 _DEFAULT_LABELS = {category.id: category.name for category in DEFAULT_CATEGORIES}
 _FALLBACK_LABEL = "Personal"

@@ -6,7 +6,8 @@ from functools import cache
 
 from meantime.fields import Energy, ItemKind
 from meantime.sorting.classification.data_files import read_tables, split_entries
-from meantime.sorting.classification.words import PhraseIndex, Words, split_words
+from meantime.sorting.language.phrases import PhraseIndex
+from meantime.sorting.language.words import Words, split_words
 
 _START_ANCHOR = "^"
 _END_ANCHOR = "$"

@@ -1,12 +1,13 @@
 """Readers for the files in `data/`. Their formats are described in `data/README.md`."""
 
 import re
-import tomllib
 from collections.abc import Iterator
 from pathlib import Path
 from typing import TypeVar
 
 from pydantic import TypeAdapter
+
+from meantime.sorting.data_files import read_toml
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -27,7 +28,7 @@ def read_sections(path_pattern: str) -> Iterator[tuple[list[str], str]]:
 
 def read_tables(file_name: str, table_type: type[Table]) -> dict[str, Table]:
     """Return the top-level tables of a TOML file by name, validated as `table_type`."""
-    tables = tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))
+    tables = read_toml(DATA_DIRECTORY / file_name)
     adapter = TypeAdapter(table_type)
     return {name: adapter.validate_python(table) for name, table in tables.items()}
 

@@ -8,8 +8,8 @@ from uuid import UUID
 
 from meantime.sorting.classification.keywords import extract_keywords
 from meantime.sorting.classification.lexicon import ParsedTitle, parse_title
-from meantime.sorting.classification.words import Words
 from meantime.sorting.contract import SavedItem
+from meantime.sorting.language.words import Words
 
 _MIN_SAME_TASK_SIMILARITY = 0.7
 _MIN_SAME_SUBJECT_SIMILARITY = 0.6

@@ -3,7 +3,8 @@
 from functools import cache, lru_cache
 
 from meantime.sorting.classification.data_files import read_sections
-from meantime.sorting.classification.words import PhraseIndex, Words, split_stems
+from meantime.sorting.language.phrases import PhraseIndex
+from meantime.sorting.language.words import Words, split_stems
 
 _IGNORED_LABEL = "ignored"
 

@@ -3,12 +3,13 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 
 from meantime.sorting.classification.data_files import read_sections
-from meantime.sorting.classification.spelling import SpellingIndex
-from meantime.sorting.classification.words import (
-    PhraseIndex,
+from meantime.sorting.language.phrases import PhraseIndex
+from meantime.sorting.language.spelling import SpellingIndex
+from meantime.sorting.language.word_statistics import is_english_word
+from meantime.sorting.language.words import (
     Words,
     singularize_word,
     split_singulars,
@@ -19,6 +20,8 @@ from meantime.sorting.classification.words import (
 
 NO_LABEL = "-"
 
+# A shorter unknown word is more often a name or an abbreviation than a typing error.
+_MIN_MISSPELLED_WORD_LENGTH = 6
 _CAPITALIZED_AFTER_WORD = re.compile(r"(?<=[a-z] )[A-Z][a-z]{2,}")
 _INFLECTED_WORD = re.compile(r".{3,}(?:ing|[^s]s)")
 # What follows one of these is a purpose, a recipient or a reason, and not the title's object.
@@ -85,8 +88,16 @@ def _build_spelling_index() -> SpellingIndex:
     return SpellingIndex(word for _, body in sections for word in split_words(body))
 
 
+@lru_cache(maxsize=50_000)
+def _correct_spelling(word: str) -> str:
+    """Return the vocabulary word that is one edit from a non-English `word`, or else `word`."""
+    if len(word) < _MIN_MISSPELLED_WORD_LENGTH or is_english_word(word):
+        return word
+    return next(iter(_build_spelling_index().find_near_words(word)), word)
+
+
 def parse_title(title: str) -> ParsedTitle:
-    words = tuple(map(_build_spelling_index().correct_word, split_words(title)))
+    words = tuple(map(_correct_spelling, split_words(title)))
     stems = tuple(map(stem_word, words))
     singulars = tuple(map(singularize_word, words))
     verbs = _build_action_index().find_matches(stems)

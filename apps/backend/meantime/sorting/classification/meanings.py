@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from meantime.sorting.classification.data_files import read_tables, split_entries
-from meantime.sorting.classification.words import PhraseIndex, split_singulars
+from meantime.sorting.language.phrases import PhraseIndex
+from meantime.sorting.language.words import split_singulars
 
 
 @dataclass(frozen=True)

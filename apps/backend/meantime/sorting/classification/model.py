@@ -1,15 +1,17 @@
 """One linear model per field, over a shared feature space."""
 
 from collections.abc import Mapping, Sequence
+from itertools import chain
 from math import exp
 
 import numpy as np
-from sklearn.feature_extraction import DictVectorizer
+from scipy.sparse import csr_matrix
 from sklearn.svm import LinearSVC
 
 from meantime.sorting.classification.examples import FIELDS, Example
 from meantime.sorting.classification.features import extract_features
 from meantime.sorting.classification.lexicon import ParsedTitle, parse_title
+from meantime.sorting.feature_index import FeatureIndex
 
 Scores = dict[str, float]
 """Unnormalized log-probabilities by label, so further evidence is simply added."""
@@ -21,13 +23,9 @@ _MARGIN_SCALE = 2.5
 
 class TitleModel:
     def __init__(self, examples: Sequence[Example]) -> None:
-        self._vectorizer = DictVectorizer(sort=False)
-        features = self._vectorizer.fit_transform(
-            extract_features(parse_title(example.title)) for example in examples
-        )
-        # liblinear accepts only 32-bit indexes.
-        features.indices = features.indices.astype(np.int32)
-        features.indptr = features.indptr.astype(np.int32)
+        samples = [extract_features(parse_title(example.title)) for example in examples]
+        self._feature_index = FeatureIndex(samples)
+        features = self._build_matrix(samples)
 
         estimators = {}
         for field in FIELDS:
@@ -48,9 +46,13 @@ class TitleModel:
 
     def score_titles(self, titles: Sequence[ParsedTitle]) -> list[dict[str, Scores]]:
         """Return the scores of each field for each of `titles`, which must not be empty."""
-        features = self._vectorizer.transform(map(extract_features, titles))
+        features = self._build_matrix([extract_features(title) for title in titles])
         margins = features @ self._coefficients + self._intercepts
         return [self._group_by_field(row) for row in (margins * _MARGIN_SCALE).tolist()]
+
+    def _build_matrix(self, samples: Sequence[Mapping[str, float]]) -> csr_matrix:
+        values = chain.from_iterable(sample.values() for sample in samples)
+        return self._feature_index.build_matrix(samples, values)
 
     def _group_by_field(self, row: Sequence[float]) -> dict[str, Scores]:
         scores: dict[str, Scores] = {field: {} for field in FIELDS}

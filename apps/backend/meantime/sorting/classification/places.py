@@ -9,8 +9,9 @@ from meantime.sorting.classification.evidence import Evidence
 from meantime.sorting.classification.habits import Habit
 from meantime.sorting.classification.meanings import Meaning, MeaningIndex
 from meantime.sorting.classification.model import compute_probabilities, get_best_label
-from meantime.sorting.classification.words import PhraseIndex, Words, split_singulars
 from meantime.sorting.contract import NamedRecord
+from meantime.sorting.language.phrases import PhraseIndex
+from meantime.sorting.language.words import Words, split_singulars
 
 _ANYWHERE_LABEL = "anywhere"
 _MIN_PLACE_PROBABILITY = 0.47

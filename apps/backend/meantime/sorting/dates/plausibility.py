@@ -13,7 +13,7 @@ CLAUSE_BREAKS = SENTENCE_BREAKS | {",", "and", "then", "also", "but", "so"}
 SEGMENT_STARTS = SENTENCE_BREAKS | {"", ":", "-", "(", ",", "*", "•", "#"}
 DURATION_UNITS = frozenset({"minute", "hour", "week", "month", "year"})
 NEARBY_TOKEN_COUNT = 7
-PAST_VERB_REACH = 3
+MAX_PAST_VERB_DISTANCE = 3
 MIN_HORIZON_YEAR_COUNT = 5
 
 
@@ -67,7 +67,7 @@ def is_plausible(candidate: Candidate) -> bool:
     return _has_required_evidence(candidate) and not (
         _is_part_of_name(candidate)
         or _is_title_of_work(candidate)
-        or _is_horizon(candidate)
+        or _is_distant_future(candidate)
         or _is_quantity(candidate)
         or _is_introduced_amount(candidate)
         or _is_ordinary_word(candidate)
@@ -97,7 +97,7 @@ def _is_narrated(candidate: Candidate) -> bool:
     can_be_past = reading.previous_day or not reading.day or candidate.first_key == "today"
     if not can_be_past or reading.lead_in not in (None, LeadIn.SET, LeadIn.CLOCK):
         return False
-    for key in candidate.list_preceding_keys()[:PAST_VERB_REACH]:
+    for key in candidate.list_preceding_keys()[:MAX_PAST_VERB_DISTANCE]:
         if key in WORD_SETS["intent_words"]:
             return False
         if key in WORD_SETS["past_verbs"]:
@@ -205,7 +205,7 @@ def _is_title_of_work(candidate: Candidate) -> bool:
     return is_object and is_continued and candidate.reading.lead_in is None
 
 
-def _is_horizon(candidate: Candidate) -> bool:
+def _is_distant_future(candidate: Candidate) -> bool:
     """Recognize "retire in 10 years", which names no particular day."""
     return any(
         amount.key == NUMBER and amount.value >= MIN_HORIZON_YEAR_COUNT and unit.key == "year"

@@ -39,10 +39,10 @@ def resolve_reading(
         return day, END_OF_DAY
     if reading.day is None and clock.zone:
         day = now.astimezone(clock.zone).date()
-    instant = _place_clock(day, clock, now)
+    instant = _resolve_clock(day, clock, now)
     if instant < now.replace(second=0, microsecond=0) and not is_overdue:
         later_day = reading.following_day if reading.day else day + timedelta(days=1)
-        instant = _place_clock(later_day or day, clock, now)
+        instant = _resolve_clock(later_day or day, clock, now)
     return instant.date(), instant.time()
 
 
@@ -52,7 +52,7 @@ def _means_end_of_day(reading: Reading) -> bool:
     return not has_zone and (reading.day is not None or reading.lead_in is LeadIn.DUE)
 
 
-def _place_clock(day: date, clock: Clock, now: datetime) -> datetime:
+def _resolve_clock(day: date, clock: Clock, now: datetime) -> datetime:
     midnight = datetime.combine(day, time(), clock.zone or now.tzinfo)
     elapsed = timedelta(hours=clock.hour, minutes=clock.minute + clock.offset_minutes)
     return (midnight + elapsed).astimezone(now.tzinfo)
@@ -86,7 +86,7 @@ def _choose_half_day(
         return morning
     if clock.hour <= LAST_AFTERNOON_BARE_HOUR:
         return evening
-    is_between = _place_clock(day, morning, now) < now <= _place_clock(day, evening, now)
+    is_between = _resolve_clock(day, morning, now) < now <= _resolve_clock(day, evening, now)
     is_said_of_today = reading.day is not None and reading.following_day is None
     if is_between and (is_said_of_today or clock.hour <= LAST_EVENING_BARE_HOUR):
         return evening

@@ -7,15 +7,15 @@ from dataclasses import dataclass, replace
 from functools import lru_cache
 from itertools import groupby
 
-from rapidfuzz.distance import OSA
-
 from meantime.sorting.dates.vocabulary import CANONICAL_WORDS, NUMBER_WORDS, WORD_SETS
+from meantime.sorting.language.spelling import SpellingIndex
 
 NUMBER = "#number"
 ORDINAL = "#ordinal"
 OPAQUE = "#opaque"
 """A link, price, version, phone number or other code. No rule matches it."""
 
+TYPO_TOLERANT_WORDS = SpellingIndex(WORD_SETS["typo_tolerant"])
 MAX_CHUNK_LENGTH = 60
 MAX_NUMBER_RUN_LENGTH = 5
 CHUNK = re.compile(r"\S+|\n")
@@ -117,10 +117,8 @@ def _get_canonical_word(word: str) -> str:
         word = re.sub(r"['’.]", "", word)
     if word in CANONICAL_WORDS:
         return CANONICAL_WORDS[word]
-    for target in WORD_SETS["typo_tolerant"]:
-        if word[0] == target[0] and word != f"{target}s" and OSA.distance(word, target) <= 1:
-            return target
-    return word
+    near_words = TYPO_TOLERANT_WORDS.find_near_words(word)
+    return next((near_word for near_word in near_words if word != f"{near_word}s"), word)
 
 
 def _append_token(tokens: list[Token], token: Token, text: str) -> None:

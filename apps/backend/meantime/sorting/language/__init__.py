@@ -1,1 +1,1 @@
-"""English words and tokens, shared by the splitting and title stages."""
+"""English words, phrases and tokens, shared by the sorter's stages."""

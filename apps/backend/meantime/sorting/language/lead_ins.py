@@ -3,7 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from meantime.sorting.language.lexicon import DATA_DIRECTORY, VERBS, PhraseSet, read_toml
+from meantime.sorting.data_files import read_toml
+from meantime.sorting.language.lexicon import DATA_DIRECTORY, VERBS
+from meantime.sorting.language.phrases import PhraseSet
 
 _phrases = read_toml(DATA_DIRECTORY / "lead_ins.toml")
 SUBJECTS = PhraseSet(_phrases["subjects"])

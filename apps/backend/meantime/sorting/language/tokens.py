@@ -1,7 +1,7 @@
 """Turns a line into tokens. A date phrase, a link, a quotation or a lead-in is a single token."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from typing import NamedTuple
 
 from meantime.sorting.language.lead_ins import match_lead_in
@@ -25,6 +25,9 @@ INTENT = "@intent"
 """A lead-in with its subject: "I need to"."""
 MODAL = "@modal"
 """A lead-in with no subject: "need to"."""
+LEAD_INS = frozenset({INTENT, MODAL})
+MODIFIER_CLASSES = LEAD_INS | {DATE, "adverb"}
+"""Tokens of these classes say when or how firmly, and not what."""
 
 LINK_PATTERN = r"(?:https?://|www\.)\S*[^\s.,;:!?)]|\b[\w.+-]{1,64}@[\w-]{1,64}(?:\.[\w-]+)+"
 LEXEME = re.compile(
@@ -109,6 +112,14 @@ def is_english(tokens: Sequence[Token]) -> bool:
     )
     has_grammar = any(token.word_class in GRAMMATICAL_CLASSES for token in tokens)
     return unknown_count <= (0.5 if has_grammar else 0.25) * len(tokens)
+
+
+def has_word_class(tokens: Iterable[Token], *word_classes: str) -> bool:
+    return any(token.word_class in word_classes for token in tokens)
+
+
+def is_only_dates(tokens: Iterable[Token]) -> bool:
+    return all(token.word == DATE for token in tokens)
 
 
 def _is_title_case(text: str) -> bool:

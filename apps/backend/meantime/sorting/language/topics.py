@@ -2,10 +2,11 @@
 
 from collections.abc import Iterable
 
-from meantime.sorting.classification.words import stem_word
-from meantime.sorting.language.lexicon import DATA_DIRECTORY, read_toml
+from meantime.sorting.data_files import read_toml
+from meantime.sorting.language.lexicon import DATA_DIRECTORY
 from meantime.sorting.language.tokens import Token
 from meantime.sorting.language.word_classes import NOUN_CLASSES
+from meantime.sorting.language.words import stem_word
 
 SUBJECT_CLASSES = NOUN_CLASSES | {"genitive"}
 GENERIC_NOUNS = frozenset({"work", "home", "house", "people", "book", "books"})

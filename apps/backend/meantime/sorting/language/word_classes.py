@@ -82,3 +82,10 @@ def _get_unlisted_class(word: str) -> str:
     if word.endswith("s") and not word.endswith("ss") and is_english_word(word[:-1]):
         return "plural"
     return "noun" if get_association("the", word) > 0 else "bare_noun"
+
+
+def generalize_word_class(word_class: str) -> str:
+    """Return one name for all verb classes and one for all noun classes."""
+    if word_class in VERB_CLASSES:
+        return "any_verb"
+    return "any_noun" if word_class in NOUN_CLASSES else word_class

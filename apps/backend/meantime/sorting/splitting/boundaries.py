@@ -13,7 +13,7 @@ from meantime.sorting.splitting.boundary_features import (
 from meantime.sorting.splitting.boundary_priors import get_prior_logit
 from meantime.sorting.splitting.cues import RETRACTION_PHRASES
 from meantime.sorting.splitting.examples import ExampleCapture, StockPhrases
-from meantime.sorting.splitting.linear_model import LinearModel
+from meantime.sorting.splitting.logistic_model import LogisticModel
 
 INCOMPLETE_CLASSES = frozenset({"article", "possessive", "of", "or", INTENT, MODAL, "first_person"})
 """No clause ends with a word of these classes."""
@@ -40,7 +40,7 @@ class BoundaryModel:
                 if is_boundary:
                     state = ClauseState()
                 state.add_token(token)
-        self._model = LinearModel(samples, labels, INVERSE_REGULARIZATION)
+        self._model = LogisticModel(samples, labels, INVERSE_REGULARIZATION)
 
     def split_sentence(
         self, tokens: Sequence[Token], min_marked_logit: float, min_unmarked_logit: float
@@ -75,14 +75,7 @@ class BoundaryModel:
 def _find_retraction_indexes(tokens: Sequence[Token]) -> set[int]:
     """Return the indexes, other than 0, at which a phrase such as "never mind" starts."""
     words = [token.word for token in tokens]
-    indexes = set()
-    index = 0
-    while index < len(words):
-        length = RETRACTION_PHRASES.match_at(words, index)
-        if length and index:
-            indexes.add(index)
-        index += length or 1
-    return indexes
+    return {start_index for start_index, _ in RETRACTION_PHRASES.find_ranges(words)} - {0}
 
 
 def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -> bool:

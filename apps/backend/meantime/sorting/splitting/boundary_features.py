@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
+from meantime.sorting.language.tokens import DATE, INTENT, MODAL, MODIFIER_CLASSES, Token
 from meantime.sorting.language.word_classes import (
     DETERMINER_CLASSES,
     NOUN_CLASSES,
     VERB_CLASSES,
+    generalize_word_class,
     is_goods_word,
 )
 from meantime.sorting.language.word_statistics import (
@@ -34,7 +35,9 @@ REPORTING_VERBS = frozenset(
     {"tell", "know", "sure", "say", "said", "says", "think", "confirm", "check", "remind", "told"}
 )
 CAUSATIVE_VERBS = frozenset({"help", "let", "make", "have", "watch", "see", "go", "come"})
-BACK_REFERENCES = frozenset({"it", "them", "him", "her", "if", "whether", "about", "they", "she"})
+DEPENDENT_OBJECT_WORDS = frozenset(
+    {"it", "them", "him", "her", "if", "whether", "about", "they", "she"}
+)
 SEPARATOR_PRECEDENCE = ("also", "oh", "then", "so", "but", "dash", "colon", "and", "comma")
 MAX_NOUN_PHRASE_LENGTH = 5
 PADDING = Token("@none", "@none", 0, 0)
@@ -61,7 +64,7 @@ class ClauseState:
         self.opening_class = self.opening_class or token.word_class
         if self.head_word:
             self.words_after_head += 1
-        elif token.word_class not in (INTENT, MODAL, DATE, "adverb"):
+        elif token.word_class not in MODIFIER_CLASSES:
             self.head_word, self.head_class = token.word, token.word_class
             self.has_predicate |= token.word_class in VERB_CLASSES
         if token.word_class in FINITE_CLASSES:
@@ -91,7 +94,9 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
     progress = f"{_generalize(state.head_class)} {min(state.words_after_head, 3)}"
     predicate = f"{state.has_predicate} {state.awaits_subclause}"
     is_possessive = second.word == "her" and third.word_class in NOUN_CLASSES
-    refers_back = not (is_possessive or BACK_REFERENCES.isdisjoint((second.word, third.word)))
+    refers_back = not (
+        is_possessive or DEPENDENT_OBJECT_WORDS.isdisjoint((second.word, third.word))
+    )
     verb_pair = name_verb_pair(state, first)
     second_group = _generalize(second.word_class)
     object_shape = f"{second_group} {refers_back} {state.words_after_head > 0}"
@@ -185,11 +190,7 @@ def name_verb_pair(state: ClauseState, first: Token) -> str:
 
 
 def _generalize(word_class: str) -> str:
-    if word_class in VERB_CLASSES:
-        return "any_verb"
-    if word_class in NOUN_CLASSES:
-        return "any_noun"
-    return "determiner" if word_class in DETERMINER_CLASSES else word_class
+    return "determiner" if word_class in DETERMINER_CLASSES else generalize_word_class(word_class)
 
 
 def _describe_upcoming_clause(tokens: Sequence[Token], index: int) -> str:
@@ -213,7 +214,7 @@ def _describe_upcoming_clause(tokens: Sequence[Token], index: int) -> str:
             return f"{kind}_subject"
         starts_new_phrase = token.word_class in DETERMINER_CLASSES and previous.word_class != "of"
         if starts_new_phrase or token.word_class not in NOUN_PHRASE_CLASSES:
-            is_telling = token.word_class in (DATE, PADDING.word_class, "preposition")
-            return f"{kind}_phrase:{token.word_class if is_telling else 'other'}"
+            is_informative = token.word_class in (DATE, PADDING.word_class, "preposition")
+            return f"{kind}_phrase:{token.word_class if is_informative else 'other'}"
         previous = token
     return f"{kind}_phrase:other"

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token, is_english
+from meantime.sorting.language.tokens import LEAD_INS, Token, is_english, is_only_dates
 from meantime.sorting.splitting.boundaries import BoundaryModel
 from meantime.sorting.splitting.fragments import (
     is_noun_phrase,
@@ -110,7 +110,7 @@ class ClauseReader:
         return join_enumerations(join_bare_verbs(join_opening_dates(groups)))
 
     def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
-        if all(token.word == DATE for token in tokens):
+        if is_only_dates(tokens):
             return build_clause(text, tokens, Role.DETAIL)
         role = self._role_model.classify_clause(tokens, WHOLE_ROW_ITEM_BIAS * is_likely_item)
         return build_clause(text, tokens, role)
@@ -135,7 +135,7 @@ def _is_spelled_out(tokens: Sequence[Token]) -> bool:
 
 
 def _is_marked_as_new(tokens: Sequence[Token]) -> bool:
-    return tokens[0].word in (INTENT, MODAL) or "semicolon" in tokens[0].separator
+    return tokens[0].word in LEAD_INS or "semicolon" in tokens[0].separator
 
 
 def _split_at(tokens: Sequence[Token], separator_name: str) -> list[list[Token]]:
@@ -157,6 +157,6 @@ def _split_inline_heading(tokens: list[Token]) -> tuple[list[Token], list[Token]
             break
         follows_name = index <= 2 and (is_noun_phrase(tokens[:index]) or is_label(tokens[:index]))
         if "colon" in token.separator or ("dash" in token.separator and follows_name):
-            has_content = any(later.word != DATE for later in tokens[index:])
-            return (tokens[:index], tokens[index:]) if has_content else ([], tokens)
+            is_dated_item = is_only_dates(tokens[index:])
+            return ([], tokens) if is_dated_item else (tokens[:index], tokens[index:])
     return [], tokens

@@ -2,8 +2,9 @@
 
 from pathlib import Path
 
-from meantime.sorting.classification.words import stem_word
-from meantime.sorting.language.lexicon import PhraseSet, read_toml
+from meantime.sorting.data_files import read_toml
+from meantime.sorting.language.phrases import PhraseSet
+from meantime.sorting.language.words import stem_word
 
 _cues = read_toml(Path(__file__).parent / "data" / "cues.toml")
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from meantime.sorting.language.tokens import DATE, INTENT, MODAL
+from meantime.sorting.language.tokens import DATE, LEAD_INS
 from meantime.sorting.splitting.headings import is_label
 from meantime.sorting.splitting.thought import Clause, Role
 
@@ -31,7 +31,7 @@ def _introduces_list(clause: Clause) -> bool:
 
 
 def _continues_sentence(clause: Clause) -> bool:
-    has_own_lead_in = clause.words[0] in (INTENT, MODAL) and "then" not in clause.separator
+    has_own_lead_in = clause.words[0] in LEAD_INS and "then" not in clause.separator
     return clause.separator <= CONTINUING_SEPARATORS and not has_own_lead_in
 
 

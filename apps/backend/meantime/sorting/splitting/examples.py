@@ -6,7 +6,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from pathlib import Path
 
-from meantime.sorting.language.lexicon import read_toml
+from meantime.sorting.data_files import read_toml
 from meantime.sorting.language.tokens import DATE, Token, tokenize
 from meantime.sorting.splitting.thought import Role
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from meantime.sorting.language.tokens import DATE, Token
+from meantime.sorting.language.tokens import DATE, Token, has_word_class, is_only_dates
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import FINITE_CLASSES, NOUN_PHRASE_CLASSES
 from meantime.sorting.splitting.cues import COMPLETE_VERBS
@@ -15,7 +15,7 @@ def join_opening_dates(groups: Sequence[list[Token]]) -> list[list[Token]]:
     joined_groups: list[list[Token]] = []
     for group in groups:
         previous = joined_groups[-1] if joined_groups else []
-        is_lone_date = bool(previous) and all(token.word == DATE for token in previous)
+        is_lone_date = bool(previous) and is_only_dates(previous)
         opens_clause = is_lone_date and (
             len(joined_groups) == 1 or bool(previous[0].separator - {"comma", "dash"})
         )
@@ -73,7 +73,7 @@ def is_noun_phrase(tokens: Sequence[Token]) -> bool:
 
 
 def _takes_objects(tokens: Sequence[Token]) -> bool:
-    has_preposition = any(token.word_class == "preposition" for token in tokens)
+    has_preposition = has_word_class(tokens, "preposition")
     return tokens[-1].word != DATE and (has_preposition or not is_noun_phrase(tokens))
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
+from meantime.sorting.language.tokens import DATE, INTENT, LEAD_INS, MODAL, Token
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.cues import COLLECTION_WORDS, GENERIC_HEADING_WORDS, LABEL_WORDS
 
@@ -34,7 +34,7 @@ def is_item_heading(tokens: Sequence[Token]) -> bool:
     if is_label(tokens):
         return False
     starts_with_action = len(tokens) > 1 and (
-        tokens[0].word in (INTENT, MODAL)
+        tokens[0].word in LEAD_INS
         or tokens[0].word_class in VERB_CLASSES - {"noun_or_verb"}
         or tokens[0].word == "plan"
         or (tokens[0].word_class == "noun_or_verb" and tokens[1].word_class == "article")

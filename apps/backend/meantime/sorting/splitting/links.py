@@ -2,7 +2,16 @@
 
 from collections.abc import Sequence
 
-from meantime.sorting.language.tokens import DATE, INTENT, MODAL, Token
+from meantime.sorting.language.tokens import (
+    DATE,
+    INTENT,
+    LEAD_INS,
+    LINK,
+    MODIFIER_CLASSES,
+    QUOTATION,
+    Token,
+    has_word_class,
+)
 from meantime.sorting.language.topics import get_noun_stems, get_topics
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.cues import (
@@ -16,9 +25,8 @@ from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", "those", "they"})
 NEW_SUBJECT_SEPARATORS = frozenset({"also", "oh"})
-UNSPECIFIC_CLASSES = frozenset({INTENT, MODAL, DATE, "adverb"})
 DATING_WORDS = frozenset({"latest", "earliest", "happen", "deadline", "done", "finished"})
-OBJECT_CLASSES = NOUN_CLASSES | {"gerund", "genitive", "@link", "@quotation"}
+OBJECT_CLASSES = NOUN_CLASSES | {"gerund", "genitive", LINK, QUOTATION}
 
 
 def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None) -> bool:
@@ -82,8 +90,8 @@ def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | No
 
 def is_vague_action(clause: Clause) -> bool:
     """Return whether `clause` is like "I really need to get that done by Friday"."""
-    specific_words = [token.word for token in _get_specific_tokens(clause)]
-    has_lead_in = clause.tokens[0].word in (INTENT, MODAL)
+    specific_words = [token.word for token in _remove_modifiers(clause.tokens)]
+    has_lead_in = clause.tokens[0].word in LEAD_INS
     return VAGUE_ACTION_WORDS.issuperset(specific_words) and (
         has_lead_in or specific_words == ["check"] or not BACK_REFERENCES.isdisjoint(specific_words)
     )
@@ -125,21 +133,20 @@ def _is_whole_sentence(thought: Thought, clause: Clause, next_clause: Clause | N
     return starts_sentence and clause.separator == {"comma"} and ends_sentence
 
 
-def _get_specific_tokens(clause: Clause) -> list[Token]:
-    return [token for token in clause.tokens if token.word_class not in UNSPECIFIC_CLASSES]
+def _remove_modifiers(tokens: Sequence[Token]) -> list[Token]:
+    return [token for token in tokens if token.word_class not in MODIFIER_CLASSES]
 
 
 def _get_predicate(clause: Clause) -> list[Token]:
     """Return the tokens from the clause's verb on: those after its lead-in, if it has one."""
-    lead_in_indexes = [index for index, word in enumerate(clause.words) if word == INTENT]
-    start_index = lead_in_indexes[0] if lead_in_indexes else 0
-    tokens = [t for t in clause.tokens[start_index:] if t.word_class not in UNSPECIFIC_CLASSES]
+    start_index = clause.words.index(INTENT) if INTENT in clause.words else 0
+    tokens = _remove_modifiers(clause.tokens[start_index:])
     return tokens or clause.tokens
 
 
 def _has_action(clause: Clause) -> bool:
     head, *rest = _get_predicate(clause)
-    is_subject = head.word_class != "verb" and any(t.word_class == "finite" for t in rest[:2])
+    is_subject = head.word_class != "verb" and has_word_class(rest[:2], "finite")
     return (
         (head.word_class in VERB_CLASSES and not is_subject)
         or head.word == "have"
@@ -172,7 +179,7 @@ def _is_bare_remedy(clause: Clause) -> bool:
     if verb not in REMEDY_VERBS and verb != "need":
         return False
     asks_for_help = not {"someone", "somebody"}.isdisjoint(clause.words)
-    has_quality = any(token.word_class in ("adjective", "feeling") for token in clause.tokens[-1:])
+    has_quality = has_word_class(clause.tokens[-1:], "adjective", "feeling")
     return asks_for_help or (REMEDY_OBJECTS.issuperset(_get_objects(clause)) and not has_quality)
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from meantime.sorting.language.tokens import INTENT, MODAL
+from meantime.sorting.language.tokens import INTENT, LEAD_INS, MODAL, has_word_class
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.links import BACK_REFERENCES
@@ -32,7 +32,7 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
             resolved[-1:] = [replace(previous, role=Role.BACKGROUND), clause]
         elif _is_addressee(clause, previous):
             resolved.append(replace(clause, role=Role.CHATTER))
-        elif _changes_subject(clause):
+        elif _has_own_subject(clause):
             is_personal = clause.tokens[0].word_class == "first_person"
             resolved.append(
                 replace(clause, role=Role.SITUATION if is_personal else Role.BACKGROUND)
@@ -49,7 +49,7 @@ def _has_pronoun_subject(clause: Clause) -> bool:
 def _is_opening_adverbial(opening: Clause, clause: Clause) -> bool:
     """Return whether `opening` is like the first words of "After the audit, we should hire"."""
     is_fragment = opening.words[0] in ADVERBIAL_OPENERS or opening.words[-1] == "term"
-    has_intention = clause.role is Role.ITEM and clause.words[0] in (INTENT, MODAL)
+    has_intention = clause.role is Role.ITEM and clause.words[0] in LEAD_INS
     return is_fragment and has_intention and clause.separator == {"comma"}
 
 
@@ -74,7 +74,7 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
     if _cannot_stand_alone(clause):
         return INTENT not in clause.words
     if clause.role is Role.CHATTER:
-        has_feeling = any(token.word_class == "feeling" for token in clause.tokens)
+        has_feeling = has_word_class(clause.tokens, "feeling")
         return clause.tokens[0].word_class == "first_person" and not has_feeling
     is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or "due" in clause.words
     return is_list_row and is_statement and previous.tokens[0].word_class in VERB_CLASSES
@@ -83,15 +83,15 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
 def _cannot_stand_alone(clause: Clause) -> bool:
     """Return whether `clause` is like "which I dread", "could be fun" or "from start to end"."""
     is_appraisal = clause.text.lower().startswith(("could be ", "might be ", "would be "))
-    is_prepositional = clause.tokens[0].word_class == "preposition" and not any(
-        token.word_class in (INTENT, MODAL, "verb", "verb_or_noun") for token in clause.tokens
+    is_prepositional = clause.tokens[0].word_class == "preposition" and not has_word_class(
+        clause.tokens, INTENT, MODAL, "verb", "verb_or_noun"
     )
     return clause.words[0] in ("which", "who") or is_appraisal or is_prepositional
 
 
 def _gives_reason(remark: Clause, clause: Clause) -> bool:
     """Return whether `remark` only looked like chatter: "Friday is photo day, so iron a top"."""
-    has_feeling = any(token.word_class == "feeling" for token in remark.tokens)
+    has_feeling = has_word_class(remark.tokens, "feeling")
     is_consequence = clause.role is Role.ITEM and clause.separator - {"comma"} == {"so"}
     names_something = bool(get_noun_stems(remark.tokens))
     return remark.role is Role.CHATTER and is_consequence and names_something and not has_feeling
@@ -104,7 +104,7 @@ def _is_addressee(clause: Clause, previous: Clause | None) -> bool:
     return len(words) == 2 and words[0] in SALUTATIONS and (is_name or clause.text.istitle())
 
 
-def _changes_subject(clause: Clause) -> bool:
+def _has_own_subject(clause: Clause) -> bool:
     """Return whether a detail has a subject of its own: "also Gran turns 90 soon"."""
     return (
         clause.role is Role.DETAIL

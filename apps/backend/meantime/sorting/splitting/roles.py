@@ -1,22 +1,23 @@
 """Decides what a clause does in a capture: state an item, add a detail, vent, and so on."""
 
 import random
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from itertools import pairwise
 
-from meantime.sorting.classification.words import stem_word
 from meantime.sorting.language.tokens import (
     ASIDE,
     DATE,
-    INTENT,
+    LEAD_INS,
     LINK,
-    MODAL,
+    MODIFIER_CLASSES,
     QUOTATION,
     Token,
+    has_word_class,
     is_english,
 )
 from meantime.sorting.language.topics import get_noun_stems, get_topics
-from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES, generalize_word_class
+from meantime.sorting.language.words import stem_word
 from meantime.sorting.splitting.cues import COMPLETION_WORDS, RETRACTION_WORDS, TROUBLE_STEMS
 from meantime.sorting.splitting.examples import (
     RANDOM_SEED,
@@ -25,7 +26,7 @@ from meantime.sorting.splitting.examples import (
     tokenize_example,
     vary_clause,
 )
-from meantime.sorting.splitting.linear_model import LinearModel
+from meantime.sorting.splitting.logistic_model import LogisticModel
 from meantime.sorting.splitting.thought import Role
 
 ROLES = list(Role)
@@ -48,31 +49,33 @@ class RoleModel:
         examples = [(tokenize_example(vary_clause(c, generator)), c.role) for c in clauses]
         samples = [_extract_features(tokens) for tokens, _ in examples if tokens]
         labels = [ROLES.index(role) for tokens, role in examples if tokens]
-        self._model = LinearModel(samples, labels, INVERSE_REGULARIZATION)
+        self._model = LogisticModel(samples, labels, INVERSE_REGULARIZATION)
         self._stock_phrases = StockPhrases(clauses)
 
     def classify_clause(self, tokens: Sequence[Token], item_bias: float = 0) -> Role:
         """Return the likeliest role, after adding `item_bias` to the logit of `Role.ITEM`."""
         if tokens in self._stock_phrases:
             return Role.CHATTER
-        scores = self._model.compute_scores(_extract_features(tokens))
-        scores[ROLES.index(Role.ITEM)] += item_bias
-        if _mentions_trouble(tokens):
-            scores[ROLES.index(Role.SITUATION)] += TROUBLE_BIAS
-        elif _is_statement(tokens) and not any(token.word == DATE for token in tokens):
-            scores[ROLES.index(Role.BACKGROUND)] += PLAIN_STATEMENT_BIAS
-        ranking: Iterator[tuple[float, Role]] = (
-            (float(scores[index]), ROLES[index])
-            for index in scores.argsort()[::-1]
-            if _has_required_words(ROLES[index], tokens)
+        scores = dict(
+            zip(ROLES, self._model.compute_scores(_extract_features(tokens)), strict=True)
         )
-        best_score, role = next(ranking)
+        scores[Role.ITEM] += item_bias
+        if _mentions_trouble(tokens):
+            scores[Role.SITUATION] += TROUBLE_BIAS
+        elif _is_statement(tokens) and not has_word_class(tokens, DATE):
+            scores[Role.BACKGROUND] += PLAIN_STATEMENT_BIAS
+        ranking = (
+            role
+            for role in sorted(scores, key=scores.__getitem__, reverse=True)
+            if _has_required_words(role, tokens)
+        )
+        role = next(ranking)
         if role in (Role.ITEM, Role.SITUATION, Role.DETAIL):
             return role
         if not _is_understood(tokens):
             return Role.ITEM
-        second_score, _ = next(ranking)
-        is_doubtful = best_score - second_score < MIN_DISCARD_MARGIN and get_noun_stems(tokens)
+        margin = scores[role] - scores[next(ranking)]
+        is_doubtful = margin < MIN_DISCARD_MARGIN and get_noun_stems(tokens)
         has_substance = len(tokens) > MAX_DISCARDED_TOKEN_COUNT or (
             role is Role.CHATTER and get_topics(tokens)
         )
@@ -87,7 +90,7 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
         names_something = DATE in words or bool(get_noun_stems(tokens))
         return not RETRACTION_WORDS.isdisjoint(words) and (is_done or not names_something)
     if role is Role.FINISHED:
-        has_participle = any(token.word_class == "participle" for token in tokens)
+        has_participle = has_word_class(tokens, "participle")
         has_completion = has_participle or not COMPLETION_WORDS.isdisjoint(words)
         is_open = _states_intention(tokens) or _reports_request(tokens)
         return has_completion and not is_open
@@ -97,7 +100,7 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
             _states_intention(opening) or _is_imperative(tokens) or _reports_request(tokens)
         )
     if role is Role.CHATTER:
-        is_vague = any(token.word_class in ("feeling", "abstraction") for token in tokens)
+        is_vague = has_word_class(tokens, "feeling", "abstraction")
         is_command = tokens[0].word_class in VERB_CLASSES and tokens[0].word not in CHATTER_VERBS
         return is_vague or not (
             is_command or _states_intention(tokens[:2]) or _reports_request(tokens)
@@ -111,7 +114,7 @@ def _states_intention(tokens: Sequence[Token]) -> bool:
         if token.word in ("no", "not", "don't"):
             return False
         is_action = next_token.word_class in VERB_CLASSES and next_token.word not in STATE_VERBS
-        if token.word in (INTENT, MODAL) and is_action:
+        if token.word in LEAD_INS and is_action:
             return True
     return False
 
@@ -138,16 +141,16 @@ def _reports_request(tokens: Sequence[Token]) -> bool:
 
 def _is_statement(tokens: Sequence[Token]) -> bool:
     """Return whether a subject and its verb open the clause: "the shop is quiet"."""
-    if tokens[0].word_class in VERB_CLASSES or any(t.word in (INTENT, MODAL) for t in tokens):
+    if tokens[0].word_class in VERB_CLASSES or any(t.word in LEAD_INS for t in tokens):
         return False
-    return any(token.word_class == "finite" for token in tokens[1:5]) or any(
+    return has_word_class(tokens[1:5], "finite") or any(
         token.word_class == "genitive" and next_token.word_class in PREDICATE_CLASSES
         for token, next_token in pairwise(tokens[:5])
     )
 
 
 def _mentions_trouble(tokens: Sequence[Token]) -> bool:
-    is_venting = any(token.word_class == "feeling" for token in tokens)
+    is_venting = has_word_class(tokens, "feeling")
     return not is_venting and any(stem_word(token.word) in TROUBLE_STEMS for token in tokens)
 
 
@@ -158,17 +161,17 @@ def _is_understood(tokens: Sequence[Token]) -> bool:
 
 def _extract_features(tokens: Sequence[Token]) -> list[str]:
     words = ["^", *(token.word for token in tokens), "$"]
-    classes = ["^", *(_generalize(token.word_class) for token in tokens), "$"]
+    classes = ["^", *(generalize_word_class(token.word_class) for token in tokens), "$"]
     head = next(
-        (token for token in tokens if token.word_class not in (INTENT, MODAL, DATE, "adverb")),
+        (token for token in tokens if token.word_class not in MODIFIER_CLASSES),
         tokens[0],
     )
     noun_count = sum(token.word_class in NOUN_CLASSES for token in tokens)
     is_statement, has_trouble = _is_statement(tokens), _mentions_trouble(tokens)
-    return [
+    features = [
         f"head {head.word}",
         f"head_class {head.word_class}",
-        f"head_group {_generalize(head.word_class)}",
+        f"head_group {generalize_word_class(head.word_class)}",
         f"length {min(len(tokens), 6)}",
         f"noun_count {min(noun_count, 3)}",
         f"opening {' '.join(classes[1:4])}",
@@ -182,9 +185,4 @@ def _extract_features(tokens: Sequence[Token]) -> list[str]:
         *(f"classes {left} {right}" for left, right in pairwise(classes)),
         *(f"word,class {word} {name}" for word, name in zip(words, classes[1:], strict=False)),
     ]
-
-
-def _generalize(word_class: str) -> str:
-    if word_class in VERB_CLASSES:
-        return "any_verb"
-    return "any_noun" if word_class in NOUN_CLASSES else word_class
+    return list(dict.fromkeys(features))

@@ -4,7 +4,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 from itertools import groupby
 
-from meantime.sorting.language.tokens import DATE, Span, Token, tokenize
+from meantime.sorting.language.tokens import ASIDE, LINK, Span, Token, is_only_dates, tokenize
 from meantime.sorting.language.word_classes import VERB_CLASSES, is_goods_word
 from meantime.sorting.splitting.clauses import ClauseReader, Passage, build_clause
 from meantime.sorting.splitting.corrections import apply_corrections
@@ -18,7 +18,7 @@ DateSpanFinder = Callable[[str], Sequence[Span]]
 MAX_LIST_ROW_TOKEN_COUNT = 12
 MAX_GOODS_ROW_WORD_COUNT = 3
 MIN_SHOPPING_ROW_COUNT = 3
-CONTINUING_CLASSES = ("subject_verb", "subject", "subordinator", "or", "@aside", "@link")
+REMARK_OPENING_CLASSES = ("subject_verb", "subject", "subordinator", "or", ASIDE, LINK)
 
 
 @dataclass(frozen=True)
@@ -169,8 +169,8 @@ def _is_goods_row(row: Row) -> bool:
 
 
 def _continues_previous_row(tokens: Sequence[Token]) -> bool:
-    is_only_date = all(token.word == DATE for token in tokens)
-    return is_only_date or tokens[0].word_class in CONTINUING_CLASSES or tokens[0].word == "it"
+    first = tokens[0]
+    return is_only_dates(tokens) or first.word_class in REMARK_OPENING_CLASSES or first.word == "it"
 
 
 def _flatten_row(row: Row) -> list[str]:

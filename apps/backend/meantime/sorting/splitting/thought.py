@@ -29,7 +29,7 @@ class Clause:
     offset: int
     """Where `text` starts in its row, to which the positions of `tokens` refer."""
     full_text: str
-    """`text` with its closing marks, and "so" or "or" where that ties it to the clause before."""
+    """`text` with its closing marks, and "so" where that ties it to the clause before."""
 
     @property
     def separator(self) -> frozenset[str]:

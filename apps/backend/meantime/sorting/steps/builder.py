@@ -4,8 +4,8 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 
-from meantime.sorting.classification.words import stem_word
 from meantime.sorting.contract import StepsInput, SuggestedStep
+from meantime.sorting.language.words import stem_word
 from meantime.sorting.steps.candidates import fill_fallbacks, generate_candidates
 from meantime.sorting.steps.fitting import SITTING_PREFIXES, fit_steps_to_gap
 from meantime.sorting.steps.inflection import capitalize_first_letter

@@ -4,7 +4,8 @@ import re
 from dataclasses import dataclass
 from pathlib import Path
 
-from meantime.sorting.language.lexicon import VERBS, read_toml
+from meantime.sorting.data_files import read_toml
+from meantime.sorting.language.lexicon import VERBS
 from meantime.sorting.language.word_classes import get_base_verb, get_word_class
 from meantime.sorting.language.word_statistics import get_association
 

@@ -5,8 +5,10 @@ from collections.abc import Sequence
 from functools import lru_cache
 from pathlib import Path
 
-from meantime.sorting.language.lexicon import VERBS, PhraseSet, read_toml
-from meantime.sorting.language.tokens import INTENT, MODAL, Token, tokenize
+from meantime.sorting.data_files import read_toml
+from meantime.sorting.language.lexicon import VERBS
+from meantime.sorting.language.phrases import PhraseSet
+from meantime.sorting.language.tokens import LEAD_INS, Token, tokenize
 from meantime.sorting.language.word_classes import VERB_CLASSES, get_base_verb
 
 _phrases = read_toml(Path(__file__).parent / "data" / "trimming.toml")
@@ -29,7 +31,7 @@ def remove_fillers(text: str) -> str:
 
 def remove_lead_in(text: str) -> str:
     """Return `text` from its first meaningful word, with a verb after a lead-in in base form."""
-    tokens = _tokenize_once(text)
+    tokens = _tokenize_with_cache(text)
     words = [token.word for token in tokens]
     index = 0
     while (length := _count_leading_tokens(tokens, words, index)) and index + length < len(tokens):
@@ -40,7 +42,7 @@ def remove_lead_in(text: str) -> str:
     first = tokens[index]
     if first.word == "not":
         return "don't" + text[first.end :]
-    if words[index - 1] in (INTENT, MODAL) and first.word not in VERBS:
+    if words[index - 1] in LEAD_INS and first.word not in VERBS:
         base_verb = get_base_verb(first.word)
         if base_verb:
             return base_verb + text[first.start + len(first.word) :]
@@ -49,12 +51,12 @@ def remove_lead_in(text: str) -> str:
 
 def move_opening_adverbial(text: str) -> str:
     """Turn "after work I need to call Jo" into "I need to call Jo after work"."""
-    tokens = _tokenize_once(text)
+    tokens = _tokenize_with_cache(text)
     if not tokens or tokens[0].word_class not in ("preposition", "subordinator"):
         return text
     for index, token in enumerate(tokens[2:-1], start=2):
         starts_imperative = "comma" in token.separator and token.word in VERBS
-        if token.word in (INTENT, MODAL) or starts_imperative:
+        if token.word in LEAD_INS or starts_imperative:
             adverbial = text[tokens[0].start : tokens[index - 1].end]
             return f"{text[token.start :]} {adverbial[0].lower()}{adverbial[1:]}"
     return text
@@ -64,16 +66,14 @@ def remove_trailing_phrases(text: str) -> str:
     matches = list(WORD.finditer(text))[::-1]
     words = [match[0].lower() for match in matches]
     index = 0
-    while (length := REVERSED_TRAILING_PHRASES.match_at(words, index)) and index + length < len(
-        words
-    ):
+    while 0 < (length := REVERSED_TRAILING_PHRASES.match_at(words, index)) < len(words) - index:
         index += length
     return text[: matches[index - 1].start()].rstrip(" ,-:(") if index else text
 
 
 def split_explanation(text: str) -> tuple[str, str]:
     """Return the action in `text` and the explanation that follows it, which may be empty."""
-    tokens = _tokenize_once(text)
+    tokens = _tokenize_with_cache(text)
     words = [token.word for token in tokens]
     is_long = len(text) > LONG_TITLE_LENGTH
     for index, token in enumerate(tokens[MIN_ACTION_TOKEN_COUNT:], MIN_ACTION_TOKEN_COUNT):
@@ -84,7 +84,7 @@ def split_explanation(text: str) -> tuple[str, str]:
 
 
 @lru_cache(maxsize=16)
-def _tokenize_once(text: str) -> Sequence[Token]:
+def _tokenize_with_cache(text: str) -> Sequence[Token]:
     """Most stages leave a title unchanged, so the next stage can reuse its tokens."""
     return tokenize(text)
 
@@ -92,7 +92,7 @@ def _tokenize_once(text: str) -> Sequence[Token]:
 def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: int) -> int:
     if index >= len(tokens):
         return 0
-    if words[index] in (INTENT, MODAL):
+    if words[index] in LEAD_INS:
         return 1
     if length := LEADING_PHRASES.match_at(words, index):
         return length
@@ -102,6 +102,6 @@ def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: 
     if not length or index + length >= len(tokens):
         return 0
     following = tokens[index + length]
-    starts_action = following.word_class in (VERB_CLASSES - {"noun_or_verb"}) | {INTENT, MODAL}
+    starts_action = following.word_class in (VERB_CLASSES - {"noun_or_verb"}) | LEAD_INS
     starts_opener = LEADING_PHRASES.match_at(words, index + length) > 1
     return length if following.separator or starts_action or starts_opener else 0

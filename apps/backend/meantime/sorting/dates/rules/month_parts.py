@@ -4,6 +4,8 @@ from dataclasses import replace
 from datetime import date, timedelta
 
 from meantime.sorting.dates.calendar_days import (
+    FRIDAY,
+    SUNDAY,
     get_month_end,
     get_month_start,
     get_nth_weekday,
@@ -83,12 +85,12 @@ def read_nth_weekday(
 
 @rules.define("calendar_date", "the? {position} week of|in {months}")
 def read_nth_week(context: Context, position: int, months: Months) -> Reading | None:
-    return _mark_period(read_nth_weekday(context, position, 4, months))
+    return _mark_period(read_nth_weekday(context, position, FRIDAY, months))
 
 
 @rules.define("calendar_date", "the? {position} weekend of|in {months}")
 def read_nth_weekend(context: Context, position: int, months: Months) -> Reading | None:
-    return _mark_period(read_nth_weekday(context, position, 6, months))
+    return _mark_period(read_nth_weekday(context, position, SUNDAY, months))
 
 
 @rules.define("calendar_date", "the? end -? of? -? {months}", "the? last day of|in {months}")

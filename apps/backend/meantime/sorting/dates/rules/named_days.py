@@ -2,19 +2,23 @@
 
 from dataclasses import replace
 from datetime import date, timedelta
-from functools import lru_cache
+from functools import cache
 from typing import Literal
 
 import holidays
 from dateutil.easter import EASTER_ORTHODOX, EASTER_WESTERN, easter
 from pydantic import BaseModel, TypeAdapter
 
+from meantime.sorting.data_files import read_toml
 from meantime.sorting.dates.calendar_days import get_nth_weekday, select_next_occurrence
 from meantime.sorting.dates.grammar import RuleSet
 from meantime.sorting.dates.reading import Context, Evidence, Reading
-from meantime.sorting.dates.vocabulary import read_data_file
+from meantime.sorting.dates.vocabulary import DATA_DIRECTORY
 
 rules = RuleSet()
+
+LUNAR_CALENDAR_YEARS = range(2001, 2036)
+"""The years for which the `holidays` package has the dates of every lunar holiday in use."""
 
 
 class Holiday(BaseModel, extra="forbid"):
@@ -32,7 +36,7 @@ class Holiday(BaseModel, extra="forbid"):
 
     def list_days(self, year: int) -> list[date]:
         if self.country:
-            return list(_look_up_days(self.country, self.name, year))
+            return _list_lunar_days(self.country, self.name, year)
         if self.easter:
             day = easter(year, EASTER_WESTERN if self.easter == "western" else EASTER_ORTHODOX)
         elif self.weekday is not None:
@@ -42,18 +46,22 @@ class Holiday(BaseModel, extra="forbid"):
         return [day + timedelta(days=self.offset)]
 
 
-@lru_cache(maxsize=1_024)
-def _look_up_days(country: str, name: str, year: int) -> tuple[date, ...]:
+def _list_lunar_days(country: str, name: str, year: int) -> list[date]:
+    if year not in LUNAR_CALENDAR_YEARS:
+        return []
+    return _load_calendar(country, year).get_named(name, lookup="startswith")
+
+
+@cache
+def _load_calendar(country: str, year: int) -> holidays.HolidayBase:
     categories = holidays.country_holidays(country).supported_categories
-    calendar = holidays.country_holidays(
+    return holidays.country_holidays(
         country, years=year, observed=False, language="en_US", categories=categories
     )
-    return tuple(calendar.get_named(name, lookup="startswith"))
 
 
-rules.define_constants(
-    "holiday", TypeAdapter(dict[str, Holiday]).validate_python(read_data_file("named_days"))
-)
+_holiday_tables = read_toml(DATA_DIRECTORY / "named_days.toml")
+rules.define_constants("holiday", TypeAdapter(dict[str, Holiday]).validate_python(_holiday_tables))
 
 
 @rules.define("named_day", "this|next? {holiday} {year_suffix}?")
