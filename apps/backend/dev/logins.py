@@ -1,8 +1,5 @@
 """The two test logins."""
 
-from datetime import datetime, time
-from zoneinfo import ZoneInfo
-
 from tzlocal import get_localzone_name
 
 from dev.sample_week import build_sample_week
@@ -36,7 +33,7 @@ async def seed_logins(settings: Settings) -> None:
             user.password_hash = password_hash
             await session.commit()
 
-            timezone = ZoneInfo(user.timezone)
-            start_of_today = datetime.combine(datetime.now(timezone), time.min, timezone)
+            now = user.get_local_time()
+            start_of_today = now.replace(hour=0, minute=0, second=0, microsecond=0)
             await apply_push(session, user.id, build_sample_week(start_of_today))
             await set_entitlement(session, user.id, entitlement)

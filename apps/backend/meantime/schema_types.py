@@ -3,7 +3,6 @@
 import re
 from datetime import UTC, date, datetime
 from typing import Annotated
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
@@ -11,7 +10,6 @@ from pydantic.alias_generators import to_camel
 from meantime import fields
 
 _LONE_SURROGATE = re.compile("[\ud800-\udfff]")
-_TIMEZONE_NAMES = frozenset(available_timezones())
 
 # These bounds leave room for timezone conversion and day arithmetic without overflow.
 _MIN_INSTANT = datetime(1900, 1, 1, tzinfo=UTC)
@@ -42,19 +40,12 @@ def _validate_not_blank(text: str) -> str:
     return text
 
 
-def _validate_timezone(name: str) -> str:
-    if name not in _TIMEZONE_NAMES:
-        raise ValueError("unknown timezone; expected an IANA name such as Europe/London")
-    return name
-
-
 STORABLE = BeforeValidator(_replace_unstorable_characters)
 NOT_BLANK = AfterValidator(_validate_not_blank)
 
 Instant = Annotated[AwareDatetime, Field(ge=_MIN_INSTANT, lt=_MAX_INSTANT)]
 CalendarDate = Annotated[date, Field(ge=_MIN_INSTANT.date(), lt=_MAX_INSTANT.date())]
 ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
-TimezoneName = Annotated[str, AfterValidator(_validate_timezone)]
 Locale = Annotated[str, Field(max_length=100), STORABLE]
 
 CaptureText = Annotated[

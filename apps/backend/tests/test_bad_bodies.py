@@ -10,7 +10,7 @@ from tests.support.account import PASSWORD, get_error
 
 EMAIL = "me@example.com"
 VALID_BODIES = {
-    "/auth/anonymous": {"timezone": "UTC", "locale": "en-GB"},
+    "/auth/anonymous": {"timezone": "GMT+1", "utcOffsetMinutes": 60, "locale": "en-GB"},
     "/auth/link": {"email": EMAIL, "password": PASSWORD},
     "/auth/link/confirm": {"code": "123456"},
     "/auth/sign-in": {"email": EMAIL, "password": PASSWORD},
@@ -20,6 +20,7 @@ VALID_BODIES = {
     "/ai/sort": {
         "text": "call the bank",
         "timezone": "Pacific/Kiritimati",
+        "utcOffsetMinutes": 840,
         "usualGapMinutes": 15,
         "locale": "en-GB",
         "captureId": str(uuid4()),

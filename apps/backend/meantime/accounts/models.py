@@ -5,7 +5,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import String
 from sqlmodel import Field, SQLModel
 
+from meantime.clock import get_current_time
 from meantime.fields import DEFAULT_GAP_MINUTES
+from meantime.timezones import resolve_timezone
 
 CodePurpose = Literal["link", "password_reset"]
 
@@ -21,6 +23,7 @@ class UserRow(SQLModel, table=True):
     usual_gap_minutes: int = DEFAULT_GAP_MINUTES
     morning_plan_time: str = "07:30"
     timezone: str
+    utc_offset_minutes: int | None = None
     locale: str | None = None
     created_at: datetime
     updated_at: datetime
@@ -30,6 +33,11 @@ class UserRow(SQLModel, table=True):
     @property
     def is_anonymous(self) -> bool:
         return self.email is None
+
+    def get_local_time(self) -> datetime:
+        """Return the current time in the user's timezone."""
+        timezone = resolve_timezone(self.timezone, self.utc_offset_minutes)
+        return get_current_time().astimezone(timezone)
 
 
 class DeletedAccountRow(SQLModel, table=True):

@@ -3,15 +3,8 @@ from uuid import UUID
 
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
-from meantime.schema_types import (
-    STORABLE,
-    ClockTime,
-    GapMinutes,
-    Instant,
-    Locale,
-    Schema,
-    TimezoneName,
-)
+from meantime.schema_types import STORABLE, ClockTime, GapMinutes, Instant, Locale, Schema
+from meantime.timezones import DeviceTimezone, TimezoneName
 
 CODE_LENGTH = 6
 MIN_PASSWORD_LENGTH = 8
@@ -47,7 +40,7 @@ class User(Schema):
     deleted_at: Instant | None = None
 
 
-class UserInput(Schema):
+class UserInput(DeviceTimezone):
     """Pushed settings. A setting that is left out or null keeps its stored value."""
 
     updated_at: Instant
@@ -62,7 +55,7 @@ class AuthResponse(Schema):
     user: User
 
 
-class AnonymousAccountRequest(Schema):
+class AnonymousAccountRequest(DeviceTimezone):
     timezone: TimezoneName
     locale: Locale | None = None
 

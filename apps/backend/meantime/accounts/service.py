@@ -27,6 +27,7 @@ async def create_user(session: AsyncSession, request: schemas.AnonymousAccountRe
     now = get_current_time()
     user = UserRow(
         timezone=request.timezone,
+        utc_offset_minutes=request.utc_offset_minutes,
         locale=request.locale,
         created_at=now,
         updated_at=EPOCH,

@@ -1,8 +1,6 @@
 """Free limits, usage and the Pro entitlement."""
 
-from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import bindparam, func, select, update
@@ -48,9 +46,9 @@ _STATUS_QUERY = (
 
 
 async def load_billing_status(session: AsyncSession, user: UserRow) -> tuple[Usage, Entitlement]:
-    now = get_current_time()
-    month_start = _get_month_start(user)
-    month_key = _format_month_key(month_start)
+    now = user.get_local_time()
+    month_start = now.replace(day=1, hour=0, minute=0, second=0, microsecond=0, fold=0)
+    month_key = f"{now:%Y-%m}"
     connection = await session.connection()
     result = await connection.execute(
         _STATUS_QUERY,
@@ -120,13 +118,3 @@ async def set_entitlement(session: AsyncSession, user_id: UUID, entitlement: Ent
     )
     await publish_change(session, user_id)
     await session.commit()
-
-
-def _get_month_start(user: UserRow) -> datetime:
-    timezone = ZoneInfo(user.timezone)
-    local_time = get_current_time().astimezone(timezone)
-    return datetime(local_time.year, local_time.month, 1, tzinfo=timezone)
-
-
-def _format_month_key(month_start: datetime) -> str:
-    return month_start.strftime("%Y-%m")

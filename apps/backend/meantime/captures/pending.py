@@ -71,6 +71,7 @@ async def _process_capture(
     request = SortRequest(
         text=capture.raw_text,
         timezone=user.timezone,
+        utc_offset_minutes=user.utc_offset_minutes,
         usual_gap_minutes=user.usual_gap_minutes,
         locale=user.locale,
         capture_id=capture_id,

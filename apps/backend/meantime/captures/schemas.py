@@ -16,14 +16,14 @@ from meantime.schema_types import (
     Schema,
     StepMinutes,
     StepText,
-    TimezoneName,
     Title,
 )
+from meantime.timezones import DeviceTimezone, TimezoneName
 
 StepTexts = Annotated[list[StepText], Field(max_length=200)]
 
 
-class SortRequest(Schema):
+class SortRequest(DeviceTimezone):
     text: CaptureText
     timezone: TimezoneName
     usual_gap_minutes: GapMinutes

@@ -3,7 +3,6 @@
 from functools import cache
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Float, Select, Text, bindparam, cast, func, select
 from sqlmodel import col
@@ -13,6 +12,7 @@ from meantime.captures.schemas import SortRequest
 from meantime.clock import get_current_time
 from meantime.records.models import CategoryRow, ItemRow, PlaceRow, is_owned_by
 from meantime.sorting.contract import NamedRecord, SavedItem, SortInput
+from meantime.timezones import resolve_timezone
 
 MAX_SAVED_ITEM_COUNT = 500
 
@@ -26,9 +26,10 @@ async def load_sort_input(session: AsyncSession, user_id: UUID, request: SortReq
         {"user_id": user_id, "text": request.text, "max_count": MAX_SAVED_ITEM_COUNT},
     )
     captured_at = request.captured_at or get_current_time()
+    timezone = resolve_timezone(request.timezone, request.utc_offset_minutes)
     return SortInput(
         text=request.text,
-        captured_at=captured_at.astimezone(ZoneInfo(request.timezone)),
+        captured_at=captured_at.astimezone(timezone),
         usual_gap_minutes=request.usual_gap_minutes,
         locale=request.locale,
         categories=[NamedRecord(*row) for row in categories],

@@ -54,7 +54,7 @@ class Block:
 @dataclass(frozen=True)
 class PlanInput:
     now: datetime
-    """The current time in the user's timezone: `tzinfo` is their `ZoneInfo`."""
+    """The current time, with the user's timezone as `tzinfo`."""
     morning_plan_time: time
     usual_gap_minutes: int
     items: Sequence[EligibleItem]

@@ -3,7 +3,6 @@
 import logging
 from datetime import datetime, time, timedelta
 from uuid import uuid4
-from zoneinfo import ZoneInfo
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -30,7 +29,7 @@ async def get_or_create_plan(
     """Return today's plan. An empty stored plan is always made again, at no cost."""
     await require_pro(session, user)
     while True:
-        now = get_current_time().astimezone(ZoneInfo(user.timezone))
+        now = user.get_local_time()
         stored = await load_plan(session, user.id, now.date())
         if stored and stored.entries:
             if not regenerate:

@@ -33,7 +33,7 @@ class SavedItem:
 class SortInput:
     text: str
     captured_at: datetime
-    """The capture time in the user's timezone: `tzinfo` is their `ZoneInfo`."""
+    """The capture time, with the user's timezone as `tzinfo`."""
     usual_gap_minutes: int
     locale: str | None = None
     categories: Sequence[NamedRecord] = ()

@@ -31,6 +31,7 @@ def upgrade() -> None:
         sa.Column("usual_gap_minutes", sa.Integer(), nullable=False),
         sa.Column("morning_plan_time", sa.String(), nullable=False),
         sa.Column("timezone", sa.String(), nullable=False),
+        sa.Column("utc_offset_minutes", sa.Integer(), nullable=True),
         sa.Column("locale", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),

@@ -31,3 +31,9 @@ export function isSameLocalTime(first: string, second: string, date: Date): bool
     return first === second;
   }
 }
+
+/** Returns how far the device's clock is ahead of UTC at `date`. */
+export function getUtcOffsetMinutes(date: Date): number {
+  // Unlike a negation, the subtraction gives 0 and not -0 in UTC.
+  return 0 - date.getTimezoneOffset();
+}

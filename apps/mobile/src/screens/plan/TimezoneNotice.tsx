@@ -6,18 +6,18 @@ import { useFeedback } from '../../components/feedback/feedbackContext';
 import { isSameLocalTime } from '../../domain/calendar';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { updateSettings } from '../../store/thunks/settings';
+import { readSystemSettings, updateSettings } from '../../store/thunks/settings';
 
 /** Signing in keeps the account's timezone. Where the device's differs, this offers to replace it. */
 export function TimezoneNotice({ now }: { now: Date }): ReactElement | null {
   const dispatch = useAppDispatch();
   const { showToast } = useFeedback();
-  const { timezone, languageTag } = useServices().locale.getLocaleSettings();
+  const { timezone } = useServices().locale.getLocaleSettings();
   const accountTimezone = useAppSelector((state) => state.account.timezone);
   if (!accountTimezone || isSameLocalTime(accountTimezone, timezone, now)) return null;
 
   function applyDeviceTimezone(): void {
-    dispatch(updateSettings({ timezone, locale: languageTag }));
+    dispatch(updateSettings(dispatch(readSystemSettings())));
     showToast({ message: 'New plans follow this device’s time', icon: Globe });
   }
 

@@ -6,7 +6,10 @@ import { EPOCH, isNewer } from '../../domain/timestamps';
 import { ownerChanged } from '../lifecycle';
 
 export type UserSettings = Pick<User, 'usualGapMinutes' | 'morningPlanTime'>;
-export type SystemSettings = Pick<User, 'timezone' | 'locale'>;
+export interface SystemSettings extends Pick<User, 'timezone' | 'locale'> {
+  /** The server uses it where it does not know `timezone`. */
+  utcOffsetMinutes: number;
+}
 export type SettingsEdit = Partial<UserSettings & SystemSettings> & Pick<User, 'updatedAt'>;
 
 export interface AccountState {

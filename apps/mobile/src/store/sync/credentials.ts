@@ -1,9 +1,9 @@
 /** The steps of a sync that keep the device's token usable. They run inside the sync queue. */
 import type { AuthResponse } from '../../api/generated/types.gen';
-import { getErrorCode } from '../../services/apiErrors';
 import type { Credentials } from '../../services/tokenStorage';
 import { ownerChanged } from '../lifecycle';
 import { credentialsReceived } from '../slices/sessionSlice';
+import { readSystemSettings } from '../thunks/settings';
 import type { AppThunk } from '../types';
 
 const TOKEN_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -14,16 +14,9 @@ export function toCredentials({ token, user }: AuthResponse, receivedAt: number)
 
 /** Creates the anonymous account at the first connection after Start. */
 export function ensureAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, locale, getDeviceTime }) => {
+  return async (dispatch, getState, { api, getDeviceTime }) => {
     if (getState().session.credentials) return;
-    const { timezone, languageTag } = locale.getLocaleSettings();
-    const response = await api
-      .createAnonymousAccount({ timezone, locale: languageTag })
-      .catch((error: unknown) => {
-        // A timezone that the server does not know must not keep the records from syncing.
-        if (getErrorCode(error) !== 'invalid_request') throw error;
-        return api.createAnonymousAccount({ timezone: 'UTC' });
-      });
+    const response = await api.createAnonymousAccount(dispatch(readSystemSettings()));
     dispatch(ownerChanged(toCredentials(response, getDeviceTime())));
   };
 }

@@ -1,3 +1,4 @@
+import { getUtcOffsetMinutes } from '../../domain/calendar';
 import { createStamp } from '../../domain/timestamps';
 import {
   settingsEdited,
@@ -17,13 +18,21 @@ export function updateSettings(changes: Partial<UserSettings> | SystemSettings):
   };
 }
 
+export function readSystemSettings(): AppThunk<SystemSettings> {
+  return (_dispatch, _getState, { locale, getDeviceTime }) => {
+    const { timezone, languageTag } = locale.getLocaleSettings();
+    const utcOffsetMinutes = getUtcOffsetMinutes(new Date(getDeviceTime()));
+    return { timezone, utcOffsetMinutes, locale: languageTag };
+  };
+}
+
 /** Writes the timezone and locale only when this device's own change, so two devices never fight. */
 export function recordSystemSettings(): AppThunk {
-  return (dispatch, getState, services) => {
-    const { timezone, languageTag: locale } = services.locale.getLocaleSettings();
+  return (dispatch, getState) => {
+    const current = dispatch(readSystemSettings());
     const previous = getState().account.systemSettings;
-    if (previous?.timezone === timezone && previous.locale === locale) return;
-    dispatch(systemSettingsObserved({ timezone, locale }));
-    if (previous) dispatch(updateSettings({ timezone, locale }));
+    if (previous?.timezone === current.timezone && previous.locale === current.locale) return;
+    dispatch(systemSettingsObserved(current));
+    if (previous) dispatch(updateSettings(current));
   };
 }

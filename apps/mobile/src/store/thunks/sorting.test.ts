@@ -35,6 +35,7 @@ test('sends the capture with its time, timezone, locale and gap', async () => {
     text: 'water the plants',
     capturedAt: new Date().toISOString(),
     timezone: 'UTC',
+    utcOffsetMinutes: 0,
     locale: 'en-GB',
     usualGapMinutes: 15,
   });

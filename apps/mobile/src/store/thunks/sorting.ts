@@ -1,6 +1,7 @@
 /** Sends captures to the sorter, and records how each request ended. */
 import { moveCaptureToDraft } from './captures';
 import { editRecords } from './editRecords';
+import { readSystemSettings } from './settings';
 import { NOTHING_FOUND } from '../../domain/captures';
 import type { Capture, Proposal } from '../../domain/records';
 import { createNextStamp } from '../../domain/timestamps';
@@ -64,20 +65,18 @@ function receiveProposals({ id, createdAt }: Capture, items: Proposal[]): AppThu
 
 /** Resolves to the error's code, or null. The server counts a capture once, however often it is sent. */
 function requestSort(captureId: string): AppThunk<Promise<ApiErrorCode | null>> {
-  return async (dispatch, getState, { api, locale }) => {
+  return async (dispatch, getState, { api }) => {
     if (getState().sorting.requestedIds.includes(captureId)) return null;
     dispatch(sortRequested(captureId));
     try {
       if (!isServerUpToDate(getState())) await dispatch(syncOrThrow());
       const capture = selectCapture(getState(), captureId);
       if (!capture || !isAwaitingResult(getState(), captureId)) return null;
-      const { timezone, languageTag } = locale.getLocaleSettings();
       const { items } = await api.sortCapture({
         captureId,
         text: capture.rawText,
         capturedAt: capture.createdAt,
-        timezone,
-        locale: languageTag,
+        ...dispatch(readSystemSettings()),
         usualGapMinutes: selectUsualGapMinutes(getState()),
       });
       dispatch(receiveProposals(capture, items));

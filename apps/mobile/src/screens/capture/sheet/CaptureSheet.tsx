@@ -41,10 +41,6 @@ function describeSteps(proposals: readonly ReviewedProposal[], gapMinutes: numbe
 }
 
 function describeFailure(errorCode: string | null): string {
-  // The text is checked here as on the server, which leaves the timezone as the invalid field.
-  if (errorCode === 'invalid_request') {
-    return 'We don’t know this device’s time zone. Choose a city in its date and time settings.';
-  }
   const messages: Partial<Record<string, string>> = ERROR_MESSAGES;
   return messages[errorCode ?? ''] ?? ERROR_MESSAGES.sorting_failed;
 }
