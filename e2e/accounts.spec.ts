@@ -58,6 +58,27 @@ test('linking in one tab keeps another tab signed in', async ({ page, context })
   await expect(otherTab.getByText(login.email)).toBeVisible();
 });
 
+test('a tab whose token is refused before the linking tab has the new one stays on its screen', async ({
+  page,
+  context,
+}) => {
+  const login = createLogin();
+  await startApp(page);
+  const otherTab = await context.newPage();
+  await otherTab.goto('/settings');
+  await requestLinkCode(page, login);
+  const refusal = otherTab.waitForResponse((response) => response.status() === 401);
+  await page.route('**/auth/link/confirm', async (route) => {
+    const response = await route.fetch();
+    await refusal;
+    await route.fulfill({ response });
+  });
+
+  await fillField(page, 'Code', await readMailedCode(login.email));
+
+  await expect(otherTab.getByText(login.email)).toBeVisible();
+});
+
 test('an email that has an account leads to a sign-in that merges the items', async ({ page }) => {
   const login = createLogin();
   const existingAccount = await createLinkedAccount(login);

@@ -97,6 +97,18 @@ test('two tabs without the server keep the items of both', async ({ page, contex
   await expect(page.getByText(/^From the \w+ tab$/)).toHaveCount(2);
 });
 
+test('a draft that is typed in one tab continues in another', async ({ page, context }) => {
+  await startApp(page);
+  const otherTab = await context.newPage();
+  await otherTab.goto('/');
+  await expect(otherTab.getByRole('textbox')).toBeVisible();
+
+  await page.getByRole('textbox').pressSequentially('Call the vet');
+
+  await expect(otherTab.getByRole('textbox')).toHaveValue('Call the vet');
+  await expect(page.getByRole('textbox')).toHaveValue('Call the vet');
+});
+
 test('a page from a captive portal counts as no answer', async ({ page, context }) => {
   await startApp(page);
   await context.route(`${getApiUrl()}/**`, (route) =>

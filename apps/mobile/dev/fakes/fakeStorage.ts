@@ -14,6 +14,7 @@ export class FakeRecordStorage implements RecordStorage {
   readonly values = new Map<string, string>();
   capacityBytes = STORAGE_SIZE_MB * MEGABYTE;
   private usedBytes = 0;
+  private listener: ((entries: StorageEntry[]) => void) | undefined;
 
   async readEntries(keyPrefix: string): Promise<StorageEntry[]> {
     return [...this.values].filter((entry) => entry[0].startsWith(keyPrefix));
@@ -33,10 +34,28 @@ export class FakeRecordStorage implements RecordStorage {
     for (const [key, value] of entries) this.values.set(key, value);
     for (const key of removedKeys) this.values.delete(key);
   }
+
+  subscribe(listener: (entries: StorageEntry[]) => void): void {
+    this.listener = listener;
+  }
+
+  /** Returns this storage as another browser tab uses it: the subscriber hears of its writes. */
+  createOtherTabView(): RecordStorage {
+    return {
+      readEntries: (keyPrefix) => this.readEntries(keyPrefix),
+      writeEntries: async (entries, removedKeys) => {
+        await this.writeEntries(entries, removedKeys);
+        this.listener?.(entries);
+      },
+      subscribe: () => {},
+    };
+  }
 }
 
 export class FakeTokenStorage implements TokenStorage {
   credentials: Credentials | null = null;
+  replacementTimeoutMs = 0;
+  private listener: (() => void) | undefined;
 
   async readCredentials(): Promise<Credentials | null> {
     return this.credentials;
@@ -46,5 +65,12 @@ export class FakeTokenStorage implements TokenStorage {
     this.credentials = credentials;
   }
 
-  subscribe(): void {}
+  subscribe(listener: () => void): void {
+    this.listener = listener;
+  }
+
+  writeFromOtherTab(credentials: Credentials | null): void {
+    this.credentials = credentials;
+    this.listener?.();
+  }
 }

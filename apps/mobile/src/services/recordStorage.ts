@@ -6,4 +6,6 @@ export interface RecordStorage {
   readEntries(keyPrefix: string): Promise<StorageEntry[]>;
   /** Stores `entries` and removes `removedKeys`: all of it, or none. */
   writeEntries(entries: StorageEntry[], removedKeys: string[]): Promise<void>;
+  /** Calls `listener` with the entries of each write by another browser tab. */
+  subscribe(listener: (entries: StorageEntry[]) => void): void;
 }

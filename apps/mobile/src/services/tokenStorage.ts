@@ -6,6 +6,8 @@ export interface Credentials {
 }
 
 export interface TokenStorage {
+  /** How long another browser tab may take to store the replacement of a token that it revoked. */
+  readonly replacementTimeoutMs: number;
   readCredentials(): Promise<Credentials | null>;
   /** Null removes the stored credentials. */
   writeCredentials(credentials: Credentials | null): Promise<void>;

@@ -3,8 +3,14 @@ import { createAction } from '@reduxjs/toolkit';
 
 import type { Credentials } from '../services/tokenStorage';
 
+/** The state is about to be read from storage. */
+export const storeLoadStarted = createAction('lifecycle/storeLoadStarted');
+
 /** The state has been read from storage. The payload holds the slices that it replaces. */
 export const storeLoaded = createAction<object>('lifecycle/storeLoaded');
+
+/** Another browser tab has stored the slices that the payload replaces. */
+export const slicesAdopted = createAction<object>('lifecycle/slicesAdopted');
 
 export const appForegrounded = createAction('lifecycle/appForegrounded');
 export const appBackgrounded = createAction('lifecycle/appBackgrounded');

@@ -1,6 +1,6 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
-import { storeLoaded, userDataCleared } from './lifecycle';
+import { slicesAdopted, storeLoaded, userDataCleared } from './lifecycle';
 import { accountSlice } from './slices/accountSlice';
 import { deviceSlice } from './slices/deviceSlice';
 import { draftSlice } from './slices/draftSlice';
@@ -34,7 +34,7 @@ const slicesReducer = combineReducers({
 type State = ReturnType<typeof slicesReducer>;
 
 export function rootReducer(state: State | undefined, action: UnknownAction): State {
-  if (state && storeLoaded.match(action)) {
+  if (state && (storeLoaded.match(action) || slicesAdopted.match(action))) {
     return slicesReducer({ ...state, ...action.payload }, action);
   }
   if (state && userDataCleared.match(action)) {

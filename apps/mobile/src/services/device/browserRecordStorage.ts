@@ -5,7 +5,7 @@ import type { RecordStorage, StorageEntry } from '../recordStorage';
 const HIGHEST_CHARACTER = '\uffff';
 
 /** IndexedDB, because a browser gives AsyncStorage only about 5 MB. */
-export function createBrowserRecordStorage(): RecordStorage {
+export function createBrowserRecordStorage(otherTabs: BroadcastChannel): RecordStorage {
   const runTransaction = createStore('meantime', 'entries');
   return {
     readEntries: (keyPrefix) =>
@@ -18,11 +18,18 @@ export function createBrowserRecordStorage(): RecordStorage {
         return values.map((value, index): StorageEntry => [String(keys[index]), value]);
       }),
 
-    writeEntries: (entries, removedKeys) =>
-      runTransaction('readwrite', (store) => {
+    async writeEntries(entries, removedKeys) {
+      await runTransaction('readwrite', (store) => {
         for (const [key, value] of entries) store.put(value, key);
         for (const key of removedKeys) store.delete(key);
         return promisifyRequest<void>(store.transaction);
-      }),
+      });
+      otherTabs.postMessage(entries);
+    },
+
+    subscribe: (listener) =>
+      otherTabs.addEventListener('message', ({ data }: MessageEvent<StorageEntry[]>) =>
+        listener(data),
+      ),
   };
 }

@@ -34,7 +34,9 @@ export function createDeviceServices(apiUrl: string): Services {
     getDeviceTime: () => Date.now(),
     recorder: isWeb ? browserRecorder : phoneRecorder,
     recordingStorage: isWeb ? createBrowserRecordingStorage() : phoneRecordingStorage,
-    recordStorage: isWeb ? createBrowserRecordStorage() : phoneRecordStorage,
+    recordStorage: isWeb
+      ? createBrowserRecordStorage(new BroadcastChannel('meantime'))
+      : phoneRecordStorage,
     tokenStorage: isWeb ? browserTokenStorage : phoneTokenStorage,
     // `crypto.randomUUID` is missing from a page that is served over plain HTTP.
     createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),

@@ -38,6 +38,7 @@ async function readKeychain(): Promise<string | null> {
 }
 
 export const phoneTokenStorage: TokenStorage = {
+  replacementTimeoutMs: 0,
   readCredentials: async () => parseCredentials(await readKeychain()),
   writeCredentials: (credentials) =>
     credentials
@@ -48,6 +49,7 @@ export const phoneTokenStorage: TokenStorage = {
 
 /** The web has no secure store. AsyncStorage is `localStorage` there, which tabs share. */
 export const browserTokenStorage: TokenStorage = {
+  replacementTimeoutMs: 5_000,
   readCredentials: async () => parseCredentials(await AsyncStorage.getItem(CREDENTIALS_KEY)),
   writeCredentials: (credentials) =>
     credentials

@@ -26,4 +26,6 @@ export const phoneRecordStorage: RecordStorage = {
     await AsyncStorage.multiSet([...entries, ...removals]);
     if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
   },
+
+  subscribe: () => {},
 };

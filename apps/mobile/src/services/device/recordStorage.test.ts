@@ -11,7 +11,7 @@ beforeEach(() => jest.useRealTimers());
 
 describe.each([
   ['AsyncStorage', phoneRecordStorage],
-  ['IndexedDB', createBrowserRecordStorage()],
+  ['IndexedDB', createBrowserRecordStorage({ postMessage: () => {} })],
 ])('on %s', (_name, storage) => {
   test('reads only the entries with the prefix', async () => {
     await storage.writeEntries(

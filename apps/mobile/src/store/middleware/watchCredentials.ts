@@ -1,5 +1,5 @@
 import { storeLoaded } from '../lifecycle';
-import { endRefusedSession, followOtherTab } from '../thunks/session';
+import { endRefusedSession } from '../thunks/session';
 import type { AppStartListening } from '../types';
 
 /** Gives the API the session's token, and tells the session when that token is no longer valid. */
@@ -13,9 +13,7 @@ export function watchCredentials(startListening: AppStartListening): void {
 
   startListening({
     actionCreator: storeLoaded,
-    effect: (_action, { dispatch, extra: { api, tokenStorage } }) => {
-      api.setUnauthorizedListener((error, token) => void dispatch(endRefusedSession(error, token)));
-      tokenStorage.subscribe(() => void dispatch(followOtherTab()));
-    },
+    effect: (_action, { dispatch, extra: { api } }) =>
+      api.setUnauthorizedListener((error, token) => void dispatch(endRefusedSession(error, token))),
   });
 }

@@ -3,6 +3,7 @@ import { watchChangeNotices } from './watchChangeNotices';
 import { watchCredentials } from './watchCredentials';
 import { watchDevice } from './watchDevice';
 import { watchMorningPlan } from './watchMorningPlan';
+import { watchOtherTabs } from './watchOtherTabs';
 import { watchPersistence } from './watchPersistence';
 import { watchRecordings } from './watchRecordings';
 import { watchSync } from './watchSync';
@@ -15,6 +16,7 @@ export const WATCHERS: ((startListening: AppStartListening) => void)[] = [
   watchCredentials,
   watchDevice,
   watchPersistence,
+  watchOtherTabs,
   watchSync,
   watchChangeNotices,
   watchReminders,

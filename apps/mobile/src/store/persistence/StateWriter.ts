@@ -26,6 +26,13 @@ export class StateWriter {
     });
   }
 
+  /** Runs `adopt` between two writes. It returns slices that storage holds already. */
+  adoptStoredSlices(adopt: () => Partial<RootState>): Promise<void> {
+    return this.queue.enqueue(() => {
+      if (this.storedState) this.storedState = { ...this.storedState, ...adopt() };
+    });
+  }
+
   private async writeChanges(previous: RootState, next: RootState): Promise<void> {
     const { recordStorage, tokenStorage } = this.services;
     if (previous.session.credentials !== next.session.credentials) {

@@ -1,5 +1,5 @@
 import { readState } from './readState';
-import { storeLoaded } from '../lifecycle';
+import { storeLoaded, storeLoadStarted } from '../lifecycle';
 import { writeFailed, writeRecovered } from '../slices/deviceSlice';
 import type { AppThunk } from '../types';
 
@@ -10,6 +10,7 @@ export function loadStore(): AppThunk<Promise<void>> {
     if (isLoaded()) return;
     await context.syncQueue.enqueue(async () => {
       if (isLoaded()) return;
+      dispatch(storeLoadStarted());
       const { state, obsoleteKeys } = await readState(context, getState());
       if (obsoleteKeys.length > 0) {
         // The next launch tries again.

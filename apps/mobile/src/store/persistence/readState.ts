@@ -1,21 +1,22 @@
-import { DEVICE_PREFIX, getOwnerPrefix, getSliceKey, isSliceKey, SLICE_NAMES } from './layout';
+import { DEVICE_PREFIX, getOwnerPrefix, isSliceKey, SLICE_NAMES } from './layout';
 import { readMigratedEntries } from './migrations';
-import { parseJson, parseRecords } from './parseRecords';
+import { parseRecords } from './parseRecords';
+import { parseSlices } from './parseSlices';
 import type { Services } from '../../services/services';
 import type { Credentials } from '../../services/tokenStorage';
 import type { SessionState } from '../slices/sessionSlice';
 import type { RootState } from '../types';
 
 function restoreSession(
-  stored: Partial<SessionState> | null,
+  stored: SessionState | undefined,
   credentials: Credentials | null,
 ): SessionState {
-  if (!stored?.phase) {
+  if (!stored) {
     // The keychain outlives the app's other storage.
     const ownerId = credentials?.userId ?? null;
     return { phase: credentials ? 'ready' : 'welcome', ownerId, credentials, endReason: null };
   }
-  const { phase, ownerId = null, endReason = null } = stored;
+  const { phase, ownerId, endReason } = stored;
   if (ownerId === null) return { phase, ownerId, credentials: null, endReason };
   if (ownerId === credentials?.userId) return { phase, ownerId, credentials, endReason };
   return { phase: 'welcome', ownerId, credentials: null, endReason: 'tokenRefused' };
@@ -30,16 +31,15 @@ export async function readState(
   const credentials = await tokenStorage.readCredentials().catch(() => null);
   // Storage that cannot be read counts as empty: the records then come from the server again.
   const entries = await readMigratedEntries(recordStorage).catch(() => []);
-  const sliceJsonByKey = new Map(entries.filter((entry) => isSliceKey(entry[0])));
-  const sessionJson = sliceJsonByKey.get(getSliceKey(DEVICE_PREFIX, 'session'));
-  const session = restoreSession(parseJson(sessionJson), credentials);
+  const sliceEntries = entries.filter((entry) => isSliceKey(entry[0]));
+  const deviceSlices = parseSlices(sliceEntries, DEVICE_PREFIX, ['session'], initialState);
+  const session = restoreSession(deviceSlices.session, credentials);
   const ownerPrefix = getOwnerPrefix(session.ownerId);
 
-  let state = initialState;
-  for (const name of SLICE_NAMES) {
-    const fields = parseJson<object>(sliceJsonByKey.get(getSliceKey(ownerPrefix, name)));
-    if (fields) state = { ...state, [name]: { ...state[name], ...fields } };
-  }
+  const state = {
+    ...initialState,
+    ...parseSlices(sliceEntries, ownerPrefix, SLICE_NAMES, initialState),
+  };
   const { records, obsoleteKeys, isComplete } = parseRecords(entries, ownerPrefix);
   const sync = isComplete ? state.sync : { ...state.sync, cursor: null };
   return { state: { ...state, session, records, sync }, obsoleteKeys };

@@ -67,9 +67,19 @@ export function selectChangeCountAtRisk(state: RootState): number {
   return state.account.email === null ? 0 : selectUnpushedChangeCount(state);
 }
 
-/** Typed text and recordings never sync, so a linked user loses them with the session. */
-export function selectHasInputAtRisk({ account, draft, voice }: RootState): boolean {
-  return account.email !== null && (draft.text.trim() !== '' || voice.recordingIds.length > 0);
+/** Typed text, recordings and review edits never sync, so a linked user loses them on leaving. */
+export function selectHasInputAtRisk({
+  account,
+  draft,
+  voice,
+  sorting,
+  records,
+}: RootState): boolean {
+  if (account.email === null) return false;
+  const hasReviewEdits = Object.keys(sorting.editsByCaptureId).some((captureId) =>
+    getLiveRecord(records.captures, captureId),
+  );
+  return draft.text.trim() !== '' || voice.recordingIds.length > 0 || hasReviewEdits;
 }
 
 export const selectFirstRejectedRecord = createSelector(

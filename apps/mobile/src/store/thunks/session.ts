@@ -125,14 +125,21 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     });
 }
 
-/** Handles a 401. Linking revokes the old token, so a request that carried it ends nothing. */
+/**
+ * Handles a 401. Linking revokes the old token, so a request that carried it ends nothing. Where
+ * another browser tab did the linking, the 401 can arrive before the new token does.
+ */
 export function endRefusedSession(error: ApiError, refusedToken: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { syncQueue }) =>
-    syncQueue.enqueue(async () => {
+  return async (dispatch, getState, { syncQueue, tokenStorage }) => {
+    if (error.code === 'invalid_token') {
+      await new Promise((resolve) => setTimeout(resolve, tokenStorage.replacementTimeoutMs));
+    }
+    await syncQueue.enqueue(async () => {
       if (getState().session.credentials?.token !== refusedToken) return;
       if (error.code === 'account_deleted') await dispatch(eraseDeletedAccount());
       else dispatch(sessionEnded('tokenRefused'));
     });
+  };
 }
 
 /** Follows a sign-in, a new token or a sign-out in another browser tab. */
