@@ -17,7 +17,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@reduxjs|@standard-schema|react-redux|immer|lucide-react-native|standard-navigation|color|axios))',
+      'node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@reduxjs|@standard-schema|react-redux|immer|lucide-react-native|standard-navigation|color|axios|uuid))',
     ],
     moduleNameMapper: {
       '^react-native-gesture-handler/ReanimatedSwipeable$': getPackagePath(

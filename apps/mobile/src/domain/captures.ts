@@ -1,4 +1,6 @@
 /** The rules of a capture: its text, its status, and the items that it gives without sorting. */
+import { NIL as NIL_UUID, v5 as deriveUuid } from 'uuid';
+
 import { normalizeLine, shortenToTitle } from './itemFields';
 import type { Capture, Item, SortResult } from './records';
 import { CaptureSchema } from '../api/generated/schemas.gen';
@@ -52,4 +54,9 @@ export function splitIntoPlainItems(text: string): Pick<Item, 'title' | 'notes'>
       const title = shortenToTitle(line);
       return { title, notes: title === line ? null : line };
     });
+}
+
+/** The same on every device, so that saving a capture without sorting on two of them adds it once. */
+export function getPlainItemId(captureId: string, lineIndex: number): string {
+  return deriveUuid(`${captureId}/line/${lineIndex}`, NIL_UUID);
 }

@@ -12,6 +12,11 @@ export function isNewer(first: Versioned, second: Versioned): boolean {
   return Date.parse(first.updatedAt) > Date.parse(second.updatedAt);
 }
 
+/** True for a record as the server created it. */
+export function isUnedited(record: Versioned): boolean {
+  return !isNewer(record, { updatedAt: EPOCH });
+}
+
 /** Returns the stamp of an edit made at `time`, which is always later than the edited version. */
 export function createStamp(time: number, baseUpdatedAt: string = EPOCH): string {
   return new Date(Math.max(time, Date.parse(baseUpdatedAt) + 1)).toISOString();

@@ -1,11 +1,13 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { appForegrounded, storeLoaded } from '../lifecycle';
+import { isUnedited } from '../../domain/timestamps';
+import { appForegrounded, pullFinished, storeLoaded } from '../lifecycle';
 import { selectCapture } from '../selectors/captures';
 import { recordsReceived } from '../slices/recordsSlice';
 import { credentialsReceived } from '../slices/sessionSlice';
 import { capturesArrived, reviewEnded } from '../slices/sortingSlice';
 import { syncFailed, syncSucceeded } from '../slices/syncSlice';
+import { deleteWorkerDuplicates } from '../thunks/captures';
 import { resendInterruptedSorts } from '../thunks/sorting';
 import type { AppStartListening } from '../types';
 
@@ -30,6 +32,17 @@ export function watchCaptures(startListening: AppStartListening): void {
         )
         .map(({ id }) => id);
       if (arrivedIds.length > 0) dispatch(capturesArrived(arrivedIds));
+    },
+  });
+
+  startListening({
+    actionCreator: recordsReceived,
+    effect: async ({ payload: { items = [] } }, { dispatch, take }) => {
+      const captureIds = new Set(items.filter(isUnedited).flatMap((item) => item.captureId ?? []));
+      if (captureIds.size === 0) return;
+      // An edit of their steps may be on a later page.
+      await take(pullFinished.match);
+      for (const captureId of captureIds) dispatch(deleteWorkerDuplicates(captureId));
     },
   });
 

@@ -1,4 +1,4 @@
-import { saveProposals } from './captures';
+import { saveCaptureUnsorted, saveProposals } from './captures';
 import {
   buildCapture,
   buildItem,
@@ -36,7 +36,9 @@ async function startReview() {
 function buildWorkerRecords() {
   return {
     captures: [{ ...capture, state: 'sorted' as const }],
-    items: [project, task].map(({ id, title }) => buildItem({ id, title, updatedAt: EPOCH })),
+    items: [project, task].map(({ id, title }) =>
+      buildItem({ id, title, captureId: capture.id, updatedAt: EPOCH }),
+    ),
     steps: [project, task].flatMap((proposal) =>
       proposal.steps.map((step) => buildStep(proposal, { ...step, updatedAt: EPOCH })),
     ),
@@ -120,5 +122,41 @@ test('a field that another device changed after saving stays when this review di
   expect(selectItem(store.getState(), task.id)).toMatchObject({
     title: 'Buy basil seeds',
     priority: 1,
+  });
+});
+
+describe('a capture that is saved without sorting', () => {
+  const pendingCapture = { ...capture, state: 'pending', rawText: 'garden\nseeds' };
+
+  async function saveAndSync(serverRecords) {
+    const { store, services } = await createTestStore({ records: { captures: [pendingCapture] } });
+    store.dispatch(saveCaptureUnsorted(capture.id));
+    services.api.account.storeRecords(serverRecords);
+    await store.dispatch(syncNow());
+    await jest.advanceTimersByTimeAsync(0);
+    return selectItems(store.getState());
+  }
+
+  test('is not doubled by the items that the worker saved meanwhile', async () => {
+    const items = await saveAndSync(buildWorkerRecords());
+
+    expect(items.map(({ title }) => title)).toEqual(['garden', 'seeds']);
+  });
+
+  test('leaves a worker’s item whose step was ticked on another device', async () => {
+    const records = buildWorkerRecords();
+    const tickedStep = buildStep(task, { ...task.steps[0], done: true });
+
+    const items = await saveAndSync({ ...records, steps: [tickedStep] });
+
+    expect(items.map(({ title }) => title)).toEqual(['garden', 'seeds', 'Buy seeds']);
+  });
+
+  test('on two devices gives its items once', async () => {
+    const itemsOfOtherDevice = await saveAndSync({});
+
+    const items = await saveAndSync({ items: itemsOfOtherDevice });
+
+    expect(items).toHaveLength(2);
   });
 });

@@ -2,11 +2,13 @@
 import { buildDeletionPatch, editRecords, type RecordEdit } from './editRecords';
 import { buildNewItem, deleteItem, updateItem } from './items';
 import { saveSteps } from './steps';
-import { splitIntoPlainItems } from '../../domain/captures';
+import { getPlainItemId, splitIntoPlainItems } from '../../domain/captures';
 import type { ProposalEdit } from '../../domain/proposals';
 import type { Proposal } from '../../domain/records';
+import { isUnedited } from '../../domain/timestamps';
 import {
   selectCapture,
+  selectCaptureItems,
   selectProposalEdits,
   selectProposals,
   selectSortResult,
@@ -79,16 +81,27 @@ export function saveProposals(captureId: string): AppThunk<number> {
 
 /** Adds one plain item for each line of the capture, and returns their count. */
 export function saveCaptureUnsorted(captureId: string): AppThunk<number> {
-  return (dispatch, getState, { createId }) => {
+  return (dispatch, getState) => {
     const capture = selectCapture(getState(), captureId);
     if (!capture || capture.state === 'sorted') return 0;
-    const items = splitIntoPlainItems(capture.rawText).map((fields) =>
-      buildNewItem({ ...fields, id: createId(), captureId }),
+    const items = splitIntoPlainItems(capture.rawText).map((fields, index) =>
+      buildNewItem({ ...fields, id: getPlainItemId(captureId, index), captureId }),
     );
     dispatch(
       editRecords({ create: { items }, update: { captures: [{ id: captureId, ...SORTED }] } }),
     );
     return items.length;
+  };
+}
+
+/** Where the user saved a capture without sorting, deletes the worker's items that nobody edited. */
+export function deleteWorkerDuplicates(captureId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (!getState().records.items.has(getPlainItemId(captureId, 0))) return;
+    const duplicates = selectCaptureItems(getState(), captureId).filter(
+      (item) => isUnedited(item) && selectSteps(getState(), item.id).every(isUnedited),
+    );
+    for (const { id } of duplicates) dispatch(deleteItem(id));
   };
 }
 
