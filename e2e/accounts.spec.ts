@@ -97,6 +97,22 @@ test('an email that has an account leads to a sign-in that merges the items', as
     .toEqual(['From before', 'From today']);
 });
 
+test('a sign-in deletes the anonymous account that it merged', async ({ page }) => {
+  const login = createLogin();
+  await createLinkedAccount(login);
+  const anonymousAccount = await startApp(page);
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Add email');
+  await pressButton(page, 'Sign in');
+  await expect(page.getByText('Welcome back')).toBeVisible();
+
+  await submitSignIn(page, login);
+
+  await expect
+    .poll(() => anonymousAccount.pullRecords().catch(String))
+    .toContain('account_deleted');
+});
+
 test('a new device that signs in leaves renamed categories and the settings as they are', async ({
   page,
 }) => {

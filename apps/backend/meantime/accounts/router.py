@@ -101,6 +101,12 @@ async def delete_account(user: CurrentUser, session: SessionDep) -> None:
     await service.delete_user(session, user)
 
 
+@router.delete("/account/anonymous", status_code=HTTPStatus.NO_CONTENT)
+async def delete_anonymous_account(user: CurrentUser, session: SessionDep) -> None:
+    """Delete an account that its device has left, or answer `already_linked` if it has an email."""
+    await service.delete_anonymous_user(session, user)
+
+
 def _build_auth_response(settings: Settings, user: UserRow) -> schemas.AuthResponse:
     return schemas.AuthResponse(
         token=issue_token(settings, user),

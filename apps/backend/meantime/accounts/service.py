@@ -128,6 +128,11 @@ async def delete_user(session: AsyncSession, user: UserRow) -> None:
     await session.commit()
 
 
+async def delete_anonymous_user(session: AsyncSession, user: UserRow) -> None:
+    _require_anonymous(await lock_user(session, user.id))
+    await delete_user(session, user)
+
+
 async def _deliver_mail(mailer: Mailer, mail: Mail) -> bool:
     """Return whether `mail` was accepted for delivery."""
     try:

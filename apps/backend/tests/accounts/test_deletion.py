@@ -56,3 +56,18 @@ def test_email_of_a_deleted_account_can_be_linked_again(account, other_account, 
     account.link(mailer, EMAIL).request("DELETE", "/account")
 
     assert other_account.link(mailer, EMAIL).pull()["user"]["email"] == EMAIL
+
+
+def test_anonymous_deletion_removes_an_account_without_an_email(account):
+    account.request("DELETE", "/account/anonymous")
+
+    assert get_error(account.get("/sync/pull")) == (401, "account_deleted")
+
+
+def test_anonymous_deletion_refuses_a_linked_account(account, mailer):
+    linked = account.link(mailer, EMAIL)
+
+    response = linked.request("DELETE", "/account/anonymous")
+
+    assert get_error(response) == (409, "already_linked")
+    assert linked.pull()["user"]["email"] == EMAIL

@@ -89,6 +89,12 @@ export class FakeApi implements Api, ChangeNotices {
     this.requireAccount().isDeleted = true;
   };
 
+  deleteAnonymousAccount: Api['deleteAnonymousAccount'] = async (token) => {
+    const account = this.requireAccount(token);
+    if (account.user.email !== null) throw new ApiError('already_linked');
+    account.isDeleted = true;
+  };
+
   pushRecords: Api['pushRecords'] = async (request) => {
     this.requireAccount().applyPush(request);
     return { rejectedRecords: [], serverTime: new Date().toISOString() };
@@ -119,12 +125,12 @@ export class FakeApi implements Api, ChangeNotices {
     if (!this.connectivity.value) throw new ApiError('unreachable');
   }
 
-  private requireAccount(): FakeAccount {
+  private requireAccount(sentToken = this.token): FakeAccount {
     this.requireConnection();
-    const account = this.accounts.find(({ token }) => token === this.token);
+    const account = this.accounts.find(({ token }) => token === sentToken);
     if (account && !account.isDeleted) return account;
     const error = new ApiError(account ? 'account_deleted' : 'invalid_token');
-    if (this.token) this.unauthorizedListener?.(error, this.token);
+    if (sentToken) this.unauthorizedListener?.(error, sentToken);
     throw error;
   }
 }

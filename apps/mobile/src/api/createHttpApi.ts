@@ -33,7 +33,8 @@ export function createHttpApi(baseUrl: string): Api {
     transitional: { silentJSONParsing: false },
   });
   instance.interceptors.request.use((request) => {
-    if (token) request.headers.setAuthorization(BEARER_PREFIX + token);
+    // `false` keeps a header that the request has set itself.
+    if (token) request.headers.setAuthorization(BEARER_PREFIX + token, false);
     return request;
   });
   instance.interceptors.response.use(undefined, (httpError: HttpError) => {
@@ -64,6 +65,10 @@ export function createHttpApi(baseUrl: string): Api {
     requestPasswordReset: (body) => readBody(sdk.requestPasswordReset({ client, body })),
     confirmPasswordReset: (body) => readBody(sdk.confirmPasswordReset({ client, body })),
     deleteAccount: () => readBody(sdk.deleteAccount({ client })),
+    deleteAnonymousAccount: (anonymousToken) => {
+      const headers = { Authorization: BEARER_PREFIX + anonymousToken };
+      return readBody(sdk.deleteAnonymousAccount({ client, headers }));
+    },
 
     pushRecords: (body) => readBody(sdk.pushRecords({ client, body })),
     pullRecords: (cursor) =>

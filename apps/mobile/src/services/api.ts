@@ -21,6 +21,8 @@ export interface Api {
   requestPasswordReset(body: Http.PasswordResetRequest): Promise<void>;
   confirmPasswordReset(body: Http.PasswordResetConfirmation): Promise<Http.AuthResponse>;
   deleteAccount(): Promise<void>;
+  /** Deletes the account of `token`, unless it has an email. */
+  deleteAnonymousAccount(token: string): Promise<void>;
 
   pushRecords(body: Http.PushRequest): Promise<Http.PushResponse>;
   /** A null `cursor` starts at the account's first record. */

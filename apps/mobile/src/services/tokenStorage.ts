@@ -3,6 +3,8 @@ export interface Credentials {
   token: string;
   /** When this device received `token`, in milliseconds since the epoch. */
   receivedAt: number;
+  /** The token of the anonymous account to delete once its records have reached this one. */
+  mergedAccountToken?: string;
 }
 
 export interface TokenStorage {

@@ -1,5 +1,6 @@
 /** The steps of a sync that keep the device's token usable. They run inside the sync queue. */
 import type { AuthResponse } from '../../api/generated/types.gen';
+import { type ApiErrorCode, getErrorCode } from '../../services/apiErrors';
 import type { Credentials } from '../../services/tokenStorage';
 import { ownerChanged } from '../lifecycle';
 import { credentialsReceived } from '../slices/sessionSlice';
@@ -7,6 +8,13 @@ import { readSystemSettings } from '../thunks/settings';
 import type { AppThunk } from '../types';
 
 const TOKEN_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** After these, another attempt to delete the merged account would get the same answer. */
+const FINAL_DELETION_CODES: readonly ApiErrorCode[] = [
+  'account_deleted',
+  'already_linked',
+  'invalid_token',
+];
 
 export function toCredentials({ token, user }: AuthResponse, receivedAt: number): Credentials {
   return { userId: user.id, token, receivedAt };
@@ -18,6 +26,18 @@ export function ensureAccount(): AppThunk<Promise<void>> {
     if (getState().session.credentials) return;
     const response = await api.createAnonymousAccount(dispatch(readSystemSettings()));
     dispatch(ownerChanged(toCredentials(response, getDeviceTime())));
+  };
+}
+
+/** Follows a push, so that the merged account's records are on the server throughout. */
+export function deleteMergedAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    const { credentials } = getState().session;
+    if (!credentials?.mergedAccountToken) return;
+    await api.deleteAnonymousAccount(credentials.mergedAccountToken).catch((error: unknown) => {
+      if (!FINAL_DELETION_CODES.includes(getErrorCode(error))) throw error;
+    });
+    dispatch(credentialsReceived({ ...credentials, mergedAccountToken: undefined }));
   };
 }
 

@@ -1,4 +1,4 @@
-import { ensureAccount, refreshOldToken } from './credentials';
+import { deleteMergedAccount, ensureAccount, refreshOldToken } from './credentials';
 import { pullChanges } from './pull';
 import { pushEdits } from './push';
 import { ApiError } from '../../services/apiErrors';
@@ -16,6 +16,7 @@ function runSync(): AppThunk<Promise<void>> {
       dispatch(recordSystemSettings());
       await dispatch(pushEdits());
       await dispatch(pullChanges());
+      await dispatch(deleteMergedAccount());
       await dispatch(refreshOldToken());
       dispatch(syncSucceeded(getDeviceTime()));
     } catch (error) {

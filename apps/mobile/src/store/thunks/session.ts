@@ -18,7 +18,7 @@ import { recordsReceived } from '../slices/recordsSlice';
 import { credentialsReceived, sessionEnded, sessionStarted } from '../slices/sessionSlice';
 import { toCredentials } from '../sync/credentials';
 import { syncNow, syncOrThrow } from '../sync/syncNow';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 
 /** An anonymous user's records come along. A linked user's stay in their own account. */
 function changeOwner(credentials: Credentials | null): AppThunk {
@@ -49,21 +49,33 @@ function adoptCredentials(credentials: Credentials): AppThunk {
 }
 
 /** Runs `sendRequest`, and continues as the account that it returns. */
-function authenticate(sendRequest: () => Promise<AuthResponse>): AppThunk<Promise<void>> {
+function authenticate(
+  sendRequest: () => Promise<AuthResponse>,
+  mergedAccountToken?: string,
+): AppThunk<Promise<void>> {
   return (dispatch, _getState, { syncQueue, getDeviceTime }) =>
     syncQueue.enqueue(async () => {
       const response = await sendRequest();
-      dispatch(adoptCredentials(toCredentials(response, getDeviceTime())));
+      const credentials = toCredentials(response, getDeviceTime());
+      dispatch(adoptCredentials({ ...credentials, mergedAccountToken }));
       dispatch(accountReceived({ user: response.user }));
       await dispatch(flushWrites());
     });
 }
 
-/** An anonymous account may hold records, from the worker, that this device has yet to pull. */
+function getAnonymousToken({ account, session }: RootState): string | undefined {
+  return account.email === null ? session.credentials?.token : undefined;
+}
+
+/**
+ * An anonymous account may hold records, from the worker, that this device has yet to pull. It is
+ * marked for deletion only if that pull succeeded.
+ */
 function syncAndAuthenticate(sendRequest: () => Promise<AuthResponse>): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(syncNow());
-    await dispatch(authenticate(sendRequest));
+  return async (dispatch, getState) => {
+    const hasAllRecords = await dispatch(syncNow());
+    const mergedAccountToken = hasAllRecords ? getAnonymousToken(getState()) : undefined;
+    await dispatch(authenticate(sendRequest, mergedAccountToken));
   };
 }
 
@@ -100,11 +112,14 @@ export function confirmLink(code: string): AppThunk<Promise<void>> {
   return (dispatch, _getState, { api }) => dispatch(authenticate(() => api.confirmLink({ code })));
 }
 
+/** Nobody can return to an anonymous account, so it is deleted if the server can be reached. */
 export function signOut(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { syncQueue }) =>
+  return (dispatch, getState, { api, syncQueue }) =>
     syncQueue.enqueue(async () => {
+      const anonymousToken = getAnonymousToken(getState());
       dispatch(userDataCleared());
       await dispatch(flushWrites());
+      if (anonymousToken) api.deleteAnonymousAccount(anonymousToken).catch(() => {});
     });
 }
 
