@@ -4,6 +4,7 @@
  */
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import concurrently from 'concurrently';
@@ -18,6 +19,19 @@ const expoArguments = [...process.argv.slice(2), ...(isLan ? [] : ['--localhost'
 const apiPort = process.env.API_PORT ?? '8000';
 const webPort = process.env.WEB_PORT ?? '8081';
 
+/** The web app's origin at each IPv4 address of this computer, which need not be a private one. */
+function listLanOrigins(): string[] {
+  return Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ family }) => family === 'IPv4')
+    .map(({ address }) => `http://${address}:${webPort}`);
+}
+
+const lanVariables = {
+  API_HOST: '0.0.0.0',
+  CORS_ORIGINS: [process.env.CORS_ORIGINS ?? '', ...listLanOrigins()].join(','),
+};
+
 // Runs first, so that a database error and its remedy are the only output.
 const databaseSetup = spawnSync(getPythonPath(), ['-m', 'dev.database'], {
   cwd: BACKEND_DIRECTORY,
@@ -31,7 +45,7 @@ const { result } = concurrently(
       name: 'server',
       command: `"${getPythonPath()}" -m dev`,
       cwd: BACKEND_DIRECTORY,
-      env: { API_PORT: apiPort, PYTHONUNBUFFERED: '1', ...(isLan && { API_HOST: '0.0.0.0' }) },
+      env: { API_PORT: apiPort, PYTHONUNBUFFERED: '1', ...(isLan && lanVariables) },
     },
     {
       name: 'app',
