@@ -46,7 +46,13 @@ export function AccountSection(): ReactElement {
     if (isExporting) return;
     setIsExporting(true);
     try {
-      await dispatch(exportRecords());
+      const { isPickHistoryComplete } = await dispatch(exportRecords());
+      if (!isPickHistoryComplete) {
+        showToast({
+          icon: Download,
+          message: 'Exported without Picks from before last month. Those need a connection.',
+        });
+      }
     } catch {
       showToast({
         icon: TriangleAlert,

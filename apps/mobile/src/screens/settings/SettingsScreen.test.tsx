@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { buildItem, buildPlace, buildStep } from '../../../testing/builders';
+import { buildItem, buildPickEvent, buildPlace, buildStep } from '../../../testing/builders';
 import { createProServices } from '../../../testing/createProServices';
 import { pressControl, renderApp, restartApp } from '../../../testing/renderApp';
+import { ApiError } from '../../services/apiErrors';
 import { selectItems } from '../../store/selectors/records';
 
 async function openSettings(options = {}) {
@@ -90,6 +91,34 @@ describe('export', () => {
     const { json } = await exportRecords({ items: [item], steps: [buildStep(item)] });
 
     expect(JSON.parse(json)).toMatchObject({ items: [], steps: [] });
+  });
+
+  test('includes the Pick events that only the server keeps', async () => {
+    const pickEvents = [buildPickEvent({ at: '2026-06-01T09:00:00Z' }), buildPickEvent()];
+
+    const { json } = await exportRecords({ pickEvents });
+
+    expect(JSON.parse(json)).toMatchObject({ pickEvents, isPickHistoryComplete: true });
+  });
+
+  test('shares the records on the device while offline', async () => {
+    const items = [buildItem()];
+    const { services } = await openSettings({ records: { items } });
+    services.api.pullRecords = () => Promise.reject(new ApiError('unreachable'));
+
+    await pressControl('Export my things');
+
+    const { json } = services.fileSharing.sharedFiles[0];
+    expect(JSON.parse(json)).toMatchObject({ items, isPickHistoryComplete: false });
+  });
+
+  test('says that older Picks are missing while offline', async () => {
+    const { services } = await openSettings();
+    services.api.pullRecords = () => Promise.reject(new ApiError('unreachable'));
+
+    await pressControl('Export my things');
+
+    expect(screen.getByText(/without Picks from before last month/)).toBeOnTheScreen();
   });
 
   test('says so when the file cannot be written', async () => {
