@@ -1,7 +1,8 @@
 """Fixtures of the API tests. Each test run has a database of its own, emptied between tests."""
 
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
+import hypothesis
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
@@ -17,6 +18,18 @@ from meantime.services import Services
 from meantime.settings import Settings
 from meantime.transcription.factory import create_transcriber
 from tests.support.account import Account
+
+START_TIME = datetime(2027, 1, 10, 10, 0, 0, 123_456, tzinfo=UTC)
+
+# Property tests are seeded, and a slow machine fails none of them.
+hypothesis.settings.register_profile(
+    "deterministic",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("deterministic")
 
 
 @pytest.fixture(scope="session")
@@ -64,7 +77,13 @@ def services(settings, sorter, mailer):
 
 
 @pytest.fixture
-def client(database, settings, services, mailer):
+def freeze_clock(time_machine):
+    """Stops the clock at `START_TIME`, so that no day or month ends unless a test moves it."""
+    time_machine.move_to(START_TIME, tick=False)
+
+
+@pytest.fixture
+def client(freeze_clock, database, settings, services, mailer):
     app = create_app(settings, services)
     app.include_router(create_dev_router(mailer))
     with TestClient(app) as test_client:

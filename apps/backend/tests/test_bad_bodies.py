@@ -24,7 +24,7 @@ VALID_BODIES = {
         "usualGapMinutes": 15,
         "locale": "en-GB",
         "captureId": str(uuid4()),
-        "capturedAt": records.format_time_ago(),
+        "capturedAt": "2027-01-10T09:00:00Z",
     },
     "/ai/steps": {
         "title": "Call the bank",
@@ -89,17 +89,20 @@ def test_malformed_body_is_refused_in_the_error_format(account, path):
 
 
 @pytest.mark.parametrize(
-    ("collection", "record"),
+    ("collection", "build_record"),
     [
-        ("items", records.build_item()),
-        ("steps", records.build_step(records.build_item())),
-        ("categories", records.build_category()),
-        ("places", records.build_place()),
-        ("captures", records.build_capture()),
-        ("pickEvents", records.build_pick_event()),
+        ("items", records.build_item),
+        ("steps", lambda: records.build_step(records.build_item())),
+        ("categories", records.build_category),
+        ("places", records.build_place),
+        ("captures", records.build_capture),
+        ("pickEvents", records.build_pick_event),
     ],
 )
-def test_record_with_any_field_value_is_rejected_or_can_be_pulled(account, collection, record):
+def test_record_with_any_field_value_is_rejected_or_can_be_pulled(
+    account, collection, build_record
+):
+    record = build_record()
     account.push(**{collection: [record]})
     stored_records = account.pull_all(collection)
     variants = [

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 from fastapi.testclient import TestClient
@@ -52,7 +52,7 @@ def test_request_is_allowed_after_the_announced_wait(client, time_machine):
     exhaust_sign_ins(client)
     wait_seconds = int(sign_in(client, EMAIL).headers["Retry-After"])
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(seconds=wait_seconds))
+    time_machine.shift(timedelta(seconds=wait_seconds))
 
     assert sign_in(client, EMAIL).status_code == 400
 
@@ -74,7 +74,7 @@ def test_cleanup_removes_expired_windows_and_codes(
     account, database, run_cleanup_job, time_machine
 ):
     account.post("/auth/link", json={"email": EMAIL, "password": PASSWORD})
-    time_machine.move_to(datetime.now(UTC) + timedelta(hours=2))
+    time_machine.shift(timedelta(hours=2))
 
     run_cleanup_job()
 

@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from meantime.database import get_table
 from meantime.planning.contract import EligibleItem, OpenStep
 from meantime.records.models import DailyPlanRow, ItemRow, NextStepRow, PlaceRow, is_owned_by
-from meantime.records.schemas import DailyPlan, PlanEntry
+from meantime.records.schemas import DailyPlan, Item, NextStep, PlanEntry
 from meantime.records.storage import is_any_of, load_records
 
 SHORTLIST_SIZE_PER_GROUP = 50
@@ -81,29 +81,47 @@ async def load_eligible_items(
 
 
 async def load_finished_entries(
-    session: AsyncSession, user_id: UUID, entries: Sequence[PlanEntry]
+    session: AsyncSession, user_id: UUID, plan: DailyPlan
 ) -> list[PlanEntry]:
-    """An entry is finished when its step or its whole item is done."""
-    is_planned_step_done = (
-        select(_step.id)
-        .where(
-            is_owned_by(NextStepRow, user_id),
-            _step.item_id == _item.id,
-            _step.id.in_([entry.step_id for entry in entries if entry.step_id]),
-            _step.done,
-            _step.deleted_at.is_(None),
-        )
-        .exists()
+    """Return the entries whose step or item is done, each with the step that the app shows."""
+    item_ids = [entry.item_id for entry in plan.entries]
+    items = await load_records(
+        session, user_id, ItemRow, Item, _item.id.in_(item_ids), _item.deleted_at.is_(None)
     )
-    statement = select(_item.id).where(
-        is_owned_by(ItemRow, user_id),
-        _item.id.in_([entry.item_id for entry in entries]),
-        _item.deleted_at.is_(None),
-        or_(_item.status == "done", is_planned_step_done),
+    steps = await load_records(
+        session,
+        user_id,
+        NextStepRow,
+        NextStep,
+        _step.item_id.in_([item.id for item in items]),
+        _step.deleted_at.is_(None),
     )
-    connection = await session.connection()
-    finished_item_ids = set(await connection.scalars(statement))
-    return [entry for entry in entries if entry.item_id in finished_item_ids]
+    done_item_ids = {item.id for item in items if item.status == "done"}
+    finished_entries = []
+    for entry in plan.entries:
+        step = _find_shown_step(entry, steps, plan)
+        if step is not None and step.done:
+            finished_entries.append(entry.model_copy(update={"step_id": step.id}))
+        elif entry.item_id in done_item_ids:
+            finished_entries.append(entry)
+    return finished_entries
+
+
+def _find_shown_step(
+    entry: PlanEntry, live_steps: Sequence[NextStep], plan: DailyPlan
+) -> NextStep | None:
+    """A deleted step is replaced by the first one that was not yet done when `plan` was made."""
+    if entry.step_id is None:
+        return None
+    for step in live_steps:
+        if step.id == entry.step_id:
+            return step
+    replacements = [
+        step
+        for step in live_steps
+        if step.item_id == entry.item_id and (not step.done or step.updated_at > plan.updated_at)
+    ]
+    return min(replacements, key=lambda step: (step.order, step.id), default=None)
 
 
 async def _load_next_steps(

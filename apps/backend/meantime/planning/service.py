@@ -62,14 +62,16 @@ async def _load_plan_input(
     session: AsyncSession, user: UserRow, now: datetime, stored: DailyPlan | None
 ) -> PlanInput:
     entries = stored.entries if stored else []
-    finished_entries = await load_finished_entries(session, user.id, entries) if entries else []
+    finished_entries = await load_finished_entries(session, user.id, stored) if stored else []
+    finished_item_ids = {entry.item_id for entry in finished_entries}
+    open_entries = [entry for entry in entries if entry.item_id not in finished_item_ids]
     return PlanInput(
         now=now,
         morning_plan_time=time.fromisoformat(user.morning_plan_time),
         usual_gap_minutes=user.usual_gap_minutes,
         items=await load_eligible_items(session, user.id, now),
         finished_blocks=[_build_block(entry) for entry in finished_entries],
-        replaced_blocks=[_build_block(entry) for entry in entries if entry not in finished_entries],
+        replaced_blocks=[_build_block(entry) for entry in open_entries],
         regeneration_number=stored.regen_count + 1 if stored and entries else 0,
     )
 

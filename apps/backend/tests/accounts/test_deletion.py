@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 from meantime.tables import metadata
 from tests.support import records
@@ -47,7 +47,7 @@ def test_expired_token_of_a_deleted_account_says_so(account, mailer, time_machin
     linked = account.link(mailer, EMAIL)
     linked.request("DELETE", "/account")
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(days=365))
+    time_machine.shift(timedelta(days=365))
 
     assert get_error(linked.get("/sync/pull")) == (401, "account_deleted")
 

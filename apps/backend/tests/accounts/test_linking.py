@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
@@ -74,7 +74,7 @@ def test_new_code_works_after_the_attempts_are_used_up(account, mailer, wrong_co
 
 
 def test_code_expires(account, code, time_machine):
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=16))
+    time_machine.shift(timedelta(minutes=16))
 
     assert get_error(confirm_link(account, code)) == (400, "invalid_code")
 

@@ -1,13 +1,9 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import jwt
 import pytest
 
 from tests.support.account import Account, get_error
-
-
-def travel_days(time_machine, day_count):
-    time_machine.move_to(datetime.now(UTC) + timedelta(days=day_count))
 
 
 def test_anonymous_account_starts_with_default_settings(client):
@@ -25,7 +21,7 @@ def test_anonymous_account_starts_with_default_settings(client):
 
 
 def test_anonymous_token_does_not_expire(account, time_machine):
-    travel_days(time_machine, 3650)
+    time_machine.shift(timedelta(days=3650))
 
     assert account.get("/sync/pull").status_code == 200
 
@@ -33,18 +29,18 @@ def test_anonymous_token_does_not_expire(account, time_machine):
 def test_linked_token_expires(account, mailer, time_machine):
     linked = account.link(mailer, "me@example.com")
 
-    travel_days(time_machine, 91)
+    time_machine.shift(timedelta(days=91))
 
     assert get_error(linked.get("/sync/pull")) == (401, "invalid_token")
 
 
 def test_refreshed_token_outlasts_the_original(client, account, mailer, time_machine):
     linked = account.link(mailer, "me@example.com")
-    travel_days(time_machine, 60)
+    time_machine.shift(timedelta(days=60))
 
     refreshed = Account.from_response(client, linked.post("/auth/refresh"))
 
-    travel_days(time_machine, 60)
+    time_machine.shift(timedelta(days=60))
     assert refreshed.get("/sync/pull").status_code == 200
 
 

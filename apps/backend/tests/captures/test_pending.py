@@ -13,6 +13,8 @@ from tests.support.records import (
     format_time_ago,
 )
 
+DELETION_TIME = "2027-01-10T09:30:00Z"
+
 
 @pytest.fixture
 def capture(account):
@@ -63,7 +65,7 @@ def test_pending_capture_becomes_sorted_with_its_items_and_steps(account, captur
         {"state": "sorting"},
         {"state": "failed"},
         {"state": "sorted"},
-        {"deletedAt": format_time_ago()},
+        {"deletedAt": DELETION_TIME},
     ],
 )
 def test_only_live_pending_captures_are_claimed(account, sorter, run_sorting_job, fields):
@@ -124,7 +126,7 @@ def test_users_edit_of_a_proposal_beats_the_worker_and_nothing_is_doubled(
     assert (len(page["items"]), len(page["steps"])) == (2, 3)
 
 
-@pytest.mark.parametrize("changes", [{"state": "sorted"}, {"deletedAt": format_time_ago()}])
+@pytest.mark.parametrize("changes", [{"state": "sorted"}, {"deletedAt": DELETION_TIME}])
 def test_capture_that_the_user_finished_during_the_sort_gets_no_items(
     account, capture, sorter, run_sorting_job, changes
 ):

@@ -1,6 +1,6 @@
 import asyncio
 import signal
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import httpx2
 import psycopg
@@ -105,7 +105,7 @@ def test_seeding_on_a_later_day_moves_the_dates_and_adds_no_item(client, setting
     account = sign_in_as(client, logins.FREE_EMAIL)
     first_dates = get_deadline_dates(account)
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(days=2))
+    time_machine.shift(timedelta(days=2))
     asyncio.run(logins.seed_logins(settings))
 
     later_dates = get_deadline_dates(account)

@@ -6,7 +6,7 @@ from itertools import pairwise
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from meantime.planning.candidates import rank_candidates
@@ -18,8 +18,6 @@ TIMEZONES = [
     *("America/Nuuk", "Asia/Kathmandu", "Pacific/Kiritimati"),
 ]
 DATES = ["2027-01-10", "2027-03-14", "2027-03-27", "2027-03-28", "2027-04-03", "2027-11-07"]
-
-seeded = settings(derandomize=True, database=None, deadline=None, max_examples=100)
 
 
 @st.composite
@@ -71,7 +69,6 @@ def remove_clock_times(plan_input, **overrides):
     return replace(plan_input, items=items)
 
 
-@seeded
 @given(generate_plan_input())
 def test_plan_has_three_to_seven_entries_unless_items_or_time_run_out(plan_input):
     plan = run_planner(plan_input)
@@ -80,7 +77,6 @@ def test_plan_has_three_to_seven_entries_unless_items_or_time_run_out(plan_input
     assert minimum_count <= len(plan.blocks) <= 7
 
 
-@seeded
 @given(generate_plan_input())
 def test_blocks_follow_each_other_from_now_in_elapsed_time(plan_input):
     blocks = run_planner(plan_input).blocks
@@ -89,7 +85,6 @@ def test_blocks_follow_each_other_from_now_in_elapsed_time(plan_input):
     assert all(a <= b for a, b in pairwise([plan_input.now.astimezone(UTC), *instants]))
 
 
-@seeded
 @given(generate_plan_input(last_hour=9, max_item_count=3))
 def test_blocks_have_breaks_between_them_when_time_allows(plan_input):
     blocks = run_planner(remove_clock_times(plan_input)).blocks
@@ -97,7 +92,6 @@ def test_blocks_have_breaks_between_them_when_time_allows(plan_input):
     assert all(second.start_minute - first.end_minute >= 15 for first, second in pairwise(blocks))
 
 
-@seeded
 @given(generate_plan_input())
 def test_due_items_precede_the_others(plan_input):
     planned = plan_candidates(plan_input)
@@ -106,7 +100,6 @@ def test_due_items_precede_the_others(plan_input):
     assert due_flags == sorted(due_flags, reverse=True)
 
 
-@seeded
 @given(generate_plan_input(), st.integers(0, 600))
 def test_reachable_deadline_is_met(plan_input, spare_minutes):
     now = plan_input.now.replace(hour=7 + plan_input.now.hour // 4, second=0)
@@ -119,7 +112,6 @@ def test_reachable_deadline_is_met(plan_input, spare_minutes):
     assert get_instants(block, now)[1] <= item.deadline
 
 
-@seeded
 @given(generate_plan_input())
 def test_items_of_one_place_are_adjacent_when_nothing_is_due(plan_input):
     planned = plan_candidates(remove_clock_times(plan_input, deadline_date=None))
@@ -128,7 +120,6 @@ def test_items_of_one_place_are_adjacent_when_nothing_is_due(plan_input):
     assert keys == sorted(keys, key=keys.index)
 
 
-@seeded
 @given(generate_plan_input(), st.integers(0, 7))
 def test_regeneration_keeps_finished_blocks(plan_input, finished_count):
     blocks = run_planner(plan_input).blocks
@@ -139,7 +130,6 @@ def test_regeneration_keeps_finished_blocks(plan_input, finished_count):
     assert set(finished) <= set(plan.blocks)
 
 
-@seeded
 @given(generate_plan_input(last_hour=9, max_item_count=10))
 def test_regeneration_differs_when_no_clock_time_fixes_the_plan(plan_input):
     plan_input = remove_clock_times(plan_input)
@@ -152,7 +142,6 @@ def test_regeneration_differs_when_no_clock_time_fixes_the_plan(plan_input):
     assert regenerated.blocks != plan.blocks
 
 
-@seeded
 @given(generate_plan_input())
 def test_order_of_the_input_does_not_matter(plan_input):
     reversed_input = replace(plan_input, items=plan_input.items[::-1])

@@ -69,7 +69,6 @@ def test_offline_edit_pushed_late_is_in_the_next_pull(account):
 
 def test_record_stored_after_the_server_clock_steps_back_is_pulled(account, time_machine):
     cursor = account.pull()["cursor"]
-    time_machine.move_to(format_time_ago())
     time_machine.shift(-timedelta(minutes=10))
 
     account.push(items=[build_item()])

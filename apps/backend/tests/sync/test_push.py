@@ -14,17 +14,19 @@ from tests.support.records import (
 
 
 @pytest.mark.parametrize(
-    ("collection", "record"),
+    ("collection", "build_record"),
     [
-        ("items", build_item(notes='Line 1\n"Line 2" \\ 🌱', deadlineDate="2027-01-15")),
-        ("steps", build_step(build_item(), order=2, done=True)),
-        ("categories", build_category(sortOrder=9)),
-        ("places", build_place(lat=51.123456789012345)),
-        ("captures", build_capture(source="voice")),
-        ("pickEvents", build_pick_event()),
+        ("items", lambda: build_item(notes='Line 1\n"Line 2" \\ 🌱', deadlineDate="2027-01-15")),
+        ("steps", lambda: build_step(build_item(), order=2, done=True)),
+        ("categories", lambda: build_category(sortOrder=9)),
+        ("places", lambda: build_place(lat=51.123456789012345)),
+        ("captures", lambda: build_capture(source="voice")),
+        ("pickEvents", build_pick_event),
     ],
 )
-def test_pushed_record_is_pulled_unchanged(account, collection, record):
+def test_pushed_record_is_pulled_unchanged(account, collection, build_record):
+    record = build_record()
+
     account.push(**{collection: [record]})
 
     assert account.pull_record(collection, record["id"]).items() >= record.items()
