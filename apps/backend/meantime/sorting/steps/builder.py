@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from meantime.sorting.contract import StepsInput, SuggestedStep
 from meantime.sorting.language.words import stem_word
 from meantime.sorting.steps.candidates import fill_fallbacks, generate_candidates
-from meantime.sorting.steps.fitting import SITTING_PREFIXES, fit_steps_to_gap
+from meantime.sorting.steps.fitting import SCHEDULING_PREFIX, fit_steps_to_gap
 from meantime.sorting.steps.inflection import capitalize_first_letter
 from meantime.sorting.steps.library import RecipeStep, load_library
 
@@ -31,14 +31,16 @@ def build_steps(steps_input: StepsInput) -> list[SuggestedStep]:
 def build_breakdown(steps_input: StepsInput) -> Breakdown:
     candidates = generate_candidates(steps_input)
     best_steps = next(candidates)
+    library_minutes = sum(step.minutes for step in best_steps)
+    total_minutes = steps_input.estimated_minutes or library_minutes
+    # An estimate that came from `best_steps` says nothing about how long other steps take.
+    if total_minutes == library_minutes:
+        steps_input = replace(steps_input, estimated_minutes=None)
     if steps_input.replaced_steps:
         steps = _build_replacement_steps(best_steps, candidates, steps_input)
     else:
         steps = _adapt_steps(best_steps, steps_input)
-    return Breakdown(
-        steps or _build_wrap_up_steps(steps_input),
-        steps_input.estimated_minutes or sum(step.minutes for step in best_steps),
-    )
+    return Breakdown(steps or _build_wrap_up_steps(steps_input), total_minutes)
 
 
 def _build_replacement_steps(
@@ -46,9 +48,6 @@ def _build_replacement_steps(
     other_candidates: Iterable[list[RecipeStep]],
     steps_input: StepsInput,
 ) -> list[SuggestedStep]:
-    # An estimate that came from `best_steps` says nothing about how long other steps take.
-    if steps_input.estimated_minutes == sum(step.minutes for step in best_steps):
-        steps_input = replace(steps_input, estimated_minutes=None)
     # A one-step alternative only restates the title.
     useful_candidates = [best_steps, *(steps for steps in other_candidates if len(steps) > 1)]
     alternatives = [_adapt_steps(steps, steps_input) for steps in useful_candidates]
@@ -65,9 +64,8 @@ def _adapt_steps(steps: Sequence[RecipeStep], steps_input: StepsInput) -> list[S
     gap_minutes = steps_input.usual_gap_minutes
     if steps_input.estimated_minutes:
         steps = _scale_steps(steps, steps_input.estimated_minutes, steps_input.title)
-    open_steps = _remove_kept_steps(_expand_stages(steps, gap_minutes), steps_input.kept_steps)
-    fitted_steps = fit_steps_to_gap(open_steps, gap_minutes)
-    return [step for step in fitted_steps if step.text not in steps_input.kept_steps]
+    fitted_steps = fit_steps_to_gap(_expand_stages(steps, gap_minutes), gap_minutes)
+    return _remove_kept_steps(fitted_steps, steps_input.kept_steps)
 
 
 def _expand_stages(steps: Sequence[RecipeStep], gap_minutes: int) -> list[SuggestedStep]:
@@ -105,9 +103,10 @@ def _remove_kept_steps(
     steps: Sequence[SuggestedStep], kept_texts: Sequence[str]
 ) -> list[SuggestedStep]:
     """Remove the step closest to each kept text, if it is close enough to be the same step."""
-    completed_texts = [text for text in kept_texts if not text.startswith(SITTING_PREFIXES)]
-    if not completed_texts:
-        return list(steps)
+    # Setting time aside for a step does not complete it.
+    completed_texts = [text for text in kept_texts if not text.startswith(SCHEDULING_PREFIX)]
+    if not steps or not completed_texts:
+        return [step for step in steps if step.text not in kept_texts]
     step_stems = [_extract_stems(step.text) for step in steps]
     kept_indexes = set()
     for kept_stems in map(_extract_stems, completed_texts):
@@ -119,7 +118,11 @@ def _remove_kept_steps(
         smaller_count = min(len(step_stems[index]), len(kept_stems))
         if shared_count >= max(_MIN_SHARED_STEM_RATIO * smaller_count, 1):
             kept_indexes.add(index)
-    return [step for index, step in enumerate(steps) if index not in kept_indexes]
+    return [
+        step
+        for index, step in enumerate(steps)
+        if index not in kept_indexes and step.text not in kept_texts
+    ]
 
 
 def _extract_stems(text: str) -> set[str]:

@@ -8,8 +8,14 @@ from meantime.sorting.steps.inflection import capitalize_first_letter
 from meantime.sorting.steps.library import RecipeStep, load_library
 from meantime.sorting.steps.lists import build_list_steps, extract_list
 from meantime.sorting.steps.matching import Interpretation, Match, interpret_event, interpret_title
-from meantime.sorting.steps.parsing import move_verb_to_front, split_clauses
+from meantime.sorting.steps.parsing import (
+    Clause,
+    move_quantity_to_front,
+    move_verb_to_front,
+    split_clauses,
+)
 from meantime.sorting.steps.slots import build_slots, fill_templates
+from meantime.sorting.steps.spelling import is_surname, is_unlisted_common_word
 from meantime.sorting.steps.tokens import Token, join_tokens, tokenize_title
 
 _MAX_COMBINED_STEP_COUNT = 7
@@ -18,7 +24,7 @@ _MAX_COMBINED_STEP_COUNT = 7
 def generate_candidates(steps_input: StepsInput) -> Iterator[list[RecipeStep]]:
     """Yield at least two non-empty lists of steps."""
     title, kind = steps_input.title, steps_input.kind
-    tokens = move_verb_to_front(tokenize_title(title))
+    tokens = move_quantity_to_front(move_verb_to_front(tokenize_title(title)))
     if not tokens or _is_foreign(tokens):
         yield from fill_fallbacks("foreign", {"title": title.strip() or "…"})
         return
@@ -30,7 +36,8 @@ def generate_candidates(steps_input: StepsInput) -> Iterator[list[RecipeStep]]:
     clauses = split_clauses(tokens)
     if len(clauses) > 1:
         yield _combine_clauses(clauses)
-        yield from fill_fallbacks(f"{kind}_command", {"title": join_tokens(tokens)})
+        title = join_tokens(tokens)
+        yield from fill_fallbacks(f"{kind}_command", {"title": title, "action": title})
     else:
         yield from _generate_clause_candidates(tokens, kind, steps_input.is_scheduled)
 
@@ -49,8 +56,22 @@ def _generate_clause_candidates(
         yield from _fill_recipes(interpretation, kind)
     if interpretation.clause.verb:
         yield from fill_fallbacks(f"{kind}_command", build_slots(interpretation.clause))
-    else:
-        yield from fill_fallbacks(f"{kind}_noun", {"title": join_tokens(tokens)})
+        return
+    if kind == "task":
+        yield from _fill_task_noun_fallbacks(interpretation.clause)
+    yield from fill_fallbacks(f"{kind}_noun", {"title": join_tokens(tokens)})
+
+
+def _fill_task_noun_fallbacks(clause: Clause) -> list[list[RecipeStep]]:
+    """Return steps without quotation marks if the head of `clause` is a name or a common noun."""
+    if clause.is_statement:
+        return []
+    head = clause.object_tokens[-1]
+    if head.text.isupper() or is_surname(head.lower):
+        return fill_fallbacks("task_name", build_slots(clause))
+    if head.key in load_library().known_nouns or is_unlisted_common_word(head.key):
+        return fill_fallbacks("task_common_noun", build_slots(clause))
+    return []
 
 
 def _needs_booking(interpretation: Interpretation) -> bool:
@@ -80,7 +101,7 @@ def _suits_kind(match: Match, step_count: int, kind: ItemKind) -> bool:
         return True
     if match.specificity:
         return step_count > 1
-    return kind != "idea" and step_count > 2
+    return kind != "idea" and step_count > 1 and len(match.recipe.plans[0]) > 1
 
 
 def _combine_clauses(clauses: Sequence[Sequence[Token]]) -> list[RecipeStep]:

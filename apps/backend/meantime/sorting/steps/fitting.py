@@ -2,60 +2,65 @@
 
 import math
 from collections.abc import Sequence
-from itertools import pairwise
 
 from meantime.fields import MAX_STEP_LENGTH, MIN_STEP_MINUTES
 from meantime.sorting.contract import SuggestedStep
-from meantime.sorting.steps.inflection import build_gerund, capitalize_first_letter, normalize_word
+from meantime.sorting.steps.inflection import capitalize_first_letter
 from meantime.sorting.steps.library import load_library
+from meantime.sorting.steps.splits import build_stage_texts, find_shortcut, find_unit
 
-MAX_STEP_COUNT = 8
-SITTING_PREFIXES = ("Start ", "Continue ", "Set aside ")
+SCHEDULING_PREFIX = "Set aside "
 
-_MAX_SITTING_COUNT = 3
 _SCHEDULING_MINUTES = 2
+_SHORTCUT_MINUTES = 5
+_MAX_STAGE_OVERRUN = 4 / 3
+"""A stage's share of the minutes is rounded down to the gap if it is at most this many gaps."""
 
 
 def fit_steps_to_gap(steps: Sequence[SuggestedStep], gap_minutes: int) -> list[SuggestedStep]:
-    """Return `steps` with none longer than `gap_minutes` or `MAX_STEP_LENGTH`.
-
-    A long step becomes its two actions, up to three sittings, or one repeatable sitting if it needs
-    more or the result would exceed `MAX_STEP_COUNT`. A long step that cannot be interrupted, such
-    as an appointment, becomes a step that reserves time for it. Blank steps are dropped.
-    """
+    """Return the non-blank `steps`, with none longer than `gap_minutes` or `MAX_STEP_LENGTH`."""
     clean_steps = [
         SuggestedStep(" ".join(step.text.split()), max(step.minutes, MIN_STEP_MINUTES))
         for step in steps
         if step.text.strip()
     ]
-    spare_step_count = max(MAX_STEP_COUNT - len(clean_steps), 0)
-    fitted_steps = []
-    for step in clean_steps:
-        sittings = _fit_step(step, gap_minutes, min(_MAX_SITTING_COUNT, spare_step_count + 1))
-        spare_step_count -= len(sittings) - 1
-        fitted_steps += sittings
-    return [SuggestedStep(_truncate_text(step.text), step.minutes) for step in fitted_steps]
+    # A step among others is already one stage of the work, so generic stages would not suit it.
+    if len(clean_steps) == 1 and clean_steps[0].minutes > gap_minutes:
+        clean_steps = _split_only_step(clean_steps[0], gap_minutes)
+    return [
+        SuggestedStep(_truncate_text(fitted_step.text), fitted_step.minutes)
+        for step in clean_steps
+        for fitted_step in _fit_step(step, gap_minutes)
+    ]
 
 
-def _fit_step(step: SuggestedStep, gap_minutes: int, max_sitting_count: int) -> list[SuggestedStep]:
+def _split_only_step(step: SuggestedStep, gap_minutes: int) -> list[SuggestedStep]:
+    """Return the shortcut or the stages for the verb of `step` if they fit, or else `step`."""
+    text = step.text.rstrip(".")
+    if shortcut := find_shortcut(text):
+        return [SuggestedStep(shortcut, min(_SHORTCUT_MINUTES, gap_minutes))]
+    stage_texts = build_stage_texts(text)
+    if step.minutes > len(stage_texts) * gap_minutes * _MAX_STAGE_OVERRUN:
+        return [step]
+    stage_minutes = min(math.ceil(step.minutes / len(stage_texts)), gap_minutes)
+    return [SuggestedStep(stage_text, stage_minutes) for stage_text in stage_texts]
+
+
+def _fit_step(step: SuggestedStep, gap_minutes: int) -> list[SuggestedStep]:
     if step.minutes <= gap_minutes:
         return [step]
     text = step.text.rstrip(".")
-    if _is_indivisible(text):
-        scheduling_text = (
-            f"Set aside {_format_duration(step.minutes)} to {text[0].lower()}{text[1:]}"
-        )
+    unit = find_unit(text)
+    if not unit and _is_indivisible(text):
+        action = text[0].lower() + text[1:]
+        scheduling_text = f"{SCHEDULING_PREFIX}{_format_duration(step.minutes)} to {action}"
         return [SuggestedStep(scheduling_text, min(_SCHEDULING_MINUTES, gap_minutes))]
-    sitting_count = math.ceil(step.minutes / gap_minutes)
-    if sitting_count > max_sitting_count:
-        return [SuggestedStep(f"{text}, {_format_duration(gap_minutes)} at a time", gap_minutes)]
     actions = _split_actions(text)
-    *leading_texts, last_text = (
-        actions if len(actions) == sitting_count else _build_sitting_texts(text, sitting_count)
-    )
-    minutes = min(math.ceil(step.minutes / sitting_count / 5) * 5, gap_minutes)
-    last_step = SuggestedStep(last_text, step.minutes - minutes * len(leading_texts))
-    return [*(SuggestedStep(text, minutes) for text in leading_texts), last_step]
+    if len(actions) == 2 and step.minutes <= 2 * gap_minutes:
+        return [SuggestedStep(action, math.ceil(step.minutes / 2)) for action in actions]
+    return [
+        SuggestedStep(f"{text}, {unit or _format_duration(gap_minutes)} at a time", gap_minutes)
+    ]
 
 
 def _is_indivisible(text: str) -> bool:
@@ -79,38 +84,6 @@ def _split_actions(text: str) -> list[str]:
         and library.grammar["pronouns"].isdisjoint(second_words)
     )
     return [first_action, capitalize_first_letter(second_action)] if is_independent else [text]
-
-
-def _build_sitting_texts(text: str, sitting_count: int) -> list[str]:
-    if activity := _convert_to_gerund(text):
-        texts = [f"Start {activity}", f"Continue {activity}", f"Finish {activity}"]
-    else:
-        stages = ("make a start", "pick up where you stopped", "finish the rest")
-        texts = [f"{text}: {stage}" for stage in stages]
-    return [*texts[: sitting_count - 1], texts[-1]]
-
-
-def _convert_to_gerund(text: str) -> str | None:
-    """Turn "Wash and dry the car" into "washing and drying the car"; None if that is unsafe."""
-    library = load_library()
-    words = text.split()
-    first_word = words[0].lower() if words else ""
-    if first_word not in library.verbs or first_word in library.grammar["aspect_verbs"]:
-        return None
-    if any(
-        word.endswith(",") and next_word in library.verbs for word, next_word in pairwise(words)
-    ):
-        return None
-    words[0] = build_gerund(first_word)
-    for index in range(1, len(words)):
-        if words[index - 1] not in ("and", "or", "then") or words[index] not in library.verbs:
-            continue
-        next_word = words[index + 1] if index + 1 < len(words) else ""
-        is_verb = index == 2 or next_word in library.grammar["verb_followers"]
-        if not is_verb and normalize_word(words[index]) in library.known_nouns:
-            return None
-        words[index] = build_gerund(words[index])
-    return " ".join(words)
 
 
 def _format_duration(minutes: int) -> str:

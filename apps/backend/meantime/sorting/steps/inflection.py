@@ -1,6 +1,7 @@
 """English word forms."""
 
 import re
+from collections.abc import Sequence
 
 _SINGLE_SYLLABLE_WITH_SHORT_VOWEL = re.compile(r"(?:qu|[^aeiouy])*[aeiou][^aeiouwxy]")
 _STRESSED_FINAL_SYLLABLES = (
@@ -23,6 +24,14 @@ def normalize_word(word: str) -> str:
 
 def normalize_phrase(phrase: str) -> str:
     return " ".join(normalize_word(word) for word in phrase.split())
+
+
+def is_plural(words: Sequence[str]) -> bool:
+    """Whether the noun phrase in the lower-case `words` takes "them"."""
+    if "and" in words:
+        return True
+    head = words[words.index("of") - 1 if "of" in words else -1] if words else ""
+    return head.endswith("s") and not head.endswith(("ss", "us", "is", "ics"))
 
 
 def build_gerund(verb: str) -> str:

@@ -1,7 +1,6 @@
 """Loads the recipes and word classes in `data/`. The file format is in docs/steps.md."""
 
 import re
-import tomllib
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
@@ -10,6 +9,7 @@ from pathlib import Path
 from typing import NotRequired, TypedDict
 
 from meantime.sorting.classification.lexicon import load_topics
+from meantime.sorting.language.lexicon import read_toml
 from meantime.sorting.steps.inflection import build_gerund, normalize_phrase, normalize_word
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -42,10 +42,23 @@ class Recipe:
     """The members of `objects` that say too little for `default_verb` to be assumed."""
     context: frozenset[str]
     """If not empty, one of these phrases must occur after the title's verb."""
+    heads: frozenset[str]
+    """If not empty, the object must end with one of these. Any match in `objects` ranks higher."""
     exclusions: frozenset[str]
     """None of these phrases may occur after the title's verb."""
     modifier_exclusions: frozenset[str]
     """`default_verb` is not assumed if one of these words comes before the head noun."""
+
+
+@dataclass(frozen=True)
+class Split:
+    """How a step that starts with some verb is divided when it is longer than the gap."""
+
+    context: frozenset[str] = frozenset()
+    """If not empty, one of these phrases must occur in the step."""
+    stages: Sequence[str] = ()
+    shortcut: str = ""
+    unit: str = ""
 
 
 @dataclass(frozen=True)
@@ -55,10 +68,13 @@ class Library:
     wildcard_recipes: Mapping[tuple[str, str], Sequence[Recipe]]
     """By `ANY_OBJECT` or `NO_OBJECT` and then verb. The empty verb has those with a default."""
     fallbacks: Mapping[str, Sequence[Sequence[RecipeStep]]]
+    splits_by_verb: Mapping[str, Sequence[Split]]
     grammar: Mapping[str, frozenset[str]]
     """Closed word classes, in lower case and not normalized."""
     nouns: Mapping[str, frozenset[str]]
     """Noun classes, as lookup keys."""
+    modifiers_by_ambiguous_head: Mapping[str, frozenset[str]]
+    """The words after which a noun has the sense that its recipes assume."""
     verbs: frozenset[str]
     verbs_by_gerund: Mapping[str, str]
     verbs_by_action_noun: Mapping[str, str]
@@ -82,25 +98,34 @@ class _RecipeTable(TypedDict):
     objects: NotRequired[list[str]]
     verb_only_objects: NotRequired[list[str]]
     context: NotRequired[list[str]]
+    heads: NotRequired[list[str]]
     exclusions: NotRequired[list[str]]
     modifier_exclusions: NotRequired[list[str]]
     steps: list[_StepRow]
     alternative: NotRequired[list[_StepRow]]
 
 
+class _SplitTable(TypedDict):
+    verbs: list[str]
+    context: NotRequired[list[str]]
+    stages: NotRequired[list[str]]
+    shortcut: NotRequired[str]
+    unit: NotRequired[str]
+
+
 @cache
 def load_library() -> Library:
-    vocabulary = tomllib.loads((DATA_DIRECTORY / "vocabulary.toml").read_text("utf-8"))
-    noun_lists = tomllib.loads((DATA_DIRECTORY / "nouns.toml").read_text("utf-8"))
-    fallbacks = tomllib.loads((DATA_DIRECTORY / "fallbacks.toml").read_text("utf-8"))
-    sense_lists = tomllib.loads((DATA_DIRECTORY / "senses.toml").read_text("utf-8"))
-    noun_classes = noun_lists | sense_lists | _load_topic_classes()
+    vocabulary = read_toml(DATA_DIRECTORY / "vocabulary.toml")
+    noun_lists = read_toml(DATA_DIRECTORY / "nouns.toml")
+    fallbacks = read_toml(DATA_DIRECTORY / "fallbacks.toml")
+    senses = read_toml(DATA_DIRECTORY / "senses.toml")["senses"]
+    split_tables = read_toml(DATA_DIRECTORY / "splits.toml")["splits"]
+    noun_classes = noun_lists | _load_topic_classes()
     nouns = {name: _expand_nouns(words, noun_classes) for name, words in noun_lists.items()}
-    senses = {name: _expand_nouns(words, noun_classes) for name, words in sense_lists.items()}
     recipes = [
         _build_recipe(table, vocabulary["verbs"], noun_classes)
         for path in sorted((DATA_DIRECTORY / "recipes").glob("*.toml"))
-        for table in tomllib.loads(path.read_text("utf-8"))["recipes"]
+        for table in read_toml(path)["recipes"]
     ]
     recipes_by_object = _index_by_object(recipes)
     grammar = {name: frozenset(words) for name, words in vocabulary["grammar"].items()}
@@ -119,8 +144,10 @@ def load_library() -> Library:
             name: [_build_steps(table["steps"]) for table in tables]
             for name, tables in fallbacks.items()
         },
+        splits_by_verb=_index_splits(split_tables, noun_classes),
         grammar=grammar,
-        nouns=nouns | senses,
+        nouns=nouns,
+        modifiers_by_ambiguous_head=_index_senses(senses, noun_classes),
         verbs=verbs,
         verbs_by_gerund={build_gerund(verb): verb for verb in verbs if " " not in verb},
         verbs_by_action_noun=vocabulary["action_nouns"],
@@ -185,7 +212,34 @@ def _build_recipe(
         exclusions=_expand_nouns(table.get("exclusions", []), noun_classes),
         modifier_exclusions=_expand_nouns(table.get("modifier_exclusions", []), noun_classes),
         context=_expand_nouns(table.get("context", []), noun_classes),
+        heads=_expand_nouns(table.get("heads", []), noun_classes),
     )
+
+
+def _index_senses(
+    tables: Iterable[Mapping[str, list[str]]], noun_classes: Mapping[str, Iterable[str]]
+) -> dict[str, frozenset[str]]:
+    index: dict[str, frozenset[str]] = {}
+    for table in tables:
+        modifiers = _expand_nouns(table["modifiers"], noun_classes)
+        index |= dict.fromkeys(_expand_nouns(table["heads"], noun_classes), modifiers)
+    return index
+
+
+def _index_splits(
+    tables: Iterable[_SplitTable], noun_classes: Mapping[str, Iterable[str]]
+) -> dict[str, list[Split]]:
+    index = defaultdict(list)
+    for table in tables:
+        split = Split(
+            context=_expand_nouns(table.get("context", []), noun_classes),
+            stages=table.get("stages", []),
+            shortcut=table.get("shortcut", ""),
+            unit=table.get("unit", ""),
+        )
+        for verb in table["verbs"]:
+            index[verb].append(split)
+    return dict(index)
 
 
 def _index_by_object(recipes: Iterable[Recipe]) -> dict[str, list[Recipe]]:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import replace
 
 from meantime.sorting.steps.library import RecipeStep, load_library
 from meantime.sorting.steps.matching import interpret_title
@@ -10,8 +11,8 @@ from meantime.sorting.steps.tokens import Token, join_tokens, tokenize_title
 _MIN_ENTRY_COUNT = 2
 _MAX_ENTRY_COUNT = 30
 _ENTRIES_PER_STEP = 6
-_MIN_STEP_MINUTES = 5
-_MINUTES_PER_ENTRY = 2
+_STEP_MINUTES = 5
+_STORE_TRIP_MINUTES = 10
 _LIST_LINE = re.compile(r"^[ \t]*(?:[-*•]|\d+[.)])[ \t]+(?:\[ \] )?(?!\[)(\S.*)", re.MULTILINE)
 _ENTRY_SEPARATOR = re.compile(r",(?: and)? ")
 
@@ -34,12 +35,10 @@ def build_list_steps(
         return []
     names = [join_tokens(entry) for entry in entries]
     groups = [names[i : i + _ENTRIES_PER_STEP] for i in range(0, len(names), _ENTRIES_PER_STEP)]
-    return [
-        RecipeStep(
-            f"{verb} {_join_names(group)}", max(_MINUTES_PER_ENTRY * len(group), _MIN_STEP_MINUTES)
-        )
-        for group in groups
-    ]
+    steps = [RecipeStep(f"{verb} {_join_names(group)}", _STEP_MINUTES) for group in groups]
+    if verb == "Buy":
+        steps[0] = replace(steps[0], minutes=_STEP_MINUTES + _STORE_TRIP_MINUTES)
+    return steps
 
 
 def _find_list_verb(heading: Sequence[Token]) -> str | None:

@@ -2,8 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from itertools import takewhile
 
-from meantime.sorting.language.word_statistics import get_association
+from meantime.sorting.steps.compounds import is_common_pair, is_compound_noun
+from meantime.sorting.steps.inflection import is_plural
 from meantime.sorting.steps.library import ANY_OBJECT, NO_OBJECT, Recipe, load_library
 from meantime.sorting.steps.parsing import (
     CONJUNCTIONS,
@@ -15,8 +17,6 @@ from meantime.sorting.steps.parsing import (
 from meantime.sorting.steps.tokens import Token, join_keys
 
 _MAX_OBJECT_WORD_COUNT = 4
-_MIN_COMPOUND_ASSOCIATION = 1.5
-"""How much likelier a noun is after the first word of its compound, as a base-10 logarithm."""
 
 
 @dataclass(frozen=True)
@@ -31,7 +31,7 @@ class Match:
 
     @property
     def specificity(self) -> int:
-        return self.object_word_count + bool(self.recipe.context)
+        return self.object_word_count + bool(self.recipe.context or self.recipe.heads)
 
 
 @dataclass(frozen=True)
@@ -61,9 +61,12 @@ def interpret_title(tokens: Sequence[Token]) -> Interpretation:
         is_action_noun = as_action and is_bare_pair and _can_be_noun(tokens[0])
         if not is_action_noun and not _is_noun_phrase(as_noun, as_command):
             return as_command
-    if as_action and as_action.object_word_count >= as_noun.object_word_count:
-        return as_action
-    return as_noun
+    if not as_action:
+        return as_noun
+    # The head of "leaf pick up" is not "pick".
+    has_particle = len(as_action.clause.tail_tokens) < len(as_noun.clause.tail_tokens)
+    is_as_specific = as_action.object_word_count >= as_noun.object_word_count
+    return as_action if has_particle or is_as_specific else as_noun
 
 
 def interpret_event(clause: Clause) -> Interpretation:
@@ -79,49 +82,53 @@ def _can_be_noun(token: Token) -> bool:
 
 
 def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool:
-    noun_tokens, tail_tokens = as_noun.clause.object_tokens, as_noun.clause.tail_tokens
-    library = load_library()
-    if len(noun_tokens) > 1 and noun_tokens[0].lower in library.grammar["attributive_gerunds"]:
+    """Whether a title that starts with a verb is better read as a noun phrase."""
+    tokens = as_noun.clause.object_tokens
+    if not tokens:
+        return False
+    if len(tokens) == 1:
+        return _is_single_noun(as_noun, as_command)
+    if tokens[0].lower in load_library().grammar["attributive_gerunds"]:
         return not as_command.object_word_count
-    if _starts_with_compound_noun(noun_tokens) and not as_command.object_word_count:
+    if _starts_with_compound_noun(tokens) and not as_command.object_word_count:
         return True
-    if not as_noun.matches or not noun_tokens:
+    if as_noun.object_word_count == len(tokens):
+        return True
+    return len(tokens) == 2 and _is_noun_pair(as_noun, as_command)
+
+
+def _is_single_noun(as_noun: Interpretation, as_command: Interpretation) -> bool:
+    """Tell "gift for Sam" and "meeting with Sam" from "pack for Lisbon"."""
+    [word], tail_tokens = as_noun.clause.object_tokens, as_noun.clause.tail_tokens
+    if not as_noun.object_word_count:
         return False
-    match = as_noun.matches[0]
-    is_known_phrase = match.object_word_count == len(noun_tokens)
-    if len(noun_tokens) == 1 and tail_tokens:
-        # "Gift for Sam" and "meeting with Sam" are nouns; "pack for Lisbon" is a command.
-        if noun_tokens[0].lower in library.verbs_by_gerund:
-            return is_known_phrase and tail_tokens[0].key in ("for", "with", "about", "at", "on")
-        if " " in as_command.clause.verb:
+    if not tail_tokens:
+        return True
+    if word.lower in load_library().verbs_by_gerund:
+        return tail_tokens[0].key in ("for", "with", "about", "at", "on")
+    return " " not in as_command.clause.verb and tail_tokens[0].key in ("for", "out")
+
+
+def _is_noun_pair(as_noun: Interpretation, as_command: Interpretation) -> bool:
+    """Tell "shed door" and "oil filters" from "light candles" and "scanning photos"."""
+    grammar = load_library().grammar
+    first, second = as_noun.clause.object_tokens
+    is_known_command = as_command.specificity or first.lower in grammar["imperative_verbs"]
+    if not is_known_command and is_compound_noun(first.lower, second.lower):
+        return True
+    if not _can_be_noun(first):
+        return False
+    default_verb = as_noun.matches[0].recipe.default_verb if as_noun.matches else ""
+    is_likely_object = is_plural([second.lower]) or default_verb in ("buy", "get")
+    if first.lower in grammar["command_verbs"] or first.lower.endswith("ing"):
+        if is_likely_object and not is_common_pair(first.lower, second.lower):
             return False
-        return is_known_phrase and tail_tokens[0].key in ("for", "out")
-    # "Scanning photos" is a command, although "photos" alone would mean "organize photos".
-    is_compound = (
-        len(noun_tokens) == 2
-        and _can_be_noun(noun_tokens[0])
-        and match.recipe.default_verb in library.grammar["compound_noun_verbs"]
+    elif first.lower in grammar["noun_like_verbs"] and not as_command.matches:
+        return True
+    return (
+        default_verb in grammar["compound_noun_verbs"]
         and as_noun.object_word_count > as_command.object_word_count
-        and not _is_terse_command(noun_tokens[0], noun_tokens[1], match.recipe)
     )
-    # "Shed door": the first word is mostly a noun, and no recipe has it as this object's verb.
-    is_modifier = (
-        len(noun_tokens) == 2
-        and noun_tokens[0].lower in library.grammar["noun_like_verbs"]
-        and noun_tokens[0].lower not in library.grammar["command_verbs"]
-        and not as_command.matches
-    )
-    return is_known_phrase or is_compound or is_modifier
-
-
-def _is_terse_command(verb: Token, noun: Token, noun_recipe: Recipe) -> bool:
-    """Tell "file bills" and "program remote" from "audit report" and "oil filters"."""
-    if verb.lower not in load_library().grammar["command_verbs"]:
-        return False
-    association = max(get_association(verb.lower, word) for word in (noun.lower, noun.key))
-    is_plural = noun.lower.endswith("s") and noun.lower != noun.key
-    is_likely_object = is_plural or noun_recipe.default_verb in ("buy", "get")
-    return is_likely_object and association < _MIN_COMPOUND_ASSOCIATION
 
 
 def _starts_with_compound_noun(tokens: Sequence[Token]) -> bool:
@@ -132,51 +139,37 @@ def _starts_with_compound_noun(tokens: Sequence[Token]) -> bool:
 
 
 def _match_clause(clause: Clause) -> Interpretation:
-    if clause.has_coordinated_verb or _is_statement(clause):
+    if clause.has_coordinated_verb or clause.is_statement:
         return Interpretation(clause, [])
-    wildcard = ANY_OBJECT if clause.object_tokens else NO_OBJECT
-    matches = _match_object(clause.object_tokens)
-    wildcard_recipes = load_library().wildcard_recipes.get((wildcard, clause.verb), ())
-    matches += [Match(recipe, wildcard) for recipe in wildcard_recipes]
     phrases = _extract_phrases(clause.complement_tokens)
+    head_phrases = _extract_head_phrases(clause.object_tokens)
     if _has_other_sense(clause):
-        head_key = clause.object_tokens[-1].key
-        matches = [match for match in matches if match.object_key != head_key]
-        phrases.discard(head_key)
+        phrases.discard(head_phrases.pop())
+    wildcard = ANY_OBJECT if clause.object_tokens else NO_OBJECT
+    matches = _match_object(clause.object_tokens, head_phrases) + [
+        Match(recipe, wildcard)
+        for recipe in load_library().wildcard_recipes.get((wildcard, clause.verb), ())
+        if not recipe.heads or not recipe.heads.isdisjoint(head_phrases)
+    ]
     applicable_matches = [match for match in matches if _is_applicable(match, clause, phrases)]
-    # Between two context words, the head noun decides: "math tutor" is not about math.
-    head_phrases = {join_keys(clause.object_tokens[-word_count:]) for word_count in (1, 2)}
-    applicable_matches.sort(
-        key=lambda match: (
-            -match.specificity,
-            match.object_key == ANY_OBJECT,
-            head_phrases.isdisjoint(match.recipe.context),
-        )
-    )
+    applicable_matches.sort(key=lambda match: (-match.specificity, match.object_key == ANY_OBJECT))
     return Interpretation(clause, applicable_matches)
 
 
-def _is_statement(clause: Clause) -> bool:
-    """Whether `clause` is neither a command nor a noun phrase: "the boiler is leaking"."""
-    markers = load_library().grammar["statement_markers"]
-    has_marker = any(token.lower in markers for token in clause.complement_tokens)
-    return not clause.verb and (has_marker or not clause.object_tokens)
-
-
 def _has_other_sense(clause: Clause) -> bool:
-    """Whether the word before an ambiguous head noun is not about the home: "pricing sheet"."""
+    """Whether a modifier gives the head noun a sense that no recipe has: "pricing sheet"."""
     if clause.verb or len(clause.object_tokens) < 2:
         return False
     library = load_library()
     modifier, head = clause.object_tokens[-2:]
+    supporting_modifiers = library.modifiers_by_ambiguous_head.get(head.key)
     is_neutral = (
-        modifier.lower in library.grammar["determiners"] | library.grammar["modifiers"]
+        modifier.lower in library.grammar["determiners"]
+        or modifier.lower in library.grammar["modifiers"]
         or modifier.lower in CONJUNCTIONS
         or modifier.key.isdigit()
     )
-    return head.key in library.nouns["ambiguous_head"] and not (
-        is_neutral or modifier.key in library.nouns["household_modifier"]
-    )
+    return not (supporting_modifiers is None or is_neutral or modifier.key in supporting_modifiers)
 
 
 def _extract_phrases(tokens: Sequence[Token]) -> set[str]:
@@ -198,24 +191,33 @@ def _is_applicable(match: Match, clause: Clause, phrases: set[str]) -> bool:
     modifiers = clause.object_tokens[: -max(1, match.object_word_count)]
     if not verb and any(token.key in recipe.modifier_exclusions for token in modifiers):
         return False
+    # "Glasses adjusted" is not about buying glasses.
+    if clause.is_causative and not recipe.context:
+        return False
     if recipe.context and phrases.isdisjoint(recipe.context):
         return False
     return phrases.isdisjoint(recipe.exclusions)
 
 
-def _match_object(tokens: Sequence[Token]) -> list[Match]:
+def _match_object(tokens: Sequence[Token], head_phrases: Sequence[str]) -> list[Match]:
     """Match the head noun. In a list ("kitchen and hall") a recipe must apply to both ends."""
-    matches = _match_head_noun(tokens)
-    conjunction_index = next(
-        (index for index, token in enumerate(tokens) if token.lower in CONJUNCTIONS), None
-    )
-    if conjunction_index is None:
+    matches = _match_phrases(head_phrases)
+    first_entry = list(takewhile(lambda token: token.lower not in CONJUNCTIONS, tokens))
+    if len(first_entry) == len(tokens):
         return matches
-    first_recipes = {match.recipe for match in _match_head_noun(tokens[:conjunction_index])}
+    first_recipes = {match.recipe for match in _match_phrases(_extract_head_phrases(first_entry))}
     return [match for match in matches if match.recipe in first_recipes]
 
 
-def _match_head_noun(tokens: Sequence[Token]) -> list[Match]:
+def _match_phrases(phrases: Sequence[str]) -> list[Match]:
+    recipes_by_object = load_library().recipes_by_object
+    return [
+        Match(recipe, phrase) for phrase in phrases for recipe in recipes_by_object.get(phrase, ())
+    ]
+
+
+def _extract_head_phrases(tokens: Sequence[Token]) -> list[str]:
+    """Return the lookup keys that end with the head noun, longest first: "water bill", "bill"."""
     library = load_library()
     keys = [token.key for token in tokens]
     # The head of "top of the fridge" is "top", but that of "jar of garlic" is "garlic".
@@ -228,9 +230,4 @@ def _match_head_noun(tokens: Sequence[Token]) -> list[Match]:
         # The head of "seating chart period 3" is "chart".
         if len(keys) > 1 and keys[-1] in library.grammar["numbered_divisions"]:
             keys.pop()
-    suffixes = [" ".join(keys[start:]) for start in range(len(keys))][-_MAX_OBJECT_WORD_COUNT:]
-    return [
-        Match(recipe, suffix)
-        for suffix in suffixes
-        for recipe in library.recipes_by_object.get(suffix, ())
-    ]
+    return [" ".join(keys[start:]) for start in range(len(keys))][-_MAX_OBJECT_WORD_COUNT:]

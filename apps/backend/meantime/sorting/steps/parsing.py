@@ -29,6 +29,20 @@ class Clause:
         """Whether a second verb stands where the object would: "wash and fold laundry"."""
         return bool(self.object_tokens) and self.object_tokens[0].lower in CONJUNCTIONS
 
+    @property
+    def is_causative(self) -> bool:
+        """Whether something is to be done to the object: "get the shirt hemmed", "shirt hemmed"."""
+        participles = load_library().nouns["participle"]
+        has_participle = bool(self.tail_tokens) and self.tail_tokens[0].lower in participles
+        return has_participle and self.verb in ("", "get")
+
+    @property
+    def is_statement(self) -> bool:
+        """Whether this is neither a command nor a noun phrase: "the boiler is leaking"."""
+        markers = load_library().grammar["statement_markers"]
+        has_marker = any(token.lower in markers for token in self.complement_tokens)
+        return not self.verb and (has_marker or not self.object_tokens)
+
 
 def move_verb_to_front(tokens: Sequence[Token]) -> list[Token]:
     """Drop a lead-in ("need to"), and turn "Kitchen: paint" into "paint kitchen"."""
@@ -48,6 +62,19 @@ def move_verb_to_front(tokens: Sequence[Token]) -> list[Token]:
             if clause.complement_tokens:
                 return [*action, Token("(", "("), *label, Token(")", ")")]
             return [*action, *label]
+    return list(tokens)
+
+
+def move_quantity_to_front(tokens: Sequence[Token]) -> list[Token]:
+    """Turn "mulch 6 bags" into "6 bags of mulch", in which "mulch" cannot be a verb."""
+    nouns = load_library().nouns
+    if len(tokens) < 3:
+        return list(tokens)
+    *product, count, unit = tokens
+    is_quantity = count.key.isdigit() and unit.key in nouns["quantity"]
+    is_command = len(product) > 1 and product[0].lower in load_library().verbs
+    if is_quantity and product[-1].key in nouns["product"] and not is_command:
+        return [count, unit, Token("of", "of"), *product]
     return list(tokens)
 
 
@@ -105,12 +132,13 @@ def parse_action_noun_clause(tokens: Sequence[Token]) -> Clause | None:
 
 def find_phrase_end(tokens: Sequence[Token]) -> int:
     """Return the index of the first token after the noun phrase that starts `tokens`."""
-    grammar = load_library().grammar
+    grammar, participles = load_library().grammar, load_library().nouns["participle"]
     for index, token in enumerate(tokens):
         is_last = index == len(tokens) - 1
         if token.lower in grammar["prepositions"] or token.lower in grammar["clause_markers"]:
             return index
-        if token.lower in grammar["adverbs"] and (index > 0 or is_last):
+        ends_phrase = token.lower in grammar["adverbs"] or token.lower in participles
+        if ends_phrase and (index > 0 or is_last):
             return index
         follows_noun = index > 0 and tokens[index - 1].lower not in (*CONJUNCTIONS, "of", "all")
         if follows_noun and token.lower in ("a", "an", "the", "my", "our"):

@@ -4,9 +4,10 @@ from collections.abc import Mapping, Sequence
 from functools import cache
 from string import Formatter
 
-from meantime.sorting.steps.inflection import capitalize_first_letter
+from meantime.sorting.steps.inflection import capitalize_first_letter, is_plural
 from meantime.sorting.steps.library import RecipeStep, load_library
 from meantime.sorting.steps.parsing import Clause, find_phrase_end, is_infinitive
+from meantime.sorting.steps.spelling import is_unlisted_common_word
 from meantime.sorting.steps.tokens import Token, join_keys, join_tokens
 
 _SECOND_PERSON_FORMS = {"my": "your", "our": "your", "myself": "yourself", "me": "you"}
@@ -29,11 +30,12 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     definite_object = join_tokens(_add_article(_add_possessive(bare_tokens)))
     if len(bare_tokens) < len(object_tokens) and definite_object == join_tokens(bare_tokens):
         definite_object = join_tokens(object_tokens)
-    person = _format_person(object_tokens)
-    is_unknown_word = (
-        len(object_tokens) == 1 and object_tokens[0].key not in load_library().common_words
-    )
-    action_object = join_tokens(object_tokens if is_unknown_word else _add_article(object_tokens))
+    if len(object_tokens) == 1 and _is_possible_name(object_tokens[0]):
+        action_object = object_tokens[0].text
+        person = action_object.capitalize() if action_object.islower() else action_object
+    else:
+        action_object = join_tokens(_add_article(object_tokens))
+        person = _format_person(object_tokens)
     slots = {
         "verb": verb,
         "title": _join_phrases(verb, complement),
@@ -49,7 +51,8 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
         "question": tail if not object_tokens else "",
         "recipient": _format_recipient(object_tokens, tail_tokens),
     }
-    agreement_slots = _PLURAL_SLOTS if _is_plural(object_tokens) else _SINGULAR_SLOTS
+    object_words = [token.lower for token in object_tokens]
+    agreement_slots = _PLURAL_SLOTS if is_plural(object_words) else _SINGULAR_SLOTS
     return {name: value for name, value in slots.items() if value} | agreement_slots
 
 
@@ -76,6 +79,11 @@ def _join_phrases(*phrases: str) -> str:
     return join_tokens([Token(phrase, phrase) for phrase in phrases if phrase])
 
 
+def _is_possible_name(token: Token) -> bool:
+    is_common_word = token.key in load_library().common_words or is_unlisted_common_word(token.key)
+    return not is_common_word and not token.lower.endswith("ing")
+
+
 def _convert_to_second_person(tokens: Sequence[Token]) -> list[Token]:
     """Turn "my Mom" into "your mom": after a possessive, a form of address is a common noun."""
     forms_of_address = load_library().nouns["form_of_address"]
@@ -85,14 +93,6 @@ def _convert_to_second_person(tokens: Sequence[Token]) -> list[Token]:
         text = token.lower if follows_possessive and token.key in forms_of_address else token.text
         converted_tokens.append(Token(_SECOND_PERSON_FORMS.get(token.lower, text), token.key))
     return converted_tokens
-
-
-def _is_plural(tokens: Sequence[Token]) -> bool:
-    words = [token.lower for token in tokens]
-    if "and" in words:
-        return True
-    head = words[words.index("of") - 1 if "of" in words else -1] if words else ""
-    return head.endswith("s") and not head.endswith(("ss", "us", "is", "ics"))
 
 
 def _strip_article(tokens: Sequence[Token]) -> Sequence[Token]:

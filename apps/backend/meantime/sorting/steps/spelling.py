@@ -9,8 +9,10 @@ from meantime.sorting.language.word_statistics import get_association, is_englis
 from meantime.sorting.steps.library import load_library
 
 _DETACHED_S = re.compile(r"\b([A-Za-z][A-Za-z\d-]+) s\b(?![-/.'’&])")
-_CONSONANTS = re.compile(r"[b-df-hj-np-tv-xz]{3,4}")
+_ACRONYM_SHAPE = re.compile(r"[a-z]{2,3}|[b-df-hj-np-tv-xz]{4}")
 _MIN_SURNAME_ASSOCIATION = 1.0
+# "The" needs more evidence because it also precedes names: "the Edinburgh office".
+_MIN_ASSOCIATIONS_BY_ARTICLE = {"a": 0.0, "an": 0.0, "the": 0.25}
 
 
 def restore_punctuation(title: str) -> str:
@@ -31,14 +33,20 @@ def restore_brand_case(words: Sequence[str]) -> list[str]:
 
 
 def is_unlisted_acronym(word: str) -> bool:
-    """Whether `word` is short and has no vowel, as "nctm"."""
-    return bool(_CONSONANTS.fullmatch(word.lower())) and not is_english_word(word.lower())
+    """Whether `word` is not English, and is very short or has no vowel: "msa", "nctm"."""
+    word = word.lower()
+    if not _ACRONYM_SHAPE.fullmatch(word):
+        return False
+    return not is_english_word(word) and word not in load_library().grammar["short_words"]
 
 
 def is_unlisted_common_word(word: str) -> bool:
-    """Whether `word` often follows "a" or "an", unlike a name."""
+    """Whether `word` often follows an article, unlike a name."""
     word = word.lower()
-    return is_english_word(word) and any(get_association(a, word) > 0 for a in ("a", "an"))
+    return is_english_word(word) and any(
+        get_association(article, word) > min_association
+        for article, min_association in _MIN_ASSOCIATIONS_BY_ARTICLE.items()
+    )
 
 
 def is_surname(word: str) -> bool:

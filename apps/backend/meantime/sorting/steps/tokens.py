@@ -66,14 +66,19 @@ def _normalize_case(words: Sequence[str]) -> list[str]:
     if not words or not _is_common_word(words[0]):
         return _lower_unlisted_first_word(words)
     if any(word.islower() for word in words if len(word) > 3):
-        return [words[0] if _is_typed_acronym(words[0]) else words[0].lower(), *words[1:]]
+        return [_lower_first_word(words[0]), *words[1:]]
     if all(word.upper() == word for word in words):
         return [word.lower() if _is_common_word(word) else word for word in words]
     names = load_library().grammar["common_word_names"]
-    return [words[0] if _is_typed_acronym(words[0]) else words[0].lower()] + [
+    return [_lower_first_word(words[0])] + [
         word.lower() if word.istitle() and _is_common_word(word) and word not in names else word
         for word in words[1:]
     ]
+
+
+def _lower_first_word(word: str) -> str:
+    is_mixed_case = word[0].islower()  # "iPad"
+    return word if is_mixed_case or _is_typed_acronym(word) else word.lower()
 
 
 def _lower_unlisted_first_word(words: Sequence[str]) -> list[str]:
@@ -114,7 +119,8 @@ def _is_common_word(word: str) -> bool:
 def _build_token(word: str) -> Token:
     library = load_library()
     key = normalize_word(word)
-    if word.lower().replace("-", "") in library.grammar["acronyms"] or is_unlisted_acronym(word):
+    is_listed_acronym = word.lower().replace("-", "") in library.grammar["acronyms"]
+    if is_listed_acronym or is_unlisted_acronym(word):
         return Token(word.upper(), key)
     if word.islower() and key in library.nouns["proper_noun"]:
         return Token(word.capitalize(), key)

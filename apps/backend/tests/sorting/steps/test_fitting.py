@@ -3,7 +3,6 @@ import pytest
 from meantime.fields import MAX_STEP_LENGTH
 from meantime.sorting.contract import StepsInput, SuggestedStep
 from meantime.sorting.steps import build_breakdown, build_steps, fit_steps_to_gap
-from meantime.sorting.steps.fitting import MAX_STEP_COUNT
 from tests.support.steps import build_step_texts
 
 
@@ -13,11 +12,31 @@ def test_a_step_within_the_gap_is_unchanged():
     assert fit_steps_to_gap(steps, 15) == steps
 
 
-def test_a_long_step_becomes_sittings_that_keep_its_total():
-    assert fit_steps_to_gap([SuggestedStep("Sort the photos", 40)], 15) == [
-        SuggestedStep("Start sorting the photos", 15),
-        SuggestedStep("Continue sorting the photos", 15),
-        SuggestedStep("Finish sorting the photos", 10),
+def test_a_long_only_step_becomes_the_stages_of_its_verb():
+    assert fit_steps_to_gap([SuggestedStep("Mop the hall", 30)], 15) == [
+        SuggestedStep("Pick up what is lying around the hall", 10),
+        SuggestedStep("Mop the open areas of the hall", 10),
+        SuggestedStep("Mop the edges and corners of the hall", 10),
+    ]
+
+
+def test_only_the_first_stage_repeats_the_words_after_the_object():
+    steps = fit_steps_to_gap([SuggestedStep("Write the note for Sam", 15)], 5)
+
+    assert [step.text.endswith("for Sam") for step in steps] == [True, False, False]
+
+
+def test_a_long_step_among_others_is_done_in_its_natural_unit():
+    steps = [SuggestedStep("Find the brief", 5), SuggestedStep("Draft the reply", 15)]
+
+    assert fit_steps_to_gap(steps, 5)[1:] == [
+        SuggestedStep("Draft the reply, one paragraph at a time", 5)
+    ]
+
+
+def test_a_word_in_the_step_selects_its_unit():
+    assert fit_steps_to_gap([SuggestedStep("Vacuum the house", 45)], 15) == [
+        SuggestedStep("Vacuum the house, one room at a time", 15)
     ]
 
 
@@ -28,24 +47,21 @@ def test_a_long_step_with_two_actions_becomes_one_step_for_each():
     ]
 
 
-def test_a_sitting_inflects_both_coordinated_verbs():
-    steps = fit_steps_to_gap([SuggestedStep("Trim the hedge and rake the lawn", 45)], 15)
+def test_a_step_with_two_verbs_does_not_get_the_stages_of_the_first():
+    steps = fit_steps_to_gap([SuggestedStep("Clean the grill and oil it", 15)], 5)
 
-    assert steps[0].text == "Start trimming the hedge and raking the lawn"
+    assert [step.text for step in steps] == ["Clean the grill and oil it, one area at a time"]
 
 
-def test_a_step_without_a_known_verb_keeps_its_wording_in_each_sitting():
-    steps = fit_steps_to_gap([SuggestedStep("Fotos sortieren", 30)], 15)
-
-    assert [step.text for step in steps] == [
-        "Fotos sortieren: make a start",
-        "Fotos sortieren: finish the rest",
+def test_a_step_without_a_known_verb_is_done_in_units_of_the_gap():
+    assert fit_steps_to_gap([SuggestedStep("Fotos sortieren", 30)], 15) == [
+        SuggestedStep("Fotos sortieren, 15 minutes at a time", 15)
     ]
 
 
-def test_very_long_work_becomes_one_repeatable_sitting():
+def test_work_too_long_for_its_stages_is_done_in_its_natural_unit():
     assert fit_steps_to_gap([SuggestedStep("Sort the photos", 240)], 15) == [
-        SuggestedStep("Sort the photos, 15 minutes at a time", 15)
+        SuggestedStep("Sort the photos, one batch at a time", 15)
     ]
 
 
@@ -55,10 +71,13 @@ def test_an_indivisible_step_is_scheduled_instead_of_split():
     ]
 
 
-def test_splitting_stops_at_the_maximum_step_count():
-    steps = [SuggestedStep(f"Sort box {number}", 15) for number in range(MAX_STEP_COUNT - 2)]
+def test_a_purchase_that_does_not_fit_the_gap_joins_another_trip():
+    assert build_step_texts("Milk", gap_minutes=5) == ["Buy milk when you are next at the store"]
 
-    assert len(fit_steps_to_gap(steps, 5)) == MAX_STEP_COUNT
+
+@pytest.mark.parametrize("title", ["Groceries", "Grocery run", "Costco run"])
+def test_a_shopping_trip_is_estimated_at_over_half_an_hour(title):
+    assert build_breakdown(StepsInput(title, "task", 5)).total_minutes > 30
 
 
 def test_a_blank_step_is_dropped():
@@ -100,7 +119,7 @@ def test_the_estimate_counts_work_that_does_not_fit_the_gap():
 
 
 def test_a_step_twice_as_long_as_the_gap_is_not_cut_to_it():
-    steps = build_steps(StepsInput("Archive the emails", "task", 5))
+    steps = build_steps(StepsInput("Renew the parking badge", "task", 5))
 
     assert sum(step.minutes for step in steps) == 10
 

@@ -14,6 +14,8 @@ RECIPE_STEPS = [step for plan in PLANS for step in plan]
 FALLBACK_STEPS = [step for lists in LIBRARY.fallbacks.values() for steps in lists for step in steps]
 STAGES = [stage for step in RECIPE_STEPS for stage in step.stages]
 ALL_STEPS = RECIPE_STEPS + FALLBACK_STEPS + STAGES
+SPLITS = [split for splits in LIBRARY.splits_by_verb.values() for split in splits]
+SPLIT_TEXTS = [text for split in SPLITS for text in (*split.stages, split.shortcut)]
 
 
 def get_slot_names(text):
@@ -33,6 +35,12 @@ def test_every_step_starts_with_a_verb():
 
 def test_every_step_uses_only_defined_slots():
     assert [step.text for step in ALL_STEPS if not get_slot_names(step.text) <= SLOTS] == []
+
+
+def test_every_split_uses_only_defined_slots():
+    slots = {"verb", "object", "full_object", "it"}
+
+    assert [text for text in SPLIT_TEXTS if not get_slot_names(text) <= slots] == []
 
 
 def test_every_duration_is_within_bounds():
@@ -55,6 +63,7 @@ def test_no_two_recipes_have_the_same_conditions_and_slots():
             recipe.verbs,
             recipe.objects,
             recipe.context,
+            recipe.heads,
             frozenset(get_slot_names(" ".join(step.text for step in recipe.plans[0]))),
         )
         for recipe in LIBRARY.recipes

@@ -177,3 +177,37 @@ def test_buying_is_not_assumed_when_a_modifier_contradicts_it(title):
 
 def test_picking_up_clothing_is_not_shopping():
     assert build_step_texts("Pick up dress") == ["Pick up the dress"]
+
+
+@pytest.mark.parametrize("title", ["Office pool", "Garage code", "Blog photos"])
+def test_an_ambiguous_head_after_an_unrelated_modifier_stays_in_the_words_of_the_title(title):
+    assert build_step_texts(title) == [f"Take care of the {title.lower()}"]
+
+
+def test_the_topic_of_a_modifier_implies_no_verb():
+    assert build_step_texts("Museum trustees") == ["Take care of the museum trustees"]
+
+
+def test_an_unknown_acronym_is_followed_up():
+    assert build_step_texts("Zqx") == ["Follow up on ZQX"]
+
+
+def test_a_product_before_a_quantity_is_bought_even_if_it_is_also_a_verb():
+    assert build_step_texts("Paint 2 gallons") == ["Buy 2 gallons of paint"]
+
+
+def test_a_participle_after_a_noun_is_what_to_get_done():
+    assert build_step_texts("Glasses adjusted") == ["Get the glasses adjusted"]
+
+
+@pytest.mark.parametrize("title", ["Control panel", "Bake sale", "Score sheets"])
+def test_a_common_compound_that_starts_with_a_verb_is_not_a_command(title):
+    assert title.lower() in build_step_texts(title)[0]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_step"),
+    [("Heat soup", "Heat the soup"), ("Empty boxes", "Empty the boxes")],
+)
+def test_a_terse_command_is_not_a_compound(title, expected_step):
+    assert build_step_texts(title) == [expected_step]

@@ -21,12 +21,16 @@ def test_an_unrelated_kept_step_removes_nothing():
     assert texts == build_step_texts("Renew passport")
 
 
-def test_a_kept_sitting_leaves_the_remaining_sittings():
-    texts = build_step_texts(
-        "Stretch", gap_minutes=15, estimated_minutes=30, kept_steps=["Start stretching"]
-    )
+def test_a_kept_stage_leaves_the_remaining_stages():
+    first_text, *other_texts = build_step_texts("Mop the hall", gap_minutes=5)
 
-    assert texts == ["Finish stretching"]
+    assert build_step_texts("Mop the hall", gap_minutes=5, kept_steps=[first_text]) == other_texts
+
+
+def test_time_set_aside_for_a_step_does_not_complete_it():
+    kept_texts = build_step_texts("Walk the dog", gap_minutes=5)
+
+    assert build_step_texts("Walk the dog", kept_steps=kept_texts) == ["Walk the dog"]
 
 
 def test_an_item_whose_steps_are_all_kept_gets_a_final_check():

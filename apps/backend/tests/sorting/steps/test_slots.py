@@ -20,6 +20,7 @@ def test_a_recipe_is_skipped_when_the_title_cannot_fill_one_of_its_slots():
     [
         ("Call sarah", "Call Sarah"),
         ("Call Okonkwo", "Call Okonkwo"),
+        ("Call okonkwo", "Call Okonkwo"),
         ("Call Bill", "Call Bill"),
         ("Call my mom", "Call your mom"),
         ("Call sister", "Call your sister"),
