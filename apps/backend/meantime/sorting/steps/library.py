@@ -9,7 +9,7 @@ from pathlib import Path
 from typing import NotRequired, TypedDict
 
 from meantime.sorting.classification.lexicon import load_topics
-from meantime.sorting.language.lexicon import read_toml
+from meantime.sorting.data_files import read_toml
 from meantime.sorting.steps.inflection import build_gerund, normalize_phrase, normalize_word
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
