@@ -84,6 +84,7 @@ test('an email that has an account leads to a sign-in that merges the items', as
   const existingAccount = await createLinkedAccount(login);
   await existingAccount.pushRecords({ items: [buildItem({ title: 'From before' })] });
   await (await startApp(page)).pushRecords({ items: [buildItem({ title: 'From today' })] });
+  await expectItem(page, 'From today');
 
   await requestLinkCode(page, login);
   await fillField(page, 'Code', await readMailedCode(login.email, 2));

@@ -1,5 +1,5 @@
 import { getTextBox, sortText } from './support/capture';
-import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
+import { expect, openTab, pressButton, restartApp, startApp, test } from './support/fixtures';
 
 test('acceptance 2: three thoughts become items with kinds and steps that fit the gap', async ({
   page,
@@ -49,7 +49,7 @@ test('the main job: capture, sort, save and Pick, kept on the device and the ser
 
   await expect.poll(async () => (await account.pullRecords()).items).toHaveLength(3);
   await page.route('**/sync/**', (route) => route.abort());
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'Items');
   for (const title of [/pottery/, /^Pay the water bill/, /^Tidy the shed/]) {
     await expect(page.getByRole('button', { name: title })).toBeVisible();
@@ -61,7 +61,7 @@ test('the draft survives a reload', async ({ page }) => {
   await getTextBox(page).fill('ring the vet');
   await openTab(page, 'Items');
 
-  await page.goto('/capture');
+  await restartApp(page, '/capture');
 
   await expect(getTextBox(page)).toHaveValue('ring the vet');
 });
@@ -102,7 +102,7 @@ test('a sort whose response was cut off by a reload is reviewed and counted once
   await sortText(page, 'buy stamps');
   await sortHandled;
 
-  await page.goto('/capture');
+  await restartApp(page, '/capture');
 
   await expect(page.getByText('1 capture ready to review')).toBeVisible();
   await expect(page.getByText('19 of 20 sorts left')).toBeVisible();

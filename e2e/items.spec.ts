@@ -1,16 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
-import { buildDeadlineFields } from '../apps/mobile/src/domain/deadlines';
+import { expect, openTab, pressButton, restartApp, startApp, test } from './support/fixtures';
+import { dragBelow } from './support/gestures';
 import { buildItem, buildStep } from '../apps/mobile/testing/builders';
 
-/** react-native-sortables ignores a drag until it has measured its rows. */
-const SORTABLE_READY_MS = 1200;
+test.use({ timezoneId: 'UTC' });
+
+/** Never the current year, whose dates are shown without it. */
+const YEAR = new Date().getFullYear() + 2;
 
 const lease = buildItem({
   title: 'Email landlord about lease',
-  ...buildDeadlineFields('2031-03-14', '17:00'),
+  deadline: `${YEAR}-03-14T17:00:00Z`,
 });
 const cafe = buildItem({ title: 'Book the Café Noir' });
 const steps = [
@@ -22,6 +24,7 @@ async function openItems(page: Page) {
   const account = await startApp(page);
   await account.pushRecords({ items: [lease, cafe], steps });
   await openTab(page, 'Items');
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
   const pullLease = async () =>
     (await account.pullRecords()).items.find(({ id }) => id === lease.id);
   return { account, pullLease };
@@ -57,6 +60,7 @@ test('search ignores case and accents', async ({ page }) => {
 
   await page.getByRole('searchbox').pressSequentially('CAFE');
 
+  await expect(page.getByRole('checkbox')).toHaveCount(1);
   await expect(page.getByRole('checkbox')).toHaveAccessibleName('Done: Book the Café Noir');
 });
 
@@ -75,7 +79,7 @@ test('text typed just before going back survives a reload', async ({ page }) => 
   await page.getByRole('textbox', { name: 'Notes' }).pressSequentially('Break clause');
   await page.goBack();
   await expect.poll(pullLease).toMatchObject({ notes: 'Break clause' });
-  await page.goto(`/items/${lease.id}`);
+  await restartApp(page, `/items/${lease.id}`);
 
   await expect(page.getByRole('textbox', { name: 'Notes' })).toHaveValue('Break clause');
 });
@@ -84,7 +88,8 @@ test('a pull during typing keeps the typed text and updates the other fields', a
   const { account, pullLease } = await openLease(page);
   await page.getByRole('textbox', { name: 'Notes' }).pressSequentially('Break');
 
-  const updatedAt = new Date(Date.now() + 5000).toISOString();
+  // Newer than the device's own save of the notes, and within the minute that the server accepts.
+  const updatedAt = new Date(Date.now() + 45_000).toISOString();
   await account.pushRecords({ items: [{ ...lease, title: 'Ring the landlord', updatedAt }] });
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Ring the landlord');
   await page.keyboard.type(' clause');
@@ -113,16 +118,8 @@ test('several steps can be typed in a row', async ({ page }) => {
 
 test('a step can be dragged by its handle', async ({ page }) => {
   await openLease(page);
-  await page.waitForTimeout(SORTABLE_READY_MS);
-  const box = await getStepButton(page, 1).boundingBox();
-  const [handleX, handleY] = [box.x + box.width + 22, box.y + box.height / 2];
 
-  await page.mouse.move(handleX, handleY);
-  await page.mouse.down();
-  await page.waitForTimeout(300);
-  await page.mouse.move(handleX, handleY + box.height * 1.2, { steps: 20 });
-  await page.waitForTimeout(300);
-  await page.mouse.up();
+  await dragBelow(getStepButton(page, 1), getStepButton(page, 2));
 
   await expect(getStepButton(page, 1)).toContainText('Ponder the wording');
 });
@@ -131,9 +128,9 @@ test('a day chosen in the calendar keeps the time', async ({ page }) => {
   await openLease(page);
 
   await pressButton(page, /^Date,/);
-  await page.getByTestId('react-native-paper-dates-day-2031-2-20').click();
+  await page.getByTestId(`react-native-paper-dates-day-${YEAR}-2-20`).click();
 
-  await expect(page.getByRole('button', { name: 'Date, 20 Mar 2031' })).toBeVisible();
+  await expect(page.getByRole('button', { name: `Date, 20 Mar ${YEAR}` })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Time, 17:00' })).toBeVisible();
 });
 

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
+import { getTextBox, sortText } from './support/capture';
+import { expect, openTab, pressButton, restartApp, startApp, test } from './support/fixtures';
 import { buildItem, buildPickEvent } from '../apps/mobile/testing/builders';
 
 const CAPTURE_TEXT = 'call the dentist; buy stamps';
-
-const getTextBox = (page: Page) => page.getByLabel('What’s on your mind?');
 
 /** Taps Sort as a free user with 20 sorts used. Returns the list that collects sort requests. */
 async function sortOverLimit(page: Page) {
@@ -16,8 +15,7 @@ async function sortOverLimit(page: Page) {
   page.on('request', (request) => {
     if (request.url().endsWith('/ai/sort')) sortRequests.push(request.url());
   });
-  await getTextBox(page).fill(CAPTURE_TEXT);
-  await pressButton(page, 'Sort');
+  await sortText(page, CAPTURE_TEXT);
   return sortRequests;
 }
 
@@ -93,7 +91,7 @@ test('Restore purchases gives the server back a subscription that it lacks', asy
 test('a link with an unknown reason opens the general Paywall', async ({ page }) => {
   await startApp(page);
 
-  await page.goto('/pro?reason=other');
+  await restartApp(page, '/pro?reason=other');
 
   await expect(page.getByText(/^Sort and Pick as much as you like/)).toBeVisible();
 });

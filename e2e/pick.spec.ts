@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
+import { expect, openTab, pressButton, restartApp, startApp, test } from './support/fixtures';
 import { buildItem, buildPlace, buildStep } from '../apps/mobile/testing/builders';
 
 const home = buildPlace({ name: 'Home', lat: 51.5, lng: -0.12 });
@@ -99,13 +99,15 @@ test('Pick works offline, and its events reach the server afterwards', async ({
 test('the timer keeps running through a restart', async ({ page }) => {
   await openPickWith(page, [buildTask('Pay the bill', 10)]);
   await pressButton(page, 'Pick for me');
+  const startTime = Date.now();
+  await page.clock.setFixedTime(startTime);
   await pressButton(page, 'Do it');
-  await expect(page.getByRole('timer')).toHaveText(/^9:5/);
+  await expect(page.getByRole('timer')).toHaveText('10:00');
 
-  await page.clock.setSystemTime(Date.now() + 4 * 60_000);
-  await page.reload();
+  await page.clock.setFixedTime(startTime + 4 * 60_000);
+  await restartApp(page);
 
-  await expect(page.getByRole('timer')).toHaveText(/^5:/);
+  await expect(page.getByRole('timer')).toHaveText('6:00');
 });
 
 test.describe('with location allowed', () => {

@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
-import { findTimezoneAtHour } from './support/timezones';
+import { expect, openTab, pressButton, restartApp, startApp, test } from './support/fixtures';
 import { buildItem } from '../apps/mobile/testing/builders';
-
-test.use({ timezoneId: findTimezoneAtHour(10) });
 
 const getEntries = (page: Page) => page.getByRole('checkbox', { name: /^Done: Task/ });
 
@@ -70,7 +67,7 @@ test('the stored plan shows after a restart without the server', async ({ page }
   const entryCount = await getEntries(page).count();
   await page.route(/\/(sync|ai)\//, (route) => route.abort());
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(getEntries(page)).toHaveCount(entryCount);
 });

@@ -5,8 +5,12 @@ import { buildItem } from '../apps/mobile/testing/builders';
 
 const MINUTE = 60_000;
 
-// At this width the time picker opens on its text inputs.
-test.use({ permissions: ['notifications'], viewport: { width: 320, height: 700 } });
+test.use({
+  permissions: ['notifications'],
+  timezoneId: 'UTC',
+  // At this width the time picker opens on its text inputs.
+  viewport: { width: 320, height: 700 },
+});
 
 /** Keeps every notification that the page shows. The browser still receives each of them. */
 async function recordNotifications(page: Page) {

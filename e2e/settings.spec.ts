@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
+import { dragBelow } from './support/gestures';
 import { buildItem, buildStep } from '../apps/mobile/testing/builders';
 
 test('acceptance 1: a fresh start shows Capture, no items, and the chosen gap', async ({
@@ -21,6 +22,8 @@ test('lowering the gap resizes the generated steps and keeps the others', async 
   const ownStep = buildStep(item, { text: 'Borrow a van', minutes: 30, aiGenerated: false });
   const generatedStep = buildStep(item, { order: 1, text: 'Clear the shelves', minutes: 45 });
   await account.pushRecords({ items: [item], steps: [ownStep, generatedStep] });
+  await openTab(page, 'Items');
+  await page.getByText('Clean the garage').waitFor();
 
   await pressButton(page, 'Settings');
   await pressButton(page, /^Usual gap/);
@@ -56,17 +59,9 @@ test('dragging a category by its handle reorders it', async ({ page }) => {
   const account = await startApp(page);
   await pressButton(page, 'Settings');
   await pressButton(page, 'Categories');
-  // The list ignores a drag in its first second.
-  await page.waitForTimeout(1500);
-  const box = await page.getByRole('button', { name: /^Work/ }).boundingBox();
-  const handleX = box.x + box.width + 22;
+  const getRow = (name: RegExp) => page.getByRole('button', { name });
 
-  await page.mouse.move(handleX, box.y + box.height / 2);
-  await page.mouse.down();
-  await page.waitForTimeout(300);
-  await page.mouse.move(handleX, box.y + box.height * 1.7, { steps: 10 });
-  await page.waitForTimeout(300);
-  await page.mouse.up();
+  await dragBelow(getRow(/^Work/), getRow(/^Home/));
 
   await expect
     .poll(async () => (await account.pullRecords()).categories.find(({ name }) => name === 'Work'))

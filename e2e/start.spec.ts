@@ -1,4 +1,4 @@
-import { expect, startApp, test } from './support/fixtures';
+import { expect, restartApp, startApp, test } from './support/fixtures';
 
 test('Start creates an account that holds the chosen gap', async ({ page }) => {
   const account = await startApp(page, 30);
@@ -9,7 +9,7 @@ test('Start creates an account that holds the chosen gap', async ({ page }) => {
 test('a restart opens the tabs without another Start', async ({ page }) => {
   await startApp(page);
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByRole('tab', { name: 'Capture' })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { getApiUrl } from './support/account';
-import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
+import { expect, openTab, pressButton, restartApp, startApp, test } from './support/fixtures';
 import { createLinkedAccount, createLogin, signIn } from './support/login';
 import { buildItem } from '../apps/mobile/testing/builders';
 
@@ -61,7 +61,7 @@ test('a restart without the server keeps the user signed in, with the queued ite
   const unblockServer = await blockServer(context);
   await addItem(page, 'Fix the gate');
 
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText('Fix the gate')).toBeVisible();
   await unblockServer();
 
@@ -74,12 +74,12 @@ test('Start works without the server, and the account follows', async ({ page, c
   await pressButton(page, 'Start');
   await pressButton(page, 'Skip');
   await addItem(page, 'Fix the gate');
+  await restartApp(page);
   const pushed = page.waitForResponse((response) =>
     response.request().postData()?.includes('Fix the gate'),
   );
 
   await unblockServer();
-  await page.reload();
 
   expect(await (await pushed).json()).toMatchObject({ rejectedRecords: [] });
 });
@@ -92,7 +92,7 @@ test('two tabs without the server keep the items of both', async ({ page, contex
   await addItem(page, 'From the first tab');
   await addItem(otherTab, 'From the second tab');
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByText(/^From the \w+ tab$/)).toHaveCount(2);
 });
@@ -115,7 +115,7 @@ test('a page from a captive portal counts as no answer', async ({ page, context 
     route.fulfill({ status: 401, contentType: 'text/html', body: '<h1>Join our Wi-Fi</h1>' }),
   );
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByRole('button', { name: 'Not synced' })).toBeVisible();
 });

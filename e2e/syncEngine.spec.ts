@@ -1,6 +1,4 @@
 /** Several instances of the app's sync engine against the real server, without a browser. */
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { expect, test } from '@playwright/test';
 
 import { syncAll, withDevices } from './support/device';
@@ -8,14 +6,19 @@ import { buildDataset } from '../apps/mobile/benchmarks/buildDataset';
 import { DEFAULT_CATEGORIES } from '../apps/mobile/src/domain/defaultCategories';
 import { selectCategories } from '../apps/mobile/src/store/selectors/records';
 import { selectFirstRejectedRecord } from '../apps/mobile/src/store/selectors/sync';
+import { getCorrectedTime } from '../apps/mobile/src/store/sync/clock';
 import { buildDeletionPatch, editRecords } from '../apps/mobile/src/store/thunks/editRecords';
 import { updateItem } from '../apps/mobile/src/store/thunks/items';
 import { updateSettings } from '../apps/mobile/src/store/thunks/settings';
 import { buildItem } from '../apps/mobile/testing/builders';
 
 const ONE_YEAR_MS = 365 * 86_400_000;
-/** A device's idea of the server's time is off by up to the duration of a request. */
-const EDIT_INTERVAL_MS = 2_000;
+
+/** A device's corrected clock is behind the server's by up to the duration of a request. */
+async function waitUntilClockPassesNow(device) {
+  const now = Date.now();
+  await expect.poll(() => device.store.dispatch(getCorrectedTime())).toBeGreaterThan(now + 1);
+}
 
 /** Declares a test in which devices A and B both hold the item with `id`. */
 function testSharedItem(title, runTest) {
@@ -63,7 +66,7 @@ testSharedItem(
     deviceA.networkMode = 'dropsRequests';
     deviceA.clockErrorMs = ONE_YEAR_MS;
     deviceA.store.dispatch(updateItem({ id, title: 'From A' }));
-    await sleep(EDIT_INTERVAL_MS);
+    await waitUntilClockPassesNow(deviceB);
     deviceB.store.dispatch(updateItem({ id, title: 'From B' }));
     await deviceB.sync();
 
@@ -90,7 +93,7 @@ testSharedItem(
   async (deviceA, deviceB, id) => {
     deviceA.networkMode = deviceB.networkMode = 'dropsRequests';
     deviceB.store.dispatch(updateItem({ id, title: 'Older edit' }));
-    await sleep(EDIT_INTERVAL_MS);
+    await waitUntilClockPassesNow(deviceA);
     deviceA.store.dispatch(updateItem(buildDeletionPatch(id)));
     await deviceA.restart();
 

@@ -1,19 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
-import { dragRow, swipeRow } from './support/swipe';
+import { dragRow, getBox, swipeRow } from './support/gestures';
+import { getDayKey } from './support/timezones';
 import { buildItem } from '../apps/mobile/testing/builders';
 
 const SWIPE_DISTANCE = 150;
-
-function getLondonDay(dayOffset) {
-  const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/London' });
-  return new Date(Date.parse(today) + dayOffset * 86_400_000).toISOString().slice(0, 10);
-}
+/** A pause before the release, so that the drag is not a fling. A longer one changes nothing. */
+const REST_MS = 200;
 
 async function openTodayWithDueItem(page: Page) {
   const account = await startApp(page);
-  const day = getLondonDay(0);
+  const day = getDayKey(0);
   const item = buildItem({
     title: 'Book dentist',
     deadline: `${day}T22:59:00Z`,
@@ -37,7 +35,7 @@ test('acceptance 12: a swipe moves an item to tomorrow and shows the empty state
   await expect(row).toContainText('Tomorrow');
   await expect
     .poll(pullItem)
-    .toMatchObject({ deadlineDate: getLondonDay(1), postponedUntil: getLondonDay(1) });
+    .toMatchObject({ deadlineDate: getDayKey(1), postponedUntil: getDayKey(1) });
 });
 
 test('a swipe to the right completes an item', async ({ page }) => {
@@ -57,17 +55,20 @@ test('a row that Undo brings back can be swiped again', async ({ page }) => {
 
   await swipeRow(row, SWIPE_DISTANCE);
 
-  await expect.poll(pullItem).toMatchObject({ status: 'done', deadlineDate: getLondonDay(0) });
+  await expect.poll(pullItem).toMatchObject({ status: 'done', deadlineDate: getDayKey(0) });
 });
 
 test('a drag short of the threshold neither moves nor opens the item', async ({ page }) => {
   const { row } = await openTodayWithDueItem(page);
+  await row.hover();
+  const { x: restingX } = await getBox(row);
 
   await dragRow(row, -40);
-  await page.waitForTimeout(200);
+  await expect.poll(async () => (await getBox(row)).x).toBeLessThan(restingX);
+  await page.waitForTimeout(REST_MS);
   await page.mouse.up();
-  await page.waitForTimeout(1000);
 
+  await expect.poll(async () => (await getBox(row)).x).toBeCloseTo(restingX, 0);
   await expect(page).toHaveURL(/today$/);
   await expect(row).toContainText('Today');
 });

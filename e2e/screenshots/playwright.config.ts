@@ -15,6 +15,6 @@ export default defineConfig({
   testIgnore: [],
   projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({
     name,
-    use: { viewport, reducedMotion: 'reduce' },
+    use: { viewport, reducedMotion: 'reduce', timezoneId: 'Europe/London' },
   })),
 });

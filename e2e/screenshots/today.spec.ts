@@ -4,7 +4,7 @@ import { saveScreenshots } from './saveScreenshots';
 import { DEFAULT_CATEGORIES } from '../../apps/mobile/src/domain/defaultCategories';
 import { buildDailyPlan, buildItem, buildPlanEntry } from '../../apps/mobile/testing/builders';
 import { openTab, pressButton, startApp, test } from '../support/fixtures';
-import { dragRow } from '../support/swipe';
+import { dragRow } from '../support/gestures';
 
 const LONG_TITLE =
   'Ring the council about the missed recycling collection, and ask whether the replacement bin that they promised in November is still coming';

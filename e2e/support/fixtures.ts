@@ -1,12 +1,14 @@
 import { test as baseTest, type BrowserContext, expect, type Page } from '@playwright/test';
 
 import { Account, getApiUrl } from './account';
+import { countTransactions, waitForWrites } from './storageWrites';
 import type { AuthResponse } from '../../apps/mobile/src/api/generated';
 
 export { expect };
 
 /** Points the dev entry, in every page of `context`, at this run's server. */
-async function connectToServer(context: BrowserContext): Promise<void> {
+async function prepareContext(context: BrowserContext): Promise<void> {
+  await countTransactions(context);
   await context.addInitScript(
     (apiUrl) => Object.assign(globalThis, { meantimeApiUrl: apiUrl }),
     getApiUrl(),
@@ -18,14 +20,14 @@ export const test = baseTest.extend<{ otherDevice: Page }>({
   /** A page that shares no storage with `page`. */
   otherDevice: async ({ browser }, provide) => {
     const context = await browser.newContext();
-    await connectToServer(context);
+    await prepareContext(context);
     await provide(await context.newPage());
     await context.close();
   },
   context: async ({ context }, provide) => {
     const pageErrors: string[] = [];
     context.on('weberror', (webError) => pageErrors.push(webError.error().message));
-    await connectToServer(context);
+    await prepareContext(context);
     await provide(context);
     expect(pageErrors).toEqual([]);
   },
@@ -39,17 +41,26 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
-/** Taps Start on a fresh install, chooses `gapMinutes`, and returns the new account. */
+/** Loads the app again, at `path` or where it is, once storage holds what the page shows. */
+export async function restartApp(page: Page, path?: string): Promise<void> {
+  await waitForWrites(page);
+  await (path ? page.goto(path) : page.reload());
+}
+
+/** Taps Start on a fresh install and chooses `gapMinutes`. Returns the account once it is stored. */
 export async function startApp(page: Page, gapMinutes = 15): Promise<Account> {
   await page.goto('/');
   const accountCreated = page.waitForResponse(
     (response) =>
       response.url().endsWith('/auth/anonymous') && response.request().method() === 'POST',
   );
+  const firstPull = page.waitForResponse(/\/sync\/pull/);
   await pressButton(page, 'Start');
   await page.getByRole('radio', { name: new RegExp(`^${gapMinutes} minutes`) }).click();
   await pressButton(page, 'Save');
   const { token } = (await (await accountCreated).json()) as AuthResponse;
+  await firstPull;
   await expect(page.getByRole('tab', { name: 'Capture' })).toBeVisible();
+  await waitForWrites(page);
   return new Account(token);
 }

@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { Account } from './account';
 import { pressButton } from './fixtures';
+import { waitForWrites } from './storageWrites';
 import type { AuthResponse } from '../../apps/mobile/src/api/generated';
 
 export interface Login {
@@ -51,6 +52,7 @@ export async function signIn(page: Page, login: Login): Promise<void> {
   await page.goto('/sign-in');
   await submitSignIn(page, login);
   await expect(page.getByRole('tab', { name: 'Capture' })).toBeVisible();
+  await waitForWrites(page);
 }
 
 /** Goes from a tab to the code step of Add email. */

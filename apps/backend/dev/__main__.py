@@ -1,5 +1,6 @@
 """The dev entry, `python -m dev`: the API and the worker's jobs in one process."""
 
+import argparse
 import asyncio
 import signal
 from collections.abc import AsyncIterator
@@ -9,7 +10,7 @@ from dataclasses import replace
 from fastapi import APIRouter, FastAPI
 
 from dev import logins
-from dev.database import prepare_database
+from dev.database import create_temporary_database, prepare_database
 from dev.fakes import PrintingMailer
 from dev.routes import create_dev_router
 from dev.settings import DevSettings
@@ -21,10 +22,7 @@ from meantime.production import create_services
 from meantime.settings import load_settings
 
 
-def main() -> None:
-    settings = load_settings(DevSettings)
-    configure_logging(settings.log_level)
-    prepare_database(settings.database_url)
+def serve_dev_app(settings: DevSettings) -> None:
     asyncio.run(logins.seed_logins(settings))
 
     mailer = PrintingMailer()
@@ -47,6 +45,24 @@ def main() -> None:
     # The server handles SIGINT while it runs. A repeated one must not interrupt the cleanup after.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     serve_app(app, settings)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(prog="python -m dev")
+    parser.add_argument(
+        "--temporary-database",
+        action="store_true",
+        help="use a new database on DATABASE_URL's server, and drop it on exit",
+    )
+    arguments = parser.parse_args()
+    settings = load_settings(DevSettings)
+    configure_logging(settings.log_level)
+    if arguments.temporary_database:
+        with create_temporary_database("meantime_temporary") as database_url:
+            serve_dev_app(settings.model_copy(update={"database_url": database_url}))
+    else:
+        prepare_database(settings.database_url)
+        serve_dev_app(settings)
 
 
 if __name__ == "__main__":

@@ -13,6 +13,9 @@ from meantime.settings import Settings, load_settings
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
+# Longer than the idle timeout of clients and proxies (often 60 s). A request fails when it reuses
+# a connection just as the server closes it.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
 
 
 class GracefulServer(uvicorn.Server):
@@ -36,6 +39,7 @@ def serve_app(app: FastAPI, settings: Settings) -> None:
         port=settings.api_port,
         log_config=None,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
     GracefulServer(config).run()

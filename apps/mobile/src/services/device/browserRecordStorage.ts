@@ -22,6 +22,8 @@ export function createBrowserRecordStorage(otherTabs: BroadcastChannel): RecordS
       await runTransaction('readwrite', (store) => {
         for (const [key, value] of entries) store.put(value, key);
         for (const key of removedKeys) store.delete(key);
+        // An automatic commit waits for the page, so closing it meanwhile would lose the write.
+        store.transaction.commit();
         return promisifyRequest<void>(store.transaction);
       });
       otherTabs.postMessage(entries);
