@@ -7,7 +7,8 @@ import {
   setIsAudioActiveAsync,
   useAudioRecorder,
 } from 'expo-audio';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import type { Microphone, Recorder } from '../recorder';
 
@@ -15,6 +16,10 @@ const BIT_RATE = 64_000;
 /** The range of input levels, in dBFS, that the waveform shows. */
 const QUIET_DECIBELS = -50;
 const LOUD_DECIBELS = -3;
+/** The level that expo-audio reports for samples that are all zero. A quiet room is louder. */
+const NO_SIGNAL_DECIBELS = -160;
+/** During a call, Android keeps the recorder running and feeds it zeros. */
+const NO_SIGNAL_TIMEOUT_MS = 5000;
 
 /** Mono AAC in m4a on a phone and Opus in webm in a browser: about 1.5 MB for three minutes. */
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -37,6 +42,7 @@ async function releaseAudioSession(): Promise<void> {
 
 function useMicrophone(): Microphone {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const lastSignalTime = useRef(0);
   return useMemo(
     () => ({
       async startRecording() {
@@ -49,10 +55,14 @@ function useMicrophone(): Microphone {
         // With options, iOS starts a new file instead of overwriting the previous one.
         await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
         recorder.record();
+        lastSignalTime.current = Date.now();
       },
       getStatus() {
         const { isRecording, metering } = recorder.getStatus();
-        return { isRecording, level: toLevel(metering) };
+        if (metering !== NO_SIGNAL_DECIBELS) lastSignalTime.current = Date.now();
+        const isSilenced =
+          Platform.OS === 'android' && Date.now() - lastSignalTime.current >= NO_SIGNAL_TIMEOUT_MS;
+        return { isRecording: isRecording && !isSilenced, level: toLevel(metering) };
       },
       async stopRecording() {
         await recorder.stop();
