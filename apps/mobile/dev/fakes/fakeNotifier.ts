@@ -8,6 +8,7 @@ export class FakeNotifier implements Notifier {
   /** What the user answers to the prompt. */
   promptAnswer: PermissionStatus = 'granted';
   promptCount = 0;
+  isSupported = true;
   needsOpenPage = false;
   openExactAlarmSettings: (() => void) | null = null;
   readonly calls: { name: 'scheduleReminder' | 'cancelReminder'; itemId: string }[] = [];

@@ -10,10 +10,14 @@ interface NotificationRemedy {
 /** How the user can allow notifications on this device; null while nothing is known to block them. */
 export function useNotificationRemedy(): NotificationRemedy | null {
   const dispatch = useAppDispatch();
-  const { openSystemSettings } = useServices();
+  const { notifier, openSystemSettings } = useServices();
   const permission = useAppSelector((state) => state.notifications.permission);
 
   if (permission === null || permission === 'granted') return null;
+  if (!notifier.isSupported) {
+    const instruction = 'This browser has no notifications. Use the app or a computer.';
+    return { instruction, action: null };
+  }
   if (permission === 'undetermined') {
     return {
       instruction: 'Allow notifications on this device.',

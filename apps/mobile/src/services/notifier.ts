@@ -18,6 +18,8 @@ export interface Notifier {
   requestPermission(): Promise<PermissionStatus>;
   /** Also reports the tap that launched the app, once. Returns a function that unsubscribes. */
   subscribeToTaps(listener: (itemId: string) => void): () => void;
+  /** False in a phone's browser, where the permission reads as denied and nothing can grant it. */
+  readonly isSupported: boolean;
   /** True on the web, where nothing is shown once the page is closed. */
   readonly needsOpenPage: boolean;
   /** Opens Android's "Alarms & reminders" setting. Null where reminders are exact without it. */

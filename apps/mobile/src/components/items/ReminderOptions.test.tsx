@@ -96,6 +96,12 @@ test('a browser says that the page has to stay open', async () => {
   expect(screen.getByText(/need this page to stay open/)).toBeOnTheScreen();
 });
 
+test('a browser without notifications says where reminders work', async () => {
+  await openItem(remindedItem, { isSupported: false, permission: 'denied' });
+
+  expect(screen.getByText(/Use the app or a computer/)).toBeOnTheScreen();
+});
+
 test('Today offers to allow a reminder that another device set', async () => {
   const { notifier } = await launchApp(remindedItem, { permission: 'undetermined' }, 'Today');
 

@@ -4,7 +4,7 @@ const DAY = 86_400_000;
 const TEXT = { title: 'Renew the passport', body: 'Due now' };
 
 beforeEach(() => {
-  globalThis.Notification = jest.fn();
+  globalThis.Notification = Object.assign(jest.fn(), { permission: 'granted' });
 });
 
 afterEach(() => {
@@ -32,4 +32,13 @@ test('reports a browser without the Notification API as denied', async () => {
   delete globalThis.Notification;
 
   expect(await createBrowserNotifier().requestPermission()).toBe('denied');
+});
+
+test('is unsupported where the Notification constructor throws', () => {
+  Notification.permission = 'default';
+  Notification.mockImplementation(() => {
+    throw new TypeError('Illegal constructor.');
+  });
+
+  expect(createBrowserNotifier().isSupported).toBe(false);
 });

@@ -5,18 +5,29 @@ import type { PermissionStatus } from '../permissions';
 /** A timeout overflows after 24 days and stands still while the computer sleeps, so none is long. */
 const MAX_TIMEOUT_MS = 30_000;
 
-/** Safari on a phone has no Notification API. */
-function getStatus(): PermissionStatus {
-  if (!('Notification' in globalThis)) return 'denied';
-  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+/** Safari on a phone has no Notification API, and in Chrome on Android its constructor throws. */
+function canShowNotifications(): boolean {
+  try {
+    // Without the permission, this shows neither a notification nor a prompt.
+    if (Notification.permission !== 'granted') new Notification('').close();
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /** Holds the reminders in memory, and shows each through the browser's Notification API. */
 export function createBrowserNotifier(): Notifier {
+  const isSupported = canShowNotifications();
   const scheduled = new Map<string, ScheduledReminder>();
   const shown = new Map<string, Notification>();
   const tapListeners = new Set<(itemId: string) => void>();
   let timeout: ReturnType<typeof setTimeout> | undefined;
+
+  function getStatus(): PermissionStatus {
+    if (!isSupported) return 'denied';
+    return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+  }
 
   function showReminder({ itemId, title, body }: ScheduledReminder): void {
     scheduled.delete(itemId);
@@ -67,6 +78,7 @@ export function createBrowserNotifier(): Notifier {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);
     },
+    isSupported,
     needsOpenPage: true,
     openExactAlarmSettings: null,
   };

@@ -81,6 +81,7 @@ export function createPhoneNotifier(): Notifier {
       const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
       return () => subscription.remove();
     },
+    isSupported: true,
     needsOpenPage: false,
     openExactAlarmSettings: needsExactAlarmOptIn
       ? () => void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
