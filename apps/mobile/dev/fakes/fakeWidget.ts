@@ -2,6 +2,7 @@ import type { WidgetEntry, WidgetSnapshot } from '../../src/domain/widget/snapsh
 import type { Widget } from '../../src/services/widget';
 
 export class FakeWidget implements Widget {
+  hasTimeline = true;
   readonly snapshots: WidgetSnapshot[] = [];
 
   async showSnapshot(snapshot: WidgetSnapshot): Promise<void> {
@@ -13,6 +14,8 @@ export class FakeWidget implements Widget {
 
   /** Returns what the home screen shows at `time`, if the app does not run again before then. */
   getVisibleEntry(time = new Date()): WidgetEntry | undefined {
-    return this.snapshots.at(-1)?.findLast(({ startsAt }) => startsAt <= time.getTime());
+    const snapshot = this.snapshots.at(-1);
+    if (!this.hasTimeline) return snapshot?.[0];
+    return snapshot?.findLast(({ startsAt }) => startsAt <= time.getTime());
   }
 }

@@ -24,6 +24,8 @@ export interface DateFormats {
   formatRelativeDay(date: Date, now: Date): string;
   /** As `formatRelativeDay`, followed by the time where the deadline has one. */
   formatDeadline(deadline: Deadline, now: Date): string;
+  /** As `formatDeadline`, with "Sun" for "Today" or "Tomorrow", so it is still true a day later. */
+  formatDeadlineByWeekday(deadline: Deadline, now: Date): string;
 }
 
 const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -47,12 +49,17 @@ function createDateFormats({ regionCode, uses24HourClock }: LocaleSettings): Dat
     return (date.getFullYear() === now.getFullYear() ? dateThisYear : dateWithYear).format(date);
   }
 
-  function formatRelativeDay(date: Date, now: Date): string {
+  function formatWeekdayOrDate(date: Date, now: Date): string {
     const dayCount = differenceInCalendarDays(date, now);
-    const isThisWeek = dayCount > 0 && dayCount < DAYS_IN_WEEK;
-    return (
-      NEARBY_DAY_NAMES[dayCount] ?? (isThisWeek ? weekday.format(date) : formatDate(date, now))
-    );
+    return dayCount >= 0 && dayCount < DAYS_IN_WEEK ? weekday.format(date) : formatDate(date, now);
+  }
+
+  function formatRelativeDay(date: Date, now: Date): string {
+    return NEARBY_DAY_NAMES[differenceInCalendarDays(date, now)] ?? formatWeekdayOrDate(date, now);
+  }
+
+  function appendClockTime(day: string, { dueAt, hasClockTime }: Deadline): string {
+    return hasClockTime ? `${day} ${time.format(dueAt)}` : day;
   }
 
   return {
@@ -61,10 +68,10 @@ function createDateFormats({ regionCode, uses24HourClock }: LocaleSettings): Dat
     formatLongDate: (date) => longDate.format(date),
     formatDayAndMonth: (date) => dayAndMonth.format(date),
     formatRelativeDay,
-    formatDeadline({ dueAt, hasClockTime }, now) {
-      const day = formatRelativeDay(new Date(dueAt), now);
-      return hasClockTime ? `${day} ${time.format(dueAt)}` : day;
-    },
+    formatDeadline: (deadline, now) =>
+      appendClockTime(formatRelativeDay(new Date(deadline.dueAt), now), deadline),
+    formatDeadlineByWeekday: (deadline, now) =>
+      appendClockTime(formatWeekdayOrDate(new Date(deadline.dueAt), now), deadline),
   };
 }
 

@@ -1,4 +1,5 @@
 import { WIDGET_DEBOUNCE_MS } from './watchWidget';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildItem, buildStep } from '../../../testing/builders';
 import { createTestStore, type TestStoreOptions } from '../../../testing/createTestStore';
 import { buildDeadlineFields } from '../../domain/deadlines';
@@ -46,6 +47,17 @@ test('does not say "today" the next day, although the app has not run', async ()
 
   expect(widget.getVisibleEntry()?.detail).toBe('Due today');
   expect(widget.getVisibleEntry(new Date(2027, 0, 11))?.detail).toBe('Overdue');
+});
+
+test('names the weekday instead of "today" on a widget without a timeline', async () => {
+  const services = createFakeServices();
+  services.widget.hasTimeline = false;
+  const items = [buildItem(buildDeadlineFields('2027-01-10', '17:00'))];
+
+  await createTestStore({ services, records: { items } });
+  await waitForWidget();
+
+  expect(services.widget.getVisibleEntry()?.detail).toBe('Due Sun 17:00');
 });
 
 test('moves on to the next step', async () => {

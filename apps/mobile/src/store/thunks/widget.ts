@@ -14,12 +14,16 @@ export function updateWidget(): AppThunk<Promise<void>> {
     const state = getState();
     const now = new Date(getDeviceTime());
     try {
+      const formats = getDateFormats(locale.getLocaleSettings());
       const snapshot = selectHasSession(state)
         ? buildWidgetSnapshot(state.records, {
             now,
             energy: state.pick.energy,
             usualGapMinutes: selectUsualGapMinutes(state),
-            formats: getDateFormats(locale.getLocaleSettings()),
+            // Without a timeline, "today" would stay past midnight until the next update.
+            formats: widget.hasTimeline
+              ? formats
+              : { ...formats, formatDeadline: formats.formatDeadlineByWeekday },
           })
         : buildEmptySnapshot(now);
       await widget.showSnapshot(snapshot);
