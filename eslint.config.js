@@ -100,6 +100,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['e2e/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'reload', message: 'Use restartApp, which waits for the pending writes.' },
+      ],
+    },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

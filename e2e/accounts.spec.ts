@@ -1,5 +1,5 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
-import { expect, openTab, pressButton, startApp, test } from './support/fixtures';
+import { expect, openTab, pressButton, restartApp, startApp, test } from './support/fixtures';
 import {
   createLinkedAccount,
   createLogin,
@@ -54,7 +54,7 @@ test('linking in one tab keeps another tab signed in', async ({ page, context })
   await fillField(page, 'Code', await readMailedCode(login.email));
   await expect(page.getByText('Sign in with this email on your other devices.')).toBeVisible();
 
-  await otherTab.reload();
+  await restartApp(otherTab);
   await expect(otherTab.getByText(login.email)).toBeVisible();
 });
 

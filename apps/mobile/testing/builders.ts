@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { createSequentialId } from '../dev/fakes/createSequentialId';
 import { toDayKey } from '../src/domain/calendar';
 import type {
   Capture,
@@ -17,27 +16,37 @@ import type {
 const CREATED_AT = '2026-01-01T09:00:00.000Z';
 
 function buildBase(): Pick<Item, 'id' | 'createdAt' | 'updatedAt' | 'deletedAt'> {
-  return { id: randomUUID(), createdAt: CREATED_AT, updatedAt: CREATED_AT, deletedAt: null };
+  return {
+    id: createSequentialId(),
+    createdAt: CREATED_AT,
+    updatedAt: CREATED_AT,
+    deletedAt: null,
+  };
 }
+
+/** The fields that an item and a proposal share. */
+const TASK_FIELDS = {
+  kind: 'task',
+  title: 'Water the plants',
+  notes: null,
+  categoryId: null,
+  priority: 3,
+  estimatedMinutes: 10,
+  energy: 'low',
+  placeId: null,
+  parentId: null,
+  deadline: null,
+  deadlineDate: null,
+  postponedUntil: null,
+} as const;
 
 export function buildItem(overrides: Partial<Item> = {}): Item {
   return {
     ...buildBase(),
+    ...TASK_FIELDS,
     captureId: null,
-    kind: 'task',
-    title: 'Water the plants',
-    notes: null,
-    categoryId: null,
-    priority: 3,
-    estimatedMinutes: 10,
-    energy: 'low',
-    placeId: null,
-    parentId: null,
-    deadline: null,
-    deadlineDate: null,
     reminder: 'none',
     status: 'open',
-    postponedUntil: null,
     ...overrides,
   };
 }
@@ -76,21 +85,10 @@ export function buildCapture(overrides: Partial<Capture> = {}): Capture {
 
 export function buildProposal(overrides: Partial<Proposal> = {}): Proposal {
   return {
-    id: randomUUID(),
-    kind: 'task',
-    title: 'Water the plants',
-    notes: null,
-    categoryId: null,
-    priority: 3,
-    estimatedMinutes: 10,
-    energy: 'low',
-    placeId: null,
-    parentId: null,
-    deadline: null,
-    deadlineDate: null,
-    postponedUntil: null,
+    id: createSequentialId(),
+    ...TASK_FIELDS,
     duplicateOfId: null,
-    steps: [{ id: randomUUID(), text: 'Fill the watering can', minutes: 10 }],
+    steps: [{ id: createSequentialId(), text: 'Fill the watering can', minutes: 10 }],
     ...overrides,
   };
 }
@@ -102,7 +100,7 @@ export function buildSortResult(capture: Pick<Capture, 'id'>, items: Proposal[])
 export function buildPickEvent(overrides: Partial<PickEvent> = {}): PickEvent {
   return {
     ...buildBase(),
-    itemId: randomUUID(),
+    itemId: createSequentialId(),
     stepId: null,
     minutesAvail: 15,
     energy: 'low',

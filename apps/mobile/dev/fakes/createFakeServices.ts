@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { createSequentialId } from './createSequentialId';
 import { FakeApi } from './fakeApi';
 import { FakeBilling } from './fakeBilling';
 import { FakeFileSharing } from './fakeFileSharing';
@@ -53,7 +52,7 @@ export function createFakeServices(): FakeServices {
     recordingStorage: new FakeRecordingStorage(),
     recordStorage: new FakeRecordStorage(),
     tokenStorage: new FakeTokenStorage(),
-    createId: randomUUID,
+    createId: createSequentialId,
     fileSharing: new FakeFileSharing(),
     haptics: new FakeHaptics(),
     links: new FakeLinks(),

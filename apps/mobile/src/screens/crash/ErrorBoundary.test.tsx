@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../testing/builders';
-import { pressControl, renderApp, typeText } from '../../../testing/renderApp';
-
-const DRAFT_LABEL = 'What’s on your mind?';
+import { getTextBox, typeDraft } from '../../../testing/capture';
+import { pressControl, renderApp } from '../../../testing/renderApp';
 
 /** Opens Today while its locale service throws, and then repairs the service. */
 async function crashAndRepair() {
   const { services } = await renderApp({ records: { items: [buildItem()] } });
-  await typeText(DRAFT_LABEL, 'ring the bank');
+  await typeDraft('ring the bank');
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const getLocaleSettings = jest.spyOn(services.locale, 'getLocaleSettings');
   getLocaleSettings.mockImplementation(() => {
@@ -30,5 +29,5 @@ test('keeps the typed text through a rendering error', async () => {
 
   await pressControl('Try again');
 
-  expect(screen.getByLabelText(DRAFT_LABEL)).toHaveDisplayValue('ring the bank');
+  expect(getTextBox()).toHaveDisplayValue('ring the bank');
 });
