@@ -19,13 +19,14 @@ from meantime.database import CONNECT_TIMEOUT_SECONDS
 from meantime.settings import load_settings
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+TERMINATION_TIMEOUT_MILLISECONDS = 60_000
 
 
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing and migrate it, or exit with the remedy."""
     try:
         if not _can_connect(database_url):
-            _run_maintenance("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0", database_url)
+            _create_database(database_url)
     except psycopg.Error as error:
         raise SystemExit(_describe_failure(error)) from None
     command.upgrade(create_alembic_config(database_url), "head")
@@ -42,7 +43,36 @@ def create_temporary_database(prefix: str) -> Iterator[str]:
     try:
         yield database_url
     finally:
-        _run_maintenance("DROP DATABASE {} WITH (FORCE)", database_url)
+        drop_database(database_url)
+
+
+def drop_database(database_url: str) -> None:
+    """End the role's sessions in the database, then drop it.
+
+    `WITH (FORCE)` would fail whenever autovacuum is at work there, unless the role is a superuser.
+    """
+    database_name = _get_database_name(database_url)
+    with connect_for_maintenance(database_url) as connection:
+        terminate_sessions(connection, database_name)
+        connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(database_name)))
+
+
+def connect_for_maintenance(database_url: str) -> psycopg.Connection:
+    """Connect to the `postgres` database of the server that `database_url` names."""
+    return psycopg.connect(
+        database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
+    )
+
+
+def terminate_sessions(
+    connection: psycopg.Connection, database_name: str, spared_pid: int = 0
+) -> None:
+    """End the role's sessions in the database, and wait until they have exited."""
+    connection.execute(
+        "SELECT pg_terminate_backend(pid, %s) FROM pg_stat_activity "
+        "WHERE datname = %s AND usename = current_user AND pid <> %s",
+        [TERMINATION_TIMEOUT_MILLISECONDS, database_name, spared_pid],
+    )
 
 
 def create_alembic_config(database_url: str) -> Config:
@@ -57,15 +87,18 @@ def _can_connect(database_url: str) -> bool:
     return True
 
 
-def _run_maintenance(statement: str, database_url: str) -> None:
-    """Run `statement` from the `postgres` database, with `{}` as `database_url`'s database."""
+def _create_database(database_url: str) -> None:
+    name = sql.Identifier(_get_database_name(database_url))
+    statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0").format(name)
+    with connect_for_maintenance(database_url) as connection:
+        connection.execute(statement)
+
+
+def _get_database_name(database_url: str) -> str:
     database_name = conninfo_to_dict(database_url).get("dbname")
     if not database_name:
         raise SystemExit("DATABASE_URL names no database. Use one like postgresql:///meantime.")
-    with psycopg.connect(
-        database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
-    ) as connection:
-        connection.execute(sql.SQL(statement).format(sql.Identifier(str(database_name))))
+    return str(database_name)
 
 
 def _describe_failure(error: psycopg.Error) -> str:

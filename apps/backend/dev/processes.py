@@ -17,7 +17,7 @@ from meantime.settings import Settings
 ResultT = TypeVar("ResultT")
 
 BACKEND_DIRECTORY = Path(__file__).parent.parent
-TIMEOUT_SECONDS = 120
+TIMEOUT_SECONDS = 300
 POLL_INTERVAL_SECONDS = 0.05
 
 
@@ -47,10 +47,34 @@ def run_module(
             process.terminate()
 
 
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        port: int = server.getsockname()[1]
-        return port
+@contextmanager
+def run_dev_server(
+    database_url: str, log_path: Path
+) -> Iterator[tuple[subprocess.Popen[bytes], httpx2.Client]]:
+    """Yield the process of a new dev entry and a client of it, once it answers."""
+    with reserve_port() as port:
+        variables = {"DATABASE_URL": database_url, "API_HOST": "127.0.0.1", "API_PORT": str(port)}
+        with run_module("dev", variables, log_path) as process, create_client(port) as client:
+            wait_until_healthy(process, client)
+            yield process, client
+
+
+@contextmanager
+def reserve_port() -> Iterator[int]:
+    """Yield a port that a server can bind, and that the system meanwhile gives to nobody else.
+
+    The reserving socket never listens. It has the wildcard address because macOS lets two sockets
+    share a port only if their addresses differ.
+    """
+    with socket.socket() as reservation:
+        reservation.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+        reservation.bind(("", 0))
+        yield reservation.getsockname()[1]
+
+
+def create_client(port: int) -> httpx2.Client:
+    base_url = f"http://127.0.0.1:{port}"
+    return httpx2.Client(base_url=base_url, timeout=TIMEOUT_SECONDS, trust_env=False)
 
 
 def wait_until(get_result: Callable[[], ResultT]) -> ResultT:

@@ -15,10 +15,10 @@ from meantime.database import create_engine, create_session_factory
 from meantime.dependencies import AppContext
 from meantime.error_handlers import add_error_handlers
 from meantime.errors import ErrorResponse
+from meantime.notices import ChangeListener
 from meantime.planning.router import router as planning_router
 from meantime.services import Services
 from meantime.settings import Settings
-from meantime.sync.notices import ChangeListener
 from meantime.sync.router import router as sync_router
 from meantime.transcription.router import router as transcription_router
 

@@ -15,15 +15,20 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_SECONDS = 5
 MAX_CONNECTION_AGE_SECONDS = 300
+# Without probes, a firewall drops the idle LISTEN connection and neither end notices.
+KEEPALIVE_IDLE_SECONDS = 60
 
 UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 """Raised when the database is down or overloaded, so the same work may succeed later."""
 
 
 async def open_connection(database_url: str) -> AsyncConnection:
-    """Connect through libpq, so `database_url` means exactly what it means to psql."""
+    """Connect through libpq, so `database_url` takes the forms that psql accepts."""
     return await AsyncConnection.connect(
-        database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS, options="-c timezone=UTC"
+        database_url,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        keepalives_idle=KEEPALIVE_IDLE_SECONDS,
+        options="-c timezone=UTC",
     )
 
 

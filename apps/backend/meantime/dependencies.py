@@ -9,9 +9,9 @@ from fastapi.requests import HTTPConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from meantime.database import SessionFactory
+from meantime.notices import ChangeListener
 from meantime.services import Services
 from meantime.settings import Settings
-from meantime.sync.notices import ChangeListener
 
 
 @dataclass(frozen=True)

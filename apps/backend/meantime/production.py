@@ -12,7 +12,8 @@ from meantime.planning.contract import Planner
 from meantime.services import Services
 from meantime.settings import Settings
 from meantime.sorting.contract import Sorter
-from meantime.transcription.factory import create_transcriber
+from meantime.transcription.built_in import BuiltInTranscriber
+from meantime.transcription.pipeline import Transcriber
 
 if TYPE_CHECKING:
     from meantime.language_model.client import LanguageModelClient
@@ -43,6 +44,22 @@ def create_planner(settings: Settings) -> Planner:
 
         return LanguageModelPlanner(client)
     return BuiltInPlanner()
+
+
+def create_transcriber(settings: Settings) -> Transcriber:
+    if settings.transcription_base_url is None:
+        return BuiltInTranscriber(
+            settings.transcription_process_count, settings.transcription_max_concurrency
+        )
+    from meantime.transcription.speech_server import SpeechServerTranscriber
+
+    return SpeechServerTranscriber(
+        base_url=settings.transcription_base_url,
+        model=settings.transcription_model,
+        api_key=settings.transcription_api_key.get_secret_value(),
+        timeout_seconds=settings.transcription_timeout_seconds,
+        max_concurrency=settings.transcription_max_concurrency,
+    )
 
 
 def _create_language_model_client(settings: Settings) -> "LanguageModelClient | None":

@@ -14,9 +14,9 @@ from meantime.app import create_app
 from meantime.captures.pending import sort_pending_captures
 from meantime.jobs import delete_expired_data
 from meantime.planning.built_in import BuiltInPlanner
+from meantime.production import create_transcriber
 from meantime.services import Services
 from meantime.settings import Settings
-from meantime.transcription.factory import create_transcriber
 from tests.support.account import Account
 
 START_TIME = datetime(2027, 1, 10, 10, 0, 0, 123_456, tzinfo=UTC)

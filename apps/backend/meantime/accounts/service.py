@@ -14,11 +14,11 @@ from meantime.clock import EPOCH, get_current_time
 from meantime.default_categories import DEFAULT_CATEGORIES
 from meantime.errors import ApiError, ErrorCode
 from meantime.mail.contract import Mail, Mailer, MailError
+from meantime.notices import publish_change
 from meantime.records.models import CategoryRow
 from meantime.records.schemas import Category
 from meantime.records.storage import lock_user, store_records
 from meantime.settings import Settings
-from meantime.sync.notices import publish_change
 
 logger = logging.getLogger(__name__)
 

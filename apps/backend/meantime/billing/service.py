@@ -13,9 +13,9 @@ from meantime.billing.models import EntitlementRow, UsageRow
 from meantime.billing.schemas import Entitlement, SubscriptionPlan, Usage
 from meantime.clock import get_current_time
 from meantime.errors import ApiError, ErrorCode, create_deleted_account_error
+from meantime.notices import publish_change
 from meantime.records.models import CaptureRow, PickEventRow, is_owned_by
 from meantime.records.storage import lock_user
-from meantime.sync.notices import publish_change
 
 FREE_SORT_LIMIT = 20
 FREE_PICK_LIMIT = 60

@@ -29,9 +29,9 @@ from meantime.accounts.models import UserRow
 from meantime.clock import get_current_time
 from meantime.database import get_table
 from meantime.errors import create_deleted_account_error
+from meantime.notices import publish_change
 from meantime.records.models import StoredRow, is_owned_by
 from meantime.schema_types import Schema
-from meantime.sync.notices import publish_change
 
 SchemaT = TypeVar("SchemaT", bound=Schema)
 

@@ -44,7 +44,9 @@ async def _send_notices_until_disconnect(
                 wake_event.clear()
                 await websocket.send_json(CHANGE_NOTICE)
                 # A revocation is itself a change: the device's pull then gets the 401.
-                await _authenticate(context, token)
+                # The end of an outage wakes every subscriber, so a skipped check is repeated.
+                with suppress(*UNAVAILABLE_ERRORS):
+                    await _authenticate(context, token)
                 await wake_event.wait()
         finally:
             disconnection.cancel()

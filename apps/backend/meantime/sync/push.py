@@ -10,11 +10,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from meantime.accounts.models import UserRow
 from meantime.accounts.schemas import UserInput
 from meantime.clock import get_current_time
+from meantime.notices import publish_change
 from meantime.records import models
 from meantime.records.schemas import NextStepInput, PurgedRecord, SyncedRecord
 from meantime.records.storage import is_any_of, load_records, lock_user, store_records
 from meantime.sync.conflicts import resolve_conflict
-from meantime.sync.notices import publish_change
 from meantime.sync.schemas import (
     InvalidRecord,
     PushRequest,

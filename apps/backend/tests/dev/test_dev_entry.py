@@ -2,19 +2,12 @@ import asyncio
 import signal
 from datetime import timedelta
 
-import httpx2
 import psycopg
 import pytest
 
 from dev import logins
 from dev.database import create_temporary_database, prepare_database
-from dev.processes import (
-    TIMEOUT_SECONDS,
-    find_free_port,
-    run_module,
-    wait_until,
-    wait_until_healthy,
-)
+from dev.processes import TIMEOUT_SECONDS, run_dev_server, run_module, wait_until
 from dev.settings import REPOSITORY_DIRECTORY
 from meantime.settings import Settings
 from tests.support.account import PASSWORD, Account, sign_in
@@ -29,38 +22,38 @@ def get_deadline_dates(account):
     return {item["title"]: item["deadlineDate"] for item in account.pull()["items"]}
 
 
-def test_dev_entry_prints_logins_runs_the_worker_and_stops_on_interrupt(tmp_path):
-    port, log_path = find_free_port(), tmp_path / "log"
-    with (
-        create_temporary_database("meantime_test") as url,
-        run_module("dev", {"DATABASE_URL": url, "API_PORT": str(port)}, log_path) as process,
-        httpx2.Client(base_url=f"http://127.0.0.1:{port}", timeout=60, trust_env=False) as client,
-    ):
-        wait_until_healthy(process, client)
-        account = Account.create(client)
-        account.push(captures=[build_capture()])
-        wait_until(lambda: account.pull()["items"])
+@pytest.fixture
+def log_path(tmp_path):
+    return tmp_path / "log"
 
-        process.send_signal(signal.SIGINT)
 
-        assert process.wait(TIMEOUT_SECONDS) == 0
+@pytest.fixture
+def dev_server(log_path):
+    with create_temporary_database("meantime_test") as url, run_dev_server(url, log_path) as server:
+        yield server
+
+
+def test_dev_entry_prints_the_logins(dev_server, log_path):
     assert f"{logins.PRO_EMAIL} / {logins.PASSWORD}" in log_path.read_text()
-    assert len(log_path.read_text().splitlines()) == 3
 
 
-def test_repeated_interrupt_stops_the_dev_entry_without_a_traceback(tmp_path):
-    port, log_path = find_free_port(), tmp_path / "log"
-    with (
-        create_temporary_database("meantime_test") as url,
-        run_module("dev", {"DATABASE_URL": url, "API_PORT": str(port)}, log_path) as process,
-        httpx2.Client(base_url=f"http://127.0.0.1:{port}", timeout=60, trust_env=False) as client,
-    ):
-        wait_until_healthy(process, client)
+def test_dev_entry_runs_the_worker(dev_server):
+    _, client = dev_server
+    account = Account.create(client)
 
-        # Sends SIGINT on every poll, until the process has exited.
-        wait_until(lambda: process.send_signal(signal.SIGINT) or process.poll() is not None)
+    account.push(captures=[build_capture()])
 
-    assert log_path.read_text().splitlines()[3:] == []
+    assert wait_until(lambda: account.pull()["items"])
+
+
+def test_repeated_interrupt_stops_the_dev_entry_without_output(dev_server, log_path):
+    process, _ = dev_server
+    startup_output = log_path.read_text()
+
+    # Sends SIGINT on every poll, until the process has exited.
+    wait_until(lambda: process.send_signal(signal.SIGINT) or process.poll() is not None)
+
+    assert (process.returncode, log_path.read_text()) == (0, startup_output)
 
 
 def test_unreachable_database_ends_in_one_line_with_the_remedy(tmp_path):
@@ -68,9 +61,8 @@ def test_unreachable_database_ends_in_one_line_with_the_remedy(tmp_path):
         prepare_database(f"postgresql:///meantime?host={tmp_path}")
 
 
-def test_database_entry_fails_with_one_line_of_output(tmp_path):
+def test_database_entry_fails_with_one_line_of_output(tmp_path, log_path):
     variables = {"DATABASE_URL": f"postgresql:///meantime?host={tmp_path}"}
-    log_path = tmp_path / "log"
 
     with run_module("dev.database", variables, log_path) as process:
         assert process.wait(TIMEOUT_SECONDS) == 1

@@ -7,6 +7,7 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 import pytest
 
+from dev.processes import TIMEOUT_SECONDS
 from meantime.language_model.client import LanguageModelClient
 
 STALL = object()
@@ -23,7 +24,7 @@ class LanguageModelStub(ThreadingHTTPServer):
         self.responses = deque()
         self.is_closing = threading.Event()
 
-    def create_client(self, timeout_seconds=30, api_key=None):
+    def create_client(self, timeout_seconds=TIMEOUT_SECONDS, api_key=None):
         return LanguageModelClient(
             base_url=self.base_url, model="stub", api_key=api_key, timeout_seconds=timeout_seconds
         )

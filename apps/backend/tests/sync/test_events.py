@@ -1,22 +1,34 @@
 from contextlib import contextmanager
+from uuid import uuid4
 
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
 from dev.processes import wait_until
+from meantime.notices import CHANNEL
 from tests.support.records import build_item, format_time_ago
 
 NOTICE = {"type": "changed"}
 
 
 @pytest.fixture
-def connect(client, database):
-    """Connects an account once the server listens, and consumes the initial notice."""
-    listeners = (
-        "SELECT pid FROM pg_stat_activity "
-        "WHERE datname = current_database() AND query LIKE 'LISTEN%' AND state = 'idle'"
-    )
-    wait_until(lambda: database.execute(listeners).fetchone())
+def listener(client, database):
+    """The application's change listener, once notices reach it."""
+    change_listener = client.app.state.context.change_listener
+    user_id = uuid4()
+    with change_listener.subscribe(user_id) as wake_event:
+
+        def send_notice_and_check_arrival():
+            database.execute(f"NOTIFY {CHANNEL}, '{user_id}'")
+            return wake_event.is_set()
+
+        wait_until(send_notice_and_check_arrival)
+        yield change_listener
+
+
+@pytest.fixture
+def connect(client, listener):
+    """Connects an account, and consumes the initial notice."""
 
     @contextmanager
     def connect_account(account):
@@ -52,8 +64,7 @@ def test_change_sends_a_notice(account, connect, make_change):
         assert websocket.receive_json() == NOTICE
 
 
-def test_change_wakes_no_subscriber_of_another_user(client, account, other_account, connect):
-    listener = client.app.state.context.change_listener
+def test_change_wakes_no_subscriber_of_another_user(account, other_account, listener, connect):
     with connect(account) as websocket, listener.subscribe(other_account.user_id) as other_event:
         account.push(items=[build_item()])
         websocket.receive_json()

@@ -5,12 +5,19 @@ Its tests are in one xdist group, so that a parallel run starts only one deploym
 
 from contextlib import ExitStack
 
-import httpx2
 import psycopg
 import pytest
+from websockets.sync.client import connect
 
 from dev.database import create_temporary_database
-from dev.processes import find_free_port, run_module, wait_until, wait_until_healthy
+from dev.processes import (
+    TIMEOUT_SECONDS,
+    create_client,
+    reserve_port,
+    run_module,
+    wait_until,
+    wait_until_healthy,
+)
 from tests.support.account import Account
 from tests.support.smtp_server import run_smtp_server
 
@@ -37,12 +44,13 @@ class Process:
 
 class ApiProcess(Process):
     def __init__(self, variables, log_path, exit_stack):
-        port = find_free_port()
+        port = exit_stack.enter_context(reserve_port())
         super().__init__("meantime.main", variables | {"API_PORT": str(port)}, log_path, exit_stack)
-        self.events_url = f"ws://127.0.0.1:{port}/sync/events"
-        self.client = exit_stack.enter_context(
-            httpx2.Client(base_url=f"http://127.0.0.1:{port}", timeout=120, trust_env=False)
-        )
+        self._events_url = f"ws://127.0.0.1:{port}/sync/events"
+        self.client = exit_stack.enter_context(create_client(port))
+
+    def connect_to_events(self):
+        return connect(self._events_url, proxy=None, open_timeout=TIMEOUT_SECONDS)
 
     def wait_until_healthy(self):
         wait_until_healthy(self.process, self.client)
@@ -64,6 +72,8 @@ def smtp_server():
 def variables(deployment_database_url, smtp_server):
     return {
         "DATABASE_URL": deployment_database_url,
+        # With four parallel test processes, the run stays below PostgreSQL's 100 connections.
+        "DATABASE_POOL_SIZE": "3",
         "JWT_SECRET": "a-test-secret-of-at-least-32-characters",
         "CORS_ORIGINS": "https://app.example.com, https://beta.example.com/",
         "SMTP_HOST": "127.0.0.1",

@@ -1,5 +1,4 @@
 import pytest
-from websockets.sync.client import connect
 
 from dev.processes import TIMEOUT_SECONDS, run_module, wait_until
 from tests.support.account import PASSWORD, Account, extract_code, sign_in
@@ -50,7 +49,7 @@ def test_account_linked_through_smtp_signs_in_at_another_process(account, second
 
 
 def test_push_to_one_process_sends_a_notice_from_another(account, second_api):
-    with connect(second_api.events_url, proxy=None) as websocket:
+    with second_api.connect_to_events() as websocket:
         websocket.send(account.token)
         websocket.recv(TIMEOUT_SECONDS)
 
@@ -75,7 +74,7 @@ def test_logs_hold_no_token_password_code_email_or_capture_text(account, api, wo
     linked.sort(text="feed the axolotl")
     linked.sort(text="feed the axolotl", timezone="axolotl")
     linked.push(captures=[build_capture(rawText="feed the axolotl")])
-    with connect(api.events_url, proxy=None) as websocket:
+    with api.connect_to_events() as websocket:
         websocket.send(linked.token)
         websocket.recv(TIMEOUT_SECONDS)
     wait_until(lambda: linked.pull()["items"])

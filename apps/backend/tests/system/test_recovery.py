@@ -4,10 +4,9 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 
 import httpx2
-import psycopg
 import pytest
-from websockets.sync.client import connect
 
+from dev.database import connect_for_maintenance, terminate_sessions
 from dev.processes import TIMEOUT_SECONDS, wait_until
 from tests.support.account import get_error
 from tests.support.locks import block_writes
@@ -25,14 +24,10 @@ def stop_database(deployment_database_url, database):
 
     @contextmanager
     def refuse_connections():
-        with psycopg.connect(deployment_database_url, dbname="postgres", autocommit=True) as admin:
+        with connect_for_maintenance(deployment_database_url) as admin:
             admin.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
             try:
-                admin.execute(
-                    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-                    "WHERE datname = %s AND usename = current_user AND pid <> %s",
-                    [name, database.info.backend_pid],
-                )
+                terminate_sessions(admin, name, spared_pid=database.info.backend_pid)
                 yield
             finally:
                 admin.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
@@ -48,6 +43,12 @@ def build_push():
 def count_items_and_steps(account):
     page = account.pull()
     return len(page["items"]), len(page["steps"])
+
+
+def count_sorts(database, account):
+    """Sum over all months, because the deployment runs on the real clock."""
+    query = "SELECT sum(sorts_used) FROM usages WHERE user_id = %s"
+    return database.execute(query, [account.user_id]).fetchone()[0]
 
 
 def kill_api_during(api, database, table_name, send_request):
@@ -76,8 +77,7 @@ def test_sort_cut_off_by_a_killed_api_counts_once(api, account, database):
     kill_api_during(api, database, "sort_results", lambda: account.sort(**fields))
     account.sort(**fields)
 
-    page = account.pull()
-    assert (page["usage"]["sortsUsed"], len(page["sortResults"])) == (1, 1)
+    assert (count_sorts(database, account), len(account.pull()["sortResults"])) == (1, 1)
 
 
 def test_capture_of_a_killed_worker_is_sorted_once_by_the_next(account, worker, database):
@@ -89,8 +89,7 @@ def test_capture_of_a_killed_worker_is_sorted_once_by_the_next(account, worker, 
     worker.start()
 
     wait_until(lambda: account.pull()["captures"][0]["state"] == "sorted")
-    page = account.pull()
-    assert (page["usage"]["sortsUsed"], len(page["items"])) == (1, 2)
+    assert (count_sorts(database, account), len(account.pull()["items"])) == (1, 2)
 
 
 def test_push_cut_off_by_a_database_restart_gets_503_and_can_be_retried(
@@ -132,10 +131,9 @@ def test_worker_finishes_its_capture_after_a_database_restart(
 
 
 def test_open_connection_gets_a_notice_after_a_database_restart(api, account, stop_database):
-    with connect(api.events_url, proxy=None) as websocket:
+    with api.connect_to_events() as websocket:
         websocket.send(account.token)
         websocket.recv(TIMEOUT_SECONDS)
-        account.pull()
 
         with stop_database():
             pass

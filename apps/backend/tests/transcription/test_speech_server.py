@@ -6,8 +6,8 @@ from http.server import BaseHTTPRequestHandler, HTTPServer
 
 import pytest
 
+from meantime.production import create_transcriber
 from meantime.transcription.audio import decode_audio, encode_wav
-from meantime.transcription.factory import create_transcriber
 from tests.transcription.recording_builders import build_silence, read_recording, upload_audio
 
 
