@@ -91,3 +91,9 @@ describe('order', () => {
     expect(sortItems([done, open], soonEnd)).toEqual([open, done]);
   });
 });
+
+test('orders items that tie in the same way, whatever order they arrived in', () => {
+  const items = [buildItem(), buildItem(), buildItem()];
+
+  expect(sortItems([...items].reverse(), soonEnd)).toEqual(sortItems(items, soonEnd));
+});

@@ -58,7 +58,8 @@ export function sortItems(items: readonly Item[], soonEnd: number): Item[] {
       first.rank - second.rank ||
       first.dueAt - second.dueAt ||
       first.priority - second.priority ||
-      second.time - first.time,
+      second.time - first.time ||
+      (first.item.id < second.item.id ? -1 : 1),
   );
   return entries.map(({ item }) => item);
 }

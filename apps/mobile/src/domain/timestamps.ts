@@ -3,6 +3,8 @@ import type { Timestamps } from './records';
 
 type Versioned = Pick<Timestamps, 'updatedAt'>;
 
+type Created = Pick<Timestamps, 'createdAt'> & { id: string };
+
 export const EPOCH = new Date(0).toISOString();
 
 /** The server rejects a stamp that is further ahead of its own clock. */
@@ -15,6 +17,13 @@ export function isNewer(first: Versioned, second: Versioned): boolean {
 /** True for a record as the server created it. */
 export function isUnedited(record: Versioned): boolean {
   return !isNewer(record, { updatedAt: EPOCH });
+}
+
+/** Oldest first. Ties go by id, so that the order is the same on every device. */
+export function compareCreation(first: Created, second: Created): number {
+  return (
+    Date.parse(first.createdAt) - Date.parse(second.createdAt) || (first.id < second.id ? -1 : 1)
+  );
 }
 
 /** Returns the stamp of an edit made at `time`, which is always later than the edited version. */

@@ -18,6 +18,7 @@ import {
   type StepsByItemId,
 } from '../records';
 import { getNextAction, type NextAction } from '../steps';
+import { compareCreation } from '../timestamps';
 
 export interface PickInputs {
   minutesAvailable: number;
@@ -106,8 +107,7 @@ export function compareCandidates(first: Candidate, second: Candidate): number {
   return (
     second.score - first.score ||
     (first.deadline?.dueAt ?? Number.MAX_VALUE) - (second.deadline?.dueAt ?? Number.MAX_VALUE) ||
-    Date.parse(first.item.createdAt) - Date.parse(second.item.createdAt) ||
-    (first.item.id < second.item.id ? -1 : 1)
+    compareCreation(first.item, second.item)
   );
 }
 

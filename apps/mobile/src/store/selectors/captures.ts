@@ -13,6 +13,7 @@ import {
   isLive,
   type SortResult,
 } from '../../domain/records';
+import { compareCreation } from '../../domain/timestamps';
 import type { RootState } from '../types';
 
 const NO_EDITS: EditsByProposalId = {};
@@ -51,7 +52,7 @@ export const selectCaptureEntries = createSelector(
   ],
   (captures, results, editsByCaptureId, arrivedIds): CaptureEntry[] =>
     getLiveRecords(captures)
-      .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
+      .sort((first, second) => compareCreation(second, first))
       .map((capture) => {
         const result = getLiveRecord(results, capture.id);
         return {
@@ -74,5 +75,7 @@ export const selectNoticeEntries = createSelector([selectCaptureEntries], (entri
 export const selectCaptureItems = createSelector(
   [(state: RootState) => state.records.items, (_state: RootState, captureId: string) => captureId],
   (items, captureId) =>
-    [...items.values()].filter((item) => item.captureId === captureId && isLive(item)),
+    [...items.values()]
+      .filter((item) => item.captureId === captureId && isLive(item))
+      .sort(compareCreation),
 );

@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { selectItems } from './records';
 import { filterItems, type ItemFilter, sortItems } from '../../domain/itemList';
+import { compareCreation } from '../../domain/timestamps';
 import type { RootState } from '../types';
 
 /** Keeps only the latest result: the default cache would keep one for every query and day. */
@@ -31,5 +32,5 @@ export const selectChildren = createSelector(
   (items, parentId) =>
     items
       .filter((item) => item.parentId === parentId && item.id !== parentId)
-      .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt)),
+      .sort(compareCreation),
 );

@@ -2,6 +2,7 @@ import { editRecords } from './editRecords';
 import { updateItem } from './items';
 import { buildItem, buildStep } from '../../../testing/builders';
 import { createTestStore } from '../../../testing/createTestStore';
+import { compareCreation } from '../../domain/timestamps';
 import { selectItem, selectSteps } from '../selectors/records';
 
 test('stamps an edit later than the edited version, even one from the future', async () => {
@@ -11,6 +12,16 @@ test('stamps an edit later than the edited version, even one from the future', a
   store.dispatch(updateItem({ id: item.id, title: 'Edited' }));
 
   expect(selectItem(store.getState(), item.id).updatedAt).toBe('2028-01-01T00:00:00.001Z');
+});
+
+test('keeps the order of records that are created together', async () => {
+  const ids = ['c', 'a', 'b'];
+  const { store } = await createTestStore();
+
+  store.dispatch(editRecords({ create: { items: ids.map((id) => buildItem({ id })) } }));
+
+  const items = [...store.getState().records.items.values()].sort(compareCreation);
+  expect(items.map(({ id }) => id)).toEqual(ids);
 });
 
 test('undoes only the fields that the edit changed', async () => {

@@ -43,9 +43,12 @@ export function editRecords({ create = {}, update = {} }: RecordEdit): AppThunk<
       const storedRecords = getState().records[collection];
       const records: object[] = [];
       const patches: object[] = [];
-      for (const record of create[collection] ?? []) {
+      const newRecords = create[collection] ?? [];
+      for (const [index, record] of newRecords.entries()) {
+        // One millisecond apart, so that records created together keep their order on every device.
+        const createdAt = new Date(now - (newRecords.length - 1 - index)).toISOString();
         const updatedAt = createStamp(now, storedRecords.get(record.id)?.updatedAt);
-        records.push({ ...record, createdAt: timestamp, updatedAt, deletedAt: null });
+        records.push({ ...record, createdAt, updatedAt, deletedAt: null });
         patches.push({ id: record.id, deletedAt: timestamp });
       }
       for (const patch of update[collection] ?? []) {
