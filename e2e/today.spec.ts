@@ -21,7 +21,7 @@ async function openTodayWithDueItem(page: Page) {
   await openTab(page, 'Today');
   const row = page.getByRole('button', { name: /^Book dentist/ });
   await expect(page.getByRole('heading', { name: 'Due today' })).toBeVisible();
-  return { row, pullItem: async () => (await account.pullRecords()).items[0] };
+  return { account, row, pullItem: async () => (await account.pullRecords()).items[0] };
 }
 
 test('acceptance 12: a swipe moves an item to tomorrow and shows the empty state', async ({
@@ -89,4 +89,18 @@ test('the keyboard postpones an item', async ({ page }) => {
   await page.keyboard.press('Enter');
 
   await expect(row).toContainText('Tomorrow');
+});
+
+test('a row that arrives above the others is also read before them', async ({ page }) => {
+  const { account } = await openTodayWithDueItem(page);
+  const day = getLondonDay(-1);
+
+  await account.pushRecords({
+    items: [buildItem({ title: 'Pay the bill', deadline: `${day}T22:59:00Z`, deadlineDate: day })],
+  });
+
+  await expect(page.getByRole('button', { name: /^(Pay the bill|Book dentist)/ })).toHaveText([
+    /Pay the bill/,
+    /Book dentist/,
+  ]);
 });

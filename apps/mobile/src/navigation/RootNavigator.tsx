@@ -7,6 +7,7 @@ import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useLinking } from './useLinking';
 import { useNavigationTheme } from './useNavigationTheme';
+import { ModalBoundary } from '../components/common/ModalBoundary';
 import { useFailedWriteToast } from '../hooks/useFailedWriteToast';
 import { useAppSelector } from '../hooks/useStore';
 import { LinkEmailScreen } from '../screens/account/LinkEmailScreen';
@@ -40,34 +41,36 @@ export function RootNavigator(): ReactElement | null {
         setIsNavigatorReady(true);
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-        {phase === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-        {phase === 'gapSetup' && <Stack.Screen name="GapSetup" component={GapSetupScreen} />}
-        {phase === 'ready' && (
-          <Stack.Group>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="Categories" component={CategoriesScreen} />
-            <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
-            <Stack.Screen
-              name="Timer"
-              component={TimerScreen}
-              options={{ animation: 'slide_from_bottom' }}
-            />
-            <Stack.Screen
-              name="Paywall"
-              component={PaywallScreen}
-              options={{ animation: 'slide_from_bottom' }}
-            />
-            <Stack.Screen name="Places" component={PlacesScreen} />
+      <ModalBoundary contentKey={phase}>
+        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+          {phase === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+          {phase === 'gapSetup' && <Stack.Screen name="GapSetup" component={GapSetupScreen} />}
+          {phase === 'ready' && (
+            <Stack.Group>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="Categories" component={CategoriesScreen} />
+              <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
+              <Stack.Screen
+                name="Timer"
+                component={TimerScreen}
+                options={{ animation: 'slide_from_bottom' }}
+              />
+              <Stack.Screen
+                name="Paywall"
+                component={PaywallScreen}
+                options={{ animation: 'slide_from_bottom' }}
+              />
+              <Stack.Screen name="Places" component={PlacesScreen} />
+            </Stack.Group>
+          )}
+          <Stack.Group navigationKey={phase}>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
           </Stack.Group>
-        )}
-        <Stack.Group navigationKey={phase}>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-        </Stack.Group>
-      </Stack.Navigator>
+        </Stack.Navigator>
+      </ModalBoundary>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 
 import { BrandMark } from '../components/common/BrandMark';
@@ -9,6 +10,7 @@ import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { getTabEntries, type TabEntry } from './tabs';
+import { useFeedbackControls } from '../components/feedback/feedbackContext';
 import { TimerBar } from '../screens/timer/TimerBar';
 
 function RailEntry({
@@ -38,6 +40,13 @@ function RailEntry({
 export function SideRail(props: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { insets, navigation } = props;
+  const { setToastLeftInset } = useFeedbackControls();
+  useFocusEffect(
+    useCallback(() => {
+      setToastLeftInset(sizes.sideRail);
+      return () => setToastLeftInset(0);
+    }, [setToastLeftInset]),
+  );
   return (
     <View style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.brand}>

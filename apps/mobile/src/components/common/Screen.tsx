@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PageScrollView } from './PageScrollView';
+import { pageStyles } from './pageStyles';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { ToastClearance } from '../feedback/ToastClearance';
 
 interface ScreenProps {
@@ -47,21 +49,14 @@ export function Screen({
       style={styles.screen}
     >
       <View style={[styles.fill, safeArea]}>
-        {header && <View style={[styles.column, styles.header]}>{header}</View>}
+        {header && <View style={[pageStyles.column, styles.header]}>{header}</View>}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            onScroll={onScroll}
-            scrollEventThrottle={32}
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {children}
-          </ScrollView>
+          <PageScrollView onScroll={onScroll}>{children}</PageScrollView>
         ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
+          <View style={[pageStyles.column, styles.fill]}>{children}</View>
         )}
         {footer && (
-          <ToastClearance isActive={isFocused} style={[styles.column, styles.footer]}>
+          <ToastClearance isActive={isFocused} style={[pageStyles.column, pageStyles.footer]}>
             {footer}
           </ToastClearance>
         )}
@@ -73,19 +68,6 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
+
   header: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.page,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
 }));

@@ -1,13 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useContext,
-  useLayoutEffect,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useContext, useLayoutEffect } from 'react';
 import { Keyboard, Modal, type ModalProps } from 'react-native';
+
+import { ChangeModalCountContext, IsParentOpenContext, useModalCount } from './modalNesting';
 
 /** Long enough for iOS to finish a dismissal that has no animation. */
 export const MODAL_DISMISSAL_MS = 100;
@@ -19,9 +14,6 @@ export const OVERLAY_MODAL_PROPS = {
   supportedOrientations: ['portrait', 'landscape'],
 } satisfies ModalProps;
 
-const IsParentOpenContext = createContext(true);
-const SetChildCountContext = createContext<(update: (count: number) => number) => void>(() => {});
-
 /** False under another screen, such as one that a link opened, and inside a modal that is closing. */
 export function useCanShowModal(): boolean {
   const isParentOpen = useContext(IsParentOpenContext);
@@ -30,13 +22,13 @@ export function useCanShowModal(): boolean {
 
 /** Mount it for as long as a native modal is shown. The modal around that one then outlasts it. */
 export function ModalPresence(): null {
-  const setChildCount = useContext(SetChildCountContext);
+  const changeModalCount = useContext(ChangeModalCountContext);
   useLayoutEffect(() => {
     // On a phone a tap on a button leaves the keyboard open, where it would cover the modal.
     Keyboard.dismiss();
-    setChildCount((count) => count + 1);
-    return () => void setTimeout(() => setChildCount((count) => count - 1), MODAL_DISMISSAL_MS);
-  }, [setChildCount]);
+    changeModalCount(1);
+    return () => void setTimeout(() => changeModalCount(-1), MODAL_DISMISSAL_MS);
+  }, [changeModalCount]);
   return null;
 }
 
@@ -58,7 +50,7 @@ export function ScreenModal({
   children,
 }: ScreenModalProps): ReactElement {
   const shouldShow = useCanShowModal() && isOpen;
-  const [childCount, setChildCount] = useState(0);
+  const [childCount, changeChildCount] = useModalCount();
   return (
     <Modal
       {...OVERLAY_MODAL_PROPS}
@@ -68,7 +60,7 @@ export function ScreenModal({
     >
       <ModalPresence />
       <IsParentOpenContext value={shouldShow}>
-        <SetChildCountContext value={setChildCount}>{children}</SetChildCountContext>
+        <ChangeModalCountContext value={changeChildCount}>{children}</ChangeModalCountContext>
       </IsParentOpenContext>
     </Modal>
   );

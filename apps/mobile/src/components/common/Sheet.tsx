@@ -1,15 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './IconButton';
+import { PageScrollView } from './PageScrollView';
+import { pageStyles } from './pageStyles';
 import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
-import { createThemedStyles, durations, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, durations, radii, spacing } from '../../theme';
 import { FeedbackLayer } from '../feedback/FeedbackLayer';
 import { ToastClearance } from '../feedback/ToastClearance';
 
@@ -67,6 +69,7 @@ function SheetBody({
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
+            pageStyles.column,
             styles.sheet,
             isFullHeight && styles.fullHeight,
             { paddingBottom: insets.bottom },
@@ -92,13 +95,11 @@ function SheetBody({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <PageScrollView>{children}</PageScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <ToastClearance style={styles.footer}>{footer}</ToastClearance>}
+          {footer && <ToastClearance style={pageStyles.footer}>{footer}</ToastClearance>}
         </Animated.View>
       </KeyboardAvoidingView>
       <FeedbackLayer />
@@ -125,9 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
   fullHeight: { flexGrow: 1, flexBasis: 0 },
   sheet: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
+
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.background,
@@ -142,16 +141,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.page,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
 }));

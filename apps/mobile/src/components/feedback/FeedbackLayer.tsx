@@ -18,7 +18,12 @@ export function FeedbackLayer({ isRoot = false }: { isRoot?: boolean }): ReactEl
   return (
     <>
       {state.toast && (
-        <Toast toast={state.toast} clearance={state.toastClearance} onDismiss={dismissToast} />
+        <Toast
+          toast={state.toast}
+          clearance={state.toastClearance}
+          leftInset={isRoot ? state.toastLeftInset : 0}
+          onDismiss={dismissToast}
+        />
       )}
       {state.dialog && <Dialog dialog={state.dialog} onClose={closeDialog} />}
     </>

@@ -9,10 +9,13 @@ import {
   type ToastContent,
 } from './feedbackContext';
 import { FeedbackLayer } from './FeedbackLayer';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 7000;
+/** A screen reader first speaks the message, and its user then has to find the button. */
+const SPOKEN_TOAST_WITH_ACTION_MS = 60_000;
 
 /** Owns the app's one toast and one dialog. */
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
@@ -20,18 +23,22 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   const [dialog, setDialog] = useState<DialogContent | null>(null);
   const [layerIds, setLayerIds] = useState<string[]>([]);
   const [clearanceByOwner, setClearanceByOwner] = useState<Record<string, number>>({});
+  const [toastLeftInset, setToastLeftInset] = useState(0);
+  const actionTimeoutMs = useIsScreenReaderEnabled()
+    ? SPOKEN_TOAST_WITH_ACTION_MS
+    : TOAST_WITH_ACTION_MS;
   const keyboardHeight = useKeyboardHeight();
   const resolveDialog = useRef<(choice: string | null) => void>(undefined);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(
-      () => setToast(null),
-      toast.action ? TOAST_WITH_ACTION_MS : TOAST_MS,
+    const { message, action } = toast;
+    AccessibilityInfo.announceForAccessibility(
+      action ? `${message}. ${action.label} is available.` : message,
     );
+    const timeout = setTimeout(() => setToast(null), action ? actionTimeoutMs : TOAST_MS);
     return () => clearTimeout(timeout);
-  }, [toast]);
+  }, [actionTimeoutMs, toast]);
 
   const controls = useMemo<FeedbackControls>(
     () => ({
@@ -55,6 +62,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
         setLayerIds((ids) => [...ids, layerId]);
         return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
       },
+      setToastLeftInset,
       setClearance: (ownerId, clearance) =>
         setClearanceByOwner(({ [ownerId]: _previous, ...others }) =>
           clearance > 0 ? { ...others, [ownerId]: clearance } : others,
@@ -66,6 +74,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     toast,
     dialog,
     topLayerId: layerIds.at(-1),
+    toastLeftInset,
     toastClearance: Math.max(keyboardHeight, ...Object.values(clearanceByOwner)),
   };
 

@@ -12,16 +12,22 @@ import { Touchable } from '../common/Touchable';
 interface ToastProps {
   toast: ToastContent;
   clearance: number;
+  leftInset: number;
   onDismiss: () => void;
 }
 
-export function Toast({ toast, clearance, onDismiss }: ToastProps): ReactElement {
+export function Toast({ toast, clearance, leftInset, onDismiss }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, icon, action } = toast;
 
   return (
-    <View style={[styles.frame, { bottom: Math.max(clearance, insets.bottom) + spacing.sm }]}>
+    <View
+      style={[
+        styles.frame,
+        { marginLeft: leftInset, bottom: Math.max(clearance, insets.bottom) + spacing.sm },
+      ]}
+    >
       <Animated.View
         role="status"
         entering={FadeInDown.duration(durations.normal)}

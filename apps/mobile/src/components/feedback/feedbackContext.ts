@@ -32,6 +32,8 @@ export interface FeedbackState {
   topLayerId: string | undefined;
   /** The distance from the window's bottom edge that the toast leaves free. */
   toastClearance: number;
+  /** The width of the side rail while it is shown. The toast is centred in the rest of the window. */
+  toastLeftInset: number;
 }
 
 export interface FeedbackControls extends Feedback {
@@ -40,6 +42,7 @@ export interface FeedbackControls extends Feedback {
   /** Returns a function that removes the layer. */
   addLayer: (layerId: string) => () => void;
   setClearance: (ownerId: string, clearance: number) => void;
+  setToastLeftInset: (inset: number) => void;
 }
 
 export const FeedbackStateContext = createContext<FeedbackState | null>(null);

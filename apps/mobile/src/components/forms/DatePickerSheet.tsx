@@ -22,15 +22,24 @@ const SHORTCUTS = [
 
 interface DatePickerSheetProps {
   title: string;
-  value: DayKey;
+  value: DayKey | undefined;
+  /** With `lastDay`, the inclusive bounds of the days that can be chosen. */
+  firstDay?: DayKey;
+  lastDay?: DayKey;
   onChange: (day: DayKey) => void;
   onClose: () => void;
+}
+
+function toOptionalDate(day: DayKey | undefined): Date | undefined {
+  return day === undefined ? undefined : toLocalDate(day);
 }
 
 /** A calendar with shortcuts. Choosing a day closes the sheet. */
 export function DatePickerSheet({
   title,
   value,
+  firstDay,
+  lastDay,
   onChange,
   onClose,
 }: DatePickerSheetProps): ReactElement {
@@ -39,7 +48,7 @@ export function DatePickerSheet({
   const shortcuts = SHORTCUTS.map(({ label, dayCount }) => ({
     label,
     value: toDayKey(addDays(now, dayCount)),
-  }));
+  })).filter(({ value: day }) => day >= (firstDay ?? day) && day <= (lastDay ?? day));
 
   function chooseDay(day: DayKey): void {
     onChange(day);
@@ -55,7 +64,8 @@ export function DatePickerSheet({
             mode="single"
             locale={PICKER_LOCALE}
             startWeekOnMonday={!startsWeekOnSunday}
-            date={toLocalDate(value)}
+            date={toOptionalDate(value)}
+            validRange={{ startDate: toOptionalDate(firstDay), endDate: toOptionalDate(lastDay) }}
             onChange={({ date }) => date && chooseDay(toDayKey(date))}
           />
         </PickerTheme>

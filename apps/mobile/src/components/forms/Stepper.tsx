@@ -3,10 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { spacing } from '../../theme';
 import { IconButton } from '../common/IconButton';
 
 interface StepperProps {
+  /** The current value as a screen reader says it. */
+  valueText: string;
   decreaseLabel: string;
   increaseLabel: string;
   canDecrease: boolean;
@@ -17,6 +20,7 @@ interface StepperProps {
 }
 
 export function Stepper({
+  valueText,
   decreaseLabel,
   increaseLabel,
   canDecrease,
@@ -24,6 +28,7 @@ export function Stepper({
   onStep,
   children,
 }: StepperProps): ReactElement {
+  useChangeAnnouncement(valueText);
   return (
     <View style={styles.stepper}>
       <IconButton

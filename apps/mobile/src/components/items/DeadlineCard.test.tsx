@@ -69,3 +69,26 @@ test('clears the not-before date', async () => {
 
   expect(getItem().postponedUntil).toBeNull();
 });
+
+test('sets the not-before date', async () => {
+  const { getItem } = await renderItemDetail(buildItem());
+
+  await pressControl('Not before…');
+  await pressControl('In a week', 'radio');
+
+  expect(getItem().postponedUntil).toBe('2027-01-17');
+});
+
+test('offers no not-before date after the deadline', async () => {
+  await renderItemDetail(allDayItem);
+
+  await pressControl('Not before…');
+
+  expect(screen.queryByRole('radio', { name: 'In a week' })).not.toBeOnTheScreen();
+});
+
+test('offers no not-before date for an item that is due today', async () => {
+  await renderItemDetail(buildItem(buildDeadlineFields('2027-01-10', null)));
+
+  expect(screen.queryByRole('button', { name: 'Not before…' })).not.toBeOnTheScreen();
+});

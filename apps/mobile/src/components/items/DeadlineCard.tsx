@@ -3,11 +3,11 @@ import { startOfHour } from 'date-fns/startOfHour';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PostponementRow } from './PostponementRow';
 import { ReminderOptions } from './ReminderOptions';
 import { toClockTime, toDayKey, toLocalDate } from '../../domain/calendar';
 import { resolveDeadline } from '../../domain/deadlines';
@@ -20,13 +20,12 @@ import {
 } from '../../domain/schedule';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useNow } from '../../hooks/useNow';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { IconDisc } from '../common/IconDisc';
 import { Section } from '../common/Section';
-import { Text } from '../common/Text';
 import { DatePickerSheet } from '../forms/DatePickerSheet';
 import { TimePickerDialog } from '../forms/TimePickerDialog';
 import { Toggle } from '../forms/Toggle';
@@ -50,7 +49,6 @@ function suggestClockTime(day: string, now: Date): string {
 }
 
 export function DeadlineCard({ value, onChange }: DeadlineCardProps): ReactElement {
-  const styles = useStyles();
   const formats = useDateFormats();
   const now = useNow();
   const [picker, setPicker] = useState<OpenPicker | null>(null);
@@ -111,24 +109,10 @@ export function DeadlineCard({ value, onChange }: DeadlineCardProps): ReactEleme
             <ReminderOptions value={value} onChange={chooseReminder} />
           </>
         )}
-        {postponedUntil !== null && (
-          <View style={[styles.line, styles.postponement]}>
-            <IconDisc icon={Hourglass} tone="neutral" />
-            <View style={styles.labels}>
-              <Text variant="rowTitle">
-                Not before {formats.formatDate(toLocalDate(postponedUntil), now)}
-              </Text>
-              <Text variant="caption" color="muted">
-                Pick won’t offer it until then
-              </Text>
-            </View>
-            <IconButton
-              icon={X}
-              label="Clear the not-before date"
-              onPress={() => onChange({ postponedUntil: null })}
-            />
-          </View>
-        )}
+        <PostponementRow
+          value={value}
+          onChange={(nextDay) => onChange({ postponedUntil: nextDay })}
+        />
       </Card>
       {picker?.name === 'day' && (
         <DatePickerSheet
@@ -152,17 +136,10 @@ export function DeadlineCard({ value, onChange }: DeadlineCardProps): ReactEleme
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   chip: { flexGrow: 1, minWidth: '45%' },
   line: { flexDirection: 'row', alignItems: 'center' },
   grow: { flexGrow: 1 },
-  labels: { flex: 1 },
-  postponement: {
-    gap: spacing.md,
-    paddingTop: spacing.md,
-    borderTopWidth: sizes.border,
-    borderTopColor: colors.border,
-  },
-}));
+});

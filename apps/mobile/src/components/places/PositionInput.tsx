@@ -51,7 +51,7 @@ export function PositionInput({
         error={error}
         onChangeText={onChange}
       />
-      <HintLine text="Latitude, then longitude.">
+      <HintLine text={error ? '' : 'Latitude, then longitude.'}>
         <Button
           label="Use where I am now"
           variant="link"

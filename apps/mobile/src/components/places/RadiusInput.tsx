@@ -30,8 +30,16 @@ export function RadiusInput({ radiusM, onChange }: RadiusInputProps): ReactEleme
   const styles = useStyles();
   const areaSize = PIN_SIZE + (DIAGRAM_SIZE - PIN_SIZE) * Math.sqrt(radiusM / MAX_RADIUS_M);
   return (
-    <Section title="Radius" action={<Text variant="rowTitle">{radiusM} m</Text>}>
+    <Section
+      title="Radius"
+      action={
+        <Text aria-live="polite" variant="rowTitle">
+          {radiusM} m
+        </Text>
+      }
+    >
       <Stepper
+        valueText={`${radiusM} metres`}
         decreaseLabel="Smaller radius"
         increaseLabel="Larger radius"
         canDecrease={radiusM > MIN_RADIUS_M}

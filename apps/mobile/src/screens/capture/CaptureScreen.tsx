@@ -13,6 +13,7 @@ import { TranscriptionNotice } from './voice/TranscriptionNotice';
 import { useVoiceRecording } from './voice/useVoiceRecording';
 import { CaptureNotice } from '../../components/captures/CaptureNotice';
 import { IconButton } from '../../components/common/IconButton';
+import { pageStyles } from '../../components/common/pageStyles';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import { LinkSuggestion } from '../../components/sync/LinkSuggestion';
@@ -66,7 +67,10 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
         />
       }
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyles.content, styles.content]}
+      >
         {recording.isRecording ? (
           <RecordingPanel levels={recording.levels} elapsedSeconds={recording.elapsedSeconds} />
         ) : (
@@ -104,9 +108,7 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.page,
-    paddingTop: spacing.xs,
+
     paddingBottom: spacing.sm,
   },
 });

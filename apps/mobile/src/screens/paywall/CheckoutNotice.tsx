@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
-import { type ComponentProps, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { CheckoutStatus } from './useCheckout';
 import { NoticeCard } from '../../components/common/NoticeCard';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 
 type NoticeKey = CheckoutStatus | 'offline';
 
@@ -51,9 +52,6 @@ const NOTICES: Partial<Record<NoticeKey, ComponentProps<typeof NoticeCard>>> = {
 
 export function CheckoutNotice({ status }: { status: NoticeKey }): ReactElement {
   const notice = NOTICES[status];
-  useEffect(() => {
-    // iOS has no live regions.
-    if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.title);
-  }, [notice]);
+  useChangeAnnouncement(notice?.title);
   return <View aria-live="polite">{notice && <NoticeCard {...notice} />}</View>;
 }

@@ -7,16 +7,17 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 
 import { NothingFits } from './NothingFits';
+import { type PickMoment } from './usePickMoment';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadingItems } from '../../components/items/LoadingItems';
 import { getEmptyCause } from '../../domain/pick/adjustments';
-import type { Exclusion } from '../../domain/pick/ranking';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsAwaitingFirstPull } from '../../store/selectors/sync';
 import { restoreSkippedItems } from '../../store/thunks/pick';
 
-export function NoCandidates({ exclusions }: { exclusions: readonly Exclusion[] }): ReactElement {
+export function NoCandidates({ moment }: { moment: PickMoment }): ReactElement {
+  const { exclusions } = moment.ranking;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isLoading = useAppSelector(selectIsAwaitingFirstPull);
@@ -71,6 +72,12 @@ export function NoCandidates({ exclusions }: { exclusions: readonly Exclusion[] 
         </EmptyState>
       );
     case 'inputs':
-      return <NothingFits exclusions={exclusions} onCapture={openCapture} />;
+      return (
+        <NothingFits
+          exclusions={exclusions}
+          minutesAvailable={moment.inputs.minutesAvailable}
+          onCapture={openCapture}
+        />
+      );
   }
 }

@@ -3,13 +3,16 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { MAX_GAP_MINUTES } from '../../domain/gaps';
+import { Text } from '../../components/common/Text';
+import { GAP_PRESETS, MAX_GAP_MINUTES } from '../../domain/gaps';
 import { findAdjustments } from '../../domain/pick/adjustments';
 import type { Exclusion, PickInputs } from '../../domain/pick/ranking';
 import { formatCount } from '../../domain/wording';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectPlace } from '../../store/selectors/records';
 import { choosePickInputs } from '../../store/thunks/pick';
+
+const WIDEN_LABEL = 'Widen time';
 
 interface Offer {
   label: string;
@@ -37,16 +40,21 @@ function describeOffers(offers: Offer[], isOneChangeEnough: boolean): string {
 
 interface NothingFitsProps {
   exclusions: readonly Exclusion[];
+  minutesAvailable: number;
   onCapture: () => void;
 }
 
-export function NothingFits({ exclusions, onCapture }: NothingFitsProps): ReactElement {
+export function NothingFits({
+  exclusions,
+  minutesAvailable,
+  onCapture,
+}: NothingFitsProps): ReactElement {
   const dispatch = useAppDispatch();
   const { time, energy, place, isOneChangeEnough } = findAdjustments(exclusions);
   const placeName = useAppSelector((state) => selectPlace(state, place?.value)?.name);
   const offers = [
     time && {
-      label: 'Widen time',
+      label: WIDEN_LABEL,
       condition: `With ${time.value} minutes`,
       obstacle: 'more time',
       itemCount: time.itemCount,
@@ -67,6 +75,8 @@ export function NothingFits({ exclusions, onCapture }: NothingFitsProps): ReactE
       changes: { placeId: place.value },
     },
   ].filter((offer) => offer !== null);
+  const isLongestGap = minutesAvailable >= MAX_GAP_MINUTES;
+  const widerMinutes = GAP_PRESETS.find((minutes) => minutes > minutesAvailable) ?? MAX_GAP_MINUTES;
 
   return (
     <EmptyState
@@ -82,7 +92,24 @@ export function NothingFits({ exclusions, onCapture }: NothingFitsProps): ReactE
           onPress={() => dispatch(choosePickInputs(changes))}
         />
       ))}
-      <Button label="Capture something" variant="secondary" onPress={onCapture} />
+      {!time && (
+        <Button
+          label={WIDEN_LABEL}
+          variant="secondary"
+          isDisabled={isLongestGap}
+          onPress={() => dispatch(choosePickInputs({ minutesAvailable: widerMinutes }))}
+        />
+      )}
+      {isLongestGap && (
+        <Text variant="caption" color="muted" align="center">
+          {MAX_GAP_MINUTES} minutes is the longest gap.
+        </Text>
+      )}
+      <Button
+        label="Capture something"
+        variant={offers.length === 0 ? 'primary' : 'secondary'}
+        onPress={onCapture}
+      />
     </EmptyState>
   );
 }

@@ -15,6 +15,7 @@ import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import type { Candidate } from '../../domain/pick/ranking';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useAppDispatch } from '../../hooks/useStore';
 import { countShownPick, getPickKey, restartPick } from '../../store/thunks/pick';
 import { durations, spacing } from '../../theme';
@@ -35,6 +36,8 @@ export function PickResultView({ winner, moment }: PickResultViewProps): ReactEl
   useEffect(() => {
     if (isFocused) dispatch(countShownPick(toPickTarget(winner), inputs));
   }, [dispatch, inputs, isFocused, winner]);
+
+  useChangeAnnouncement(isFocused ? winner.action.text : undefined);
 
   const standing =
     candidateCount === 1

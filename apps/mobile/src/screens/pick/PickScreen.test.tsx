@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { buildItem, buildPlace, buildStep } from '../../../testing/builders';
 import { pressControl, renderApp } from '../../../testing/renderApp';
@@ -69,6 +70,15 @@ test('counts what fits as the inputs change, without using a Pick', async () => 
   expect(getOutcomes(store)).toEqual([]);
 });
 
+test('tells VoiceOver the time after a step', async () => {
+  await renderApp({ tab: 'Pick', records: { items: [normal] } });
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await pressControl('More time');
+
+  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['20 minutes']] : []);
+});
+
 test('widens the time to the shortest step', async () => {
   await showPick({
     items: [buildItem({ estimatedMinutes: 25 }), buildItem({ estimatedMinutes: 60 })],
@@ -85,6 +95,25 @@ test('offers more energy when that is the obstacle', async () => {
   await pressControl('Try high energy');
 
   expect(screen.getByText('Write the report')).toBeOnTheScreen();
+});
+
+test('still offers more time when energy is the only obstacle', async () => {
+  await showPick({ items: [buildItem({ energy: 'high' })] });
+
+  await pressControl('Widen time');
+
+  expect(screen.getByRole('button', { name: 'Time, 30 min' })).toBeOnTheScreen();
+});
+
+test('disables "Widen time" at the longest gap', async () => {
+  await showPick({ items: [buildItem({ energy: 'high' })] });
+  await pressControl('Time, 15 min');
+  await pressControl('120 minutes', 'radio');
+  await pressControl('Pick again');
+
+  await pressControl('Widen time');
+
+  expect(screen.getByRole('button', { name: 'Widen time' })).toBeDisabled();
 });
 
 test('ranks again after an input changes', async () => {

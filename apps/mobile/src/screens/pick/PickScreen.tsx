@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
@@ -8,20 +9,20 @@ import { InputChips } from './InputChips';
 import { NoCandidates } from './NoCandidates';
 import { PickInputsForm } from './PickInputsForm';
 import { PickResultView } from './PickResultView';
-import { usePickMoment } from './usePickMoment';
+import { type PickMoment, usePickMoment } from './usePickMoment';
 import { CaptureNotice } from '../../components/captures/CaptureNotice';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { ModalBoundary } from '../../components/common/ModalBoundary';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import { isPickableKind } from '../../domain/pick/ranking';
 import { useAppDispatch } from '../../hooks/useStore';
-import type { TabScreenProps } from '../../navigation/routes';
 import { choosePickInputs, showPickResult } from '../../store/thunks/pick';
 
-export function PickScreen({ navigation }: TabScreenProps<'Pick'>): ReactElement {
+function PickContent({ moment }: { moment: PickMoment }): ReactElement {
   const dispatch = useAppDispatch();
-  const moment = usePickMoment();
+  const navigation = useNavigation();
   const { inputs, ranking, isShowingResult } = moment;
   const { winner } = ranking;
   const isOverLimit = moment.isOverLimit(winner);
@@ -32,7 +33,7 @@ export function PickScreen({ navigation }: TabScreenProps<'Pick'>): ReactElement
     return (
       <Screen header={header}>
         <CaptureNotice />
-        <NoCandidates exclusions={ranking.exclusions} />
+        <NoCandidates moment={moment} />
       </Screen>
     );
   }
@@ -79,9 +80,21 @@ export function PickScreen({ navigation }: TabScreenProps<'Pick'>): ReactElement
           <Button label="See Meantime Pro" onPress={openPaywall} />
         </EmptyState>
       ) : (
-        <NoCandidates exclusions={ranking.exclusions} />
+        <NoCandidates moment={moment} />
       )}
       <ExcludedDueLine ranking={ranking} />
     </Screen>
+  );
+}
+
+export function PickScreen(): ReactElement {
+  const moment = usePickMoment();
+  const { ranking, isShowingResult } = moment;
+  // A pull or the session's expiry can replace the view while its sheets are open.
+  const contentKey = [isShowingResult, !ranking.winner, moment.isOverLimit(ranking.winner)].join();
+  return (
+    <ModalBoundary contentKey={contentKey}>
+      <PickContent moment={moment} />
+    </ModalBoundary>
   );
 }

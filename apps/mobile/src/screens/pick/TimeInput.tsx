@@ -23,6 +23,7 @@ export function TimeInput({ minutes, onChange }: TimeInputProps): ReactElement {
   return (
     <Card style={styles.card}>
       <Stepper
+        valueText={`${minutes} minutes`}
         decreaseLabel="Less time"
         increaseLabel="More time"
         canDecrease={minutes > MIN_GAP_MINUTES}

@@ -16,6 +16,7 @@ import { Text } from '../../components/common/Text';
 import { ToastClearance } from '../../components/feedback/ToastClearance';
 import { isTitleRepeated } from '../../domain/steps';
 import { formatCount } from '../../domain/wording';
+import { useChangeAnnouncement } from '../../hooks/useChangeAnnouncement';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ActiveTimer } from '../../store/selectors/timer';
 import {
@@ -47,6 +48,9 @@ export function TimerView({ active, onMinimize }: TimerViewProps): ReactElement 
   const runningCaption = countdown.isPaused
     ? 'Paused'
     : `of ${formatCount(timer.durationMinutes, 'minute')}`;
+
+  const caption = countdown.isFinished ? 'Time’s up' : runningCaption;
+  useChangeAnnouncement(caption);
 
   return (
     <View style={styles.view}>
@@ -90,7 +94,7 @@ export function TimerView({ active, onMinimize }: TimerViewProps): ReactElement 
             {countdown.text}
           </Text>
           <Text aria-live="polite" color="onGradientMuted" maxFontSizeMultiplier={1.2}>
-            {countdown.isFinished ? 'Time’s up' : runningCaption}
+            {caption}
           </Text>
         </Ring>
         <View style={styles.controls}>

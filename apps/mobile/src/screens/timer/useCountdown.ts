@@ -1,5 +1,5 @@
 import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { getRemainingMs, type Timer } from '../../domain/timer';
 import { formatSeconds } from '../../domain/wording';
@@ -14,16 +14,32 @@ export interface Countdown {
   isPaused: boolean;
 }
 
-function subscribeToTicks(onTick: () => void): () => void {
-  const interval = setInterval(onTick, POLL_INTERVAL_MS);
-  return () => clearInterval(interval);
+interface SecondsStore {
+  subscribe: (onChange: () => void) => () => void;
+  getSnapshot: () => number;
+}
+
+/** Reads the clock only on a tick, so that the snapshot cannot change during a render. */
+function createSecondsStore(timer: Timer): SecondsStore {
+  const readSeconds = (): number =>
+    Math.ceil(getRemainingMs(timer, Date.now()) / millisecondsInSecond);
+  let remainingSeconds = readSeconds();
+  return {
+    subscribe(onChange) {
+      const interval = setInterval(() => {
+        remainingSeconds = readSeconds();
+        onChange();
+      }, POLL_INTERVAL_MS);
+      return () => clearInterval(interval);
+    },
+    getSnapshot: () => remainingSeconds,
+  };
 }
 
 /** The component renders again each time the displayed second changes. */
 export function useCountdown(timer: Timer): Countdown {
-  const remainingSeconds = useSyncExternalStore(subscribeToTicks, () =>
-    Math.ceil(getRemainingMs(timer, Date.now()) / millisecondsInSecond),
-  );
+  const { subscribe, getSnapshot } = useMemo(() => createSecondsStore(timer), [timer]);
+  const remainingSeconds = useSyncExternalStore(subscribe, getSnapshot);
   return {
     text: formatSeconds(remainingSeconds),
     remainingFraction: remainingSeconds / (timer.durationMinutes * secondsInMinute),

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { TodayRow } from './TodayRow';
 import { useTodayActions } from './useTodayActions';
@@ -10,6 +9,9 @@ import { Text } from '../../components/common/Text';
 import { SOON_DAY_COUNT } from '../../domain/deadlines';
 import type { TodayGroups } from '../../domain/today';
 import { type ColorName, sizes, spacing } from '../../theme';
+
+/** Enough rows to fill a phone's screen. */
+const FIRST_ROW_COUNT = 9;
 
 interface Heading {
   title: string;
@@ -63,13 +65,15 @@ export function TodayList({ groups, header }: TodayListProps): ReactElement {
   );
 
   return (
-    <FlashList
+    // FlashList recycles rows out of document order, which is the order that a browser reads them in.
+    <FlatList
       data={entries}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.title)}
-      getItemType={(entry) => typeof entry}
-      drawDistance={sizes.listDrawDistance}
+      initialNumToRender={FIRST_ROW_COUNT}
+      maxToRenderPerBatch={FIRST_ROW_COUNT}
+      windowSize={3}
       renderItem={renderEntry}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       ListHeaderComponent={header}
       ListFooterComponent={
         <Text variant="caption" color="muted" align="center" style={styles.hint}>

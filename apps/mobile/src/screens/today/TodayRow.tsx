@@ -36,7 +36,7 @@ export const TodayRow = memo(function TodayRow({
   const item = useAppSelector((state) => selectItem(state, itemId));
   const isMotionReduced = useReducedMotion();
   const [isCollapsing, setIsCollapsing] = useState(false);
-  // As a key, it closes the swiped row, which the list keeps or recycles for another item.
+  // As a key, it closes the swiped row, which stays in the list when it only changes group.
   const [swipeCount, setSwipeCount] = useState(0);
   // In a browser, the release of a drag also clicks the row.
   const isDragged = useRef(false);

@@ -7,6 +7,7 @@ import { SavedItemList } from './SavedItemList';
 import { SortingPlaceholder } from './SortingPlaceholder';
 import { useWaitingReason } from '../../../components/captures/useWaitingReason';
 import { Button } from '../../../components/common/Button';
+import { ModalBoundary } from '../../../components/common/ModalBoundary';
 import { useCanShowModal } from '../../../components/common/ScreenModal';
 import { Sheet } from '../../../components/common/Sheet';
 import type { ReviewedProposal } from '../../../domain/proposals';
@@ -45,9 +46,13 @@ function describeFailure(errorCode: string | null): string {
   return messages[errorCode ?? ''] ?? ERROR_MESSAGES.sorting_failed;
 }
 
-function useSheetContent({ capture, status }: CaptureEntry, actions: CaptureActions): SheetContent {
+function useSheetContent(
+  { capture, status }: CaptureEntry,
+  proposals: readonly ReviewedProposal[],
+  actions: CaptureActions,
+): SheetContent {
   const dispatch = useAppDispatch();
-  const proposals = useAppSelector((state) => selectProposals(state, capture.id));
+
   const gapMinutes = useAppSelector(selectUsualGapMinutes);
   const waitingReason = useWaitingReason();
   const captureText = <CaptureText capture={capture} actions={actions} />;
@@ -132,31 +137,46 @@ function useSheetContent({ capture, status }: CaptureEntry, actions: CaptureActi
   }
 }
 
+interface StatusSheetProps extends Omit<CaptureSheetProps, 'captureId'> {
+  entry: CaptureEntry;
+  proposals: readonly ReviewedProposal[];
+}
+
 /** One `Sheet` for every status, so that it stays in place when the status changes. */
 function StatusSheet({
   entry,
+  proposals,
   isOpen,
   actions,
   onClose,
-}: Omit<CaptureSheetProps, 'captureId'> & { entry: CaptureEntry }): ReactElement {
+}: StatusSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const isShown = useCanShowModal() && isOpen;
-  const content = useSheetContent(entry, actions);
+  const content = useSheetContent(entry, proposals, actions);
   useEffect(() => {
     if (isShown && entry.hasArrived) dispatch(arrivalSeen(entry.capture.id));
   }, [dispatch, entry, isShown]);
   return <Sheet {...content} isOpen={isOpen} onClose={onClose} />;
 }
 
-/** A capture from Sort to "Save all". It closes when the capture is discarded, on any device. */
-export function CaptureSheet({ captureId, ...props }: CaptureSheetProps): ReactElement | null {
-  const entry = useAppSelector((state) => selectCaptureEntry(state, captureId));
-  const isMissing = props.isOpen && entry === undefined;
-  const closeSheet = useEffectEvent(props.onClose);
+function MissingCapture({ onClose }: { onClose: () => void }): null {
+  const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
-    if (isMissing) closeSheet();
-  }, [isMissing]);
-  return entry ? <StatusSheet entry={entry} {...props} /> : null;
+    closeSheet();
+  }, []);
+  return null;
+}
+
+/** A capture from Sort to "Save all". It closes when the capture is discarded, on any device. */
+export function CaptureSheet({ captureId, ...props }: CaptureSheetProps): ReactElement {
+  const entry = useAppSelector((state) => selectCaptureEntry(state, captureId));
+  const proposals = useAppSelector((state) => selectProposals(state, captureId));
+  return (
+    <ModalBoundary contentKey={entry?.status}>
+      {entry && <StatusSheet entry={entry} proposals={proposals} {...props} />}
+      {!entry && props.isOpen && <MissingCapture onClose={props.onClose} />}
+    </ModalBoundary>
+  );
 }
 
 const styles = StyleSheet.create({ buttons: { gap: spacing.sm } });

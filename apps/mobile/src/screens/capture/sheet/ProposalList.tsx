@@ -3,10 +3,10 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { listStyles } from './listStyles';
 import { ProposalCard } from './ProposalCard';
 import { ProposalEditor, type ProposalEditorMode } from './ProposalEditor';
 import { Button } from '../../../components/common/Button';
+import { pageStyles } from '../../../components/common/pageStyles';
 import { useFeedback } from '../../../components/feedback/feedbackContext';
 import type { ProposalEdit, ReviewedProposal } from '../../../domain/proposals';
 import { formatCount, quoteTitle } from '../../../domain/wording';
@@ -62,7 +62,7 @@ export function ProposalList({ captureId, proposals, footer }: ProposalListProps
         maxToRenderPerBatch={FIRST_ROW_COUNT}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={listStyles.content}
+        contentContainerStyle={pageStyles.content}
         ListFooterComponent={
           <>
             {removedCount > 0 && (

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CaptureSheet } from './CaptureSheet';
-import { listStyles } from './listStyles';
 import { CAPTURE_STATUSES } from '../../../components/captures/captureStatuses';
 import { Badge } from '../../../components/common/Badge';
 import { useCardStyles } from '../../../components/common/Card';
 import { EmptyState } from '../../../components/common/EmptyState';
+import { pageStyles } from '../../../components/common/pageStyles';
 import { Sheet } from '../../../components/common/Sheet';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
@@ -60,7 +60,7 @@ function CaptureList({ actions }: { actions: CaptureActions }): ReactElement {
       <FlatList
         data={entries}
         keyExtractor={({ capture }) => capture.id}
-        contentContainerStyle={listStyles.content}
+        contentContainerStyle={pageStyles.content}
         ListEmptyComponent={
           <EmptyState icon={History} title="No captures" message="What you sort shows up here." />
         }

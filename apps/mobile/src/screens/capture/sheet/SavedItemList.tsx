@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { listStyles } from './listStyles';
+import { pageStyles } from '../../../components/common/pageStyles';
 import { Text } from '../../../components/common/Text';
 import { ItemRow } from '../../../components/items/ItemRow';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -18,7 +18,7 @@ export function SavedItemList({ captureId, onOpenItem, footer }: SavedItemListPr
   return (
     <FlatList
       data={items}
-      contentContainerStyle={listStyles.content}
+      contentContainerStyle={pageStyles.content}
       ListEmptyComponent={<Text color="muted">Everything from this capture has been deleted.</Text>}
       ListFooterComponent={footer}
       renderItem={({ item }) => (

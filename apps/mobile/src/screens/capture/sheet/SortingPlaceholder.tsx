@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { listStyles } from './listStyles';
 import { Card } from '../../../components/common/Card';
+import { pageStyles } from '../../../components/common/pageStyles';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { spacing } from '../../../theme';
 
@@ -17,7 +17,7 @@ export function SortingPlaceholder(): ReactElement {
       accessible
       role="progressbar"
       aria-label="Sorting"
-      style={[listStyles.content, styles.frame]}
+      style={[pageStyles.content, styles.frame]}
     >
       {TITLE_WIDTHS.map((titleWidth, index) => (
         <Card key={index} style={styles.card}>

@@ -1,0 +1,47 @@
+import { createContext, type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, type View } from 'react-native';
+
+import { pageStyles } from './pageStyles';
+import { spacing } from '../../theme';
+
+const SCROLL_THROTTLE_MS = 32;
+
+/** Scrolls the enclosing page down until the whole of `view` is visible. */
+export const RevealViewContext = createContext<(view: View) => void>(() => {});
+
+interface PageScrollViewProps {
+  onScroll?: ScrollViewProps['onScroll'];
+  children: ReactNode;
+}
+
+/** The scrolling body of a screen or a sheet. */
+export function PageScrollView({ onScroll, children }: PageScrollViewProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetY = useRef(0);
+
+  const revealView = useCallback((view: View) => {
+    scrollRef.current?.getNativeScrollRef()?.measureInWindow((_x, pageTop, _width, pageHeight) => {
+      view.measureInWindow((_viewX, top, _viewWidth, height) => {
+        const hiddenHeight = top + height + spacing.md - (pageTop + pageHeight);
+        if (hiddenHeight > 0) scrollRef.current?.scrollTo({ y: offsetY.current + hiddenHeight });
+      });
+    });
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
+      onScroll={(event) => {
+        offsetY.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
+      contentContainerStyle={[pageStyles.column, pageStyles.content, styles.content]}
+    >
+      <RevealViewContext value={revealView}>{children}</RevealViewContext>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
