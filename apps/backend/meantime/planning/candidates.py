@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from enum import IntEnum
 
 from meantime.fields import MAX_STEP_MINUTES
-from meantime.planning.appointments import is_appointment
+from meantime.planning.appointments import is_appointment, is_certainly_event
 from meantime.planning.contract import Block, EligibleItem, PlanInput
 from meantime.planning.day import get_minute_of_day
 
@@ -49,17 +49,18 @@ class Candidate:
 
 
 def rank_candidates(plan_input: PlanInput) -> list[Candidate]:
-    """Appointments come first, then overdue and due items, then the rest by weight."""
+    """Rank appointments, clock times still to be met, other due items, then the rest by weight."""
     finished_item_ids = {block.item_id for block in plan_input.finished_blocks}
     candidates = [
         _build_candidate(item, plan_input)
         for item in plan_input.items
-        if item.id not in finished_item_ids
+        if item.id not in finished_item_ids and not _is_past_event(item, plan_input.now)
     ]
     return sorted(
         candidates,
         key=lambda candidate: (
             not candidate.is_appointment,
+            candidate.due_minute is None,
             not candidate.is_due,
             candidate.item.priority - candidate.urgency,
             candidate.item.deadline or NO_DEADLINE,
@@ -67,6 +68,12 @@ def rank_candidates(plan_input: PlanInput) -> list[Candidate]:
             candidate.item.id,
         ),
     )
+
+
+def _is_past_event(item: EligibleItem, now: datetime) -> bool:
+    if item.deadline is None or item.deadline_date is not None or item.deadline >= now:
+        return False
+    return is_certainly_event(item, item.deadline.astimezone(now.tzinfo).date())
 
 
 def _build_candidate(item: EligibleItem, plan_input: PlanInput) -> Candidate:

@@ -34,6 +34,8 @@ class EligibleItem:
     deadline: datetime | None = None
     deadline_date: date | None = None
     postponed_until: date | None = None
+    is_edited: bool = False
+    """The item has changed since it was first saved."""
 
 
 @dataclass(frozen=True)

@@ -8,6 +8,7 @@ from meantime.planning.contract import Block, PlanInput
 
 MINUTES_PER_DAY = 24 * 60
 MORNING_START = time(7, 0)
+WORKDAY_END_MINUTE = 17 * 60
 EVENING_START_MINUTE = 21 * 60
 CLOCK_CHANGE_RESOLUTION_MINUTES = 15
 

@@ -52,6 +52,7 @@ async def load_eligible_items(
             *(_item.id, _item.title, _item.priority, _item.energy, _item.created_at),
             *(_item.estimated_minutes, _item.deadline, _item.deadline_date, _item.postponed_until),
             _item.place_id,
+            (_item.updated_at > _item.created_at).label("is_edited"),
             rank.label("rank"),
         )
         .where(

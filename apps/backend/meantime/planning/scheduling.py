@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 from meantime.planning.candidates import Candidate
 from meantime.planning.contract import Block
-from meantime.planning.day import EVENING_START_MINUTE, MINUTES_PER_DAY, Day
+from meantime.planning.day import EVENING_START_MINUTE, MINUTES_PER_DAY, WORKDAY_END_MINUTE, Day
 
 # A spacing is both the shortest break between blocks and the grid of their start times.
 # A tighter one is used only to meet a deadline or to fit the day.
@@ -24,6 +24,11 @@ class _Packing:
     @property
     def missed_deadline_count(self) -> int:
         return sum(map(Candidate.is_late, self.candidates, self.blocks))
+
+    @property
+    def due_blocks(self) -> list[Block]:
+        pairs = zip(self.candidates, self.blocks, strict=True)
+        return [block for candidate, block in pairs if candidate.is_due]
 
     @property
     def end_minute(self) -> int:
@@ -131,9 +136,10 @@ def _spread_blocks(day: Day, packing: _Packing) -> list[Block]:
 def _delay_packing(day: Day, packing: _Packing) -> _Packing:
     """Start the packing later, without missing another deadline or running into the evening."""
     earliest_minute = packing.blocks[0].start_minute
-    spare_minutes = EVENING_START_MINUTE - packing.end_minute
-    # One share precedes each remaining block, and one more keeps the end of the day free.
-    target_minute = earliest_minute + spare_minutes // (len(packing.blocks) + 1)
+    delay_minutes = _get_spare_share(packing.blocks, EVENING_START_MINUTE)
+    if packing.due_blocks:
+        delay_minutes = min(delay_minutes, _get_spare_share(packing.due_blocks, WORKDAY_END_MINUTE))
+    target_minute = earliest_minute + delay_minutes
     target_minute -= target_minute % PREFERRED_GRID_MINUTES
     for start_minute in range(target_minute, earliest_minute, -PREFERRED_GRID_MINUTES):
         delayed = _pack_candidates(day, packing.candidates, start_minute, packing.spacing)
@@ -144,3 +150,8 @@ def _delay_packing(day: Day, packing: _Packing) -> _Packing:
         ):
             return delayed
     return packing
+
+
+def _get_spare_share(blocks: Sequence[Block], limit_minute: int) -> int:
+    """One share of the spare time precedes each block, and one more follows the last."""
+    return (limit_minute - blocks[-1].end_minute) // (len(blocks) + 1)

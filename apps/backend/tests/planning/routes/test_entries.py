@@ -8,7 +8,7 @@ from tests.planning.routes.requests import (
     get_plan,
     push_items,
 )
-from tests.support.records import build_item, build_place, build_step, format_time_ago
+from tests.support.records import build_item, build_place, build_step, edit_record, format_time_ago
 
 
 def test_entry_is_the_first_open_step(pro_account):
@@ -87,3 +87,11 @@ def test_late_plan_says_that_the_day_is_nearly_over(pro_account, time_machine):
     plan = get_plan(pro_account)
 
     assert (plan["entries"], plan["isDayNearlyOver"]) == ([], True)
+
+
+def test_deadline_that_the_user_postponed_is_no_appointment(pro_account):
+    item = build_item(title="Budget deck", deadline="2027-01-09T10:00:00Z")
+    postponed = edit_record(item, deadline="2027-01-10T10:00:00Z", postponedUntil="2027-01-10")
+    pro_account.push(items=[postponed])
+
+    assert get_plan(pro_account)["entries"][0]["startTime"] == "07:45"
