@@ -90,7 +90,12 @@ test('Places', async ({ page }) => {
   await pressButton(page, /^Places/);
   await saveScreenshots(page, 'places-empty');
 
-  await account.pushRecords({ places });
+  await account.pushRecords({
+    places,
+    items: ['Fix the bathroom tap', 'Descale the kettle', LONG_TITLE].map((title) =>
+      buildItem({ title, categoryId: HOME_CATEGORY_ID }),
+    ),
+  });
   await page.getByText('You’re here').waitFor();
   await saveScreenshots(page, 'places-list');
   await pressButton(page, 'Add place');
@@ -103,4 +108,7 @@ test('Places', async ({ page }) => {
   await pressButton(page, 'Discard');
   await pressButton(page, /^Office/);
   await saveScreenshots(page, 'places-edit');
+  await pressButton(page, /^Only done here/);
+  await page.getByRole('checkbox', { name: /Descale/ }).click();
+  await saveScreenshots(page, 'places-items');
 });

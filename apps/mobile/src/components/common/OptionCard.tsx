@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 import { sizes, spacing } from '../../theme';
 
 interface OptionCardProps {
+  role?: 'radio' | 'checkbox';
   title: string;
   description?: string;
   isSelected: boolean;
@@ -18,8 +19,9 @@ interface OptionCardProps {
   trailing?: ReactNode;
 }
 
-/** One choice of a radio group, as a full-width card. */
+/** One option of a group, as a full-width card. */
 export function OptionCard({
+  role = 'radio',
   title,
   description,
   isSelected,
@@ -30,7 +32,7 @@ export function OptionCard({
   const cardStyles = useCardStyles();
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       onPress={onPress}
       style={[cardStyles.card, styles.option, isSelected && cardStyles.selected]}

@@ -19,6 +19,8 @@ interface OptionSheetProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   onClose: () => void;
+  /** Shown below the options. */
+  children?: ReactNode;
 }
 
 /** A single choice among a few options. Choosing closes the sheet. */
@@ -26,6 +28,7 @@ export function OptionSheet<Value extends string | null>({
   options,
   value,
   onChange,
+  children,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
   return (
@@ -45,6 +48,7 @@ export function OptionSheet<Value extends string | null>({
           />
         ))}
       </View>
+      {children}
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Globe from 'lucide-react-native/icons/globe';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tag from 'lucide-react-native/icons/tag';
@@ -8,17 +7,13 @@ import { type ReactElement, useState } from 'react';
 import { EstimateSheet } from './EstimateSheet';
 import { ENERGY_ICONS } from './itemIcons';
 import { ParentSheet } from './ParentSheet';
+import { PlaceOptionSheet } from './PlaceOptionSheet';
 import { useCategoryOptions } from './useCategoryOptions';
 import type { LinkedItem } from '../../domain/hierarchy';
 import { ENERGIES, type Energy, type Item } from '../../domain/records';
 import { ENERGY_LABELS, formatMinutes } from '../../domain/wording';
 import { useAppSelector } from '../../hooks/useStore';
-import {
-  selectCategory,
-  selectItem,
-  selectPlace,
-  selectPlaces,
-} from '../../store/selectors/records';
+import { selectCategory, selectItem, selectPlace } from '../../store/selectors/records';
 import { ColorDot } from '../common/ColorDot';
 import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
@@ -60,7 +55,6 @@ export function DetailRows({
 }: DetailRowsProps): ReactElement {
   const [openField, setOpenField] = useState<keyof ItemDetails | null>(null);
   const categoryOptions = useCategoryOptions();
-  const places = useAppSelector(selectPlaces);
   const category = useAppSelector((state) => selectCategory(state, value.categoryId));
   const place = useAppSelector((state) => selectPlace(state, value.placeId));
   const savedParent = useAppSelector((state) => selectItem(state, value.parentId));
@@ -131,21 +125,7 @@ export function DetailRows({
         />
       )}
       {openField === 'placeId' && (
-        <OptionSheet
-          title="Place"
-          subtitle={
-            places.length > 0
-              ? 'Pick offers it only when you’re there'
-              : 'Add places in Settings to tie items to them'
-          }
-          options={[
-            { value: null, label: 'Anywhere', leading: <IconDisc icon={Globe} tone="neutral" /> },
-            ...places.map(({ id, name }) => ({
-              value: id,
-              label: name,
-              leading: <IconDisc icon={MapPin} />,
-            })),
-          ]}
+        <PlaceOptionSheet
           value={place?.id ?? null}
           onChange={(placeId) => onChange({ placeId })}
           onClose={closeSheet}

@@ -1,6 +1,8 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { PlaceItemsSheet } from './PlaceItemsSheet';
 import { PositionInput } from './PositionInput';
 import { RadiusInput } from './RadiusInput';
 import { usePlaceForm } from './usePlaceForm';
@@ -9,9 +11,9 @@ import type { Place } from '../../domain/records';
 import { formatCount, quoteTitle } from '../../domain/wording';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocationFix } from '../../hooks/useLocationFix';
-import { useAppStore } from '../../hooks/useStore';
+import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useUndoToast } from '../../hooks/useUndoToast';
-import { selectOpenItems } from '../../store/selectors/records';
+import { selectPlaceableItems, selectPlaceItemIds } from '../../store/selectors/places';
 import { deletePlace, type PlaceFields, savePlace } from '../../store/thunks/places';
 import { Button } from '../common/Button';
 import { Row } from '../common/Row';
@@ -34,6 +36,8 @@ export function PlaceSheet({ place, onSaved, onClose }: PlaceSheetProps): ReactE
   const reading = useLocationFix({ shouldPrompt: !place });
   const { values, errors, isDirty, changeValues, submitForm } = usePlaceForm(place, reading.fix);
   const closeSheet = useDiscardGuard(isDirty, onClose);
+  const placeableItems = useAppSelector((state) => selectPlaceableItems(state, place?.id));
+  const [isChoosingItems, setIsChoosingItems] = useState(false);
 
   function saveFields(fields: PlaceFields): void {
     const placeId = store.dispatch(savePlace(fields, place?.id));
@@ -42,13 +46,13 @@ export function PlaceSheet({ place, onSaved, onClose }: PlaceSheetProps): ReactE
   }
 
   async function confirmDeletion({ id, name }: Place): Promise<void> {
-    const items = selectOpenItems(store.getState()).filter(({ placeId }) => placeId === id);
+    const itemCount = selectPlaceItemIds(store.getState(), id).length;
     const choice = await showDialog({
       icon: Trash,
       title: `Delete ${quoteTitle(name)}?`,
       message:
-        items.length > 0
-          ? `${formatCount(items.length, 'item')} tied to it can then be done anywhere.`
+        itemCount > 0
+          ? `${formatCount(itemCount, 'item')} tied to it can then be done anywhere.`
           : 'No open item is tied to it.',
       choices: [{ value: 'delete', label: 'Delete', variant: 'danger' }],
     });
@@ -72,6 +76,18 @@ export function PlaceSheet({ place, onSaved, onClose }: PlaceSheetProps): ReactE
         error={errors.name}
         onChangeText={(name) => changeValues({ name })}
       />
+      {placeableItems.length > 0 && (
+        <RowGroup>
+          <Row
+            label="Only done here"
+            icon={ListChecks}
+            value={
+              values.itemIds.length > 0 ? formatCount(values.itemIds.length, 'thing') : 'Choose'
+            }
+            onPress={() => setIsChoosingItems(true)}
+          />
+        </RowGroup>
+      )}
       <PositionInput
         coordinatesText={values.coordinatesText}
         reading={reading}
@@ -88,6 +104,14 @@ export function PlaceSheet({ place, onSaved, onClose }: PlaceSheetProps): ReactE
             onPress={() => void confirmDeletion(place)}
           />
         </RowGroup>
+      )}
+      {isChoosingItems && (
+        <PlaceItemsSheet
+          items={placeableItems}
+          value={values.itemIds}
+          onChange={(itemIds) => changeValues({ itemIds })}
+          onClose={() => setIsChoosingItems(false)}
+        />
       )}
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { getNameError } from '../../domain/names';
 import type { Coordinates } from '../../domain/places';
 import type { Place } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectPlaceItemIds } from '../../store/selectors/places';
 import { selectPlaces } from '../../store/selectors/records';
 import type { PlaceFields } from '../../store/thunks/places';
 
@@ -16,6 +17,7 @@ export interface PlaceFormValues {
   radiusM: number;
   /** Null while the place takes the device's position. */
   coordinatesText: string | null;
+  itemIds: readonly string[];
 }
 
 export interface PlaceForm {
@@ -38,6 +40,7 @@ export function usePlaceForm(
   devicePosition: Coordinates | null,
 ): PlaceForm {
   const places = useAppSelector(selectPlaces);
+  const itemIds = useAppSelector((state) => selectPlaceItemIds(state, place?.id));
   // Only touched fields are held, so the others follow a change from another device.
   const [changedValues, setChangedValues] = useState<Partial<PlaceFormValues>>({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -45,6 +48,7 @@ export function usePlaceForm(
     name: place?.name ?? '',
     radiusM: place?.radiusM ?? DEFAULT_RADIUS_M,
     coordinatesText: place ? formatCoordinates(place) : null,
+    itemIds,
     ...changedValues,
   };
 
@@ -62,7 +66,13 @@ export function usePlaceForm(
     submitForm(onValid) {
       setWasSubmitted(true);
       if (nameError || !position) return;
-      onValid({ name, radiusM: values.radiusM, lat: position.lat, lng: position.lng });
+      onValid({
+        name,
+        radiusM: values.radiusM,
+        lat: position.lat,
+        lng: position.lng,
+        itemIds: values.itemIds,
+      });
     },
   };
 }

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { buildPlace } from '../../../testing/builders';
+import { buildItem, buildPlace } from '../../../testing/builders';
 import { pressControl, renderApp } from '../../../testing/renderApp';
-import { selectPlaces } from '../../store/selectors/records';
+import { selectItem, selectPlace, selectPlaces } from '../../store/selectors/records';
 
 const home = buildPlace({ name: 'Home' });
 
@@ -98,4 +98,51 @@ test('edits a place whose name another device has also used', async () => {
   await pressControl('Save place');
 
   expect(getPlaces().map(({ radiusM }) => radiusM)).toEqual([150, 500]);
+});
+
+describe('the items of a place', () => {
+  const tap = buildItem({ title: 'Fix the tap' });
+
+  async function openPlacesWithItem(item) {
+    const services = createFakeServices();
+    services.location.fix = { lat: 48.85, lng: 2.35, accuracyM: 12 };
+    const { store } = await renderApp({ services, records: { places: [home], items: [item] } });
+    await pressControl('Settings');
+    await pressControl(/^Places/);
+    return () => selectPlace(store.getState(), selectItem(store.getState(), item.id).placeId)?.name;
+  }
+
+  async function toggleItem() {
+    await pressControl(/^Only done here/);
+    await pressControl('Fix the tap', 'checkbox');
+    await pressControl('Done');
+  }
+
+  test('ties an existing item to a new place', async () => {
+    const getPlaceName = await openPlacesWithItem(tap);
+    await startNewPlace('Cottage');
+
+    await toggleItem();
+    await pressControl('Save place');
+
+    expect(getPlaceName()).toBe('Cottage');
+  });
+
+  test('unties an item that is unchecked', async () => {
+    const getPlaceName = await openPlacesWithItem({ ...tap, placeId: home.id });
+    await pressControl(/^Home/);
+
+    await toggleItem();
+    await pressControl('Save place');
+
+    expect(getPlaceName()).toBeUndefined();
+  });
+
+  test('does not offer an item of another place', async () => {
+    await openPlacesWithItem({ ...tap, placeId: home.id });
+
+    await startNewPlace('Cottage');
+
+    expect(screen.queryByText('Only done here')).not.toBeOnTheScreen();
+  });
 });

@@ -52,7 +52,7 @@ export function PlacesScreen(): ReactElement {
                 key={place.id}
                 label={place.name}
                 icon={getPlaceIcon(place.name)}
-                value={place === currentPlace ? undefined : `${place.radiusM} m`}
+                value={place === currentPlace ? undefined : `${place.radiusM} m radius`}
                 accessory={place === currentPlace && <Badge tone="accent" label="You’re here" />}
                 onPress={() => setEditedPlaceId(place.id)}
               />

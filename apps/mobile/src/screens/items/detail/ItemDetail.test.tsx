@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCategory, buildItem, buildPlace, buildStep } from '../../../../testing/builders';
 import { advanceTime, pressControl, restartApp, typeText } from '../../../../testing/renderApp';
 import { renderItemDetail } from '../../../../testing/renderItemDetail';
-import { selectItem, selectItems } from '../../../store/selectors/records';
+import { selectItem, selectItems, selectPlaces } from '../../../store/selectors/records';
 import { syncNow } from '../../../store/sync/syncNow';
 import { SAVE_DELAY_MS } from '../saveDelay';
 
@@ -223,4 +223,18 @@ describe('status', () => {
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Typed here');
   });
+});
+
+test('ties the item to a place that is added from its Place row', async () => {
+  const { store, services, getItem } = await renderItemDetail(item);
+  services.location.fix = { lat: 48.85, lng: 2.35, accuracyM: 12 };
+  await pressControl('Place, Anywhere');
+
+  await pressControl('Add a place');
+  await typeText('Name', 'Allotment');
+  await pressControl('Save place');
+
+  expect(selectPlaces(store.getState())).toMatchObject([
+    { id: getItem().placeId, name: 'Allotment' },
+  ]);
 });
