@@ -8,15 +8,11 @@ from meantime.sorting.steps.inflection import capitalize_first_letter
 from meantime.sorting.steps.library import RecipeStep, load_library
 from meantime.sorting.steps.lists import build_list_steps, extract_list
 from meantime.sorting.steps.matching import Interpretation, Match, interpret_event, interpret_title
-from meantime.sorting.steps.parsing import (
-    Clause,
-    move_quantity_to_front,
-    move_verb_to_front,
-    split_clauses,
-)
+from meantime.sorting.steps.parsing import Clause, split_clauses
 from meantime.sorting.steps.slots import build_slots, fill_templates
 from meantime.sorting.steps.spelling import is_surname, is_unlisted_common_word
 from meantime.sorting.steps.tokens import Token, join_tokens, tokenize_title
+from meantime.sorting.steps.word_order import normalize_word_order
 
 _MAX_COMBINED_STEP_COUNT = 7
 
@@ -24,7 +20,7 @@ _MAX_COMBINED_STEP_COUNT = 7
 def generate_candidates(steps_input: StepsInput) -> Iterator[list[RecipeStep]]:
     """Yield at least two non-empty lists of steps."""
     title, kind = steps_input.title, steps_input.kind
-    tokens = move_quantity_to_front(move_verb_to_front(tokenize_title(title)))
+    tokens = normalize_word_order(tokenize_title(title))
     if not tokens or _is_foreign(tokens):
         yield from fill_fallbacks("foreign", {"title": title.strip() or "…"})
         return

@@ -10,6 +10,7 @@ from typing import NotRequired, TypedDict
 
 from meantime.sorting.classification.lexicon import load_topics
 from meantime.sorting.data_files import read_toml
+from meantime.sorting.language.spelling import SpellingIndex
 from meantime.sorting.steps.inflection import build_gerund, normalize_phrase, normalize_word
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -85,8 +86,8 @@ class Library:
     known_nouns: frozenset[str]
     common_words: frozenset[str]
     """Lookup keys of every word in the library that is not a proper noun."""
-    spellings_by_initial: Mapping[str, Sequence[str]]
-    """The words that a typo can be corrected to, grouped by first letter."""
+    spelling_index: SpellingIndex
+    """The words that a typo can be corrected to."""
 
 
 _StepRow = tuple[int, str] | tuple[int, str, list[tuple[int, str]]]
@@ -157,7 +158,7 @@ def load_library() -> Library:
         phrase_spellings=vocabulary["phrase_spellings"],
         known_nouns=known_nouns,
         common_words=(function_words | spellings | step_words) - nouns["proper_noun"],
-        spellings_by_initial=_group_by_initial(spellings - nouns["first_name"]),
+        spelling_index=SpellingIndex(spellings - nouns["first_name"]),
     )
 
 
@@ -260,10 +261,3 @@ def _index_wildcard_recipes(
             for verb in recipe.verbs | {""} if recipe.default_verb else recipe.verbs:
                 index[wildcard, verb].append(recipe)
     return dict(index)
-
-
-def _group_by_initial(words: Iterable[str]) -> dict[str, list[str]]:
-    groups = defaultdict(list)
-    for word in sorted(words):
-        groups[word[0]].append(word)
-    return dict(groups)

@@ -19,7 +19,7 @@ _ENTRY_SEPARATOR = re.compile(r",(?: and)? ")
 
 def extract_list(title: str, notes: str | None) -> tuple[list[Token], list[list[Token]]]:
     """Return the heading and the unticked entries of a list; no entries if there is no list."""
-    heading, _, inline_list = title.partition(": ")
+    heading, _, inline_list = title.replace(" - ", ": ").partition(": ")
     lines = _LIST_LINE.findall(notes or "") or _ENTRY_SEPARATOR.split(inline_list)
     if not _MIN_ENTRY_COUNT <= len(lines) <= _MAX_ENTRY_COUNT:
         return [], []

@@ -1,9 +1,11 @@
 """Finds the recipes that apply to a title, by its verb and the head noun of its object."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import takewhile
 
+from meantime.sorting.language.word_statistics import is_english_word
 from meantime.sorting.steps.compounds import is_common_pair, is_compound_noun
 from meantime.sorting.steps.inflection import is_plural
 from meantime.sorting.steps.library import ANY_OBJECT, NO_OBJECT, Recipe, load_library
@@ -14,9 +16,10 @@ from meantime.sorting.steps.parsing import (
     parse_noun_clause,
     parse_verb_clause,
 )
-from meantime.sorting.steps.tokens import Token, join_keys
+from meantime.sorting.steps.tokens import Token, enclose_tokens, join_keys
 
 _MAX_OBJECT_WORD_COUNT = 4
+_IDENTIFIER = re.compile(r"[#v]?\d.*|[a-z]")
 
 
 @dataclass(frozen=True)
@@ -62,7 +65,7 @@ def interpret_title(tokens: Sequence[Token]) -> Interpretation:
         if not is_action_noun and not _is_noun_phrase(as_noun, as_command):
             return as_command
     if not as_action:
-        return as_noun
+        return as_noun if as_noun.matches else _match_before_qualifier(as_noun)
     # The head of "leaf pick up" is not "pick".
     has_particle = len(as_action.clause.tail_tokens) < len(as_noun.clause.tail_tokens)
     is_as_specific = as_action.object_word_count >= as_noun.object_word_count
@@ -72,6 +75,34 @@ def interpret_title(tokens: Sequence[Token]) -> Interpretation:
 def interpret_event(clause: Clause) -> Interpretation:
     """Read `clause` as something already booked: "dentist" and "see dentist" are attended."""
     return _match_clause(replace(clause, verb="attend"))
+
+
+def _match_before_qualifier(as_noun: Interpretation) -> Interpretation:
+    """Read "flu shots kids" as "flu shots (kids)", or else return `as_noun`."""
+    clause, nouns = as_noun.clause, load_library().nouns
+    tokens = clause.object_tokens
+    if clause.is_statement or not _is_qualifier(tokens[-1]):
+        return as_noun
+    for end in range(len(tokens) - 1, 0, -1):
+        tail_tokens = [*enclose_tokens(tokens[end:]), *clause.tail_tokens]
+        interpretation = _match_clause(Clause("", tokens[:end], tail_tokens))
+        head = tokens[end - 1]
+        # A singular noun before another is usually its modifier.
+        is_complete = (
+            is_plural([head.lower])
+            or head.key in nouns["product"]
+            or interpretation.object_word_count > 1
+        )
+        if interpretation.object_word_count and is_complete and head.key not in nouns["person"]:
+            return interpretation
+    return as_noun
+
+
+def _is_qualifier(token: Token) -> bool:
+    """Whether `token` says whose, where or which brand."""
+    nouns = load_library().nouns
+    is_listed = any(token.key in nouns[name] for name in ("person", "room", "proper_noun"))
+    return is_listed or not is_english_word(token.lower)
 
 
 def _can_be_noun(token: Token) -> bool:
@@ -84,7 +115,9 @@ def _can_be_noun(token: Token) -> bool:
 def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool:
     """Whether a title that starts with a verb is better read as a noun phrase."""
     tokens = as_noun.clause.object_tokens
-    if not tokens:
+    next_words = [token.lower for token in as_noun.clause.tail_tokens[:1]]
+    # Only a verb comes before an article: "potty train a toddler".
+    if not tokens or next_words in (["a"], ["an"], ["the"]):
         return False
     if len(tokens) == 1:
         return _is_single_noun(as_noun, as_command)
@@ -225,9 +258,9 @@ def _extract_head_phrases(tokens: Sequence[Token]) -> list[str]:
         of_index = keys.index("of", 1)
         if keys[of_index - 1] not in library.nouns["quantity"]:
             keys = keys[:of_index]
-    while keys and keys[-1][:1].isdigit() and keys[-1] not in library.recipes_by_object:
+    # The head of "seating chart period 3" and of "seating chart v2" is "chart".
+    while keys and _IDENTIFIER.fullmatch(keys[-1]) and keys[-1] not in library.recipes_by_object:
         keys.pop()
-        # The head of "seating chart period 3" is "chart".
         if len(keys) > 1 and keys[-1] in library.grammar["numbered_divisions"]:
             keys.pop()
     return [" ".join(keys[start:]) for start in range(len(keys))][-_MAX_OBJECT_WORD_COUNT:]

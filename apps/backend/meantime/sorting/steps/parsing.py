@@ -8,7 +8,6 @@ from meantime.sorting.steps.library import load_library
 from meantime.sorting.steps.tokens import Token, join_keys
 
 _MAX_VERB_WORD_COUNT = 4
-_LABEL_SEPARATORS = (":", "-", "–", "—")
 CONJUNCTIONS = ("and", "or", ",")
 
 
@@ -42,40 +41,6 @@ class Clause:
         markers = load_library().grammar["statement_markers"]
         has_marker = any(token.lower in markers for token in self.complement_tokens)
         return not self.verb and (has_marker or not self.object_tokens)
-
-
-def move_verb_to_front(tokens: Sequence[Token]) -> list[Token]:
-    """Drop a lead-in ("need to"), and turn "Kitchen: paint" into "paint kitchen"."""
-    lead_ins = load_library().grammar["lead_ins"]
-    start = 0
-    while start < len(tokens) - 1 and tokens[start].lower in lead_ins:
-        start += 1
-    words = [token.lower for token in tokens[start : start + 2]]
-    if len(words) == 2 and words[0] == "go" and words[1] in load_library().grammar["errand_verbs"]:
-        start += 1
-    if parse_verb_clause(tokens[start:]):
-        return list(tokens[start:])
-    for index, token in enumerate(tokens):
-        clause = token.text in _LABEL_SEPARATORS and parse_verb_clause(tokens[index + 1 :])
-        if clause and index > 0:
-            label, action = tokens[:index], tokens[index + 1 :]
-            if clause.complement_tokens:
-                return [*action, Token("(", "("), *label, Token(")", ")")]
-            return [*action, *label]
-    return list(tokens)
-
-
-def move_quantity_to_front(tokens: Sequence[Token]) -> list[Token]:
-    """Turn "mulch 6 bags" into "6 bags of mulch", in which "mulch" cannot be a verb."""
-    nouns = load_library().nouns
-    if len(tokens) < 3:
-        return list(tokens)
-    *product, count, unit = tokens
-    is_quantity = count.key.isdigit() and unit.key in nouns["quantity"]
-    is_command = len(product) > 1 and product[0].lower in load_library().verbs
-    if is_quantity and product[-1].key in nouns["product"] and not is_command:
-        return [count, unit, Token("of", "of"), *product]
-    return list(tokens)
 
 
 def split_clauses(tokens: Sequence[Token]) -> list[Sequence[Token]]:

@@ -1,4 +1,4 @@
-"""Restores the punctuation and the case that a hastily typed or exported title lost."""
+"""Restores the punctuation, case and spelling that a hastily typed or exported title lost."""
 
 import re
 from collections.abc import Sequence
@@ -10,6 +10,8 @@ from meantime.sorting.steps.library import load_library
 
 _DETACHED_S = re.compile(r"\b([A-Za-z][A-Za-z\d-]+) s\b(?![-/.'’&])")
 _ACRONYM_SHAPE = re.compile(r"[a-z]{2,3}|[b-df-hj-np-tv-xz]{4}")
+_REPEATED_LETTER = re.compile(r"(.)\1")
+_MIN_TYPO_LENGTH = 6
 _MIN_SURNAME_ASSOCIATION = 1.0
 # "The" needs more evidence because it also precedes names: "the Edinburgh office".
 _MIN_ASSOCIATIONS_BY_ARTICLE = {"a": 0.0, "an": 0.0, "the": 0.25}
@@ -55,6 +57,22 @@ def is_surname(word: str) -> bool:
         and get_association("mr", word) > _MIN_SURNAME_ASSOCIATION
         and not is_unlisted_common_word(word)
     )
+
+
+def correct_typo(key: str) -> str:
+    """Return the library word that `key` is a misspelling of, or else `key`."""
+    if len(key) < _MIN_TYPO_LENGTH:
+        return key
+    near_words = load_library().spelling_index.find_near_words(key)
+    return next((word for word in near_words if _is_likely_typo(key, word)), key)
+
+
+def _is_likely_typo(word: str, spelling: str) -> bool:
+    """Tell a typo from a different word ("batter", "butter") at an edit distance of one."""
+    is_transposition = sorted(word) == sorted(spelling)
+    is_doubling = _REPEATED_LETTER.sub(r"\1", word) == _REPEATED_LETTER.sub(r"\1", spelling)
+    is_long_non_word = len(spelling) > _MIN_TYPO_LENGTH and not is_english_word(word)
+    return is_transposition or is_doubling or is_long_non_word
 
 
 @cache

@@ -11,8 +11,10 @@ _NO_SPLIT = Split()
 
 def find_unit(text: str) -> str:
     """Return the natural unit of the work in `text` ("one shelf"), or "" if it has none."""
-    split, _ = _find_split(text.split())
-    return split.unit
+    words = text.split()
+    split, verb_word_count = _find_split(words)
+    # The first word may be the "and" of "sand and finish the table", which is still one action.
+    return "" if _has_second_command(words[verb_word_count + 1 :]) else split.unit
 
 
 def find_shortcut(text: str) -> str:
@@ -49,11 +51,7 @@ def _build_slots(verb_words: list[str], other_words: list[str]) -> dict[str, str
     library = load_library()
     boundaries = library.grammar["prepositions"] | library.grammar["clause_markers"]
     object_words = list(takewhile(lambda word: word.lower() not in boundaries, other_words))
-    has_second_verb = any(
-        word in ("and", "or", "then") and next_word in library.verbs
-        for word, next_word in pairwise(other_words)
-    )
-    if not object_words or object_words[0] in ("and", "or") or has_second_verb:
+    if not object_words or object_words[0] in ("and", "or") or _has_second_command(other_words):
         return {}
     return {
         "verb": " ".join(verb_words).lower(),
@@ -61,3 +59,10 @@ def _build_slots(verb_words: list[str], other_words: list[str]) -> dict[str, str
         "full_object": " ".join(other_words),
         "it": "them" if is_plural([word.lower() for word in object_words]) else "it",
     }
+
+
+def _has_second_command(words: list[str]) -> bool:
+    verbs = load_library().verbs
+    return any(
+        word in ("and", "or", "then") and next_word in verbs for word, next_word in pairwise(words)
+    )

@@ -6,12 +6,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
-
 from meantime.sorting.steps.inflection import normalize_word
 from meantime.sorting.steps.library import load_library
 from meantime.sorting.steps.spelling import (
+    correct_typo,
     is_surname,
     is_unlisted_acronym,
     is_unlisted_common_word,
@@ -19,12 +17,9 @@ from meantime.sorting.steps.spelling import (
     restore_punctuation,
 )
 
-_MIN_TYPO_LENGTH = 6
 _TYPED_ACRONYM_LENGTH = 3
 _TOKEN = re.compile(r'"[^"]+"|“[^”]+”|' + r"(?:[^\s(),:;]|[,:](?=[\d/]))+|[(),:;]")
 _SPACE_INSIDE_PUNCTUATION = re.compile(r" (?=[),:;])|(?<=\() ")
-_REPEATED_LETTER = re.compile(r"(.)\1")
-_VOWEL = re.compile(r"[aeiou]")
 
 
 @dataclass(frozen=True)
@@ -55,6 +50,10 @@ def tokenize_title(title: str) -> list[Token]:
 
 def join_tokens(tokens: Sequence[Token]) -> str:
     return _SPACE_INSIDE_PUNCTUATION.sub("", " ".join(token.text for token in tokens))
+
+
+def enclose_tokens(tokens: Sequence[Token]) -> list[Token]:
+    return [Token("(", "("), *tokens, Token(")", ")")]
 
 
 def join_keys(tokens: Sequence[Token]) -> str:
@@ -126,28 +125,8 @@ def _build_token(word: str) -> Token:
         return Token(word.capitalize(), key)
     if key in library.common_words or key in library.nouns["proper_noun"]:
         return Token(word, key)
-    corrected_key = _correct_typo(key)
+    corrected_key = correct_typo(key)
     if corrected_key == key:
         return Token(word, key)
     is_verb = corrected_key in library.verbs and key == word.lower()
     return Token(corrected_key if is_verb else word, corrected_key)
-
-
-def _correct_typo(key: str) -> str:
-    """Return the library word that `key` is a misspelling of, or else `key`."""
-    if len(key) < _MIN_TYPO_LENGTH:
-        return key
-    spellings = load_library().spellings_by_initial.get(key[0], ())
-    for spelling, _, _ in process.extract(key, spellings, scorer=OSA.distance, score_cutoff=1):
-        if _is_likely_typo(key, spelling):
-            return spelling
-    return key
-
-
-def _is_likely_typo(word: str, spelling: str) -> bool:
-    """Tell a typo from a different word ("batter", "butter") at an edit distance of one."""
-    is_transposition = sorted(word) == sorted(spelling)
-    is_doubling = _REPEATED_LETTER.sub(r"\1", word) == _REPEATED_LETTER.sub(r"\1", spelling)
-    is_vowel_error = _VOWEL.sub("", word) == _VOWEL.sub("", spelling) and len(spelling) > 6
-    is_long = len(spelling) > 8 and word[-2:] == spelling[-2:]
-    return is_transposition or is_doubling or is_vowel_error or is_long
