@@ -1,8 +1,11 @@
 import asyncio
+import threading
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from dev.processes import TIMEOUT_SECONDS
+from meantime.jobs import run_jobs
 from meantime.sorting.contract import SortingError
 from tests.support.account import Account
 from tests.support.records import (
@@ -199,3 +202,20 @@ def test_concurrent_workers_sort_each_capture_once(account, sorter, run_sorting_
         list(pool.map(lambda _: run_sorting_job(), range(4)))
 
     assert (len(sorter.sort_inputs), len(account.pull()["items"])) == (12, 24)
+
+
+def test_stopping_the_worker_lets_a_running_sort_finish(
+    account, capture, settings, sorter, time_machine, monkeypatch
+):
+    monkeypatch.setattr("meantime.jobs.SHUTDOWN_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+    time_machine.move_to(format_time_ago(), tick=True)  # The scheduler needs a running clock.
+    sort_start = threading.Event()
+    run_during_sort(sorter, sort_start.set)
+
+    async def stop_during_sort():
+        async with run_jobs(settings, sorter):
+            await asyncio.to_thread(sort_start.wait, TIMEOUT_SECONDS)
+
+    asyncio.run(stop_during_sort())
+
+    assert get_state(account, capture) == "sorted"
