@@ -5,9 +5,10 @@ from collections.abc import Iterator, Sequence
 from meantime.fields import ItemKind
 from meantime.sorting.contract import StepsInput
 from meantime.sorting.steps.inflection import capitalize_first_letter
+from meantime.sorting.steps.interpretation import interpret_event, interpret_title
 from meantime.sorting.steps.library import RecipeStep, load_library
 from meantime.sorting.steps.lists import build_list_steps, extract_list
-from meantime.sorting.steps.matching import Interpretation, Match, interpret_event, interpret_title
+from meantime.sorting.steps.matching import Interpretation, Match
 from meantime.sorting.steps.parsing import Clause, split_clauses
 from meantime.sorting.steps.slots import build_slots, fill_templates
 from meantime.sorting.steps.spelling import is_surname, is_unlisted_common_word
@@ -59,10 +60,12 @@ def _generate_clause_candidates(
 
 
 def _fill_task_noun_fallbacks(clause: Clause) -> list[list[RecipeStep]]:
-    """Return steps without quotation marks if the head of `clause` is a name or a common noun."""
+    """Return steps without quotation marks if the head of `clause` is of a known kind."""
     if clause.is_statement:
         return []
     head = clause.object_tokens[-1]
+    if head.key in load_library().nouns["activity"]:
+        return fill_fallbacks("task_activity", build_slots(clause))
     if head.text.isupper() or is_surname(head.lower):
         return fill_fallbacks("task_name", build_slots(clause))
     if head.key in load_library().known_nouns or is_unlisted_common_word(head.key):

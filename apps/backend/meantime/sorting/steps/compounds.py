@@ -11,13 +11,18 @@ from meantime.sorting.language.word_statistics import (
 
 _MIN_PAIR_ASSOCIATION = 1.5
 _MIN_LEAD_OVER_COMMAND = 0.7
-_MIN_NOUN_TO_VERB_RATIO = -0.35
+_MIN_POSSIBLE_NOUN_RATIO = -0.35
+_MIN_USUAL_NOUN_RATIO = 0.3
 _MIN_GAIN_FROM_ARTICLE = 0.5
 
 
 def is_common_pair(first_word: str, second_word: str) -> bool:
     """Whether `second_word`, or its singular, often follows `first_word`."""
     return _get_best_association([first_word], second_word) >= _MIN_PAIR_ASSOCIATION
+
+
+def is_usually_noun(word: str) -> bool:
+    return is_english_word(word) and _get_noun_to_verb_ratio(word) >= _MIN_USUAL_NOUN_RATIO
 
 
 def is_compound_noun(first_word: str, second_word: str) -> bool:
@@ -32,12 +37,12 @@ def is_compound_noun(first_word: str, second_word: str) -> bool:
     if as_noun < max(_MIN_PAIR_ASSOCIATION, as_command + _MIN_LEAD_OVER_COMMAND):
         return False
     # "Give notice" passes so far, because an unseen "the give notice" backs off to the pair.
-    noun_to_verb_ratio = get_log_probability("the", first_word) - get_log_probability(
-        "to", first_word
-    )
-    return noun_to_verb_ratio >= _MIN_NOUN_TO_VERB_RATIO or (
-        as_noun - as_pair >= _MIN_GAIN_FROM_ARTICLE
-    )
+    can_be_noun = _get_noun_to_verb_ratio(first_word) >= _MIN_POSSIBLE_NOUN_RATIO
+    return can_be_noun or as_noun - as_pair >= _MIN_GAIN_FROM_ARTICLE
+
+
+def _get_noun_to_verb_ratio(word: str) -> float:
+    return get_log_probability("the", word) - get_log_probability("to", word)
 
 
 def _get_best_association(preceding_words: list[str], noun: str) -> float:

@@ -4,8 +4,8 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
+from meantime.sorting.steps.interpretation import interpret_title
 from meantime.sorting.steps.library import RecipeStep, load_library
-from meantime.sorting.steps.matching import interpret_title
 from meantime.sorting.steps.tokens import Token, join_tokens, tokenize_title
 
 _MIN_ENTRY_COUNT = 2

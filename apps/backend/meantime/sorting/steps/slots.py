@@ -48,6 +48,7 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
         "full_person": person and _join_phrases(person, tail),
         "topic": _format_topic(tail_tokens),
         "destination": tail if _is_destination(tail_tokens) else "",
+        "particle": tail if len(tail_tokens) == 1 else "",
         "question": tail if not object_tokens else "",
         "recipient": _format_recipient(object_tokens, tail_tokens),
     }

@@ -11,7 +11,8 @@ from meantime.sorting.steps.library import load_library
 _DETACHED_S = re.compile(r"\b([A-Za-z][A-Za-z\d-]+) s\b(?![-/.'’&])")
 _ACRONYM_SHAPE = re.compile(r"[a-z]{2,3}|[b-df-hj-np-tv-xz]{4}")
 _REPEATED_LETTER = re.compile(r"(.)\1")
-_MIN_TYPO_LENGTH = 6
+_MIN_TYPO_LENGTH = 5
+_MIN_LONG_WORD_LENGTH = 7
 _MIN_SURNAME_ASSOCIATION = 1.0
 # "The" needs more evidence because it also precedes names: "the Edinburgh office".
 _MIN_ASSOCIATIONS_BY_ARTICLE = {"a": 0.0, "an": 0.0, "the": 0.25}
@@ -61,7 +62,7 @@ def is_surname(word: str) -> bool:
 
 def correct_typo(key: str) -> str:
     """Return the library word that `key` is a misspelling of, or else `key`."""
-    if len(key) < _MIN_TYPO_LENGTH:
+    if len(key) < _MIN_TYPO_LENGTH or (len(key) == _MIN_TYPO_LENGTH and is_english_word(key)):
         return key
     near_words = load_library().spelling_index.find_near_words(key)
     return next((word for word in near_words if _is_likely_typo(key, word)), key)
@@ -71,7 +72,7 @@ def _is_likely_typo(word: str, spelling: str) -> bool:
     """Tell a typo from a different word ("batter", "butter") at an edit distance of one."""
     is_transposition = sorted(word) == sorted(spelling)
     is_doubling = _REPEATED_LETTER.sub(r"\1", word) == _REPEATED_LETTER.sub(r"\1", spelling)
-    is_long_non_word = len(spelling) > _MIN_TYPO_LENGTH and not is_english_word(word)
+    is_long_non_word = len(spelling) >= _MIN_LONG_WORD_LENGTH and not is_english_word(word)
     return is_transposition or is_doubling or is_long_non_word
 
 

@@ -112,7 +112,12 @@ def _is_typed_acronym(word: str) -> bool:
 
 def _is_common_word(word: str) -> bool:
     library = load_library()
-    return normalize_word(word) in library.common_words or word.lower() in library.verbs_by_gerund
+    key = normalize_word(word)
+    return (
+        key in library.common_words
+        or word.lower() in library.verbs_by_gerund
+        or (key not in library.nouns["proper_noun"] and correct_typo(key) in library.common_words)
+    )
 
 
 def _build_token(word: str) -> Token:

@@ -211,3 +211,20 @@ def test_a_common_compound_that_starts_with_a_verb_is_not_a_command(title):
 )
 def test_a_terse_command_is_not_a_compound(title, expected_step):
     assert build_step_texts(title) == [expected_step]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_step"),
+    [
+        ("Permits to print", "Print the permits"),
+        ("Cat litter Tesco", "Buy cat litter (Tesco)"),
+        ("Tarp down", "Put the tarp down"),
+        ("Tent down", "Take down the tent"),
+    ],
+)
+def test_the_words_of_a_terse_title_are_put_in_order(title, expected_step):
+    assert build_step_texts(title) == [expected_step]
+
+
+def test_an_unmatched_activity_is_done():
+    assert build_step_texts("Vendor recon") == ["Do the vendor recon"]

@@ -1,0 +1,143 @@
+"""Chooses how to read a title: as a command, as a noun phrase or as a noun with its action."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from meantime.sorting.language.word_statistics import is_english_word
+from meantime.sorting.steps.compounds import is_common_pair, is_compound_noun, is_usually_noun
+from meantime.sorting.steps.inflection import is_plural
+from meantime.sorting.steps.library import load_library
+from meantime.sorting.steps.matching import Interpretation, match_clause
+from meantime.sorting.steps.parsing import (
+    Clause,
+    parse_action_noun_clause,
+    parse_noun_clause,
+    parse_verb_clause,
+)
+from meantime.sorting.steps.tokens import Token, enclose_tokens, join_keys
+
+
+def interpret_title(tokens: Sequence[Token]) -> Interpretation:
+    """Choose between reading the title as a command ("water plants") or a noun ("water bill")."""
+    as_noun = match_clause(parse_noun_clause(tokens))
+    action_noun_clause = parse_action_noun_clause(tokens)
+    as_action = match_clause(action_noun_clause) if action_noun_clause else None
+    if verb_clause := parse_verb_clause(tokens):
+        as_command = match_clause(verb_clause)
+        is_bare_pair = len(verb_clause.object_tokens) == 1 and not as_command.specificity
+        is_action_noun = as_action and is_bare_pair and _can_be_noun(tokens[0])
+        if not is_action_noun and not _is_noun_phrase(as_noun, as_command):
+            return as_command
+    if as_action:
+        # The head of "leaf pick up" is not "pick".
+        has_particle = len(as_action.clause.tail_tokens) < len(as_noun.clause.tail_tokens)
+        if has_particle or as_action.object_word_count >= as_noun.object_word_count:
+            return as_action
+    return _match_before_qualifier(as_noun) or as_noun
+
+
+def interpret_event(clause: Clause) -> Interpretation:
+    """Read `clause` as something already booked: "dentist" and "see dentist" are attended."""
+    return match_clause(replace(clause, verb="attend"))
+
+
+def _match_before_qualifier(as_noun: Interpretation) -> Interpretation | None:
+    """Read "flu shots kids" as "flu shots (kids)", if that matches more than `as_noun` does."""
+    clause, nouns = as_noun.clause, load_library().nouns
+    tokens = clause.object_tokens
+    if clause.is_statement or not _is_qualifier(tokens[-1]):
+        return None
+    for end in range(len(tokens) - 1, 0, -1):
+        head = tokens[end - 1]
+        tail_tokens = [*enclose_tokens(tokens[end:]), *clause.tail_tokens]
+        interpretation = match_clause(Clause("", tokens[:end], tail_tokens))
+        # A singular noun before another common noun is usually its modifier.
+        is_complete = (
+            is_plural([head.lower])
+            or head.key in nouns["product"]
+            or interpretation.object_word_count > 1
+            or tokens[end].key in nouns["named_person"]
+        )
+        is_better = interpretation.specificity > as_noun.specificity
+        if is_complete and is_better and head.key not in nouns["person"]:
+            return interpretation
+    return None
+
+
+def _is_qualifier(token: Token) -> bool:
+    """Whether `token` says whose, where or which brand."""
+    nouns = load_library().nouns
+    is_listed = any(token.key in nouns[name] for name in ("person", "room", "proper_noun"))
+    return is_listed or not is_english_word(token.lower)
+
+
+def _can_be_noun(token: Token) -> bool:
+    library = load_library()
+    return (
+        token.lower in library.grammar["noun_like_verbs"] or token.lower in library.verbs_by_gerund
+    )
+
+
+def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool:
+    """Whether a title that starts with a verb is better read as a noun phrase."""
+    tokens = as_noun.clause.object_tokens
+    next_words = [token.lower for token in as_noun.clause.tail_tokens[:1]]
+    # Only a verb comes before an article: "potty train a toddler".
+    if not tokens or next_words in (["a"], ["an"], ["the"]):
+        return False
+    if len(tokens) == 1:
+        return _is_single_noun(as_noun, as_command)
+    if tokens[0].lower in load_library().grammar["attributive_gerunds"]:
+        return not as_command.object_word_count
+    if _starts_with_compound_noun(tokens) and not as_command.object_word_count:
+        return True
+    if as_noun.object_word_count == len(tokens):
+        return True
+    # No recipe has the first word as a verb, and English mostly has it as a noun: "shift bid".
+    if not as_command.matches and is_usually_noun(as_command.clause.verb):
+        return as_command.clause.verb not in load_library().grammar["command_verbs"]
+    return len(tokens) == 2 and _is_noun_pair(as_noun, as_command)
+
+
+def _is_single_noun(as_noun: Interpretation, as_command: Interpretation) -> bool:
+    """Tell "gift for Sam" and "meeting with Sam" from "pack for Lisbon"."""
+    [word], tail_tokens = as_noun.clause.object_tokens, as_noun.clause.tail_tokens
+    if not as_noun.object_word_count:
+        return False
+    if not tail_tokens:
+        return True
+    if word.lower in load_library().verbs_by_gerund:
+        return tail_tokens[0].key in ("for", "with", "about", "at", "on")
+    if " " in as_command.clause.verb:
+        return False
+    is_product = word.key in load_library().nouns["product"]
+    return tail_tokens[0].key in (("for", "at", "from") if is_product else ("for", "out"))
+
+
+def _is_noun_pair(as_noun: Interpretation, as_command: Interpretation) -> bool:
+    """Tell "shed door" and "oil filters" from "light candles" and "scanning photos"."""
+    grammar = load_library().grammar
+    first, second = as_noun.clause.object_tokens
+    is_known_command = as_command.specificity or first.lower in grammar["imperative_verbs"]
+    if not is_known_command and is_compound_noun(first.lower, second.lower):
+        return True
+    if not _can_be_noun(first):
+        return False
+    default_verb = as_noun.matches[0].recipe.default_verb if as_noun.matches else ""
+    is_likely_object = is_plural([second.lower]) or default_verb in ("buy", "get")
+    if first.lower in grammar["command_verbs"] or first.lower.endswith("ing"):
+        if is_likely_object and not is_common_pair(first.lower, second.lower):
+            return False
+    elif first.lower in grammar["noun_like_verbs"] and not as_command.matches:
+        return True
+    return (
+        default_verb in grammar["compound_noun_verbs"]
+        and as_noun.object_word_count > as_command.object_word_count
+    )
+
+
+def _starts_with_compound_noun(tokens: Sequence[Token]) -> bool:
+    """Whether a verb is only the first half of a modifier: "post office run"."""
+    library = load_library()
+    key = join_keys(tokens[:2])
+    return len(tokens) > 2 and key in library.known_nouns and key not in library.verbs
