@@ -141,7 +141,9 @@ def _find_dating_clause(thought: Thought) -> Clause | None:
 
 def _looks_back(clause: Clause) -> bool:
     """Return whether `clause` is like "it was on Monday" or "following today's meeting"."""
-    return clause.words[0] == "following" or not PAST_TENSE_WORDS.isdisjoint(clause.words[:3])
+    is_past = not PAST_TENSE_WORDS.isdisjoint(clause.words[:3])
+    reports_deadline = "said" in clause.words and "by" in clause.text.split()
+    return clause.words[0] == "following" or (is_past and not reports_deadline)
 
 
 def _corrects_date(clause: Clause) -> bool:

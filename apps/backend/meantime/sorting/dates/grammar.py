@@ -93,18 +93,23 @@ class Grammar:
     def find_rules(self, symbol: str, first_key: str, second_key: str) -> Sequence[Rule]:
         """Return the rules that can match at these keys, in the order of their definition."""
         rules_by_prefix = self._index[symbol]
-        if (first_key, second_key) in rules_by_prefix:
-            return rules_by_prefix[first_key, second_key]
-        return rules_by_prefix.get((first_key,), [])
+        return rules_by_prefix.get((first_key, second_key)) or rules_by_prefix.get((first_key,), ())
 
     def get_rules_by_prefix(self, symbol: str) -> Mapping[Prefix, Sequence[Rule]]:
         if symbol not in self._index:
-            rules = [(rule, self._find_prefixes(rule)) for rule in self._rules_by_symbol[symbol]]
-            self._index[symbol] = {
-                prefix: [rule for rule, own in rules if prefix in own or prefix[:1] in own]
-                for prefix in set().union(*(own for _, own in rules))
-            }
+            self._index[symbol] = self._index_rules(self._rules_by_symbol[symbol])
         return self._index[symbol]
+
+    def _index_rules(self, rules: Sequence[Rule]) -> dict[Prefix, list[Rule]]:
+        """List under each prefix its own rules and those that can match its first key alone."""
+        indexes_by_prefix: dict[Prefix, set[int]] = defaultdict(set)
+        for index, rule in enumerate(rules):
+            for prefix in self._find_prefixes(rule):
+                indexes_by_prefix[prefix].add(index)
+        return {
+            prefix: [rules[i] for i in sorted(indexes.union(indexes_by_prefix.get(prefix[:1], ())))]
+            for prefix, indexes in indexes_by_prefix.items()
+        }
 
     def _find_prefixes(self, rule: Rule) -> set[Prefix]:
         prefixes: set[Prefix] = {()}
@@ -133,26 +138,28 @@ class Parser:
         self._tokens = tokens
         self._keys = [*(token.key for token in tokens), "", ""]
         self._context = context
-        self._matches_by_index: dict[int, dict[str, Sequence[Match]]] = defaultdict(dict)
+        self._matches: dict[tuple[str, int], Sequence[Match]] = {}
 
     def match_symbol(self, symbol: str, index: int) -> Sequence[Match]:
         """Return every match of `symbol` that starts at token `index`, in the order of rules."""
-        matches_by_symbol = self._matches_by_index[index]
-        if symbol not in matches_by_symbol:
-            matches_by_symbol[symbol] = self._find_matches(symbol, index)
-        return matches_by_symbol[symbol]
-
-    def _find_matches(self, symbol: str, index: int) -> Sequence[Match]:
         key = self._keys[index]
-        if symbol.startswith("#"):
+        if symbol[0] == "#":
             return [Match(index + 1, self._tokens[index])] if key == symbol else ()
+        rules = self._grammar.find_rules(symbol, key, self._keys[index + 1])
+        if not rules:
+            return ()
+        if (symbol, index) not in self._matches:
+            self._matches[symbol, index] = self._apply_rules(rules, index)
+        return self._matches[symbol, index]
+
+    def _apply_rules(self, rules: Sequence[Rule], index: int) -> Sequence[Match]:
         matches: list[Match] = []
-        for rule in self._grammar.find_rules(symbol, key, self._keys[index + 1]):
+        for rule in rules:
             for end_index, values in self._match_elements(rule.elements, index):
                 value = rule.action(self._context, *values)
                 if value is not None and (end_index, value) not in matches:
                     matches.append(Match(end_index, value))
-        return matches or ()
+        return matches
 
     def _match_elements(
         self, elements: Sequence[Element], start_index: int

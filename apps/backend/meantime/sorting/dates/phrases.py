@@ -81,12 +81,14 @@ def _scan_tokens(parser: Parser, tokens: Sequence[Token]) -> Iterator[Candidate]
 
 def _list_candidates(parser: Parser, tokens: Sequence[Token], index: int) -> list[Candidate]:
     """Return the readings that start at `index`, longest first."""
-    candidates = [
+    matches = parser.match_symbol("phrase", index)
+    if not matches:
+        return []
+    return [
         Candidate(tokens, index, end_index, reading)
-        for end_index, reading in parser.match_symbol("phrase", index)
+        for end_index, reading in sorted(matches, key=lambda match: -match.end_index)
         if isinstance(reading, Reading)
     ]
-    return sorted(candidates, key=lambda candidate: -candidate.end_index)
 
 
 def _apply_correction(parser: Parser, original: Candidate) -> Candidate | None:

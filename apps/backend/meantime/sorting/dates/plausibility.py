@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import pairwise
 
 from meantime.sorting.dates.reading import Evidence, LeadIn, Reading
@@ -12,8 +13,8 @@ SENTENCE_BREAKS = frozenset("\n.;!?")
 CLAUSE_BREAKS = SENTENCE_BREAKS | {",", "and", "then", "also", "but", "so"}
 SEGMENT_STARTS = SENTENCE_BREAKS | {"", ":", "-", "(", ",", "*", "•", "#"}
 DURATION_UNITS = frozenset({"minute", "hour", "week", "month", "year"})
-NEARBY_TOKEN_COUNT = 7
-MAX_PAST_VERB_DISTANCE = 3
+NEARBY_TOKEN_COUNT = 8
+MAX_VERB_DISTANCE = 3
 MIN_HORIZON_YEAR_COUNT = 5
 
 
@@ -45,13 +46,14 @@ class Candidate:
     def get_key(self, index: int) -> str:
         return self.tokens[index].key if 0 <= index < len(self.tokens) else ""
 
-    def list_preceding_keys(self) -> list[str]:
-        """Return the nearby words before the candidate in its clause, nearest first."""
+    @cached_property
+    def preceding_keys(self) -> list[str]:
+        """The nearby words before the candidate in its clause, nearest first."""
         return self._list_keys(range(self.start_index - 1, -1, -1))
 
     def list_nearby_keys(self) -> list[str]:
         following_keys = self._list_keys(range(self.end_index, len(self.tokens)))
-        return self.list_preceding_keys() + following_keys[:3]
+        return self.preceding_keys + following_keys[:3]
 
     def _list_keys(self, indexes: range) -> list[str]:
         keys = []
@@ -77,27 +79,44 @@ def is_plausible(candidate: Candidate) -> bool:
 
 def is_about_another_time(candidate: Candidate) -> bool:
     """Whether a real date is the task's subject, not its deadline: "notes from Monday"."""
-    preceding_keys = candidate.list_preceding_keys()
+    preceding_keys = candidate.preceding_keys
     is_from = candidate.first_key == "from"
     is_moved = (is_from or candidate.previous_key == "to") and _includes(
         preceding_keys, "rescheduling_verbs"
     )
     is_origin = is_from and not candidate.reading.clock and _includes(preceding_keys[:1], "records")
     is_history = candidate.reading.lead_in is LeadIn.HISTORY
-    return is_moved or is_origin or is_history or _is_narrated(candidate) or _is_label(candidate)
+    return (
+        is_moved
+        or is_origin
+        or is_history
+        or _is_narrated(candidate)
+        or _is_label(candidate)
+        or _is_reported(candidate)
+    )
+
+
+def _is_reported(candidate: Candidate) -> bool:
+    """Recognize "ask Jo if Tuesday works" and "tell Bo I can't come on Friday"."""
+    if candidate.reading.lead_in in (LeadIn.DUE, LeadIn.OVERDUE):
+        return False
+    keys = candidate.preceding_keys
+    return any(
+        key in WORD_SETS["reported_clause_openers"]
+        and _includes(keys[index + 1 : index + 1 + MAX_VERB_DISTANCE], "reporting_verbs")
+        for index, key in enumerate(keys)
+    )
 
 
 def _is_narrated(candidate: Candidate) -> bool:
     """Recognize "the parcel came on Friday", "Mum fell today" and "I haven't run in a week"."""
     reading = candidate.reading
-    if candidate.first_key == "in" and _includes(
-        candidate.list_preceding_keys(), "perfect_negations"
-    ):
+    if candidate.first_key == "in" and _includes(candidate.preceding_keys, "perfect_negations"):
         return True
     can_be_past = reading.previous_day or not reading.day or candidate.first_key == "today"
     if not can_be_past or reading.lead_in not in (None, LeadIn.SET, LeadIn.CLOCK):
         return False
-    for key in candidate.list_preceding_keys()[:MAX_PAST_VERB_DISTANCE]:
+    for key in candidate.preceding_keys[:MAX_VERB_DISTANCE]:
         if key in WORD_SETS["intent_words"]:
             return False
         if key in WORD_SETS["past_verbs"]:
@@ -126,13 +145,12 @@ def is_modifier(candidate: Candidate) -> bool:
 
 def is_preparation(candidate: Candidate) -> bool:
     """Whether the date is that of an event which the task comes before."""
-    return _includes(candidate.list_preceding_keys(), "preparation_words")
+    return _includes(candidate.preceding_keys, "preparation_words")
 
 
 def is_end_of_wait(candidate: Candidate) -> bool:
     """Recognize "wait until Friday" and "don't call until Monday"."""
-    preceding_keys = candidate.list_preceding_keys()
-    return candidate.first_key == "until" and _includes(preceding_keys, "waiting_words")
+    return candidate.first_key == "until" and _includes(candidate.preceding_keys, "waiting_words")
 
 
 def _includes(keys: Sequence[str], word_set_name: str) -> bool:
@@ -222,7 +240,7 @@ def _is_quantity(candidate: Candidate) -> bool:
     is_measure = bool(last.numbers) and (
         candidate.next_key in WORD_SETS["measures"] or candidate.next_key in DURATION_UNITS
     )
-    return is_mixed_fraction or is_measure or (is_owned and last.key in (ORDINAL, "thing"))
+    return is_mixed_fraction or is_measure or (is_owned and last.key == ORDINAL)
 
 
 def _is_introduced_amount(candidate: Candidate) -> bool:
@@ -233,20 +251,14 @@ def _is_introduced_amount(candidate: Candidate) -> bool:
     if len(candidate.own_tokens) != 2 or candidate.own_tokens[1].key not in (NUMBER, "#decimal"):
         return False
     if candidate.first_key == "by":
-        return previous_key == NUMBER or _includes(
-            candidate.list_preceding_keys(), "adjustment_verbs"
-        )
+        return previous_key == NUMBER or _includes(candidate.preceding_keys, "adjustment_verbs")
     return candidate.first_key in ("at", "on") and previous_key in WORD_SETS["amount_verbs"]
 
 
 def _is_ordinary_word(candidate: Candidate) -> bool:
-    """Recognize "sun cream", "the SAT", "first thing is", "I may 2" and "these 2 may help"."""
+    """Recognize "sun cream", "the SAT", "I may 2" and "these 2 may help"."""
     tokens = candidate.own_tokens
     last_word = tokens[-1].text.lower()
-    if last_word == "thing" and len(tokens) == 2:
-        # Before an action, "first thing" gives its order and not its day.
-        is_opener = not candidate.list_preceding_keys() and candidate.next_key != ""
-        return is_opener or candidate.next_key in ("is", "'s", ":", "i", "to")
     if last_word in WORD_SETS["ambiguous_weekdays"] and len(tokens) <= 2:
         if candidate.first_key in ("on", "by", "this", "next", "before", "due", "until", "every"):
             return tokens[-1].text == "SAT" and tokens[0].text.islower()

@@ -9,7 +9,7 @@ from meantime.sorting.dates.phrases import DatePhrase, find_date_phrases
 from meantime.sorting.dates.reading import DateRole, LeadIn
 from meantime.sorting.dates.resolution import END_OF_DAY, build_instant, resolve_reading
 
-SEPARATORS = " \t,;:-–—"
+SEPARATORS = " \t,;:-–—=>→"
 CORRECTION_BEFORE_PHRASE = re.compile(
     r"\b(?:no,? wait|wait,? no|i mean|(?:actually,? |no,? )?make (?:that|it)|actually|sorry)"
     r"[ ,]{1,3}$",

@@ -3,9 +3,9 @@
 import re
 import unicodedata
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
 from functools import lru_cache
 from itertools import groupby
+from typing import NamedTuple
 
 from meantime.sorting.dates.vocabulary import CANONICAL_WORDS, NUMBER_WORDS, WORD_SETS
 from meantime.sorting.language.spelling import SpellingIndex
@@ -40,8 +40,7 @@ DIGIT_FORMATS = {
 DIGIT_RANGE = re.compile(r"(\d{1,2}(?:[:./]\d{1,2}){0,2})-(\d{1,4}(?:[:./]\d{1,2}){0,2})")
 
 
-@dataclass(frozen=True, slots=True)
-class Token:
+class Token(NamedTuple):
     key: str
     """The canonical lower-case word or symbol, or a kind that starts with `#`."""
     text: str
@@ -172,7 +171,7 @@ def _absorb_abbreviation_dots(tokens: list[Token]) -> list[Token]:
     for index, token in enumerate(tokens):
         is_inner_dot = token.key == "." and 0 < index < len(tokens) - 1
         if is_inner_dot and _is_abbreviation(result[-1]) and _continues_sentence(tokens[index + 1]):
-            result[-1] = replace(result[-1], end=token.end)
+            result[-1] = result[-1]._replace(end=token.end)
         else:
             result.append(token)
     return result

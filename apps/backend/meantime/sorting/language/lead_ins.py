@@ -50,11 +50,14 @@ def _is_comparative(words: Sequence[str], start_index: int, end_index: int) -> b
 
 
 def _is_main_verb(words: Sequence[str], index: int) -> bool:
-    """Return whether the match ending at `index` is "going to [a place]" or "could use"."""
+    """Return whether the match ending at `index` is complete in itself.
+
+    Examples are "going to [a place]", "could use" and "which I keep putting off and".
+    """
     next_word = words[index] if index < len(words) else ""
     follows_going_to = list(words[index - 2 : index]) == ["going", "to"]
     is_wish = words[index - 1] == "could" and next_word == "use"
-    return is_wish or (follows_going_to and next_word not in VERBS)
+    return is_wish or next_word == "and" or (follows_going_to and next_word not in VERBS)
 
 
 def _match_single(words: Sequence[str], index: int) -> LeadIn | None:

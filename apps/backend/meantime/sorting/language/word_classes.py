@@ -9,6 +9,7 @@ VERB_CLASSES = frozenset({"verb", "verb_or_noun", "noun_or_verb"})
 NOUN_CLASSES = frozenset(
     {"noun", "plural", "bare_noun", "goods", "person", "name", "unknown", "noun_or_verb"}
 )
+PERSON_CLASSES = frozenset({"name", "person"})
 DETERMINER_CLASSES = frozenset({"article", "possessive", "demonstrative", "quantifier"})
 
 # Bounds on how much more a word follows "to" than "the", as a base-10 logarithm.
@@ -32,13 +33,14 @@ def get_word_class(word: str) -> str:
         return "goods"
     if word in IRREGULAR_VERB_FORMS or (word.endswith("ed") and not word.endswith("eed")):
         return "participle" if len(word) > 4 or get_base_verb(word) else "noun"
-    if word.endswith("ing") and len(word) > 5:
+    if word.endswith("ing") and (len(word) > 5 or get_base_verb(word)):
         return "gerund"
     if word.startswith(("re-", "de-", "un-")) and word[3:] in VERBS:
         return "verb"
     return _get_unlisted_class(word)
 
 
+@lru_cache(maxsize=50_000)
 def is_goods_word(word: str) -> bool:
     singular_forms = (word, word.removesuffix("s"), word.removesuffix("es"), word[:-3] + "y")
     return not GOODS.isdisjoint(singular_forms if word.endswith("s") else (word,))

@@ -26,6 +26,7 @@ def get_log_probability(*words: str) -> float:
     return float(model.prob(words[::-1]) * scale)
 
 
+@lru_cache(maxsize=100_000)
 def is_english_word(word: str) -> bool:
     return (
         word.isascii() and bool(word) and get_log_probability(word) > UNKNOWN_WORD_LOG_PROBABILITY
@@ -37,6 +38,7 @@ def is_common_word(word: str) -> bool:
     return word.isascii() and get_log_probability(word) > MIN_COMMON_WORD_LOG_PROBABILITY
 
 
+@lru_cache(maxsize=100_000)
 def get_association(*words: str) -> float:
     """Return log10 of how much likelier the last of `words` is after the others than anywhere."""
     return get_log_probability(*words) - get_log_probability(words[-1])

@@ -11,9 +11,9 @@ from meantime.sorting.splitting.boundary_features import (
     get_joined_token,
 )
 from meantime.sorting.splitting.boundary_priors import get_prior_logit
-from meantime.sorting.splitting.cues import RETRACTION_PHRASES
 from meantime.sorting.splitting.examples import ExampleCapture, StockPhrases
 from meantime.sorting.splitting.logistic_model import LogisticModel
+from meantime.sorting.splitting.retractions import find_retraction_boundaries
 
 INCOMPLETE_CLASSES = frozenset({"article", "possessive", "of", "or", INTENT, MODAL, "first_person"})
 """No clause ends with a word of these classes."""
@@ -21,6 +21,7 @@ CONTINUING_CLASSES = frozenset({"to", "of", "particle"})
 """No clause starts with a word of these classes, except after a separator."""
 RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
 POSSESSED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
+DESTINATION_WORDS = frozenset({"work", "shop", "store", "park", "practice", "study", "sleep"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 1.0
 
@@ -52,7 +53,7 @@ class BoundaryModel:
         """
         clauses: list[list[Token]] = [[]]
         state = ClauseState()
-        retraction_indexes = _find_retraction_indexes(tokens)
+        retraction_indexes = find_retraction_boundaries(tokens)
         for index, token in enumerate(tokens):
             is_boundary = index in retraction_indexes or (
                 token.word_class in (INTENT, MODAL, "verb")
@@ -72,12 +73,6 @@ class BoundaryModel:
         return clauses
 
 
-def _find_retraction_indexes(tokens: Sequence[Token]) -> set[int]:
-    """Return the indexes, other than 0, at which a phrase such as "never mind" starts."""
-    words = [token.word for token in tokens]
-    return {start_index for start_index, _ in RETRACTION_PHRASES.find_ranges(words)} - {0}
-
-
 def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -> bool:
     previous, token = tokens[index - 1], tokens[index]
     if index == 0 or previous.word_class in INCOMPLETE_CLASSES or previous.word == "re":
@@ -90,7 +85,7 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
             and {previous.word_class, token.word_class} <= NOUN_CLASSES | {"gerund"}
             and not state.has_comma
         )
-        return token.word != "whether" and not is_noun_pair
+        return not (token.word == "whether" or is_noun_pair or _pairs_verbs(tokens, index, state))
     is_lone_word = token.word_class in OPEN_CLASSES and following is PADDING
     dates_current_clause = (
         token.word == DATE
@@ -105,4 +100,16 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
         or (state.awaits_subclause and {previous.word_class, token.word_class} <= NOUN_CLASSES)
         or (previous.word == "her" and token.word_class in POSSESSED_CLASSES)
         or dates_current_clause
+    )
+
+
+def _pairs_verbs(tokens: Sequence[Token], index: int, state: ClauseState) -> bool:
+    """Recognize "find someone to sand | and paint it", but not "drive to work | and call Jo"."""
+    previous, token = tokens[index - 1], tokens[index]
+    return (
+        token.separator == {"and"}
+        and state.length > 2
+        and tokens[index - 2].word == "to"
+        and {previous.word_class, token.word_class} <= VERB_CLASSES
+        and previous.word not in DESTINATION_WORDS
     )

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from meantime.sorting.language.tokens import Token
-from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.language.word_classes import NOUN_CLASSES, PERSON_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import (
     FINITE_CLASSES,
     ClauseState,
@@ -12,17 +12,18 @@ from meantime.sorting.splitting.boundary_features import (
 )
 
 PRIOR_LOGIT = 1.5
-THING_CLASSES = NOUN_CLASSES - {"name", "person"}
+THING_CLASSES = NOUN_CLASSES - PERSON_CLASSES
 
 
 def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> float:
     """Return the amount to add to the model's logit for a boundary before `tokens[index]`."""
-    previous, token, following = (
-        tokens[index - 1],
-        tokens[index],
-        get_joined_token(tokens, index + 1),
-    )
-    if _starts_action(previous, token, following, state) or _starts_entry(token, following, state):
+    previous, token = tokens[index - 1], tokens[index]
+    following = get_joined_token(tokens, index + 1)
+    if (
+        _starts_action(previous, token, following, state)
+        or _starts_entry(token, following, state)
+        or _starts_admission(previous, token, following)
+    ):
         return PRIOR_LOGIT
     if _continues_compound(previous, token) or _pairs_names(previous, token, following):
         return -PRIOR_LOGIT
@@ -30,11 +31,11 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
 
 
 def _starts_action(previous: Token, token: Token, following: Token, state: ClauseState) -> bool:
-    """Recognize "ring the vet | pay the rent"."""
+    """Recognize "ring the vet | pay the rent", with or without "and"."""
     return (
         state.head_class in VERB_CLASSES
         and previous.word_class in NOUN_CLASSES
-        and not token.separator
+        and token.separator <= {"and"}
         and name_verb_pair(state, token) == "separate"
         and following.word_class in ("article", "possessive")
     )
@@ -56,3 +57,9 @@ def _pairs_names(previous: Token, token: Token, following: Token) -> bool:
     """Recognize "talk to Liam | and Beth about it"."""
     are_names = previous.word_class == token.word_class == "name"
     return token.separator == {"and"} and are_names and following.word_class not in FINITE_CLASSES
+
+
+def _starts_admission(previous: Token, token: Token, following: Token) -> bool:
+    """Recognize "book the vet | I never called Jo", which resembles a relative clause."""
+    is_admission = token.word_class == "first_person" and following.word in ("never", "haven't")
+    return is_admission and previous.word_class in NOUN_CLASSES

@@ -11,6 +11,7 @@ from meantime.sorting.splitting.fragments import (
     join_bare_verbs,
     join_enumerations,
     join_opening_dates,
+    move_opening_adverbs,
 )
 from meantime.sorting.splitting.headings import (
     is_collection_heading,
@@ -107,7 +108,7 @@ class ClauseReader:
         else:
             min_unmarked_logit = 2 * min_logit
         groups = self._boundary_model.split_sentence(tokens, min_logit, min_unmarked_logit)
-        return join_enumerations(join_bare_verbs(join_opening_dates(groups)))
+        return join_enumerations(join_bare_verbs(join_opening_dates(move_opening_adverbs(groups))))
 
     def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
         if is_only_dates(tokens):

@@ -1,11 +1,18 @@
 """Rejoins fragments that are no clauses by themselves."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
-from meantime.sorting.language.tokens import DATE, Token, has_word_class, is_only_dates
+from meantime.sorting.language.tokens import (
+    DATE,
+    MODIFIER_CLASSES,
+    Token,
+    has_word_class,
+    is_only_dates,
+)
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import FINITE_CLASSES, NOUN_PHRASE_CLASSES
-from meantime.sorting.splitting.cues import COMPLETE_VERBS
+from meantime.sorting.splitting.cues import COMPLETE_VERBS, TRANSFER_VERBS
 
 ENUMERATION_SEPARATORS = frozenset({"comma", "and", "hesitation"})
 
@@ -26,6 +33,16 @@ def join_opening_dates(groups: Sequence[list[Token]]) -> list[list[Token]]:
     return joined_groups
 
 
+def move_opening_adverbs(groups: Sequence[list[Token]]) -> list[list[Token]]:
+    """Move the adverb of "pay rent and eventually | I want to travel" to the clause after it."""
+    moved_groups = [list(group) for group in groups]
+    for group, next_group in pairwise(moved_groups):
+        is_stranded = group[-1].word_class == "adverb" and "and" in group[-1].separator
+        if is_stranded and len(group) > 1 and not next_group[0].separator:
+            next_group.insert(0, group.pop())
+    return moved_groups
+
+
 def join_bare_verbs(groups: Sequence[list[Token]]) -> list[list[Token]]:
     """Join a verb that borrows its object to the action before: "compare insurers and switch"."""
     joined_groups: list[list[Token]] = []
@@ -34,13 +51,23 @@ def join_bare_verbs(groups: Sequence[list[Token]]) -> list[list[Token]]:
             first.separator == {"and"}
             and first.word_class in VERB_CLASSES - {"noun_or_verb"}
             and first.word not in COMPLETE_VERBS
-            and all(token.word_class in (DATE, "adverb") for token in rest)
+            and (_are_all_modifiers(rest) or _lacks_object(first, rest))
         )
         if joined_groups and borrows_object and joined_groups[-1][-1].word != DATE:
             joined_groups[-1] += [first, *rest]
         else:
             joined_groups.append([first, *rest])
     return joined_groups
+
+
+def _are_all_modifiers(tokens: Sequence[Token]) -> bool:
+    return all(token.word_class in MODIFIER_CLASSES for token in tokens)
+
+
+def _lacks_object(verb: Token, rest: Sequence[Token]) -> bool:
+    """Return whether the action is like "send back to legal", unlike "send back the shoes"."""
+    following_classes = (token.word_class for token in rest if token.word_class != "particle")
+    return verb.word in TRANSFER_VERBS and next(following_classes, "to") == "to"
 
 
 def join_enumerations(groups: Sequence[list[Token]]) -> list[list[Token]]:

@@ -13,7 +13,7 @@ from meantime.sorting.language.tokens import (
     has_word_class,
 )
 from meantime.sorting.language.topics import get_noun_stems, get_topics
-from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
+from meantime.sorting.language.word_classes import NOUN_CLASSES, PERSON_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.cues import (
     CLOSING_WORDS,
     COMPLETE_VERBS,
@@ -27,6 +27,7 @@ BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", 
 NEW_SUBJECT_SEPARATORS = frozenset({"also", "oh"})
 DATING_WORDS = frozenset({"latest", "earliest", "happen", "deadline", "done", "finished"})
 OBJECT_CLASSES = NOUN_CLASSES | {"gerund", "genitive", LINK, QUOTATION}
+THING_CLASSES = OBJECT_CLASSES - PERSON_CLASSES
 
 
 def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None) -> bool:
@@ -163,13 +164,17 @@ def _get_objects(clause: Clause) -> list[str]:
 def _refers_back(clause: Clause) -> bool:
     """Return whether a pronoun occurs in `clause` before any noun that it could stand for."""
     tokens = _get_predicate(clause)
+    has_person = False
     for index, token in enumerate(tokens[1:], start=1):
         if token.word in BACK_REFERENCES:
+            if has_person and token.word not in ("it", "them"):
+                return False
             following_classes = {later.word_class for later in tokens[index + 1 : index + 2]}
             precedes_noun = following_classes & (OBJECT_CLASSES | {"adjective", "feeling"})
             return not (token.word in ("that", "those", "one") and precedes_noun)
-        if token.word_class in OBJECT_CLASSES or token.word_class == "subordinator":
+        if token.word_class in THING_CLASSES or token.word_class == "subordinator":
             return False
+        has_person |= token.word_class in PERSON_CLASSES
     return False
 
 

@@ -9,7 +9,7 @@ from meantime.sorting.language.lexicon import ACRONYMS, VERBS
 from meantime.sorting.language.word_classes import get_word_class
 
 BULLET = re.compile(
-    r"(?:[-*+>~•·◦▪▫‣●○■→➤»]+|\(?\d{1,3}[.)](?!\d)|\d{1,2} - |\(?[a-z]\)|[a-h]\. )\s*"
+    r"(?:[-*+>~•·◦▪▫‣●○■→➤»]+|\(?\d{1,3}[.)](?!\d)|\d{1,2} ?- (?!\d)|\(?[a-z]\)|[a-h]\. )\s*"
 )
 OPEN_CHECKBOX = re.compile(r"(?:\[ ?\]|\( \)|[☐□◻⬜🔲])\s*")
 TICKED_CHECKBOX = re.compile(r"(?:\[[xX✓✔]\]|\([xX]\)|[☑☒])\s*")
@@ -20,6 +20,7 @@ FINISHED_PART = re.compile(
     r"(?:^|(?<=[.,;!?✓✔✅]))[^.,;!?✓✔✅]*(?:[✓✔✅]|(?:- done|[(\[]done[)\]])[.!]*$)", re.IGNORECASE
 )
 MARKDOWN_HEADING = re.compile(r"#{1,6} +|={2,} *")
+BARE_NUMBER = re.compile(r"^(\d{1,2}) ([A-Za-z]+)")
 INLINE_MARKER = re.compile(r"(?<!\S)\(?(\d{1,2})[.)] ")
 EMOJI = re.compile(
     "[\u2600-\u27bf\u2b00-\u2bff\u23e9-\u23fa\U0001f000-\U0001faff\ufe0f\u20e3]\u200d?"
@@ -54,7 +55,8 @@ def parse_outline(text: str, is_unmarked_heading: Callable[[Row, Row], bool]) ->
 
 
 def _read_rows(text: str) -> list[Row]:
-    lines = list(_split_inline_lists(_join_wrapped_lines(text.split("\n"))))
+    lines = _punctuate_row_numbers(text.split("\n"))
+    lines = list(_split_inline_lists(_join_wrapped_lines(lines)))
     filled_lines = [line for line in lines if line.strip()]
     are_ticks_bullets = len(filled_lines) > 1 and all(
         TICK.match(line.lstrip()) or line.endswith(":") for line in filled_lines
@@ -92,6 +94,16 @@ def _read_row(line: str, are_ticks_bullets: bool) -> Row:
         row.text = quotation[1].strip()
     row.is_finished |= bool(STRUCK_THROUGH.match(row.text))
     return row
+
+
+def _punctuate_row_numbers(lines: Sequence[str]) -> list[str]:
+    """Turn "1 call Jo", "2 pay rent" into "1. call Jo", "2. pay rent". "1 egg", "2 leeks" stay."""
+    matches = [match for line in lines if (match := BARE_NUMBER.match(line))]
+    is_sequence = [int(match[1]) for match in matches] == list(range(1, len(matches) + 1))
+    verb_count = sum(match[2].lower() in VERBS for match in matches)
+    if is_sequence and len(matches) > 1 and verb_count >= len(matches) / 2:
+        return [BARE_NUMBER.sub(r"\1. \2", line) for line in lines]
+    return list(lines)
 
 
 def _join_wrapped_lines(lines: Sequence[str]) -> list[str]:

@@ -6,12 +6,14 @@ from dataclasses import replace
 from meantime.sorting.language.tokens import INTENT, LEAD_INS, MODAL, has_word_class
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import VERB_CLASSES
+from meantime.sorting.splitting.cues import GREETINGS, SIGN_OFFS
 from meantime.sorting.splitting.links import BACK_REFERENCES
+from meantime.sorting.splitting.retractions import is_explained_retraction
 from meantime.sorting.splitting.thought import Clause, Role
 
 WEAK_SEPARATORS = frozenset({"comma", "dash", "colon", "but", "hesitation"})
 OPENING_SEPARATORS = frozenset({"stop", "semicolon", "and", "also", "oh", "then"})
-SALUTATIONS = frozenset({"hi", "hello", "dear", "thanks", "cheers", "regards"})
+SALUTATIONS = GREETINGS | SIGN_OFFS
 ADVERBIAL_OPENERS = frozenset({"following", "after", "given", "regarding", "besides"})
 PRONOUN_SUBJECT_CLASSES = ("subject", "subject_verb", "pronoun", "demonstrative", "first_person")
 
@@ -23,7 +25,9 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
         previous = resolved[-1] if resolved else None
         if previous and len(resolved) == 1 and _is_opening_adverbial(previous, clause):
             previous = resolved[0] = replace(previous, role=Role.DETAIL)
-        if previous and _introduces_item(previous, clause, is_first=len(resolved) == 1):
+        if previous and is_explained_retraction(previous.words, clause.tokens):
+            resolved[-1] = replace(previous, role=Role.RETRACTION)
+        elif previous and _introduces_item(previous, clause, is_first=len(resolved) == 1):
             first_token = clause.tokens[0]._replace(separator=previous.separator)
             resolved.insert(-1, replace(clause, tokens=[first_token, *clause.tokens[1:]]))
         elif previous and _comments_on_item(clause, previous, is_list_row):

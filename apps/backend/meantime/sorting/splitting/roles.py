@@ -31,7 +31,7 @@ from meantime.sorting.splitting.thought import Role
 
 ROLES = list(Role)
 INVERSE_REGULARIZATION = 8.0
-OPAQUE_CLASSES = NOUN_CLASSES | {LINK, QUOTATION, ASIDE}
+OPAQUE_CLASSES = NOUN_CLASSES | {"genitive", LINK, QUOTATION, ASIDE}
 PREDICATE_CLASSES = frozenset({"gerund", "participle", "feeling", "adverb", "article", "negation"})
 CHATTER_VERBS = frozenset({"let", "hang", "hold", "wait", "thank", "think", "work", "be"})
 STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see"})
@@ -56,6 +56,8 @@ class RoleModel:
         """Return the likeliest role, after adding `item_bias` to the logit of `Role.ITEM`."""
         if tokens in self._stock_phrases:
             return Role.CHATTER
+        if all(token.word_class in NOUN_CLASSES for token in tokens):
+            return Role.ITEM
         scores = dict(
             zip(ROLES, self._model.compute_scores(_extract_features(tokens)), strict=True)
         )

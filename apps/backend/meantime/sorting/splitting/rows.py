@@ -11,6 +11,7 @@ from meantime.sorting.splitting.corrections import apply_corrections
 from meantime.sorting.splitting.cues import CONTACT_VERBS, FINISHED_HEADINGS, SPEECH_VERBS
 from meantime.sorting.splitting.grouping import fold_background, group_clauses
 from meantime.sorting.splitting.headings import is_collection_heading, is_item_heading, is_label
+from meantime.sorting.splitting.messages import split_message
 from meantime.sorting.splitting.outline import EMOJI, Row, parse_outline
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
@@ -41,12 +42,14 @@ class RowReader:
         self._is_list = False
 
     def read_capture(self, text: str) -> list[Thought]:
-        rows = parse_outline(text, self._is_unmarked_heading)
+        message = split_message(text)
+        rows = parse_outline(message.body, self._is_unmarked_heading)
         if not rows and EMOJI.search(text):
-            return [Thought(build_clause(text, [Token(text, "unknown", 0, len(text))], Role.ITEM))]
+            return [_build_verbatim_thought(text, Role.ITEM)]
         self._is_list = len(rows) > 1 or any(row.children for row in rows)
         self._read_rows(rows, _Scope())
-        return fold_background(self._thoughts)
+        context = [_build_verbatim_thought(line, Role.BACKGROUND) for line in message.context_lines]
+        return fold_background([*context, *self._thoughts])
 
     def _tokenize(self, text: str) -> list[Token]:
         if text not in self._tokens_by_text:
@@ -79,11 +82,8 @@ class RowReader:
     def _read_row(self, row: Row, scope: _Scope) -> None:
         text = row.text.rstrip(": ")
         tokens = self._tokenize(text)
-        if (
-            row.is_finished
-            or not tokens
-            or (row.is_heading and not row.children and is_label(tokens))
-        ):
+        is_empty_heading = row.is_heading and not row.children and is_label(tokens)
+        if row.is_finished or not tokens or is_empty_heading:
             self._read_rows(row.children, scope)
         elif row.children and _is_short_phrase(tokens):
             self._read_parent_row(row, build_clause(text, tokens, Role.ITEM), scope)
@@ -140,6 +140,10 @@ class RowReader:
             thought.headings = (*scope.headings, *thought.headings)
             thought.parent = scope.parent
             self._thoughts.append(thought)
+
+
+def _build_verbatim_thought(text: str, role: Role) -> Thought:
+    return Thought(build_clause(text, [Token(text, "unknown", 0, len(text))], role))
 
 
 def _is_short_phrase(tokens: Sequence[Token]) -> bool:

@@ -1,13 +1,13 @@
 """The units that the splitting stages produce."""
 
 from dataclasses import dataclass, field
-from enum import Enum
+from enum import StrEnum
 from functools import cached_property
 
 from meantime.sorting.language.tokens import Token
 
 
-class Role(Enum):
+class Role(StrEnum):
     ITEM = "item"
     SITUATION = "situation"
     """A problem or an event: context for a neighbouring item, or else an item by itself."""

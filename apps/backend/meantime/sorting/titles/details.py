@@ -4,7 +4,9 @@ import re
 
 from meantime.sorting.language.tokens import LINK_PATTERN
 
-PHONE_NUMBER_PATTERN = r"(?<![\w#$£€/.-])\+?\(?\d(?:[ ().-]{0,2}\d){6,14}(?![\w/])"
+PHONE_NUMBER_PATTERN = (
+    r"(?<![\w#$£€/.-])\+?\(?\d(?:[ ().-]{0,2}\d){6,14}(?: ?(?:ext\.?|x) ?\d{1,5})?(?![\w/])"
+)
 DETAIL = re.compile(
     rf"(?:\b(?:at|on|via|from|see|tel|link|here)\b:? |[-:,] ?)?"
     rf"(?P<contact>{LINK_PATTERN}|{PHONE_NUMBER_PATTERN})"

@@ -2,11 +2,17 @@
 
 import re
 from dataclasses import dataclass
+from itertools import pairwise
 from pathlib import Path
 
 from meantime.sorting.data_files import read_toml
 from meantime.sorting.language.lexicon import VERBS
-from meantime.sorting.language.word_classes import get_base_verb, get_word_class
+from meantime.sorting.language.word_classes import (
+    NOUN_CLASSES,
+    VERB_CLASSES,
+    get_base_verb,
+    get_word_class,
+)
 from meantime.sorting.language.word_statistics import get_association
 
 NOUN_PHRASE = r"\S+(?: \S+){0,4}?"
@@ -100,8 +106,14 @@ def _match_slots(pattern: re.Pattern[str], text: str) -> dict[str, str] | None:
 def _is_noun_phrase(phrase: str) -> bool:
     words = phrase.lower().split()
     starts_with_action = len(words) > 1 and get_word_class(words[0]) == "verb_or_noun"
+    classes = list(map(get_word_class, words))
+    has_second_phrase = any(
+        word_class in ("article", "possessive") and previous_class in NOUN_CLASSES | VERB_CLASSES
+        for previous_class, word_class in pairwise(classes)
+    )
     return not (
         starts_with_action
+        or has_second_phrase
         or words in (["that"], ["this"])
-        or any(get_word_class(word) in CLAUSE_CLASSES for word in words)
+        or not CLAUSE_CLASSES.isdisjoint(classes)
     )

@@ -220,3 +220,7 @@ def test_weekday_is_the_coming_one():
 
 def test_tomorrow_counts_from_the_capture_time():
     assert read_deadline("call Sam tomorrow", build_now("2027-01-11 09:00")) == "2027-01-12"
+
+
+def test_lunar_holiday_beyond_the_known_years_is_no_date():
+    assert read_deadline("send gifts by Diwali 2090") is None

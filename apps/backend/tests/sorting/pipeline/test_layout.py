@@ -15,6 +15,8 @@ TITLES = ["Call the bank", "Water the plants"]
         "•call the bank\n•water the plants",
         "1. call the bank\n2. water the plants",
         "1) call the bank 2) water the plants",
+        "1 call the bank\n2 water the plants",
+        "1- call the bank\n2- water the plants",
         "a) call the bank\nb) water the plants",
         "- [ ] call the bank\n- [ ] water the plants",
         "☐ call the bank\n☐ water the plants",
@@ -103,3 +105,7 @@ def test_tick_inside_a_paragraph_drops_only_its_own_part():
 @pytest.mark.parametrize("text", ["Learn C++", "Learn C#", "Pay Jo 20 €", "दवा लेना"])
 def test_closing_symbol_stays_in_the_title(text):
     assert get_titles(text) == [text]
+
+
+def test_quantities_that_count_up_are_no_row_numbers():
+    assert get_titles("1 leek\n2 onions\n3 carrots") == ["Buy 1 leek, 2 onions, 3 carrots"]

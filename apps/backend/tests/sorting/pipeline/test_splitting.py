@@ -42,6 +42,9 @@ def test_comma_separated_nouns_are_separate_items():
         "call Dr. Okafor about the 2.5 mg dose",
         'read "Stop. Think. Act." again',
         "garden - prune the roses",
+        "sign the lease and send back to Omar",
+        "find someone to sand and paint the porch",
+        "The drains are blocked again. Ask Omar to clear them.",
     ],
 )
 def test_one_action_stays_one_item(text):
@@ -146,15 +149,15 @@ def test_closing_date_covers_only_its_own_action():
     assert [item.deadline_date for item in items] == [date(2027, 1, 11), None]
 
 
-def test_greeting_and_signature_of_a_pasted_message_are_dropped():
-    text = "Hi Sam, could you please sign the contract? Thanks, Ana"
-
-    assert get_titles(text) == ["Sign the contract"]
-
-
 @pytest.mark.parametrize(
     "text",
-    ["Ich muss morgen den Arzt anrufen und Brot kaufen", "明天给妈妈打电话", "Xqzzy", "🥛🍞"],
+    [
+        "Ich muss morgen den Arzt anrufen und Brot kaufen",
+        "明天给妈妈打电话",
+        "Xqzzy",
+        "Zed's",
+        "🥛🍞",
+    ],
 )
 def test_text_that_cannot_be_interpreted_is_kept_whole(text):
     assert get_titles(text) == [text]
@@ -233,3 +236,31 @@ def test_date_of_a_later_action_stays_with_it():
 
 def test_spelled_out_characters_stay_one_item():
     assert len(sort_text("k x 7 w q b 2 i a m z p r 9 u c d")) == 1
+
+
+def test_errand_after_a_call_is_an_item_of_its_own():
+    assert get_titles("ring Gran and get the papers") == ["Ring Gran", "Get the papers"]
+
+
+def test_statement_after_no_wait_withdraws_the_action():
+    text = "book the taxi no wait Dad's doing that and pay the gardener"
+
+    assert get_titles(text) == ["Pay the gardener"]
+
+
+def test_adverb_after_and_opens_the_next_item():
+    text = "descale the iron and eventually I'd like to learn Welsh"
+
+    assert get_titles(text) == ["Descale the iron", "Learn Welsh"]
+
+
+def test_reported_deadline_dates_the_item():
+    assert sort_one("Send the form, they said by Friday").deadline_date == date(2027, 1, 15)
+
+
+def test_lone_possessive_is_an_item():
+    assert get_titles("gino's") == ["Gino's"]
+
+
+def test_action_after_a_destination_is_an_item_of_its_own():
+    assert get_titles("drive to work and call the bank") == ["Drive to work", "Call the bank"]

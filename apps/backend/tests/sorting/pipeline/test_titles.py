@@ -48,6 +48,7 @@ def test_statement_becomes_an_imperative(clause, expected_title):
     [
         "Check if the boiler needs servicing",
         "Tell Jo the rent is due",
+        "Email the landlord the heating is broken",
         "Book MOT",
         "iPhone backup",
         "First aid course",

@@ -93,17 +93,15 @@ def read_end_of_named_day(context: Context, day: Reading) -> Reading:
     return replace(day, lead_in=LeadIn.DUE)
 
 
-@rules.define("first_thing", "{#ordinal} thing", "{#ordinal} thing in the morning")
+@rules.define("day_part", "{#ordinal} thing", "{#ordinal} thing in the morning")
 def read_first_thing(context: Context, ordinal: Token) -> str | None:
     return "morning" if ordinal.value == 1 else None
 
 
-rules.define_aliases("day_part", "{first_thing}")
-
-
-@rules.define("day_with_part", "{first_thing}")
-def read_first_thing_alone(context: Context, _: str) -> Reading:
-    return replace(read_next_morning(context), evidence=Evidence.BOUNDARY)
+@rules.define("day_with_part", "{#ordinal} thing in the morning")
+def read_first_thing_in_morning(context: Context, ordinal: Token) -> Reading | None:
+    """A bare "first thing" gives an order and no day, so no rule reads it."""
+    return read_next_morning(context) if ordinal.value == 1 else None
 
 
 @rules.define("day_with_part", "by|before the? morning")

@@ -88,7 +88,12 @@ def read_week_and_weekday(context: Context, week_offset: int, weekday: int) -> R
     return read_weekday_of_week(context, weekday, week_offset)
 
 
-@rules.define("relative_day", "later|late|sometime? {week_offset}", "the? end of? {week_offset}")
+@rules.define(
+    "relative_day",
+    "later|late|sometime? {week_offset}",
+    "the? end of? {week_offset}",
+    "{week_offset} or next",
+)
 def read_week_end(context: Context, week_offset: int) -> Reading:
     friday = get_weekday_in_week(context.today, FRIDAY, week_offset)
     if week_offset == 0:
