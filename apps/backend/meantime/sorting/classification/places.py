@@ -16,7 +16,7 @@ from meantime.sorting.language.words import Words, split_singulars
 _ANYWHERE_LABEL = "anywhere"
 _MIN_PLACE_PROBABILITY = 0.47
 # The probability that the item needs a different place, which is the costlier mistake.
-_MAX_RIVAL_PROBABILITY = 0.35
+_MAX_RIVAL_PROBABILITY = 0.25
 
 # The labels of the places where the user lives and works. Their names are common words, and
 # "bring the charger to work" is done elsewhere, so fewer phrases count as a mention of them.

@@ -93,7 +93,7 @@ class Grammar:
     def find_rules(self, symbol: str, first_key: str, second_key: str) -> Sequence[Rule]:
         """Return the rules that can match at these keys, in the order of their definition."""
         rules_by_prefix = self._index[symbol]
-        return rules_by_prefix.get((first_key, second_key)) or rules_by_prefix.get((first_key,), ())
+        return rules_by_prefix.get((first_key, second_key)) or rules_by_prefix.get((first_key,), [])
 
     def get_rules_by_prefix(self, symbol: str) -> Mapping[Prefix, Sequence[Rule]]:
         if symbol not in self._index:
