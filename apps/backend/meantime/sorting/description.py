@@ -13,6 +13,7 @@ from meantime.sorting.dates import (
     find_date_phrases,
 )
 from meantime.sorting.durations import extract_duration
+from meantime.sorting.language.phrases import PhraseSet
 from meantime.sorting.language.tokens import DATE, tokenize
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting import Thought
@@ -25,6 +26,7 @@ from meantime.sorting.titles import Title, build_title, convert_to_sentence_case
 
 DUE = re.compile(r"\bdue\b", re.IGNORECASE)
 PAST_TENSE_WORDS = frozenset({"was", "were", "had", "did", "been", "since", "got", "said", "came"})
+DECLINING_PHRASES = PhraseSet(["can't do", "can't make", "can't come", "can't go"])
 
 
 @dataclass(frozen=True)
@@ -119,6 +121,8 @@ def _restore_due(undated_text: str, clause: Clause) -> str:
 
 
 def _choose_title(thought: Thought, clause_text: str, now: datetime, locale: str | None) -> Title:
+    if thought.omitted_verb and not thought.preceding_context:
+        return build_title(f"{thought.omitted_verb} {clause_text}")
     if not thought.preceding_context:
         return build_title(clause_text)
     statement = extract_schedule(thought.preceding_context[0].text, now, locale).text
@@ -132,7 +136,7 @@ def _find_dating_clause(thought: Thought) -> Clause | None:
     dated_clauses = [
         clause
         for clause in (*thought.following_context, *thought.preceding_context)
-        if DATE in clause.words and not _looks_back(clause)
+        if DATE in clause.words and not (_looks_back(clause) or _declines_date(clause))
     ]
     if DATE not in thought.clause.words:
         return next(iter(dated_clauses), None)
@@ -144,6 +148,11 @@ def _looks_back(clause: Clause) -> bool:
     is_past = not PAST_TENSE_WORDS.isdisjoint(clause.words[:3])
     reports_deadline = "said" in clause.words and "by" in clause.text.split()
     return clause.words[0] == "following" or (is_past and not reports_deadline)
+
+
+def _declines_date(clause: Clause) -> bool:
+    """Return whether `clause` is like "I can't do Thursday"."""
+    return DECLINING_PHRASES.occurs_in(clause.words)
 
 
 def _corrects_date(clause: Clause) -> bool:

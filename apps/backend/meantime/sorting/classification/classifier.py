@@ -54,7 +54,7 @@ class ItemClassifier:
                     priority=decide_priority(evidence, kind, sort_input.captured_at.date()),
                     energy=find_stated_energy(evidence) or energy,
                     category_id=categories.choose_category(evidence, category_scores, habit),
-                    place_id=places.choose_place(evidence, habit),
+                    place_id=places.choose_place(evidence, category_scores, habit),
                     is_fixed_to_day=is_fixed_to_day(evidence, kind),
                     duplicate_of_id=duplicate_id,
                 )

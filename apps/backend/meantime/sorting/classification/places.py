@@ -8,7 +8,7 @@ from uuid import UUID
 from meantime.sorting.classification.evidence import Evidence
 from meantime.sorting.classification.habits import Habit
 from meantime.sorting.classification.meanings import Meaning, MeaningIndex
-from meantime.sorting.classification.model import compute_probabilities, get_best_label
+from meantime.sorting.classification.model import Scores, compute_probabilities, get_best_label
 from meantime.sorting.contract import NamedRecord
 from meantime.sorting.language.phrases import PhraseIndex
 from meantime.sorting.language.words import Words, split_singulars
@@ -21,6 +21,7 @@ _MAX_RIVAL_PROBABILITY = 0.25
 # The labels of the places where the user lives and works. Their names are common words, and
 # "bring the charger to work" is done elsewhere, so fewer phrases count as a mention of them.
 _BASE_LABELS = frozenset({"home", "work"})
+_WORKPLACE_CATEGORIES = ("Work", "Learning")
 _PRESENCE_WORDS = frozenset({"at", "in", "inside", "around"})
 _TRIP_WORDS = frozenset({"to", "from", "by"})
 _DETERMINERS = frozenset({"the", "my", "our"})
@@ -74,13 +75,15 @@ class PlaceChooser:
             (name, key) for key, place in self._places.items() for name in place.names
         )
 
-    def choose_place(self, evidence: Evidence, habit: Habit) -> UUID | None:
+    def choose_place(
+        self, evidence: Evidence, category_scores: Scores, habit: Habit
+    ) -> UUID | None:
         if named_place_id := self._find_named_place(evidence):
             return named_place_id
         if habit.same_task:
             place_id = habit.same_task.place_id
             return place_id if str(place_id) in self._places else None
-        return self._find_place_by_type(evidence)
+        return self._find_place_by_type(evidence, get_best_label(category_scores))
 
     def _find_named_place(self, evidence: Evidence) -> UUID | None:
         """Return the place at which the title or its heading says that the item is done."""
@@ -109,7 +112,7 @@ class PlaceChooser:
                 return place.id
         return None
 
-    def _find_place_by_type(self, evidence: Evidence) -> UUID | None:
+    def _find_place_by_type(self, evidence: Evidence, category: str) -> UUID | None:
         """Return the user's only place of the type that the item needs."""
         title = evidence.title.parsed
         probabilities = compute_probabilities(evidence.title.scores["place"])
@@ -119,7 +122,9 @@ class PlaceChooser:
         rival_probability = sum(probabilities.values())
         if probability < _MIN_PLACE_PROBABILITY or rival_probability > _MAX_RIVAL_PROBABILITY:
             return None
-        if title.action in _REMOTE_ACTIONS and label != "work":
+        if label == "work" and category not in _WORKPLACE_CATEGORIES:
+            return None
+        if label != "work" and title.action in _REMOTE_ACTIONS:
             return None
         place_ids = [
             place.id

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 
 from meantime.sorting.dates.grammar import Parser
 from meantime.sorting.dates.plausibility import (
@@ -31,9 +31,7 @@ class DatePhrase:
     end: int
     """`start` and `end` are character offsets, and include a lead-in such as "by"."""
     day: date
-    clock_time: time | None
     role: DateRole
-    is_recurring: bool
     is_modifier: bool
     """The phrase is part of what the task is about: "Friday's meeting"."""
     stays_in_title: bool
@@ -133,9 +131,7 @@ def _build_phrase(candidate: Candidate, now: datetime) -> DatePhrase | None:
         start=candidate.own_tokens[0].start,
         end=candidate.own_tokens[-1].end,
         day=day,
-        clock_time=clock_time,
         role=_determine_role(candidate),
-        is_recurring=reading.is_recurring,
         is_modifier=is_modifier(candidate),
         stays_in_title=(
             reading.is_recurring

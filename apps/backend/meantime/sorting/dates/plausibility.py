@@ -97,10 +97,12 @@ def is_about_another_time(candidate: Candidate) -> bool:
 
 
 def _is_reported(candidate: Candidate) -> bool:
-    """Recognize "ask Jo if Tuesday works" and "tell Bo I can't come on Friday"."""
+    """Recognize "ask Jo if Tuesday works" and "tell Bo the party is on Friday"."""
     if candidate.reading.lead_in in (LeadIn.DUE, LeadIn.OVERDUE):
         return False
     keys = candidate.preceding_keys
+    if keys[:1] in (["is"], ["are"]) and "tell" in keys:
+        return True
     return any(
         key in WORD_SETS["reported_clause_openers"]
         and _includes(keys[index + 1 : index + 1 + MAX_VERB_DISTANCE], "reporting_verbs")

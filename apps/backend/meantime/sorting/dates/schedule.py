@@ -10,6 +10,7 @@ from meantime.sorting.dates.reading import DateRole, LeadIn
 from meantime.sorting.dates.resolution import END_OF_DAY, build_instant, resolve_reading
 
 SEPARATORS = " \t,;:-–—=>→"
+OPEN_REMARK = re.compile(r"\(\w[^()]*$")
 CORRECTION_BEFORE_PHRASE = re.compile(
     r"\b(?:no,? wait|wait,? no|i mean|(?:actually,? |no,? )?make (?:that|it)|actually|sorry)"
     r"[ ,]{1,3}$",
@@ -135,10 +136,15 @@ def _is_valid_start(day: date, schedule: Schedule, now: datetime) -> bool:
 
 
 def _remove_phrases(clause: str, phrases: Sequence[DatePhrase]) -> str:
-    removed = [phrase for phrase in phrases if not phrase.stays_in_title]
+    removed = [phrase for phrase in phrases if not _stays_in_text(phrase, clause)]
     for phrase in sorted(removed, key=lambda phrase: -phrase.start):
         clause = _join_remainders(clause[: phrase.start], clause[phrase.end :])
     return clause.strip()
+
+
+def _stays_in_text(phrase: DatePhrase, clause: str) -> bool:
+    """A remark in brackets, such as "(her birthday is on the 14th)", needs its date."""
+    return phrase.stays_in_title or bool(OPEN_REMARK.search(clause, 0, phrase.start))
 
 
 def _join_remainders(before: str, after: str) -> str:

@@ -134,8 +134,10 @@ def _scan_line(text: str, date_spans: Sequence[Span]) -> Iterator[Token]:
         verb = DATE_VERB.match(text, phrase_start, end)
         start = verb.end() if verb else phrase_start
         yield from _scan_range(text, position, start)
-        yield Token(DATE, DATE, start, end)
-        position = end
+        # In "Monday's meeting" the date determines the noun after it, as "my" would.
+        is_possessive = text[end : end + 2].lower() == "'s"
+        position = end + 2 if is_possessive else end
+        yield Token(DATE, "possessive" if is_possessive else DATE, start, position)
     yield from _scan_range(text, position, len(text))
 
 

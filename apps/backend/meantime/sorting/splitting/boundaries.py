@@ -17,10 +17,10 @@ from meantime.sorting.splitting.retractions import find_retraction_boundaries
 
 INCOMPLETE_CLASSES = frozenset({"article", "possessive", "of", "or", INTENT, MODAL, "first_person"})
 """No clause ends with a word of these classes."""
-CONTINUING_CLASSES = frozenset({"to", "of", "particle"})
+CONTINUING_CLASSES = frozenset({"to", "of", "particle", "preposition"})
 """No clause starts with a word of these classes, except after a separator."""
 RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
-POSSESSED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
+DETERMINED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
 DESTINATION_WORDS = frozenset({"work", "shop", "store", "park", "practice", "study", "sleep"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 1.0
@@ -93,14 +93,24 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
         and state.head_class in OPEN_CLASSES
         and following.word_class != "finite"
     )
+    is_determined_noun = token.word_class in DETERMINED_CLASSES and previous.word in ("her", "this")
     return not (
         token.word_class in CONTINUING_CLASSES
         or token.word in RELATIVE_PRONOUNS
         or is_lone_word
         or (state.awaits_subclause and {previous.word_class, token.word_class} <= NOUN_CLASSES)
-        or (previous.word == "her" and token.word_class in POSSESSED_CLASSES)
+        or is_determined_noun
         or dates_current_clause
+        or _completes_passive(token, following, state)
     )
+
+
+def _completes_passive(token: Token, following: Token, state: ClauseState) -> bool:
+    """Recognize "the forms | have to be signed" and "get the tap | fixed"."""
+    if token.word == MODAL:
+        return following.word == "be" and not state.has_predicate
+    is_causative = state.head_word in ("get", "have")
+    return is_causative and token.word_class == "participle" and following.word_class != "article"
 
 
 def _pairs_verbs(tokens: Sequence[Token], index: int, state: ClauseState) -> bool:

@@ -33,6 +33,7 @@ CONTRACTED_VERB_FOLLOWERS = frozenset(
 )
 REPORTING_VERBS = frozenset(
     {"tell", "know", "sure", "say", "said", "says", "think", "confirm", "check", "remind", "told"}
+    | {"promised"}
 )
 CAUSATIVE_VERBS = frozenset({"help", "let", "make", "have", "watch", "see", "go", "come"})
 DEPENDENT_OBJECT_WORDS = frozenset(
@@ -97,7 +98,7 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
     refers_back = not (
         is_possessive or DEPENDENT_OBJECT_WORDS.isdisjoint((second.word, third.word))
     )
-    verb_pair = name_verb_pair(state, first)
+    verb_pair = name_verb_pair(state, first, second)
     second_group = _generalize(second.word_class)
     object_shape = f"{second_group} {refers_back} {state.words_after_head > 0}"
     goods = f"{state.has_goods} {is_goods_word(first.word) or is_goods_word(second.word)}"
@@ -176,7 +177,7 @@ def _name_separator(separator: frozenset[str]) -> str:
     return next((name for name in SEPARATOR_PRECEDENCE if name in separator), "+".join(separator))
 
 
-def name_verb_pair(state: ClauseState, first: Token) -> str:
+def name_verb_pair(state: ClauseState, first: Token, second: Token) -> str:
     """Name how a verb at `first` may depend on the clause so far, as in "call ... and ask"."""
     if first.word_class not in VERB_CLASSES:
         return "none"
@@ -184,7 +185,9 @@ def name_verb_pair(state: ClauseState, first: Token) -> str:
         if state.head_word in CAUSATIVE_VERBS and state.words_after_head <= 2:
             return "causative"
         return "subordinate" if state.awaits_subclause else "separate"
-    if state.head_word in CONTACT_VERBS and first.word in SPEECH_VERBS:
+    # One can "get a quote" during a call, but not "get the papers".
+    is_fetching = first.word == "get" and second.word in ("the", "my")
+    if state.head_word in CONTACT_VERBS and first.word in SPEECH_VERBS and not is_fetching:
         return f"contact {first.word}"
     return "motion" if state.head_word in MOTION_VERBS else "separate"
 

@@ -36,7 +36,7 @@ def _starts_action(previous: Token, token: Token, following: Token, state: Claus
         state.head_class in VERB_CLASSES
         and previous.word_class in NOUN_CLASSES
         and token.separator <= {"and"}
-        and name_verb_pair(state, token) == "separate"
+        and name_verb_pair(state, token, following) == "separate"
         and following.word_class in ("article", "possessive")
     )
 

@@ -48,7 +48,7 @@ def join_bare_verbs(groups: Sequence[list[Token]]) -> list[list[Token]]:
     joined_groups: list[list[Token]] = []
     for first, *rest in groups:
         borrows_object = (
-            first.separator == {"and"}
+            first.separator in ({"and"}, {"then"}, {"and", "then"}, {"comma", "then"})
             and first.word_class in VERB_CLASSES - {"noun_or_verb"}
             and first.word not in COMPLETE_VERBS
             and (_are_all_modifiers(rest) or _lacks_object(first, rest))

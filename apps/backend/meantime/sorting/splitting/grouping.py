@@ -7,6 +7,7 @@ from itertools import zip_longest
 from meantime.sorting.language.tokens import DATE
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting.date_scope import find_governing_dates
+from meantime.sorting.splitting.ellipsis import find_omitted_verb
 from meantime.sorting.splitting.links import answers_thought, continues_thought
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
@@ -31,7 +32,11 @@ def group_clauses(clauses: Sequence[Clause]) -> list[Thought]:
         elif open_thought and continues_thought(clause, open_thought, next_clause):
             open_thought.following_context.append(clause)
         elif clause.role is not Role.DETAIL or get_noun_stems(clause.tokens):
-            open_thought = Thought(clause, headings=(date_text,) if date_text else ())
+            open_thought = Thought(
+                clause,
+                omitted_verb=find_omitted_verb(clause, open_thought) if open_thought else None,
+                headings=(date_text,) if date_text else (),
+            )
             thoughts.append(open_thought)
     return [thought for thought in thoughts if thought.clause.role is not Role.FINISHED]
 

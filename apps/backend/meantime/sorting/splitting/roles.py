@@ -79,7 +79,7 @@ class RoleModel:
         margin = scores[role] - scores[next(ranking)]
         is_doubtful = margin < MIN_DISCARD_MARGIN and get_noun_stems(tokens)
         has_substance = len(tokens) > MAX_DISCARDED_TOKEN_COUNT or (
-            role is Role.CHATTER and get_topics(tokens)
+            role is Role.CHATTER and (get_topics(tokens) or _names_dated_thing(tokens))
         )
         return Role.BACKGROUND if is_doubtful or has_substance else role
 
@@ -154,6 +154,11 @@ def _is_statement(tokens: Sequence[Token]) -> bool:
 def _mentions_trouble(tokens: Sequence[Token]) -> bool:
     is_venting = has_word_class(tokens, "feeling")
     return not is_venting and any(stem_word(token.word) in TROUBLE_STEMS for token in tokens)
+
+
+def _names_dated_thing(tokens: Sequence[Token]) -> bool:
+    is_venting = has_word_class(tokens, "feeling", "abstraction")
+    return has_word_class(tokens, DATE) and bool(get_noun_stems(tokens)) and not is_venting
 
 
 def _is_understood(tokens: Sequence[Token]) -> bool:

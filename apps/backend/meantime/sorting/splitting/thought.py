@@ -51,6 +51,8 @@ class Thought:
     """Nearby remarks with no clear tie to this item. They only go to its notes."""
     list_entries: list[str] = field(default_factory=list)
     """Rows that belong to this item and are no items themselves, as in a shopping list."""
+    omitted_verb: str | None = None
+    """The verb of the thought before, where `clause` is only another object of it."""
     headings: tuple[str, ...] = ()
     """Outermost first."""
     parent: "Thought | None" = None

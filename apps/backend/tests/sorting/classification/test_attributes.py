@@ -13,6 +13,7 @@ from tests.sorting.classification.builders import (
         ("Email the landlord about the lease", "task"),
         ("Get more stamps", "task"),
         ("Renovate the guest bathroom", "project"),
+        ("Repaint five rooms", "project"),
         ("Learn Swedish", "goal"),
         ("Spend less on coffee", "goal"),
         ("An app that rates picnic spots", "idea"),

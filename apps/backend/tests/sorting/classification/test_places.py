@@ -53,6 +53,7 @@ def test_item_gets_the_place_that_its_heading_names():
         "Renew the home insurance",
         "Work on my Spanish",
         "Buy a drill",
+        "Remind Tom to take the bins out",
     ],
 )
 def test_item_that_needs_none_of_the_places_has_no_place(title):

@@ -61,6 +61,7 @@ def test_tomorrow_counts_from_the_capture_time():
     [
         ("moms bday is on the 20th get her a gift", "Get mom a gift"),
         ("priyas bday is on the 20th get her a gift", "Get Priya a gift"),
+        ("mum's birthday is on the 24th I have to get her something", "Get mum something"),
         ("birthday on friday get her a gift", "Get her a gift"),
     ],
 )

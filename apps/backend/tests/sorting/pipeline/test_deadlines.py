@@ -1,0 +1,83 @@
+from datetime import date
+
+import pytest
+
+from tests.sorting.pipeline.captures import sort_one, sort_text
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "dentist Tuesday, no wait, Wednesday",
+        "Dentist on Tuesday. Actually it's Wednesday.",
+        "send the budget by Tuesday actually no make that Wednesday",
+    ],
+)
+def test_corrected_date_is_the_deadline(text):
+    assert sort_one(text).deadline_date == date(2027, 1, 13)
+
+
+def test_deadline_in_a_remark_dates_the_item():
+    assert sort_one("Finish the essay. It's due Friday.").deadline_date == date(2027, 1, 15)
+
+
+def test_event_date_does_not_postpone_its_preparation():
+    item = sort_one("Mum's birthday is on Friday, need to get her a present")
+
+    assert (item.deadline_date, item.postponed_until) == (date(2027, 1, 15), None)
+
+
+def test_appointment_is_postponed_until_its_day():
+    assert sort_one("dentist Thursday 3pm").postponed_until == date(2027, 1, 14)
+
+
+def test_opening_date_covers_the_actions_joined_to_it():
+    items = sort_text("tomorrow I need to call the bank and pay the gardener")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 11)] * 2
+
+
+def test_closing_date_covers_only_its_own_action():
+    items = sort_text("call the bank tomorrow and pay the gardener")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 11), None]
+
+
+def test_occasion_is_not_postponed_until_its_day():
+    assert sort_one("Mum's birthday is on the 24th").postponed_until is None
+
+
+def test_action_for_an_occasion_is_not_postponed():
+    item = sort_one("mum's birthday is on the 24th I have to get her something")
+
+    assert item.postponed_until is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "call the inspector, needs to happen by Friday",
+        "compare insurers and switch by Friday",
+        "choose a pension fund enrolment closes on Friday",
+    ],
+)
+def test_closing_fragment_dates_the_action_before_it(text):
+    assert sort_one(text).deadline_date == date(2027, 1, 15)
+
+
+def test_date_of_an_earlier_event_is_no_deadline():
+    assert sort_one("Following today's call, I need to send the notes").deadline is None
+
+
+def test_date_of_a_later_action_stays_with_it():
+    items = sort_text("I need to check the quote carefully and then write to her by Friday")
+
+    assert [item.deadline_date for item in items] == [None, date(2027, 1, 15)]
+
+
+def test_reported_deadline_dates_the_item():
+    assert sort_one("Send the form, they said by Friday").deadline_date == date(2027, 1, 15)
+
+
+def test_declined_day_is_no_deadline():
+    assert sort_one("reschedule the dentist, I can't do Thursday").deadline is None
