@@ -1,7 +1,7 @@
 """Describes the gap before a token, for the model that decides whether a clause starts there."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from meantime.sorting.language.tokens import DATE, INTENT, MODAL, MODIFIER_CLASSES, Token
 from meantime.sorting.language.word_classes import (
@@ -59,6 +59,7 @@ class ClauseState:
     has_date: bool = False
     has_comma: bool = False
     has_goods: bool = False
+    prepositions: set[str] = field(default_factory=set)
 
     def add_token(self, token: Token) -> None:
         self.length += 1
@@ -81,6 +82,8 @@ class ClauseState:
         self.has_date |= token.word == DATE
         self.has_comma |= self.length > 1 and "comma" in token.separator
         self.has_goods |= is_goods_word(token.word)
+        if token.word_class == "preposition":
+            self.prepositions.add(token.word)
 
 
 def extract_boundary_features(tokens: Sequence[Token], index: int, state: ClauseState) -> list[str]:

@@ -23,6 +23,7 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
         _starts_action(previous, token, following, state)
         or _starts_entry(token, following, state)
         or _starts_admission(previous, token, following)
+        or _starts_parallel_object(token, get_joined_token(tokens, index + 2), state)
     ):
         return PRIOR_LOGIT
     if _continues_compound(previous, token) or _pairs_names(previous, token, following):
@@ -63,3 +64,9 @@ def _starts_admission(previous: Token, token: Token, following: Token) -> bool:
     """Recognize "book the vet | I never called Jo", which resembles a relative clause."""
     is_admission = token.word_class == "first_person" and following.word in ("never", "haven't")
     return is_admission and previous.word_class in NOUN_CLASSES
+
+
+def _starts_parallel_object(token: Token, third: Token, state: ClauseState) -> bool:
+    """Recognize "call the school about the trip | and the vet about the cat"."""
+    is_parallel = token.word_class == "article" and third.word in state.prepositions
+    return is_parallel and token.separator == {"and"}
