@@ -14,3 +14,10 @@ test('omits a next step that differs from the title only in case', () => {
 
   expect(describeSteps(item, steps)).toBeNull();
 });
+
+test.each(['Return Amazon parcel', 'Return your Amazon parcel'])(
+  'omits the next step "%s", which differs from the title only in a determiner',
+  (text) => {
+    expect(describeSteps(item, [buildStep(item, { text })])).toBeNull();
+  },
+);

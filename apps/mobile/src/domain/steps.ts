@@ -1,5 +1,8 @@
 import type { Item, NextStep } from './records';
+import { normalizeSearchText } from './search';
 import { formatCount } from './wording';
+
+const DETERMINERS = new Set(['a', 'an', 'the', 'my', 'our', 'your']);
 
 /** What to do next on an item. `stepId` is null where the item stands as its own step. */
 export interface NextAction {
@@ -28,9 +31,16 @@ export function getNextAction(
   return { stepId: null, text: item.title, minutes: item.estimatedMinutes ?? usualGapMinutes };
 }
 
+function removeDeterminers(text: string): string {
+  return normalizeSearchText(text)
+    .split(' ')
+    .filter((word) => !DETERMINERS.has(word))
+    .join(' ');
+}
+
 /** Whether a step's `text` only says its item's title again, so that one of the two is shown. */
 export function isTitleRepeated(text: string, item: Pick<Item, 'title'>): boolean {
-  return text.toLowerCase() === item.title.toLowerCase();
+  return removeDeterminers(text) === removeDeterminers(item.title);
 }
 
 /** A row's second line: a started project's progress, or else the next step if it adds anything. */
