@@ -62,6 +62,16 @@ test('Regenerate keeps an entry that was just ticked', async ({ page }) => {
   await expect(page.getByRole('checkbox', { name, exact: true })).toBeChecked();
 });
 
+test('Regenerate shows the new plan from its top', async ({ page }) => {
+  await openProPlan(page);
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await pressButton(page, 'Regenerate · 3 left today');
+
+  await expect(page.getByText('Regenerate · 2 left today')).toBeAttached();
+  await expect(page.getByText(/things, .* in all/)).toBeInViewport();
+});
+
 test('the stored plan shows after a restart without the server', async ({ page }) => {
   await openProPlan(page);
   const entryCount = await getEntries(page).count();

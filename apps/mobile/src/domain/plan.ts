@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { toDayKey, toLocalDate } from './calendar';
+import { getUrgency, getUrgencyBounds, isDue, resolveDeadline } from './deadlines';
 import {
   type DailyPlan,
   getLiveRecord,
@@ -91,6 +92,22 @@ export function getPlanBlocks(
       },
     ];
   });
+}
+
+/** Counts the overdue and due items that could be planned but have no block. */
+export function countUnplannedDueItems(
+  openItems: readonly Item[],
+  blocks: readonly PlanBlock[],
+  now: Date,
+): number {
+  const bounds = getUrgencyBounds(now);
+  const plannedIds = new Set(blocks.map(({ item }) => item.id));
+  return openItems.filter(
+    (item) =>
+      isDue(getUrgency(resolveDeadline(item), bounds)) &&
+      isPlannable(item, now) &&
+      !plannedIds.has(item.id),
+  ).length;
 }
 
 export function isBlockOngoing({ startAt, minutes }: PlanBlock, now: Date): boolean {

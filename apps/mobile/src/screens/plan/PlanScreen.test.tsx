@@ -39,6 +39,22 @@ describe('a plan', () => {
     expect(screen.getByText('3 things, 1 h 20 min in all')).toBeOnTheScreen();
   });
 
+  test('counts the due items that it leaves out', async () => {
+    const rent = buildItem({ title: 'Pay the rent', deadlineDate: '2027-01-10' });
+
+    await openStoredPlan({}, { items: [{ ...bill, deadlineDate: '2027-01-10' }, rent] });
+
+    expect(screen.getByText('1 due thing isn’t in this plan')).toBeOnTheScreen();
+  });
+
+  test('does not count a due item that the user set aside', async () => {
+    const rent = buildItem({ deadlineDate: '2027-01-10', postponedUntil: '2027-01-11' });
+
+    await openStoredPlan({}, { items: [...items, rent] });
+
+    expect(screen.queryByText(/in this plan/)).not.toBeOnTheScreen();
+  });
+
   test('marks the block that is under way', async () => {
     await openStoredPlan();
 

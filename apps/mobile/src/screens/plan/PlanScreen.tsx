@@ -27,7 +27,10 @@ export function PlanScreen(): ReactElement {
 
   return (
     // The key resets the scroll position when the content is replaced.
-    <Screen key={phase} header={<TabHeader title="Plan" subtitle={formats.formatLongDate(now)} />}>
+    <Screen
+      key={`${phase}:${plan?.regenCount}`}
+      header={<TabHeader title="Plan" subtitle={formats.formatLongDate(now)} />}
+    >
       {phase !== 'needsPro' && <TimezoneNotice now={now} />}
       {renderContent()}
     </Screen>

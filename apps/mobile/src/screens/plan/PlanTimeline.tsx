@@ -6,6 +6,7 @@ import { PlanNotice } from './PlanNotice';
 import { PlanSummary } from './PlanSummary';
 import { RegenerateButton } from './RegenerateButton';
 import { TimelineSlot } from './TimelineSlot';
+import { UnplannedDueLine } from './UnplannedDueLine';
 import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 import {
@@ -56,6 +57,7 @@ export function PlanTimeline({ plan, now }: { plan: DailyPlan; now: Date }): Rea
   return (
     <>
       {progress && <ProgressSummary {...progress} />}
+      <UnplannedDueLine blocks={blocks} now={now} />
       {blocks.map((block, index) => {
         const isCurrent = block === currentBlock;
         const isNow = block === timedBlock || isBlockOngoing(block, now);
