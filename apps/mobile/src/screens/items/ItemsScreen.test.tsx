@@ -99,7 +99,11 @@ describe('adding by hand', () => {
   async function startAdding() {
     const { store, services } = await renderItems([]);
     await pressControl('Add an item');
-    return { services, getTitles: () => selectItems(store.getState()).map(({ title }) => title) };
+    return {
+      store,
+      services,
+      getTitles: () => selectItems(store.getState()).map(({ title }) => title),
+    };
   }
 
   test('adds the item offline', async () => {
@@ -110,6 +114,16 @@ describe('adding by hand', () => {
     await pressControl('Add');
 
     expect(getTitles()).toEqual(['Fix the gate']);
+  });
+
+  test('gives the item the chosen deadline', async () => {
+    const { store } = await startAdding();
+
+    await typeText(TITLE_LABEL, 'Fix the gate');
+    await pressControl('Tomorrow', 'radio');
+    await pressControl('Add');
+
+    expect(selectItems(store.getState())).toMatchObject([{ deadlineDate: '2027-01-11' }]);
   });
 
   test('keeps the typed title when the sheet is dismissed', async () => {

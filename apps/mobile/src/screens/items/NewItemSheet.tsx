@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,11 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { SAVE_DELAY_MS } from './saveDelay';
 import { Button } from '../../components/common/Button';
 import { Sheet } from '../../components/common/Sheet';
+import { ChipGroup } from '../../components/forms/ChipGroup';
 import { TextField } from '../../components/forms/TextField';
 import { KindField } from '../../components/items/KindField';
+import { type DayKey, toDayKey } from '../../domain/calendar';
+import { buildDeadlineFields } from '../../domain/deadlines';
 import { MAX_TITLE_LENGTH, normalizeLine } from '../../domain/itemFields';
 import type { Item } from '../../domain/records';
 import { quoteTitle } from '../../domain/wording';
+import { useNow } from '../../hooks/useNow';
 import { useSaveOnLeave } from '../../hooks/useSaveOnLeave';
 import { useServices } from '../../hooks/useServices';
 import { useAppStore } from '../../hooks/useStore';
@@ -18,6 +23,8 @@ import { selectItem } from '../../store/selectors/records';
 import { buildDeletionPatch } from '../../store/thunks/editRecords';
 import { createItem, deleteItem, updateItem } from '../../store/thunks/items';
 import { spacing } from '../../theme';
+
+const NO_DEADLINE = { deadline: null, deadlineDate: null };
 
 interface NewItemSheetProps {
   /** What the new item inherits from the filter or the parent that it is added under. */
@@ -37,16 +44,33 @@ export function NewItemSheet({ defaults, onOpenItem, onClose }: NewItemSheetProp
   const [id] = useState(() => createId());
   const [text, setText] = useState('');
   const [kind, setKind] = useState(defaults.kind);
+  const [dueDay, setDueDay] = useState<DayKey | null>(null);
+  const now = useNow();
   const title = normalizeLine(text);
+  const dueDayOptions = [
+    { value: null, label: 'No deadline' },
+    { value: toDayKey(now), label: 'Today' },
+    { value: toDayKey(addDays(now, 1)), label: 'Tomorrow' },
+  ];
 
   function saveItem(): void {
     const savedItem = selectItem(store.getState(), id);
+    const fields = {
+      id,
+      title,
+      kind,
+      ...(dueDay ? buildDeadlineFields(dueDay, null) : NO_DEADLINE),
+    };
     if (!savedItem) {
-      if (title !== '') store.dispatch(createItem({ ...defaults, id, title, kind }));
+      if (title !== '') store.dispatch(createItem({ ...defaults, ...fields }));
     } else if (title === '') {
       store.dispatch(deleteItem(id));
-    } else if (title !== savedItem.title || kind !== savedItem.kind) {
-      store.dispatch(updateItem({ id, title, kind }));
+    } else if (
+      title !== savedItem.title ||
+      kind !== savedItem.kind ||
+      dueDay !== savedItem.deadlineDate
+    ) {
+      store.dispatch(updateItem(fields));
     }
   }
 
@@ -54,7 +78,7 @@ export function NewItemSheet({ defaults, onOpenItem, onClose }: NewItemSheetProp
   useEffect(() => {
     const timeout = setTimeout(() => saveAfterPause(), SAVE_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [title, kind]);
+  }, [title, kind, dueDay]);
   useSaveOnLeave(saveItem);
 
   function closeSheet(): void {
@@ -99,6 +123,13 @@ export function NewItemSheet({ defaults, onOpenItem, onClose }: NewItemSheetProp
         onSubmitEditing={closeSheet}
       />
       <KindField value={kind} onChange={setKind} />
+      <ChipGroup
+        isJustified
+        label="Deadline"
+        options={dueDayOptions}
+        value={dueDay}
+        onChange={setDueDay}
+      />
     </Sheet>
   );
 }
