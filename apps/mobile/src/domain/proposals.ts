@@ -32,3 +32,14 @@ export function applyProposalEdits(
     invalidParentIds.has(proposal.parentId) ? { ...proposal, parentId: null } : proposal,
   );
 }
+
+/** Whether `rawText` asks for a reminder that no proposal has. Sorting never turns one on. */
+export function isReminderMissing(
+  rawText: string,
+  proposals: readonly ReviewedProposal[],
+): boolean {
+  return (
+    /\b(remind me|reminder)\b/i.test(rawText) &&
+    proposals.every(({ reminder }) => reminder === 'none')
+  );
+}

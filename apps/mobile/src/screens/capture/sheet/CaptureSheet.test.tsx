@@ -17,8 +17,12 @@ const project = buildProposal({ kind: 'project', title: 'Plan garden' });
 const task = buildProposal({ title: 'Buy seeds', parentId: project.id });
 
 /** Opens a result that another device asked for. */
-async function openReview(proposals: Proposal[], records: RecordBatch = {}) {
-  const capture = buildCapture({ state: 'sorting' });
+async function openReview(
+  proposals: Proposal[],
+  records: RecordBatch = {},
+  rawText = 'plan garden',
+) {
+  const capture = buildCapture({ state: 'sorting', rawText });
   const sortResults = [buildSortResult(capture, proposals)];
   const app = await renderApp({ records: { ...records, captures: [capture], sortResults } });
   await pressControl(/1 capture ready to review/);
@@ -132,6 +136,27 @@ test('saves the reminder that was set on a dated proposal', async () => {
   await pressControl('Save all');
 
   expect(getItems()).toMatchObject([{ reminder: '1h' }]);
+});
+
+describe('a capture that asks for a reminder', () => {
+  const datedProposal = { ...project, deadline: '2027-01-10T18:00:00Z' };
+  const rawText = 'Remind me at 6pm to plan garden';
+
+  test('says that none is set yet', async () => {
+    await openReview([datedProposal], {}, rawText);
+
+    expect(screen.getByText('No reminder is set yet')).toBeOnTheScreen();
+  });
+
+  test('drops the notice once one is set', async () => {
+    await openReview([datedProposal], {}, rawText);
+
+    await pressControl('Set a reminder for Plan garden');
+    await pressControl('At time', 'radio');
+    await pressControl('Done');
+
+    expect(screen.queryByText('No reminder is set yet')).not.toBeOnTheScreen();
+  });
 });
 
 test('the toast after "Save all" leads to Pick', async () => {

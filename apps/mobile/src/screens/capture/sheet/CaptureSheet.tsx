@@ -91,7 +91,12 @@ function useSheetContent(
         subtitle: describeSteps(proposals, gapMinutes),
         isScrollable: false,
         children: (
-          <ProposalList captureId={capture.id} proposals={proposals} footer={captureText} />
+          <ProposalList
+            captureId={capture.id}
+            rawText={capture.rawText}
+            proposals={proposals}
+            footer={captureText}
+          />
         ),
         footer: <Button label="Save all" onPress={() => actions.saveProposals(capture.id)} />,
       };

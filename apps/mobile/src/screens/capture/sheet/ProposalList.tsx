@@ -5,10 +5,15 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { ProposalCard } from './ProposalCard';
 import { ProposalEditor, type ProposalEditorMode } from './ProposalEditor';
+import { ReminderHint } from './ReminderHint';
 import { Button } from '../../../components/common/Button';
 import { pageStyles } from '../../../components/common/pageStyles';
 import { useFeedback } from '../../../components/feedback/feedbackContext';
-import type { ProposalEdit, ReviewedProposal } from '../../../domain/proposals';
+import {
+  isReminderMissing,
+  type ProposalEdit,
+  type ReviewedProposal,
+} from '../../../domain/proposals';
 import { formatCount, quoteTitle } from '../../../domain/wording';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectProposalEdits } from '../../../store/selectors/captures';
@@ -21,11 +26,17 @@ const ENTRY_INTERVAL_MS = 70;
 
 interface ProposalListProps {
   captureId: string;
+  rawText: string;
   proposals: readonly ReviewedProposal[];
   footer: ReactElement;
 }
 
-export function ProposalList({ captureId, proposals, footer }: ProposalListProps): ReactElement {
+export function ProposalList({
+  captureId,
+  rawText,
+  proposals,
+  footer,
+}: ProposalListProps): ReactElement {
   const dispatch = useAppDispatch();
   const { showToast } = useFeedback();
   const edits = useAppSelector((state) => selectProposalEdits(state, captureId));
@@ -63,6 +74,9 @@ export function ProposalList({ captureId, proposals, footer }: ProposalListProps
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.content}
+        ListHeaderComponent={
+          isReminderMissing(rawText, proposals) ? <ReminderHint proposals={proposals} /> : null
+        }
         ListFooterComponent={
           <>
             {removedCount > 0 && (
