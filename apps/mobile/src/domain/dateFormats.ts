@@ -83,3 +83,12 @@ export function getDateFormats(settings: LocaleSettings): DateFormats {
   formatsBySettings.set(settings, formats);
   return formats;
 }
+
+/** "Due tomorrow 17:00", "Overdue since yesterday", or "Overdue since 09:30" on the same day. */
+export function describeDeadline(deadline: Deadline, formats: DateFormats, now: Date): string {
+  const when = formats
+    .formatDeadline(deadline, now)
+    .replace(/^(Yesterday|Today|Tomorrow)/, (day) => day.toLowerCase());
+  if (deadline.dueAt > now.getTime()) return `Due ${when}`;
+  return `Overdue since ${when.replace(/^today /, '')}`;
+}

@@ -26,7 +26,7 @@ export interface ItemFact {
   isDue?: boolean;
 }
 
-function getDateFact(item: Item, formats: DateFormats, now: Date): ItemFact | null {
+export function getDateFact(item: Item, formats: DateFormats, now: Date): ItemFact | null {
   const deadline = resolveDeadline(item);
   if (deadline) {
     const text = formats.formatDeadline(deadline, now);

@@ -24,6 +24,7 @@ function getExcludedDueText(items, context = {}) {
 test.each([
   [{ deadlineDate: '2027-01-09' }, 'Overdue since yesterday'],
   [{ deadline: new Date(2027, 0, 10, 17).toISOString() }, 'Due today 17:00'],
+  [{ deadline: new Date(2027, 0, 10, 9, 30).toISOString() }, 'Overdue since 09:30'],
   [{ deadlineDate: '2027-01-12' }, 'Due Tue'],
   [{ priority: 2 }, 'High priority'],
   [{ estimatedMinutes: 15 }, 'Makes good use of your 15 minutes'],

@@ -1,5 +1,5 @@
 /** A ranking's outcome in the user's words. */
-import type { DateFormats } from '../dateFormats';
+import { type DateFormats, describeDeadline } from '../dateFormats';
 import { isDue } from '../deadlines';
 import { getLiveRecord, type Place, type RecordMap } from '../records';
 import { formatCount, quoteTitle } from '../wording';
@@ -27,10 +27,7 @@ export function describeUrgency(
   { now, formats }: Pick<ExplanationContext, 'now' | 'formats'>,
 ): string | undefined {
   if (!deadline || urgency === 'none') return undefined;
-  const when = formats
-    .formatDeadline(deadline, now)
-    .replace(/^(Yesterday|Today|Tomorrow)/, (day) => day.toLowerCase());
-  return urgency === 'overdue' ? `Overdue since ${when}` : `Due ${when}`;
+  return describeDeadline(deadline, formats, now);
 }
 
 function describePriority(winner: Candidate, runnerUp: Candidate | undefined): string | undefined {

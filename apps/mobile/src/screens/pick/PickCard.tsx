@@ -6,9 +6,12 @@ import { GradientSurface } from '../../components/common/GradientSurface';
 import { Ring } from '../../components/common/Ring';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
+import { describeDeadline } from '../../domain/dateFormats';
 import type { Candidate } from '../../domain/pick/ranking';
 import { isTitleRepeated } from '../../domain/steps';
 import { formatCount } from '../../domain/wording';
+import { useDateFormats } from '../../hooks/useDateFormats';
+import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCategory, selectSteps } from '../../store/selectors/records';
 import { radii, shadows, spacing, type TextVariant } from '../../theme';
@@ -31,7 +34,9 @@ interface PickCardProps {
 }
 
 export function PickCard({ candidate, minutesAvailable, onPress }: PickCardProps): ReactElement {
-  const { item, action } = candidate;
+  const { item, action, deadline, urgency } = candidate;
+  const formats = useDateFormats();
+  const now = useNow();
   const category = useAppSelector((state) => selectCategory(state, item.categoryId));
   const steps = useAppSelector((state) => selectSteps(state, item.id));
   const stepNumber = steps.findIndex(({ id }) => id === action.stepId) + 1;
@@ -45,6 +50,10 @@ export function PickCard({ candidate, minutesAvailable, onPress }: PickCardProps
           )}
           {stepNumber > 0 && steps.length > 1 && (
             <Badge tone="onGradient" label={`Step ${stepNumber} of ${steps.length}`} />
+          )}
+          {/* An urgent deadline is listed among the reasons instead. */}
+          {deadline && urgency === 'none' && (
+            <Badge tone="onGradient" label={describeDeadline(deadline, formats, now)} />
           )}
         </View>
         <View style={styles.titles}>

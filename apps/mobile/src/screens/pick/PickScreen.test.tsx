@@ -224,3 +224,9 @@ test('explains that goals and ideas are not offered', async () => {
 
   expect(screen.getByText('Only goals and ideas so far')).toBeOnTheScreen();
 });
+
+test('shows a deadline that is too far off to be a reason', async () => {
+  await showPick({ items: [buildItem({ deadlineDate: '2027-01-15' })] });
+
+  expect(screen.getByText('Due Fri')).toBeOnTheScreen();
+});

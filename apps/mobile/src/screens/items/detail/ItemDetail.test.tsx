@@ -238,3 +238,9 @@ test('ties the item to a place that is added from its Place row', async () => {
     { id: getItem().placeId, name: 'Allotment' },
   ]);
 });
+
+test('states the deadline under the title', async () => {
+  await renderItemDetail({ ...item, deadlineDate: '2027-01-11' });
+
+  expect(screen.getByText('Due tomorrow')).toBeOnTheScreen();
+});

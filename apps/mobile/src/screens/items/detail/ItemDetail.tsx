@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ChildrenSection } from './ChildrenSection';
+import { DeadlineLine } from './DeadlineLine';
 import { DetailHeader } from './DetailHeader';
 import { ItemActions } from './ItemActions';
 import { ItemNotice } from './ItemNotice';
@@ -66,6 +67,7 @@ export function ItemDetail({
         saveDelayMs={SAVE_DELAY_MS}
         onChange={(title) => saveChanges({ title })}
       />
+      <DeadlineLine item={item} />
       <KindField value={item.kind} onChange={(kind) => saveChanges({ kind })} />
       <ItemNotice item={item} />
       <StepsSection item={item} />
