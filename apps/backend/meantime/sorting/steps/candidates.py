@@ -78,7 +78,7 @@ def _needs_booking(interpretation: Interpretation) -> bool:
     grammar = load_library().grammar
     verb, matches = interpretation.clause.verb, interpretation.matches
     if not matches:
-        return not verb
+        return not verb and not interpretation.clause.is_statement
     is_event = not verb or verb in grammar["attending_verbs"]
     return is_event and matches[0].recipe.default_verb in grammar["booking_verbs"]
 

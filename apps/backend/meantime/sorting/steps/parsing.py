@@ -87,6 +87,8 @@ def parse_action_noun_clause(tokens: Sequence[Token]) -> Clause | None:
     clause = parse_noun_clause(tokens)
     if len(clause.object_tokens) < 2 or clause.object_tokens[-2].lower in CONJUNCTIONS:
         return None
+    if clause.tail_tokens and clause.tail_tokens[0].lower in load_library().grammar["determiners"]:
+        return None
     *object_tokens, action_noun = clause.object_tokens
     for particle_count in (1, 0):
         key = join_keys([action_noun, *clause.tail_tokens[:particle_count]])
@@ -159,7 +161,7 @@ def _attach_particle(clause: Clause) -> Clause:
     is_preposition = (
         find_phrase_end(remainder) > 0 and remainder[0].lower not in library.grammar["adverbs"]
     )
-    if verb in library.verbs and not is_pronoun and not is_preposition:
+    if verb in library.verbs and particle.lower != "to" and not is_pronoun and not is_preposition:
         return Clause(verb, clause.object_tokens, remainder)
     return clause
 

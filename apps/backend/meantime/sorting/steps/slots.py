@@ -13,6 +13,7 @@ from meantime.sorting.steps.tokens import Token, join_keys, join_tokens
 _SECOND_PERSON_FORMS = {"my": "your", "our": "your", "myself": "yourself", "me": "you"}
 _SINGULAR_SLOTS = {"it": "it", "is": "is", "s": "s"}
 _PLURAL_SLOTS = {"it": "them", "is": "are", "s": ""}
+_ARTICLES = ("a", "an", "the")
 _THE = Token("the", "the")
 _YOUR = Token("your", "your")
 
@@ -24,18 +25,18 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     tail_tokens = _convert_to_second_person(clause.tail_tokens)
     if not clause.verb and tail_tokens and verb.endswith(f" {tail_tokens[0].lower}"):
         tail_tokens = tail_tokens[1:]
-    tail = _format_tail(tail_tokens)
-    complement = _join_phrases(join_tokens(object_tokens), tail)
-    bare_tokens = _strip_article(object_tokens)
-    definite_object = join_tokens(_add_article(_add_possessive(bare_tokens)))
-    if len(bare_tokens) < len(object_tokens) and definite_object == join_tokens(bare_tokens):
-        definite_object = join_tokens(object_tokens)
-    if len(object_tokens) == 1 and _is_possible_name(object_tokens[0]):
-        action_object = object_tokens[0].text
-        person = action_object.capitalize() if action_object.islower() else action_object
-    else:
-        action_object = join_tokens(_add_article(object_tokens))
-        person = _format_person(object_tokens)
+    # A user who writes one article has left out no other.
+    has_articles = any(token.lower in _ARTICLES for token in clause.complement_tokens)
+    tail = join_tokens(tail_tokens) if has_articles else _format_tail(tail_tokens)
+    plain_object = join_tokens(object_tokens)
+    complement = _join_phrases(plain_object, tail)
+    definite_object = _format_definite_object(object_tokens)
+    is_name = len(object_tokens) == 1 and _is_possible_name(object_tokens[0])
+    action_object = (
+        plain_object if is_name or has_articles else join_tokens(_add_article(object_tokens))
+    )
+    is_lower_case_name = is_name and plain_object.islower()
+    person = plain_object.capitalize() if is_lower_case_name else _format_person(object_tokens)
     slots = {
         "verb": verb,
         "title": _join_phrases(verb, complement),
@@ -43,7 +44,7 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
         "complement": complement,
         "object": definite_object,
         "full_object": definite_object and _join_phrases(definite_object, tail),
-        "noun": join_tokens(_strip_modifiers(bare_tokens)),
+        "noun": join_tokens(_strip_modifiers(_strip_article(object_tokens))),
         "person": person,
         "full_person": person and _join_phrases(person, tail),
         "topic": _format_topic(tail_tokens),
@@ -78,6 +79,14 @@ def _get_slot_names(template: str) -> frozenset[str]:
 
 def _join_phrases(*phrases: str) -> str:
     return join_tokens([Token(phrase, phrase) for phrase in phrases if phrase])
+
+
+def _format_definite_object(tokens: Sequence[Token]) -> str:
+    """Turn "a lamp" into "the lamp" and "Dad bill" into "Dad’s bill"."""
+    bare_tokens = _strip_article(tokens)
+    definite_tokens = _add_article(_add_possessive(bare_tokens))
+    # "The Hobbit" takes no added article, so it keeps its own.
+    return join_tokens(tokens if definite_tokens == bare_tokens else definite_tokens)
 
 
 def _is_possible_name(token: Token) -> bool:
