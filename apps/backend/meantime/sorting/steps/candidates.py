@@ -107,11 +107,12 @@ def _combine_clauses(clauses: Sequence[Sequence[Token]]) -> list[RecipeStep]:
     """Return the steps of every clause in turn, or one step a clause if they are too many."""
     steps: list[RecipeStep] = []
     for tokens in clauses:
-        # "Wash and fold laundry": the steps for washing already include folding.
-        verb_prefix = f"{tokens[0].text.capitalize()} it "
-        if not any(step.text.startswith(verb_prefix) for step in steps):
-            clause_steps = next(_generate_clause_candidates(tokens))
-            steps += [step for step in clause_steps if step not in steps]
+        # "Wash and fold laundry": "Fold the laundry and put it away" covers "Fold the laundry".
+        steps += [
+            step
+            for step in next(_generate_clause_candidates(tokens))
+            if not any(f"{earlier.text} ".startswith(f"{step.text} ") for earlier in steps)
+        ]
     if len(steps) <= _MAX_COMBINED_STEP_COUNT:
         return steps
     return [_summarize_clause(tokens) for tokens in clauses]

@@ -81,9 +81,8 @@ def _can_be_noun(token: Token) -> bool:
 def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool:
     """Whether a title that starts with a verb is better read as a noun phrase."""
     tokens = as_noun.clause.object_tokens
-    next_words = [token.lower for token in as_noun.clause.tail_tokens[:1]]
     # Only a verb comes before an article: "potty train a toddler".
-    if not tokens or next_words in (["a"], ["an"], ["the"]):
+    if not tokens or as_noun.clause.is_followed_by_article:
         return False
     if len(tokens) == 1:
         return _is_single_noun(as_noun, as_command)

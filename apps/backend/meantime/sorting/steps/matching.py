@@ -126,16 +126,25 @@ def _match_phrases(phrases: Sequence[str]) -> list[Match]:
 
 def _extract_head_phrases(tokens: Sequence[Token]) -> list[str]:
     """Return the lookup keys that end with the head noun, longest first: "water bill", "bill"."""
-    library = load_library()
-    keys = [token.key for token in tokens]
-    # The head of "top of the fridge" is "top", but that of "jar of garlic" is "garlic".
-    if "of" in keys[1:] and " ".join(keys[-3:]) not in library.recipes_by_object:
-        of_index = keys.index("of", 1)
-        if keys[of_index - 1] not in library.nouns["quantity"]:
-            keys = keys[:of_index]
-    # The head of "seating chart period 3" and of "seating chart v2" is "chart".
-    while keys and _IDENTIFIER.fullmatch(keys[-1]) and keys[-1] not in library.recipes_by_object:
-        keys.pop()
-        if len(keys) > 1 and keys[-1] in library.grammar["numbered_divisions"]:
-            keys.pop()
+    keys = _strip_identifiers(_strip_of_phrase([token.key for token in tokens]))
     return [" ".join(keys[start:]) for start in range(len(keys))][-_MAX_OBJECT_WORD_COUNT:]
+
+
+def _strip_of_phrase(keys: list[str]) -> list[str]:
+    """The head of "top of the fridge" is "top", but that of "jar of garlic" is "garlic"."""
+    library = load_library()
+    if "of" not in keys[1:] or " ".join(keys[-3:]) in library.recipes_by_object:
+        return keys
+    of_index = keys.index("of", 1)
+    return keys if keys[of_index - 1] in library.nouns["quantity"] else keys[:of_index]
+
+
+def _strip_identifiers(keys: list[str]) -> list[str]:
+    """The head of "chart period 3" and "chart v2" is "chart", but "windows 10" is one name."""
+    library = load_library()
+    while keys and _IDENTIFIER.fullmatch(keys[-1]):
+        if not library.recipes_by_object.keys().isdisjoint([keys[-1], " ".join(keys[-2:])]):
+            break
+        has_division = len(keys) > 2 and keys[-2] in library.grammar["numbered_divisions"]
+        keys = keys[:-2] if has_division else keys[:-1]
+    return keys

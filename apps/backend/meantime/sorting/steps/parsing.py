@@ -8,6 +8,7 @@ from meantime.sorting.steps.library import load_library
 from meantime.sorting.steps.tokens import Token, join_keys
 
 _MAX_VERB_WORD_COUNT = 4
+ARTICLES = ("a", "an", "the")
 CONJUNCTIONS = ("and", "or", ",")
 
 
@@ -27,6 +28,10 @@ class Clause:
     def has_coordinated_verb(self) -> bool:
         """Whether a second verb stands where the object would: "wash and fold laundry"."""
         return bool(self.object_tokens) and self.object_tokens[0].lower in CONJUNCTIONS
+
+    @property
+    def is_followed_by_article(self) -> bool:
+        return bool(self.tail_tokens) and self.tail_tokens[0].lower in ARTICLES
 
     @property
     def is_causative(self) -> bool:
@@ -87,7 +92,7 @@ def parse_action_noun_clause(tokens: Sequence[Token]) -> Clause | None:
     clause = parse_noun_clause(tokens)
     if len(clause.object_tokens) < 2 or clause.object_tokens[-2].lower in CONJUNCTIONS:
         return None
-    if clause.tail_tokens and clause.tail_tokens[0].lower in load_library().grammar["determiners"]:
+    if clause.is_followed_by_article:
         return None
     *object_tokens, action_noun = clause.object_tokens
     for particle_count in (1, 0):
@@ -108,7 +113,7 @@ def find_phrase_end(tokens: Sequence[Token]) -> int:
         if ends_phrase and (index > 0 or is_last):
             return index
         follows_noun = index > 0 and tokens[index - 1].lower not in (*CONJUNCTIONS, "of", "all")
-        if follows_noun and token.lower in ("a", "an", "the", "my", "our"):
+        if follows_noun and token.lower in (*ARTICLES, "my", "our"):
             return index
     return len(tokens)
 
@@ -177,7 +182,7 @@ def _move_indirect_object(clause: Clause) -> Clause:
         if person[1].key not in library.known_nouns or person[1].key in library.nouns["person"]:
             return clause
         person, rest = person[:1], [*person[1:], *rest]
-    elif not rest or rest[0].lower not in ("a", "an", "the", "my", "our"):
+    elif not rest or rest[0].lower not in (*ARTICLES, "my", "our"):
         return clause
     end = find_phrase_end(rest)
     if not end or preposition in (token.lower for token in rest):

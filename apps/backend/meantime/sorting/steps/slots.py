@@ -6,14 +6,13 @@ from string import Formatter
 
 from meantime.sorting.steps.inflection import capitalize_first_letter, is_plural
 from meantime.sorting.steps.library import RecipeStep, load_library
-from meantime.sorting.steps.parsing import Clause, find_phrase_end, is_infinitive
+from meantime.sorting.steps.parsing import ARTICLES, Clause, find_phrase_end, is_infinitive
 from meantime.sorting.steps.spelling import is_unlisted_common_word
 from meantime.sorting.steps.tokens import Token, join_keys, join_tokens
 
 _SECOND_PERSON_FORMS = {"my": "your", "our": "your", "myself": "yourself", "me": "you"}
 _SINGULAR_SLOTS = {"it": "it", "is": "is", "s": "s"}
 _PLURAL_SLOTS = {"it": "them", "is": "are", "s": ""}
-_ARTICLES = ("a", "an", "the")
 _THE = Token("the", "the")
 _YOUR = Token("your", "your")
 
@@ -26,7 +25,7 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     if not clause.verb and tail_tokens and verb.endswith(f" {tail_tokens[0].lower}"):
         tail_tokens = tail_tokens[1:]
     # A user who writes one article has left out no other.
-    has_articles = any(token.lower in _ARTICLES for token in clause.complement_tokens)
+    has_articles = any(token.lower in ARTICLES for token in clause.complement_tokens)
     tail = join_tokens(tail_tokens) if has_articles else _format_tail(tail_tokens)
     plain_object = join_tokens(object_tokens)
     complement = _join_phrases(plain_object, tail)
@@ -107,7 +106,7 @@ def _convert_to_second_person(tokens: Sequence[Token]) -> list[Token]:
 
 def _strip_article(tokens: Sequence[Token]) -> Sequence[Token]:
     is_quantity = len(tokens) > 1 and tokens[1].key in ("few", "lot", "couple", "little", "bit")
-    if len(tokens) > 1 and tokens[0].lower in ("a", "an", "the", "some") and not is_quantity:
+    if len(tokens) > 1 and tokens[0].lower in (*ARTICLES, "some") and not is_quantity:
         return tokens[1:]
     return tokens
 

@@ -85,6 +85,10 @@ def test_two_verbs_share_one_object():
     assert build_step_texts("Print and fold the flyers")[-1] == "Fold the flyers"
 
 
+def test_a_second_command_that_the_first_one_covers_adds_no_step():
+    assert build_step_texts("Wash and fold laundry") == build_step_texts("Wash laundry")
+
+
 def test_a_long_chain_of_verbs_stays_one_step():
     assert len(build_step_texts("Call and " * 15 + "wait")) == 1
 
