@@ -117,7 +117,11 @@ def _is_noun_pair(as_noun: Interpretation, as_command: Interpretation) -> bool:
     """Tell "shed door" and "oil filters" from "light candles" and "scanning photos"."""
     grammar = load_library().grammar
     first, second = as_noun.clause.object_tokens
-    is_known_command = as_command.specificity or first.lower in grammar["imperative_verbs"]
+    is_known_command = (
+        as_command.specificity
+        or " " in as_command.clause.verb
+        or first.lower in grammar["imperative_verbs"]
+    )
     if not is_known_command and is_compound_noun(first.lower, second.lower):
         return True
     if not _can_be_noun(first):

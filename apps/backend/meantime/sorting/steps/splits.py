@@ -10,11 +10,10 @@ _NO_SPLIT = Split()
 
 
 def find_unit(text: str) -> str:
-    """Return the natural unit of the work in `text` ("one shelf"), or "" if it has none."""
+    """Return the natural unit of the work in `text` ("one shelf"), or "" if it has no single one."""
     words = text.split()
     split, verb_word_count = _find_split(words)
-    # The first word may be the "and" of "sand and finish the table", which is still one action.
-    return "" if _has_second_command(words[verb_word_count + 1 :]) else split.unit
+    return "" if _has_second_command(words[verb_word_count:]) else split.unit
 
 
 def find_shortcut(text: str) -> str:
