@@ -10,7 +10,7 @@ _NO_SPLIT = Split()
 
 
 def find_unit(text: str) -> str:
-    """Return the natural unit of the work in `text` ("one shelf"), or "" if it has no single one."""
+    """Return the natural unit of the work in `text` ("one shelf"), or "" if there is none."""
     words = text.split()
     split, verb_word_count = _find_split(words)
     return "" if _has_second_command(words[verb_word_count:]) else split.unit
