@@ -100,6 +100,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The compiler does not check these files.
+    files: ['**/*.spec.ts'],
+    rules: { 'no-undef': 'error' },
+  },
+  {
     files: ['e2e/*.spec.ts'],
     rules: {
       'no-restricted-properties': [

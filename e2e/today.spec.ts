@@ -93,7 +93,7 @@ test('the keyboard postpones an item', async ({ page }) => {
 
 test('a row that arrives above the others is also read before them', async ({ page }) => {
   const { account } = await openTodayWithDueItem(page);
-  const day = getLondonDay(-1);
+  const day = getDayKey(-1);
 
   await account.pushRecords({
     items: [buildItem({ title: 'Pay the bill', deadline: `${day}T22:59:00Z`, deadlineDate: day })],
