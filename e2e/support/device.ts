@@ -20,7 +20,7 @@ export const NETWORK_MODES = [
 export type NetworkMode = (typeof NETWORK_MODES)[number];
 
 /** The app's store and sync engine in Node, on the real server, with its own storage and clock. */
-export class Device {
+class Device {
   networkMode: NetworkMode = 'working';
   clockErrorMs = 0;
   /** Replaced by each launch. */

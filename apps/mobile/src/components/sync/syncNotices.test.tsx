@@ -25,12 +25,21 @@ test('a tab says when the device is offline', async () => {
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
-test('a sync shows only once it is slow', async () => {
+async function startEndlessSync() {
   const { store, services } = await renderApp();
   jest.spyOn(services.api, 'pullRecords').mockReturnValue(new Promise(() => {}));
-
   await act(async () => void store.dispatch(syncNow()));
+}
+
+test('a sync that has just started does not show', async () => {
+  await startEndlessSync();
+
   expect(screen.queryByText('Syncing')).toBeNull();
+});
+
+test('a slow sync shows', async () => {
+  await startEndlessSync();
+
   await advanceTime(1_000);
 
   expect(screen.getByText('Syncing')).toBeOnTheScreen();
