@@ -244,3 +244,11 @@ test('states the deadline under the title', async () => {
 
   expect(screen.getByText('Due tomorrow')).toBeOnTheScreen();
 });
+
+test('does not call a finished item overdue', async () => {
+  await renderItemDetail({ ...item, deadlineDate: '2027-01-09' });
+
+  await pressControl('Mark done');
+
+  expect(screen.queryByText(/Overdue/)).not.toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { ChildrenSection } from './ChildrenSection';
 import { DeadlineLine } from './DeadlineLine';
@@ -62,12 +63,14 @@ export function ItemDetail({
         setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
       }
     >
-      <TitleField
-        value={item.title}
-        saveDelayMs={SAVE_DELAY_MS}
-        onChange={(title) => saveChanges({ title })}
-      />
-      <DeadlineLine item={item} />
+      <View>
+        <TitleField
+          value={item.title}
+          saveDelayMs={SAVE_DELAY_MS}
+          onChange={(title) => saveChanges({ title })}
+        />
+        <DeadlineLine item={item} />
+      </View>
       <KindField value={item.kind} onChange={(kind) => saveChanges({ kind })} />
       <ItemNotice item={item} />
       <StepsSection item={item} />
