@@ -104,4 +104,5 @@ def _build_draft(
         ),
         duplicate_of_id=classification.duplicate_of_id,
         is_scheduled=classification.is_fixed_to_day,
+        is_event=classification.is_event,
     )

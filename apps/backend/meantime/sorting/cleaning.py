@@ -31,6 +31,7 @@ PLAIN_CHARACTERS = str.maketrans(
 )
 FULL_WIDTH_CHARACTERS = re.compile("[\uff01-\uff5e]+")
 HTML_ENTITY = re.compile(r"&(?:amp|lt|gt|quot|nbsp|apos|#39);")
+TERMINAL_COLOR_CODE = re.compile(r"\x1b\[[\d;]*m")
 MARKDOWN_EMPHASIS = re.compile(r"(\*\*|__)(\S[^*_\n]{0,200})\1")
 INNER_SPACES = re.compile(r"(?<=\S) {2,}")
 UNPRINTABLE_CATEGORIES = ("Cc", "Cs", "Zs")
@@ -38,6 +39,7 @@ UNPRINTABLE_CATEGORIES = ("Cc", "Cs", "Zs")
 
 def clean_text(text: str) -> str:
     """Return `text` with plain punctuation, plain spaces and LF line ends. Indentation stays."""
+    text = TERMINAL_COLOR_CODE.sub("", text)
     text = HTML_ENTITY.sub(lambda match: html.unescape(match[0]), text)
     text = FULL_WIDTH_CHARACTERS.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     text = unicodedata.normalize("NFC", text).translate(PLAIN_CHARACTERS)

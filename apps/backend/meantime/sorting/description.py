@@ -14,7 +14,7 @@ from meantime.sorting.dates import (
 )
 from meantime.sorting.durations import extract_duration
 from meantime.sorting.language.phrases import PhraseSet
-from meantime.sorting.language.tokens import DATE, tokenize
+from meantime.sorting.language.tokens import DATE, has_word_class, tokenize
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting import Thought
 from meantime.sorting.splitting.cues import CONTACT_VERBS, DATE_CORRECTION_WORDS, OCCASION_WORDS
@@ -74,10 +74,10 @@ def _read_heading(text: str, now: datetime, locale: str | None) -> _Heading:
 def _describe_thought(
     thought: Thought, headings: Sequence[_Heading], now: datetime, locale: str | None
 ) -> Description:
-    heading_date = next((heading.date for heading in reversed(headings) if heading.date), None)
+    inherited_date = _find_inherited_date(thought, headings, now, locale)
     dated_clause = DatedClause(thought.clause.text, Schedule())
-    if heading_date or DATE in thought.clause.words:
-        dated_clause = extract_schedule(thought.clause.text, now, locale, heading_date)
+    if inherited_date or DATE in thought.clause.words:
+        dated_clause = extract_schedule(thought.clause.text, now, locale, inherited_date)
     timed_clause = extract_duration(_restore_due(dated_clause.text, thought.clause))
     title = _choose_title(thought, timed_clause.text, now, locale)
 
@@ -88,7 +88,7 @@ def _describe_thought(
         phrases = find_date_phrases(dating_clause.text, now, locale)
         phrase_text = " ".join(dating_clause.text[phrase.start : phrase.end] for phrase in phrases)
         joined_text = thought.clause.text + separator + phrase_text
-        schedule = extract_schedule(joined_text, now, locale, heading_date).schedule
+        schedule = extract_schedule(joined_text, now, locale, inherited_date).schedule
 
     context_minutes = (
         extract_duration(clause.text).minutes
@@ -107,6 +107,17 @@ def _describe_thought(
     )
 
 
+def _find_inherited_date(
+    thought: Thought, headings: Sequence[_Heading], now: datetime, locale: str | None
+) -> DatePhrase | None:
+    """Return the day that opens the thought's sentence, or else the nearest heading's date."""
+    phrases = find_date_phrases(thought.opening_date, now, locale) if thought.opening_date else []
+    # The time in "at 3 call Jo and then pay the rent" belongs to the first action alone.
+    opening_days = [phrase for phrase in phrases if phrase.reading.clock is None]
+    heading_dates = [heading.date for heading in reversed(headings) if heading.date]
+    return next(iter(opening_days + heading_dates), None)
+
+
 def _names_occasion(clause: Clause) -> bool:
     return not OCCASION_WORDS.isdisjoint(clause.words) and CONTACT_VERBS.isdisjoint(clause.words)
 
@@ -117,7 +128,8 @@ def _restore_due(undated_text: str, clause: Clause) -> str:
     if not tokens:
         return clause.text
     was_due = DUE.search(clause.text) and not DUE.search(undated_text)
-    return f"{undated_text} due" if was_due and is_noun_phrase(tokens) else undated_text
+    is_bare_subject = is_noun_phrase(tokens) and not has_word_class(tokens, "preposition")
+    return f"{undated_text} due" if was_due and is_bare_subject else undated_text
 
 
 def _choose_title(thought: Thought, clause_text: str, now: datetime, locale: str | None) -> Title:

@@ -1,7 +1,7 @@
 """Numbers the named features of the sorter's linear models."""
 
 from collections.abc import Collection, Iterable, Sequence
-from itertools import accumulate, chain
+from itertools import accumulate, chain, repeat
 
 import numpy as np
 from scipy.sparse import csr_matrix
@@ -16,8 +16,7 @@ class FeatureIndex:
 
     def get_columns(self, names: Iterable[str]) -> list[int]:
         """Return the column of each of `names`. All unknown names share one last column."""
-        unknown_column = len(self._columns)
-        return [self._columns.get(name, unknown_column) for name in names]
+        return list(map(self._columns.get, names, repeat(len(self._columns))))
 
     def build_matrix(
         self, samples: Sequence[Collection[str]], values: Iterable[float] | None = None

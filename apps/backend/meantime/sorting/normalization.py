@@ -24,6 +24,7 @@ KINDS_BY_NAME: dict[str, ItemKind] = {kind: kind for kind in get_args(ItemKind)}
 ENERGIES_BY_NAME: dict[str, Energy] = {energy: energy for energy in get_args(Energy)}
 PARENT_KINDS = ("project", "goal")
 DEFAULT_PRIORITY = 3
+MIN_EVENT_MINUTES = 30
 
 
 @dataclass(frozen=True)
@@ -47,6 +48,8 @@ class DraftItem:
     duplicate_of_id: UUID | None = None
     is_scheduled: bool = False
     """True for an appointment with a date, whose library steps must not book it."""
+    is_event: bool = False
+    """True for an item that the user attends, whose steps only prepare for it."""
 
 
 def normalize_items(drafts: Sequence[DraftItem], usual_gap_minutes: int) -> list[SortedItem]:
@@ -88,6 +91,8 @@ def _normalize_item(
         )
         breakdown = build_breakdown(steps_input)
         steps, total_minutes = breakdown.steps, breakdown.total_minutes
+    if draft.is_event:
+        total_minutes = max(total_minutes, MIN_EVENT_MINUTES)
     return SortedItem(
         kind=kind,
         title=title,

@@ -16,6 +16,9 @@ _KIND_BIASES: dict[ItemKind, float] = {"task": 0.0, "project": 0.9, "goal": 0.5,
 # One of these verbs names a single act, however unfamiliar its object is.
 _ERRAND_ACTIONS = frozenset({"call", "cancel", "collect", "message", "order", "return", "submit"})
 _ERRAND_BIAS = 1.5
+# These usually do too, as does a title with no verb.
+_ONE_OFF_ACTIONS = frozenset({"buy", "finish", None})
+_ONE_OFF_BIAS = 0.8
 # Pick never offers a goal or an idea, so a dated item is rarely either.
 _DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
 
@@ -59,6 +62,8 @@ def decide_kind(evidence: Evidence) -> ItemKind:
     }
     if evidence.title.parsed.action in _ERRAND_ACTIONS:
         scores["task"] += _ERRAND_BIAS
+    elif evidence.title.parsed.action in _ONE_OFF_ACTIONS and not evidence.cues:
+        scores["task"] += _ONE_OFF_BIAS
     for cue in evidence.cues:
         for kind, score in cue.kind_scores.items():
             scores[kind] += score
@@ -148,3 +153,12 @@ def is_fixed_to_day(evidence: Evidence, kind: ItemKind) -> bool:
     if evidence.item.has_deadline_time:
         return True
     return has_appointment_topic and title.action in (None, "collect", "escort", "exercise", "go")
+
+
+def is_event(evidence: Evidence, kind: ItemKind) -> bool:
+    """Return whether the user attends the item at a set time, as in "dentist at 3"."""
+    title = evidence.title.parsed
+    is_attended = title.action in _APPOINTMENT_ACTIONS or (
+        title.action in (None, "escort", "go") and not _APPOINTMENT_TOPICS.isdisjoint(title.topics)
+    )
+    return is_attended and evidence.item.has_deadline_time and is_fixed_to_day(evidence, kind)

@@ -8,6 +8,7 @@ from meantime.sorting.classification.attributes import (
     decide_priority,
     estimate_energy,
     find_stated_energy,
+    is_event,
     is_fixed_to_day,
 )
 from meantime.sorting.classification.categories import CategoryChooser, score_categories
@@ -56,6 +57,7 @@ class ItemClassifier:
                     category_id=categories.choose_category(evidence, category_scores, habit),
                     place_id=places.choose_place(evidence, category_scores, habit),
                     is_fixed_to_day=is_fixed_to_day(evidence, kind),
+                    is_event=is_event(evidence, kind),
                     duplicate_of_id=duplicate_id,
                 )
             )

@@ -27,4 +27,6 @@ class Classification:
     place_id: UUID | None
     is_fixed_to_day: bool
     """True if the title names an appointment, or a task that cannot be done before its day."""
+    is_event: bool
+    """True if the user attends it at a clock time, so it lasts longer than its steps."""
     duplicate_of_id: UUID | None

@@ -15,6 +15,8 @@ from meantime.sorting.language.words import Words, split_singulars
 
 _ANYWHERE_LABEL = "anywhere"
 _MIN_PLACE_PROBABILITY = 0.47
+# For a call or message, which can be made anywhere.
+_MIN_REMOTE_WORK_PROBABILITY = 0.9
 # The probability that the item needs a different place, which is the costlier mistake.
 _MAX_RIVAL_PROBABILITY = 0.25
 
@@ -26,7 +28,7 @@ _PRESENCE_WORDS = frozenset({"at", "in", "inside", "around"})
 _TRIP_WORDS = frozenset({"to", "from", "by"})
 _DETERMINERS = frozenset({"the", "my", "our"})
 _REMOTE_ACTIONS = frozenset(
-    {"book", "call", "cancel", "message", "order", "pay", "renew", "research"}
+    {"book", "call", "cancel", "message", "order", "pay", "renew", "research", "send"}
 )
 _ON_SITE_ACTIONS = frozenset({"build", "clean", "declutter", "fix", "garden", "organize", "tend"})
 # Words that can follow a place name without making it part of another noun, as in "home insurance".
@@ -124,7 +126,8 @@ class PlaceChooser:
             return None
         if label == "work" and category not in _WORKPLACE_CATEGORIES:
             return None
-        if label != "work" and title.action in _REMOTE_ACTIONS:
+        is_clearly_office_work = label == "work" and probability >= _MIN_REMOTE_WORK_PROBABILITY
+        if title.action in _REMOTE_ACTIONS and not is_clearly_office_work:
             return None
         place_ids = [
             place.id

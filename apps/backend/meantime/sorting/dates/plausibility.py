@@ -118,11 +118,12 @@ def _is_narrated(candidate: Candidate) -> bool:
     can_be_past = reading.previous_day or not reading.day or candidate.first_key == "today"
     if not can_be_past or reading.lead_in not in (None, LeadIn.SET, LeadIn.CLOCK):
         return False
-    for key in candidate.preceding_keys[:MAX_VERB_DISTANCE]:
+    for key, previous_key in pairwise([*candidate.preceding_keys, ""][: MAX_VERB_DISTANCE + 1]):
         if key in WORD_SETS["intent_words"]:
             return False
         if key in WORD_SETS["past_verbs"]:
-            return True
+            # "When I get paid on Friday" and "to be sent on Friday" look ahead.
+            return previous_key not in ("get", "be")
     return False
 
 

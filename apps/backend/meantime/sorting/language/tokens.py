@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Iterator, Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 from meantime.sorting.language.lead_ins import match_lead_in
@@ -50,6 +51,7 @@ MARK_NAMES = {
     **dict.fromkeys(",/、", "comma"),
     **dict.fromkeys("&+", "and"),
     ":": "colon",
+    "...": "comma",
 }
 CLAUSE_PUNCTUATION = frozenset({"stop", "semicolon", "colon", "dash"})
 GRAMMATICAL_CLASSES = VERB_CLASSES | {"possessive", "to", DATE, INTENT, MODAL}
@@ -69,7 +71,7 @@ class Token(NamedTuple):
 
 def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
     """Return the tokens of the single line `text`. Each of `date_spans` becomes one `DATE`."""
-    lexemes = list(_merge_lead_ins(list(_scan_line(text, date_spans))))
+    lexemes = _merge_lead_ins(list(_scan_line(text, date_spans)))
     has_meaningful_capitals = not _is_title_case(text)
     tokens: list[Token] = []
     separator: set[str] = set()
@@ -144,17 +146,23 @@ def _scan_line(text: str, date_spans: Sequence[Span]) -> Iterator[Token]:
 def _scan_range(text: str, start: int, end: int) -> Iterator[Token]:
     previous_word = ""
     for match in LEXEME.finditer(text, start, end):
-        lexeme = match[0].lower()
-        if match[0] in ("IT", "US") and not text.isupper():
-            yield Token(match[0], "name", *match.span())
-        elif match.lastgroup == "word":
-            word = SPELLINGS.get(lexeme.removesuffix("/"), lexeme)
-            yield Token(word, get_word_class(word), *match.span())
-        elif match.lastgroup != "mark":
-            yield Token(f"@{match.lastgroup}", f"@{match.lastgroup}", *match.span())
+        lexeme, kind = match[0], match.lastgroup
+        if lexeme in ("IT", "US") and not text.isupper():
+            yield Token(lexeme, "name", *match.span())
+        elif kind == "word":
+            yield Token(*_read_word(lexeme), *match.span())
+        elif kind != "mark":
+            yield Token(f"@{kind}", f"@{kind}", *match.span())
         elif lexeme != "." or not _is_abbreviation(previous_word, text[match.end() :][:2]):
             yield Token(MARK_NAMES.get(lexeme, "dash"), "separator", *match.span())
-        previous_word = match[0]
+        previous_word = lexeme
+
+
+@lru_cache(maxsize=50_000)
+def _read_word(lexeme: str) -> tuple[str, str]:
+    """Return the standard spelling of `lexeme` and its class."""
+    word = SPELLINGS.get(lexeme.lower().removesuffix("/"), lexeme.lower())
+    return word, get_word_class(word)
 
 
 def _is_abbreviation(word: str, following_text: str) -> bool:

@@ -1,7 +1,9 @@
 """Describes the gap before a token, for the model that decides whether a clause starts there."""
 
+from bisect import bisect_left
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from functools import cache
 
 from meantime.sorting.language.tokens import DATE, INTENT, MODAL, MODIFIER_CLASSES, Token
 from meantime.sorting.language.word_classes import (
@@ -40,6 +42,7 @@ DEPENDENT_OBJECT_WORDS = frozenset(
     {"it", "them", "him", "her", "if", "whether", "about", "they", "she"}
 )
 SEPARATOR_PRECEDENCE = ("also", "oh", "then", "so", "but", "dash", "colon", "and", "comma")
+ASSOCIATION_THRESHOLDS = (-0.6, -0.2, 0.2, 0.6, 1.2, 2.0)
 MAX_NOUN_PHRASE_LENGTH = 5
 PADDING = Token("@none", "@none", 0, 0)
 
@@ -160,11 +163,17 @@ def _extract_statistical_features(
     if is_first_known and is_english_word(second.word) and first.word_class in VERB_CLASSES:
         associations["as_verb"] = get_association("to", first.word, second.word)
     return [
-        f"{name} above {threshold}"
+        feature
         for name, association in associations.items()
-        for threshold in (-0.6, -0.2, 0.2, 0.6, 1.2, 2.0)
-        if association > threshold
-    ] + [f"{name} known" for name in associations]
+        for feature in _name_levels(name, bisect_left(ASSOCIATION_THRESHOLDS, association))
+    ]
+
+
+@cache
+def _name_levels(name: str, level_count: int) -> list[str]:
+    """Return one feature for the association `name`, and one for each threshold that it exceeds."""
+    thresholds = ASSOCIATION_THRESHOLDS[:level_count]
+    return [f"{name} known", *(f"{name} above {threshold}" for threshold in thresholds)]
 
 
 def get_joined_token(tokens: Sequence[Token], index: int) -> Token:
@@ -174,10 +183,13 @@ def get_joined_token(tokens: Sequence[Token], index: int) -> Token:
     return tokens[index]
 
 
+@cache
 def _name_separator(separator: frozenset[str]) -> str:
     if separator >= {"comma", "and"} and separator.isdisjoint(("also", "oh", "then")):
         return "comma_and"
-    return next((name for name in SEPARATOR_PRECEDENCE if name in separator), "+".join(separator))
+    return next(
+        (name for name in SEPARATOR_PRECEDENCE if name in separator), "+".join(sorted(separator))
+    )
 
 
 def name_verb_pair(state: ClauseState, first: Token, second: Token) -> str:
@@ -195,6 +207,7 @@ def name_verb_pair(state: ClauseState, first: Token, second: Token) -> str:
     return "motion" if state.head_word in MOTION_VERBS else "separate"
 
 
+@cache
 def _generalize(word_class: str) -> str:
     return "determiner" if word_class in DETERMINER_CLASSES else generalize_word_class(word_class)
 

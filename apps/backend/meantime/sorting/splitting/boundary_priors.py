@@ -10,6 +10,7 @@ from meantime.sorting.splitting.boundary_features import (
     get_joined_token,
     name_verb_pair,
 )
+from meantime.sorting.splitting.cues import MOTION_VERBS
 
 PRIOR_LOGIT = 1.5
 THING_CLASSES = NOUN_CLASSES - PERSON_CLASSES
@@ -18,15 +19,20 @@ THING_CLASSES = NOUN_CLASSES - PERSON_CLASSES
 def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> float:
     """Return the amount to add to the model's logit for a boundary before `tokens[index]`."""
     previous, token = tokens[index - 1], tokens[index]
-    following = get_joined_token(tokens, index + 1)
+    following, third = (get_joined_token(tokens, index + offset) for offset in (1, 2))
+    object_start = third if following.word_class == "particle" else following
     if (
-        _starts_action(previous, token, following, state)
+        _starts_action(previous, token, object_start, state)
         or _starts_entry(token, following, state)
         or _starts_admission(previous, token, following)
-        or _starts_parallel_object(token, get_joined_token(tokens, index + 2), state)
+        or _starts_parallel_object(token, third, state)
     ):
         return PRIOR_LOGIT
-    if _continues_compound(previous, token) or _pairs_names(previous, token, following):
+    if (
+        _continues_compound(previous, token)
+        or _pairs_names(previous, token, following)
+        or _gives_purpose_of_trip(token, state)
+    ):
         return -PRIOR_LOGIT
     return 0.0
 
@@ -68,5 +74,10 @@ def _starts_admission(previous: Token, token: Token, following: Token) -> bool:
 
 def _starts_parallel_object(token: Token, third: Token, state: ClauseState) -> bool:
     """Recognize "call the school about the trip | and the vet about the cat"."""
-    is_parallel = token.word_class == "article" and third.word in state.prepositions
-    return is_parallel and token.separator == {"and"}
+    is_parallel = third.word in state.prepositions and token.separator == {"and"}
+    return token.word_class == "article" and (is_parallel or "then" in token.separator)
+
+
+def _gives_purpose_of_trip(token: Token, state: ClauseState) -> bool:
+    """Recognize "stop by the bank | and ask about the fee"."""
+    return state.head_word in MOTION_VERBS and token.word == "ask" and token.separator == {"and"}

@@ -3,14 +3,16 @@
 from meantime.sorting.language.tokens import DATE, MODIFIER_CLASSES, has_word_class
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import FINITE_CLASSES
-from meantime.sorting.splitting.thought import Clause, Thought
+from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 DETERMINERS = ("the", "my", "our")
 
 
 def find_omitted_verb(clause: Clause, previous: Thought) -> str | None:
     """Return the verb of `previous` if `clause` is a second object with the same structure."""
-    if clause.words[0] not in DETERMINERS or has_word_class(clause.tokens, *FINITE_CLASSES):
+    if previous.clause.role is not Role.ITEM or clause.words[0] not in DETERMINERS:
+        return None
+    if has_word_class(clause.tokens, *FINITE_CLASSES, "participle", "genitive"):
         return None
     shares_structure = bool(_get_markers(clause) & _get_markers(previous.clause))
     if not ("then" in clause.separator or ("and" in clause.separator and shares_structure)):

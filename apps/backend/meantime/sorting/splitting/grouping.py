@@ -20,7 +20,11 @@ def group_clauses(clauses: Sequence[Clause]) -> list[Thought]:
     for clause, next_clause, date_text in zip_longest(clauses, clauses[1:], governing_dates):
         if clause.role is Role.CHATTER:
             continue
-        if clause.role is Role.RETRACTION:
+        if open_thought and (verb := find_omitted_verb(clause, open_thought)):
+            item_clause = replace(clause, role=Role.ITEM)
+            open_thought = Thought(item_clause, omitted_verb=verb, opening_date=date_text)
+            thoughts.append(open_thought)
+        elif clause.role is Role.RETRACTION:
             thoughts = [thought for thought in thoughts if thought is not open_thought]
             # The reason that often follows a retraction is discarded with it.
             open_thought = Thought(replace(clause, role=Role.FINISHED))
@@ -32,11 +36,7 @@ def group_clauses(clauses: Sequence[Clause]) -> list[Thought]:
         elif open_thought and continues_thought(clause, open_thought, next_clause):
             open_thought.following_context.append(clause)
         elif clause.role is not Role.DETAIL or get_noun_stems(clause.tokens):
-            open_thought = Thought(
-                clause,
-                omitted_verb=find_omitted_verb(clause, open_thought) if open_thought else None,
-                headings=(date_text,) if date_text else (),
-            )
+            open_thought = Thought(clause, opening_date=date_text)
             thoughts.append(open_thought)
     return [thought for thought in thoughts if thought.clause.role is not Role.FINISHED]
 

@@ -51,7 +51,9 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
         )
     repeats_thing = get_noun_stems(thought.tokens) == get_noun_stems(clause.tokens) != set()
     is_pointed_to = "dash" in clause.separator and DATE not in statement.words
-    needs_object = completes_sentence and not _get_objects(clause)
+    needs_object = (completes_sentence and not _get_objects(clause)) or (
+        clause.separator in ({"comma"}, {"dash"}) and _is_bare_remedy(clause)
+    )
     return _has_action(clause) and (repeats_thing or is_pointed_to or needs_object)
 
 

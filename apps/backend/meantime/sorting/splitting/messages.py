@@ -14,7 +14,8 @@ _DATE = r"\d{1,4}[./-]\d{1,2}(?:[./-]\d{2,4})?"
 CHAT_PREFIX = re.compile(
     rf"(?:\[(?:{_DATE},? )?{_TIME}(?:, {_DATE})?\]|{_DATE}, {_TIME} -) [^:]{{1,30}}: ", re.I
 )
-HEADER_LINE = re.compile(r"(?:from|to|cc|bcc|sent|date|subject): \S", re.I)
+SPEAKER_LINE = re.compile(rf"([A-Z]\w+ [A-Z][\w'-]+) (?i:{_TIME})")
+HEADER_LINE = re.compile(r"(?:from|to|cc|bcc|sent|date|subject|fwd?): \S", re.I)
 SENTENCE_END = re.compile(r"[.!?] ")
 MIN_HEADER_LINE_COUNT = 2
 MAX_GREETING_WORD_COUNT = 5
@@ -31,6 +32,7 @@ class Message:
 def split_message(text: str) -> Message:
     """Return the parts of the cleaned `text`. Text that is no message is all body."""
     lines = [_remove_footer(_remove_chat_prefix(line)) for line in text.split("\n")]
+    lines = _remove_speaker_lines(lines)
     header_lines = _find_header_lines(lines)
     lines = lines[len(header_lines) :]
     sign_off_index = _find_sign_off_index(lines)
@@ -45,6 +47,14 @@ def _remove_chat_prefix(line: str) -> str:
     return line[prefix.end() :] if prefix else line
 
 
+def _remove_speaker_lines(lines: list[str]) -> list[str]:
+    """Remove each "Ana Silva 1:02 PM" above a chat message. A single one may be an appointment."""
+    names = [match[1] if (match := SPEAKER_LINE.fullmatch(line)) else None for line in lines]
+    if names[0] and names.count(names[0]) > 1 and not names[1]:
+        return [line for line, name in zip(lines, names, strict=True) if not name]
+    return lines
+
+
 def _remove_footer(line: str) -> str:
     """Remove a last sentence such as "Sent from my phone"."""
     last_sentence = SENTENCE_END.split(line)[-1]
@@ -54,7 +64,8 @@ def _remove_footer(line: str) -> str:
 
 def _find_header_lines(lines: Sequence[str]) -> list[str]:
     header_lines = list(takewhile(HEADER_LINE.match, lines))
-    return header_lines if len(header_lines) >= MIN_HEADER_LINE_COUNT else []
+    is_forwarded = lines[0].lower().startswith(("fwd:", "fw:"))
+    return header_lines if is_forwarded or len(header_lines) >= MIN_HEADER_LINE_COUNT else []
 
 
 def _is_greeting(line: str) -> bool:

@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from meantime.sorting.language.tokens import INTENT, LEAD_INS, MODAL, has_word_class
 from meantime.sorting.language.topics import get_noun_stems
-from meantime.sorting.language.word_classes import VERB_CLASSES
+from meantime.sorting.language.word_classes import PERSON_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.cues import GREETINGS, SIGN_OFFS
 from meantime.sorting.splitting.links import BACK_REFERENCES
 from meantime.sorting.splitting.retractions import is_explained_retraction
@@ -14,6 +14,7 @@ from meantime.sorting.splitting.thought import Clause, Role
 WEAK_SEPARATORS = frozenset({"comma", "dash", "colon", "but", "hesitation"})
 OPENING_SEPARATORS = frozenset({"stop", "semicolon", "and", "also", "oh", "then"})
 SALUTATIONS = GREETINGS | SIGN_OFFS
+MAX_NAME_TOKEN_COUNT = 2
 ADVERBIAL_OPENERS = frozenset({"following", "after", "given", "regarding", "besides"})
 PRONOUN_SUBJECT_CLASSES = ("subject", "subject_verb", "pronoun", "demonstrative", "first_person")
 
@@ -54,6 +55,9 @@ def _is_opening_adverbial(opening: Clause, clause: Clause) -> bool:
     """Return whether `opening` is like the first words of "After the audit, we should hire"."""
     is_fragment = opening.words[0] in ADVERBIAL_OPENERS or opening.words[-1] == "term"
     has_intention = clause.role is Role.ITEM and clause.words[0] in LEAD_INS
+    is_condition = opening.tokens[0].word_class == "subordinator" and clause.role is Role.ITEM
+    if is_condition and not has_word_class(opening.tokens, *LEAD_INS, "verb"):
+        return clause.separator <= {"comma"}
     return is_fragment and has_intention and clause.separator == {"comma"}
 
 
@@ -103,9 +107,19 @@ def _gives_reason(remark: Clause, clause: Clause) -> bool:
 
 def _is_addressee(clause: Clause, previous: Clause | None) -> bool:
     """Return whether `clause` is a pasted message's "Hi Sam", or the name in "Thanks, Ana"."""
-    words = [*(previous.words if previous else []), *clause.words]
-    is_name = clause.tokens[-1].word_class in ("name", "person") or words[-1] in ("all", "everyone")
-    return len(words) == 2 and words[0] in SALUTATIONS and (is_name or clause.text.istitle())
+    if previous and " ".join(previous.words) in SALUTATIONS:
+        name_tokens = clause.tokens
+    elif previous is None and clause.words[0] in SALUTATIONS:
+        name_tokens = clause.tokens[1:]
+    else:
+        return False
+    is_name = all(
+        token.word_class in PERSON_CLASSES or token.word in ("all", "everyone")
+        for token in name_tokens
+    )
+    is_short = 0 < len(name_tokens) <= MAX_NAME_TOKEN_COUNT
+    is_capitalized = clause.text.istitle() and not has_word_class(name_tokens, "verb")
+    return is_short and (is_name or is_capitalized)
 
 
 def _has_own_subject(clause: Clause) -> bool:

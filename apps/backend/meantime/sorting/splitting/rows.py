@@ -137,7 +137,7 @@ class RowReader:
         if passage.heading:
             scope = self._open_heading(passage.heading, scope)
         for thought in group_clauses(passage.clauses):
-            thought.headings = (*scope.headings, *thought.headings)
+            thought.headings = scope.headings
             thought.parent = scope.parent
             self._thoughts.append(thought)
 

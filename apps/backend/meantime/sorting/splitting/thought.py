@@ -53,6 +53,8 @@ class Thought:
     """Rows that belong to this item and are no items themselves, as in a shopping list."""
     omitted_verb: str | None = None
     """The verb of the thought before, where `clause` is only another object of it."""
+    opening_date: str | None = None
+    """The date phrase that opens an earlier clause of the sentence and may date this one too."""
     headings: tuple[str, ...] = ()
     """Outermost first."""
     parent: "Thought | None" = None

@@ -10,7 +10,9 @@ from meantime.sorting.titles.patterns import find_subject, lowercase_first_word
 THING_PRONOUNS = frozenset({"it", "them", "that", "those", "this", "one", "ones"})
 PERSON_PRONOUNS = frozenset({"him", "her"})
 QUANTITY_WORDS = frozenset({"more", "some", "another"})
-OBJECT_TAKING_VERBS = frozenset({"renew", "cancel", "pay", "return", "fix", "replace", "reorder"})
+OBJECT_TAKING_VERBS = frozenset(
+    {"cancel", "chase", "fix", "pay", "refill", "renew", "reorder", "replace", "return"}
+)
 NAME_CLASSES = frozenset({"name", "unknown", "genitive", "bare_noun", "plural"})
 MAX_BARE_ANTECEDENT_TOKEN_COUNT = 4
 

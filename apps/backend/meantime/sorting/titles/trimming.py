@@ -102,6 +102,7 @@ def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: 
     if not length or index + length >= len(tokens):
         return 0
     following = tokens[index + length]
-    starts_action = following.word_class in (VERB_CLASSES - {"noun_or_verb"}) | LEAD_INS
+    action_classes = VERB_CLASSES if words[index] == "urgent" else VERB_CLASSES - {"noun_or_verb"}
+    starts_action = following.word_class in action_classes | LEAD_INS
     starts_opener = LEADING_PHRASES.match_at(words, index + length) > 1
     return length if following.separator or starts_action or starts_opener else 0

@@ -50,6 +50,7 @@ def test_text_reads_well_without_its_deadline(clause, expected):
         ("dentist tuesday no actually wednesday", "2027-01-13"),
         ("dentist Tuesday... I mean Wednesday", "2027-01-13"),
         ("dentist Wednesday not Tuesday", "2027-01-13"),
+        ("dentist moved from Tuesday to Wednesday", "2027-01-13"),
         ("dentist Tuesday with Sam, actually make that Wednesday", "2027-01-13"),
         ("dentist Tuesday at 3, sorry, 4", "2027-01-12 16:00"),
         ("dentist tuesday at three no four", "2027-01-12 16:00"),

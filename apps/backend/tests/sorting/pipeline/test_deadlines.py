@@ -81,3 +81,9 @@ def test_reported_deadline_dates_the_item():
 
 def test_declined_day_is_no_deadline():
     assert sort_one("reschedule the dentist, I can't do Thursday").deadline is None
+
+
+def test_opening_time_covers_only_its_own_action():
+    items = sort_text("in ten minutes call the bank then pay the gardener")
+
+    assert [item.deadline is not None for item in items] == [True, False]

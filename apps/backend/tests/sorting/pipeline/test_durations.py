@@ -43,3 +43,7 @@ def test_other_amount_is_no_estimate(clause):
 
 def test_duration_in_a_remark_is_the_estimate():
     assert sort_one("Clean the oven. It should take about 2 hours.").estimated_minutes == 120
+
+
+def test_appointment_lasts_longer_than_its_preparation():
+    assert sort_one("dentist Thursday 3pm").estimated_minutes == 30

@@ -38,6 +38,7 @@ def test_each_list_style_gives_one_item_a_row(text):
         "call the bank\r\nwater the plants\r\n",
         "\ufeffcall the bank\rwater the plants",
         "call\u00a0the\u00a0bank\u2028water the\u200b plants",
+        "\x1b[32m- call the bank\x1b[0m\n- water the plants",
         "CALL THE BANK\nWATER THE PLANTS",
         "📞 call the bank\nwater the plants 🌱",
         "**call the bank**\n\twater   the plants",

@@ -215,3 +215,17 @@ def test_event_named_after_its_day_is_an_item():
 
 def test_remark_in_brackets_keeps_its_date():
     assert sort_one("call Gran (her party is on the 14th)").notes == "Her party is on the 14th"
+
+
+def test_bare_remedy_belongs_to_the_entry_before_it():
+    assert get_titles("Sam's bday on Saturday - get present") == ["Get present"]
+
+
+def test_ellipses_separate_entries():
+    assert len(sort_text("check the shutters... call Omar... pay the gardener")) == 3
+
+
+def test_opening_condition_is_a_note():
+    item = sort_one("after the kids are in bed, do the ironing")
+
+    assert item.notes == "After the kids are in bed"

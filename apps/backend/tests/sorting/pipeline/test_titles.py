@@ -10,6 +10,8 @@ from meantime.sorting.titles import Title, build_title
         "um, don't forget to call the bank",
         "remind me to, like, call the the bank",
         "I think we should probably call the bank at some point",
+        "idk maybe call the bank",
+        "URGENT call the bank",
         "urgent: call the bank asap",
         "I've been thinking about calling the bank",
         "what if we called the bank",

@@ -182,8 +182,12 @@ def read_day_and_denial(context: Context, day: Reading, _: Reading) -> Reading:
     return day
 
 
-@rules.define("moment", "not on? {day} ,? but? on? {day_with_part}")
-def read_denial_and_day(context: Context, _: Reading, day: Reading) -> Reading:
+@rules.define(
+    "moment",
+    "not on? {day} ,? but? on? {day_with_part}",
+    "moved|changed|pushed|rescheduled from {day} to {day_with_part}",
+)
+def read_replacement_day(context: Context, _: Reading, day: Reading) -> Reading:
     return day
 
 
