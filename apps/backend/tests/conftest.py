@@ -1,5 +1,6 @@
 """Fixtures of the API tests. Each test run has a database of its own, emptied between tests."""
 
+import importlib
 from datetime import UTC, datetime, timedelta
 
 import hypothesis
@@ -30,6 +31,9 @@ hypothesis.settings.register_profile(
     suppress_health_check=[hypothesis.HealthCheck.too_slow],
 )
 hypothesis.settings.load_profile("deterministic")
+# Hypothesis also draws constants from our imported modules. Left to its lazy import, this one would
+# make the examples depend on the order of the tests.
+importlib.import_module("meantime.transcription.speech_server")
 
 
 @pytest.fixture(scope="session")

@@ -85,7 +85,8 @@ def _build_candidate(item: EligibleItem, plan_input: PlanInput) -> Candidate:
         return Candidate(item, step_minutes, urgency)
 
     deadline_minute = get_minute_of_day(item.deadline.astimezone(now.tzinfo))
-    if is_appointment(item, now.date()):
+    has_minute_begun = item.deadline.replace(second=0, microsecond=0) < now
+    if is_appointment(item, now.date()) and not has_minute_begun:
         return Candidate(item, item_minutes, urgency, appointment_minute=deadline_minute)
     return Candidate(item, step_minutes, urgency, due_minute=deadline_minute)
 

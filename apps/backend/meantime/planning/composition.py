@@ -24,7 +24,8 @@ OrderFunction = Callable[[Sequence[Candidate]], list[Candidate]]
 
 DAYTIME_MINUTES_PER_ENTRY = 90
 MAX_WORKLOAD_SHARE = 0.5
-ALTERNATIVE_START_DELAYS_MINUTES = (30, 15, 5)
+# The last delay moves a first block that waits for a reserved span, such as a clock change.
+ALTERNATIVE_START_DELAYS_MINUTES = (30, 15, 5, 120)
 
 
 def get_capacity(plan_input: PlanInput) -> int:

@@ -64,3 +64,11 @@ def test_missed_call_is_planned():
     call = build_item(title="Call the dentist", **YESTERDAY_FIELDS)
 
     assert get_item_ids(create_plan([call])) == [call.id]
+
+
+def test_appointment_within_the_current_minute_does_not_start_before_now():
+    appointment = build_item(title="Dentist", deadline=MORNING.replace(second=45))
+
+    plan = create_plan([appointment], now=MORNING.replace(second=30))
+
+    assert plan.blocks[0].start_minute > to_minute(8)

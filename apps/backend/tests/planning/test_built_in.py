@@ -211,6 +211,14 @@ def test_regeneration_moves_a_single_item_to_another_time():
     assert regenerate_plan(items, create_plan(items)).blocks[0].start_minute == to_minute(8, 30)
 
 
+def test_regeneration_moves_a_single_item_that_follows_a_clock_change():
+    items = build_items(1)
+    night = {"now": datetime(2027, 3, 14, 1, 40, tzinfo=NEW_YORK), "morning_plan_time": time(0)}
+    blocks = create_plan(items, **night).blocks
+
+    assert create_plan(items, **night, replaced_blocks=blocks).blocks != blocks
+
+
 def test_item_with_a_finished_block_is_not_planned_again():
     item = build_item()
     finished = Block(item.id, uuid4(), to_minute(7, 30), 15)
