@@ -136,6 +136,7 @@ test('Item Detail: fields and their sheets', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Delete' }).scrollIntoViewIfNeeded();
   await saveScreenshots(page, 'item-deadline');
+  await saveSheet(page, /^Not before/, 'item-not-before-date');
   await saveSheet(page, /^Date,/, 'item-date');
   await pressButton(page, /^Time,/);
   await saveScreenshots(page, 'item-time');

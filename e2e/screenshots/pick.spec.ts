@@ -84,6 +84,15 @@ test('Pick with nothing that fits', async ({ page }) => {
   await saveScreenshots(page, 'pick-nothing-fits');
 });
 
+test('Pick with too little energy at the longest gap', async ({ page }) => {
+  const account = await startApp(page, 120);
+  await account.pushRecords({ items: [buildItem({ energy: 'high' })] });
+  await openTab(page, 'Pick');
+  await pressButton(page, 'Pick for me');
+  await pressButton(page, 'Widen time');
+  await saveScreenshots(page, 'pick-longest-gap');
+});
+
 test('Places', async ({ page }) => {
   const account = await startApp(page);
   await pressButton(page, 'Settings');

@@ -1,4 +1,4 @@
-import { formatSeconds } from './wording';
+import { formatSeconds, quoteTitle } from './wording';
 
 test.each([
   [384, '6:24'],
@@ -6,4 +6,10 @@ test.each([
   [3984, '1:06:24'],
 ])('formats %i seconds as %s', (totalSeconds, expectedText) => {
   expect(formatSeconds(totalSeconds)).toBe(expectedText);
+});
+
+test('a quoted title does not end in a fragment of a word', () => {
+  const title = 'Write to the residents’ association about the broken gate';
+
+  expect(quoteTitle(title)).toBe('“Write to the residents’ association about the…”');
 });

@@ -55,7 +55,12 @@ export function shortenText(text: string, maxLength: number): string {
   return `${keptText.trimEnd()}…`;
 }
 
+/** A longer fragment stays, because it still says something. */
+const CUT_WORD_PATTERN = / \S{1,8}…$/;
+
 /** Quotes `title` for use inside a sentence, shortened where it is long. */
 export function quoteTitle(title: string): string {
-  return `“${shortenText(title, MAX_QUOTED_TITLE_LENGTH)}”`;
+  const text = shortenText(title, MAX_QUOTED_TITLE_LENGTH);
+  const isWordCut = text !== title && title[text.length - 1] !== ' ';
+  return `“${isWordCut ? text.replace(CUT_WORD_PATTERN, '…') : text}”`;
 }

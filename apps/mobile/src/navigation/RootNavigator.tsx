@@ -3,12 +3,14 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useState } from 'react';
 
+import { RailLayout } from './RailLayout';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useLinking } from './useLinking';
 import { useNavigationTheme } from './useNavigationTheme';
 import { ModalBoundary } from '../components/common/ModalBoundary';
 import { useFailedWriteToast } from '../hooks/useFailedWriteToast';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useAppSelector } from '../hooks/useStore';
 import { LinkEmailScreen } from '../screens/account/LinkEmailScreen';
 import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
@@ -26,6 +28,7 @@ const Stack = createStackNavigator<RootRoutes>();
 
 export function RootNavigator(): ReactElement | null {
   const theme = useNavigationTheme();
+  const isWideLayout = useIsWideLayout();
   const phase = useAppSelector((state) => state.session.phase);
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
   const linking = useLinking(phase, isNavigatorReady);
@@ -48,9 +51,17 @@ export function RootNavigator(): ReactElement | null {
           {phase === 'ready' && (
             <Stack.Group>
               <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-              <Stack.Screen name="Settings" component={SettingsScreen} />
-              <Stack.Screen name="Categories" component={CategoriesScreen} />
+              <Stack.Group
+                screenOptions={isWideLayout ? { animation: 'none' } : undefined}
+                screenLayout={({ route, children }) => (
+                  <RailLayout isInSettings={route.name !== 'ItemDetail'}>{children}</RailLayout>
+                )}
+              >
+                <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="Categories" component={CategoriesScreen} />
+                <Stack.Screen name="Places" component={PlacesScreen} />
+              </Stack.Group>
               <Stack.Screen name="LinkEmail" component={LinkEmailScreen} />
               <Stack.Screen
                 name="Timer"
@@ -62,7 +73,6 @@ export function RootNavigator(): ReactElement | null {
                 component={PaywallScreen}
                 options={{ animation: 'slide_from_bottom' }}
               />
-              <Stack.Screen name="Places" component={PlacesScreen} />
             </Stack.Group>
           )}
           <Stack.Group navigationKey={phase}>

@@ -1,15 +1,15 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandMark } from '../components/common/BrandMark';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
-import { getTabEntries, type TabEntry } from './tabs';
+import type { TabEntry } from './tabs';
 import { useFeedbackControls } from '../components/feedback/feedbackContext';
 import { TimerBar } from '../screens/timer/TimerBar';
 
@@ -37,23 +37,23 @@ function RailEntry({
   );
 }
 
-export function SideRail(props: BottomTabBarProps): ReactElement {
+interface SideRailProps {
+  tabEntries: readonly TabEntry[];
+  isSettingsSelected?: boolean;
+}
+
+export function SideRail({ tabEntries, isSettingsSelected = false }: SideRailProps): ReactElement {
   const styles = useStyles();
-  const { insets, navigation } = props;
-  const { setToastLeftInset } = useFeedbackControls();
-  useFocusEffect(
-    useCallback(() => {
-      setToastLeftInset(sizes.sideRail);
-      return () => setToastLeftInset(0);
-    }, [setToastLeftInset]),
-  );
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  useFocusEffect(useFeedbackControls().addSideRail);
   return (
     <View style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.brand}>
         <BrandMark />
       </View>
       <View role="tablist" style={styles.tabs}>
-        {getTabEntries(props).map((entry) => (
+        {tabEntries.map((entry) => (
           <RailEntry key={entry.name} role="tab" {...entry} />
         ))}
       </View>
@@ -61,12 +61,10 @@ export function SideRail(props: BottomTabBarProps): ReactElement {
         role="button"
         name="Settings"
         icon={Settings}
-        isSelected={false}
-        onPress={() => navigation.navigate('Settings')}
+        isSelected={isSettingsSelected}
+        onPress={() => navigation.navigate('Settings', undefined, { pop: true })}
       />
-      <View style={styles.timer}>
-        <TimerBar />
-      </View>
+      <TimerBar style={styles.timer} />
     </View>
   );
 }
@@ -80,8 +78,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRightColor: colors.border,
     backgroundColor: colors.surface,
   },
-  brand: { paddingHorizontal: spacing.sm, paddingVertical: spacing.page },
-  timer: { marginTop: 'auto', marginHorizontal: -spacing.lg },
+  brand: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xl + spacing.xs },
+  timer: { marginTop: 'auto', marginBottom: spacing.lg, marginHorizontal: -spacing.sm },
   tabs: { gap: spacing.xs },
   entry: {
     minHeight: sizes.touchTarget + spacing.xs,

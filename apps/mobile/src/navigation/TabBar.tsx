@@ -18,7 +18,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
   const isFocused = useIsFocused();
   return (
     <ToastClearance isActive={isFocused}>
-      <TimerBar />
+      <TimerBar style={styles.timer} />
       <View
         role="tablist"
         style={[styles.bar, { paddingBottom: Math.max(props.insets.bottom, spacing.sm) }]}
@@ -51,6 +51,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  timer: { marginHorizontal: spacing.page, marginBottom: spacing.sm },
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.sm,

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import type { TabRoutes } from './routes';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
+import { getTabEntries } from './tabs';
 import { TabScene } from './TabScene';
 import { useReminderTaps } from './useReminderTaps';
 import { useFeedbackControls } from '../components/feedback/feedbackContext';
@@ -28,7 +29,9 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}
       screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
-      tabBar={(props) => (isWideLayout ? <SideRail {...props} /> : <TabBar {...props} />)}
+      tabBar={(props) =>
+        isWideLayout ? <SideRail tabEntries={getTabEntries(props)} /> : <TabBar {...props} />
+      }
     >
       <Tab.Screen name="Capture" component={CaptureScreen} />
       <Tab.Screen name="Pick" component={PickScreen} />

@@ -8,7 +8,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { TabRoutes } from './routes';
 import type { IconSource } from '../components/common/Icon';
 
-const TAB_ICONS: Record<keyof TabRoutes, IconSource> = {
+export const TAB_ICONS: Record<keyof TabRoutes, IconSource> = {
   Capture: Mic,
   Pick: Sparkles,
   Today: CalendarCheck,

@@ -33,4 +33,7 @@ export const textVariants = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** The most that text grows in a bar that does not scroll, or in a control of fixed width. */
+export const COMPACT_FONT_SCALE = 1.4;
+
 export type TextVariant = keyof typeof textVariants;

@@ -4,11 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { GradientSurface } from './GradientSurface';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
+import { useIsShortWindow } from '../../hooks/useCompactWindow';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 const ORB_SIZE = 92;
-/** In a shorter window the picture would push the buttons out of view. */
-const MIN_HEIGHT_FOR_ORB = 640;
+const SMALL_ORB_SIZE = 52;
+const ICON_SHARE = 0.42;
 const MAX_TEXT_WIDTH = 320;
 const MAX_ACTIONS_WIDTH = 280;
 
@@ -16,29 +17,43 @@ interface EmptyStateProps {
   icon: IconSource;
   title: string;
   message: string;
+  /** Leaves the picture out of a short window, to make room for several buttons. */
+  isPictureOptional?: boolean;
   /** Buttons that say what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  isPictureOptional = false,
+  children,
+}: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const hasRoomForOrb = useWindowDimensions().height >= MIN_HEIGHT_FOR_ORB;
+  const { fontScale } = useWindowDimensions();
+  const isShort = useIsShortWindow();
+  const orbSize = isShort ? SMALL_ORB_SIZE : ORB_SIZE;
   return (
-    <View style={styles.state}>
-      {hasRoomForOrb && (
-        <View style={styles.halo}>
-          <GradientSurface style={styles.orb}>
-            <Icon source={icon} color="onGradient" size={ORB_SIZE * 0.42} />
+    <View style={[styles.state, isShort && styles.shortState]}>
+      {!(isShort && isPictureOptional) && (
+        <View style={!isShort && styles.halo}>
+          <GradientSurface style={[styles.orb, { width: orbSize, height: orbSize }]}>
+            <Icon source={icon} color="onGradient" size={orbSize * ICON_SHARE} />
           </GradientSurface>
         </View>
       )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Text color="muted" align="center" style={styles.message}>
+      <Text color="muted" align="center" style={{ maxWidth: MAX_TEXT_WIDTH * fontScale }}>
         {message}
       </Text>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && (
+        <View style={[styles.actions, { maxWidth: MAX_ACTIONS_WIDTH * fontScale }]}>
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -51,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  shortState: { paddingVertical: 0 },
   halo: {
     padding: spacing.page,
     marginBottom: spacing.md,
@@ -58,12 +74,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.linkTint,
   },
   orb: {
-    width: ORB_SIZE,
-    height: ORB_SIZE,
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  message: { maxWidth: MAX_TEXT_WIDTH },
-  actions: { width: '100%', maxWidth: MAX_ACTIONS_WIDTH, gap: spacing.sm, marginTop: spacing.md },
+
+  actions: { width: '100%', gap: spacing.sm, marginTop: spacing.md },
 }));

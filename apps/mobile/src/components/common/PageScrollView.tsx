@@ -2,21 +2,26 @@ import { createContext, type ReactElement, type ReactNode, useCallback, useRef }
 import { ScrollView, type ScrollViewProps, StyleSheet, type View } from 'react-native';
 
 import { pageStyles } from './pageStyles';
+import { useScrollEdges } from '../../hooks/useScrollEdges';
 import { spacing } from '../../theme';
-
-const SCROLL_THROTTLE_MS = 32;
 
 /** Scrolls the enclosing page down until the whole of `view` is visible. */
 export const RevealViewContext = createContext<(view: View) => void>(() => {});
 
 interface PageScrollViewProps {
+  hasFooter: boolean;
   onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
 }
 
 /** The scrolling body of a screen or a sheet. */
-export function PageScrollView({ onScroll, children }: PageScrollViewProps): ReactElement {
+export function PageScrollView({
+  hasFooter,
+  onScroll,
+  children,
+}: PageScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  const edgeProps = useScrollEdges({ hasFooter });
   const offsetY = useRef(0);
 
   const revealView = useCallback((view: View) => {
@@ -32,9 +37,10 @@ export function PageScrollView({ onScroll, children }: PageScrollViewProps): Rea
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={SCROLL_THROTTLE_MS}
+      {...edgeProps}
       onScroll={(event) => {
         offsetY.current = event.nativeEvent.contentOffset.y;
+        edgeProps.onScroll(event);
         onScroll?.(event);
       }}
       contentContainerStyle={[pageStyles.column, pageStyles.content, styles.content]}

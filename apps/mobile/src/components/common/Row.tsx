@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   label: { flexGrow: 1, flexShrink: 1 },
-  detail: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { flexShrink: 1 },
 });

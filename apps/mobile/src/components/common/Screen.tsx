@@ -36,7 +36,7 @@ export function Screen({
   const isAboveTabBar = isInTabs && !isWideLayout;
   const isFocused = useIsFocused();
   const safeArea = {
-    paddingTop: insets.top,
+    paddingTop: insets.top + (isWideLayout ? spacing.md : 0),
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -51,7 +51,9 @@ export function Screen({
       <View style={[styles.fill, safeArea]}>
         {header && <View style={[pageStyles.column, styles.header]}>{header}</View>}
         {isScrollable ? (
-          <PageScrollView onScroll={onScroll}>{children}</PageScrollView>
+          <PageScrollView hasFooter={Boolean(footer)} onScroll={onScroll}>
+            {children}
+          </PageScrollView>
         ) : (
           <View style={[pageStyles.column, styles.fill]}>{children}</View>
         )}

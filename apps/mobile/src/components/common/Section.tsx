@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
-import { type ColorName, spacing } from '../../theme';
+import { type ColorName, sizes, spacing } from '../../theme';
 
 interface SectionProps {
   title: string;
@@ -24,7 +24,7 @@ export function Section({
         <Text role="heading" variant="section" color={titleColor}>
           {title}
         </Text>
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       {children}
     </View>
@@ -33,6 +33,8 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.sm },
+  // A button's touch target reaches into the space around the title instead of adding to it.
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -spacing.sm },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,12 +11,22 @@ import { PageScrollView } from './PageScrollView';
 import { pageStyles } from './pageStyles';
 import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
-import { createThemedStyles, durations, radii, spacing } from '../../theme';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  durations,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
 import { FeedbackLayer } from '../feedback/FeedbackLayer';
 import { ToastClearance } from '../feedback/ToastClearance';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 100;
+const WIDE_SHEET_WIDTH = 540;
+const WIDE_SHEET_MAX_HEIGHT = 740;
 
 interface SheetProps {
   title: string;
@@ -45,7 +55,8 @@ function SheetBody({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(ENTRY_OFFSET);
+  const isWideLayout = useIsWideLayout();
+  const offset = useSharedValue(isWideLayout ? spacing.xxl : ENTRY_OFFSET);
   useEffect(() => {
     offset.set(withTiming(0, { duration: durations.normal }));
   }, [offset]);
@@ -64,7 +75,11 @@ function SheetBody({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, { paddingTop: insets.top + spacing.md }]}
+        style={[
+          styles.frame,
+          isWideLayout && styles.wideFrame,
+          { paddingTop: insets.top + spacing.md },
+        ]}
       >
         <Animated.View
           onAccessibilityEscape={onClose}
@@ -72,30 +87,30 @@ function SheetBody({
             pageStyles.column,
             styles.sheet,
             isFullHeight && styles.fullHeight,
-            { paddingBottom: insets.bottom },
+            isWideLayout
+              ? [styles.wideSheet, { marginBottom: insets.bottom + spacing.md }]
+              : { paddingBottom: insets.bottom },
             translation,
           ]}
         >
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.header}>
-              <View style={styles.handle} />
+              <View style={[styles.handle, isWideLayout && styles.hidden]} />
               <View style={styles.titleLine}>
-                <View style={styles.fill}>
-                  <Text role="heading" variant="title" numberOfLines={2}>
-                    {title}
-                  </Text>
-                  {subtitle && (
-                    <Text variant="bodySmall" color="muted">
-                      {subtitle}
-                    </Text>
-                  )}
-                </View>
+                <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+                  {title}
+                </Text>
                 <IconButton icon={X} label="Close" onPress={onClose} />
               </View>
+              {subtitle && (
+                <Text variant="bodySmall" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                  {subtitle}
+                </Text>
+              )}
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <PageScrollView>{children}</PageScrollView>
+            <PageScrollView hasFooter={Boolean(footer)}>{children}</PageScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
@@ -108,8 +123,9 @@ function SheetBody({
 }
 
 /**
- * A modal bottom sheet, open while it is mounted and its screen has the focus. Render a sheet that
- * opens from another sheet among that sheet's `children`: iOS presents only one modal per parent.
+ * A modal bottom sheet, centred on a wide layout. It is open while it is mounted and its screen has
+ * the focus. Render a sheet that opens from another sheet among that sheet's `children`: iOS
+ * presents only one modal per parent.
  */
 export function Sheet({ isOpen = true, ...props }: SheetProps): ReactElement {
   return (
@@ -130,7 +146,16 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.background,
+    boxShadow: `0 0 0 ${sizes.border}px ${colors.border}`,
   },
+  wideFrame: { justifyContent: 'center' },
+  wideSheet: {
+    maxWidth: WIDE_SHEET_WIDTH,
+    maxHeight: WIDE_SHEET_MAX_HEIGHT,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.hero,
+  },
+  hidden: { opacity: 0 },
   header: { paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
   handle: {
     width: spacing.page * 2,

@@ -43,7 +43,12 @@ export function StackHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   title: { flex: 1 },
   action: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },
 });

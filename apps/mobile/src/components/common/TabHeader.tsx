@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import { FailedWriteNotice } from '../sync/FailedWriteNotice';
 import { RejectedRecordNotice } from '../sync/RejectedRecordNotice';
 import { SyncIndicator } from '../sync/SyncIndicator';
@@ -38,7 +38,12 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
           )}
         </View>
         <View style={styles.subtitleLine}>
-          <Text variant="bodySmall" color="muted" style={styles.title}>
+          <Text
+            variant="bodySmall"
+            color="muted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.subtitle}
+          >
             {subtitle}
           </Text>
           <SyncIndicator />
@@ -52,7 +57,13 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
-  subtitleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  subtitleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  subtitle: { flexShrink: 1 },
   title: { flex: 1 },
 });

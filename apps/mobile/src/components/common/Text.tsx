@@ -26,6 +26,8 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      textBreakStrategy={align === 'center' ? 'balanced' : undefined}
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}

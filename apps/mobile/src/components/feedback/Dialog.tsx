@@ -87,7 +87,7 @@ export function Dialog({ dialog, onClose }: DialogProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.page },
   outside: { position: 'absolute', inset: 0 },
   dialog: {
     width: '100%',
@@ -96,6 +96,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     padding: spacing.xl,
     borderRadius: radii.hero,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   buttons: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.md },

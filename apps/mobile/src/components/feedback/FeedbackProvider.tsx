@@ -11,6 +11,7 @@ import {
 import { FeedbackLayer } from './FeedbackLayer';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { sizes } from '../../theme';
 
 const TOAST_MS = 4000;
 const TOAST_WITH_ACTION_MS = 7000;
@@ -23,7 +24,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
   const [dialog, setDialog] = useState<DialogContent | null>(null);
   const [layerIds, setLayerIds] = useState<string[]>([]);
   const [clearanceByOwner, setClearanceByOwner] = useState<Record<string, number>>({});
-  const [toastLeftInset, setToastLeftInset] = useState(0);
+  // A count, because one screen's rail can gain the focus before another's has lost it.
+  const [sideRailCount, setSideRailCount] = useState(0);
   const actionTimeoutMs = useIsScreenReaderEnabled()
     ? SPOKEN_TOAST_WITH_ACTION_MS
     : TOAST_WITH_ACTION_MS;
@@ -62,7 +64,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
         setLayerIds((ids) => [...ids, layerId]);
         return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
       },
-      setToastLeftInset,
+      addSideRail: () => {
+        setSideRailCount((count) => count + 1);
+        return () => setSideRailCount((count) => count - 1);
+      },
       setClearance: (ownerId, clearance) =>
         setClearanceByOwner(({ [ownerId]: _previous, ...others }) =>
           clearance > 0 ? { ...others, [ownerId]: clearance } : others,
@@ -74,7 +79,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     toast,
     dialog,
     topLayerId: layerIds.at(-1),
-    toastLeftInset,
+    toastLeftInset: sideRailCount > 0 ? sizes.sideRail : 0,
     toastClearance: Math.max(keyboardHeight, ...Object.values(clearanceByOwner)),
   };
 

@@ -4,7 +4,15 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ToastContent } from './feedbackContext';
-import { createThemedStyles, durations, radii, shadows, sizes, spacing } from '../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  durations,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -34,7 +42,12 @@ export function Toast({ toast, clearance, leftInset, onDismiss }: ToastProps): R
         style={styles.toast}
       >
         {icon && <Icon source={icon} color="accent" />}
-        <Text variant="bodySmall" color="onToast" numberOfLines={3} style={styles.message}>
+        <Text
+          variant="bodySmall"
+          color="onToast"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && (
@@ -45,7 +58,7 @@ export function Toast({ toast, clearance, leftInset, onDismiss }: ToastProps): R
             }}
             style={styles.action}
           >
-            <Text variant="rowTitle" color="accent">
+            <Text variant="rowTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE} color="accent">
               {action.label}
             </Text>
           </Touchable>

@@ -42,7 +42,8 @@ export interface FeedbackControls extends Feedback {
   /** Returns a function that removes the layer. */
   addLayer: (layerId: string) => () => void;
   setClearance: (ownerId: string, clearance: number) => void;
-  setToastLeftInset: (inset: number) => void;
+  /** Centres the toast beside the rail, until the returned function is called. */
+  addSideRail: () => () => void;
 }
 
 export const FeedbackStateContext = createContext<FeedbackState | null>(null);

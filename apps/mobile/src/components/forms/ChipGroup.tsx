@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Chip } from '../common/Chip';
@@ -21,7 +21,7 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
   /** Stretches the chips to fill each line. */
   isJustified?: boolean;
-  /** The most chips on a line, for justified chips of equal width. */
+  /** The most justified chips on a line. */
   columnCount?: number;
 }
 
@@ -32,9 +32,12 @@ export function ChipGroup<Value extends string | number | null>({
   value,
   onChange,
   isJustified = false,
-  columnCount,
+  columnCount = options.length,
 }: ChipGroupProps<Value>): ReactElement {
-  const columnStyle = columnCount ? ({ minWidth: `${100 / (columnCount + 1)}%` } as const) : null;
+  // Larger text needs chips as wide as their labels.
+  const hasEqualWidths = useWindowDimensions().fontScale <= 1;
+  const share = `${100 / (columnCount + 1)}%` as const;
+  const columnStyle = hasEqualWidths ? { flexBasis: share } : { minWidth: share };
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ value: optionValue, ...chipProps }) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
@@ -32,6 +32,7 @@ export function SegmentedControl<Value extends string>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             <Text
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               variant={isSelected ? 'labelStrong' : 'label'}
               color={isSelected ? 'onPrimary' : 'muted'}
             >

@@ -8,6 +8,7 @@ import { PriorityBadge } from './PriorityBadge';
 import type { Item } from '../../domain/records';
 import { describeSteps } from '../../domain/steps';
 import { KIND_LABELS } from '../../domain/wording';
+import { useIsNarrowWindow } from '../../hooks/useCompactWindow';
 import { useCompletion } from '../../hooks/useCompletion';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { useNow } from '../../hooks/useNow';
@@ -61,6 +62,7 @@ export const ItemRow = memo(function ItemRow({
   const formats = useDateFormats();
   const now = useNow();
   const { completeItem, reopenItem } = useCompletion();
+  const isNarrow = useIsNarrowWindow();
   const isMotionReduced = useReducedMotion();
   // An id, not a flag: a list can recycle this row for another item during the collapse.
   const [collapsingItemId, setCollapsingItemId] = useState<string | null>(null);
@@ -90,6 +92,7 @@ export const ItemRow = memo(function ItemRow({
     `priority ${item.priority}`,
   ];
 
+  const priorityBadge = <PriorityBadge priority={item.priority} />;
   const card = (
     <View
       style={[cardStyles.card, styles.card, isRed && styles.due, isSelected && cardStyles.selected]}
@@ -121,15 +124,18 @@ export const ItemRow = memo(function ItemRow({
             />
           </View>
         )}
-        <View style={styles.labels}>
-          <Text
-            variant="rowTitle"
-            color={isDone ? 'muted' : 'text'}
-            numberOfLines={MAX_TITLE_LINES}
-            style={isDone && styles.doneTitle}
-          >
-            {item.title}
-          </Text>
+        <View style={[styles.labels, !isNarrow && styles.wideLabels]}>
+          <View style={styles.titleLine}>
+            <Text
+              variant="rowTitle"
+              color={isDone ? 'muted' : 'text'}
+              numberOfLines={MAX_TITLE_LINES}
+              style={[styles.title, isDone && styles.doneTitle]}
+            >
+              {item.title}
+            </Text>
+            {isNarrow && priorityBadge}
+          </View>
           {stepsText !== null && (
             <Text variant="bodySmall" color="muted" numberOfLines={1}>
               {stepsText}
@@ -137,7 +143,7 @@ export const ItemRow = memo(function ItemRow({
           )}
           {facts.length > 0 && <ItemFacts facts={facts} />}
         </View>
-        <PriorityBadge priority={item.priority} />
+        {!isNarrow && priorityBadge}
       </Touchable>
     </View>
   );
@@ -156,6 +162,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: spacing.md,
   },
   kindIcon: { width: sizes.touchTarget, alignItems: 'center' },
-  labels: { flex: 1, gap: spacing.xxs, paddingLeft: spacing.xxs, paddingRight: spacing.sm },
+  labels: { flex: 1, gap: spacing.xxs, paddingLeft: spacing.xxs },
+  wideLabels: { paddingRight: spacing.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
   doneTitle: { textDecorationLine: 'line-through' },
 }));

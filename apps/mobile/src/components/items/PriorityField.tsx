@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PRIORITY_LABELS } from '../../domain/wording';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -33,6 +33,7 @@ export function PriorityField({ value, onChange }: PriorityFieldProps): ReactEle
               </Text>
               <Text
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 numberOfLines={1}
                 variant="caption"
                 color={isSelected ? 'onPrimary' : 'muted'}

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   block: { gap: spacing.sm },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: spacing.xs },
+  option: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.xs },
 });

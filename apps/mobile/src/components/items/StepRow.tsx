@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { EditableStep } from '../../domain/steps';
 import { formatMinutes } from '../../domain/wording';
-import { sizes } from '../../theme';
+import { useIsNarrowWindow } from '../../hooks/useCompactWindow';
+import { sizes, spacing } from '../../theme';
 import { Text } from '../common/Text';
 import { Tick } from '../common/Tick';
 import type { RowPosition } from '../forms/SortableList';
@@ -18,6 +19,7 @@ interface StepRowProps {
 }
 
 export function StepRow({ step, position, onPress, onToggle }: StepRowProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const stepNumber = position.index + 1;
   const minutesText = formatMinutes(step.minutes);
   const marker = onToggle ? (
@@ -38,22 +40,25 @@ export function StepRow({ step, position, onPress, onToggle }: StepRowProps): Re
       leading={marker}
       onPress={onPress}
     >
-      <Text
-        variant="rowLabel"
-        color={step.done ? 'muted' : 'text'}
-        style={[styles.text, step.done && styles.doneText]}
-      >
-        {step.text}
-      </Text>
-      <Text variant="caption" color="muted">
-        {minutesText}
-      </Text>
+      <View style={isNarrow ? styles.text : styles.line}>
+        <Text
+          variant="rowLabel"
+          color={step.done ? 'muted' : 'text'}
+          style={[!isNarrow && styles.text, step.done && styles.doneText]}
+        >
+          {step.text}
+        </Text>
+        <Text variant="caption" color="muted">
+          {minutesText}
+        </Text>
+      </View>
     </SortableRow>
   );
 }
 
 const styles = StyleSheet.create({
   number: { width: sizes.touchTarget },
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
   doneText: { textDecorationLine: 'line-through' },
 });

@@ -7,6 +7,8 @@ import { spacing } from '../../theme';
 import { FieldError } from '../forms/FieldError';
 import { InlineInput } from '../forms/InlineInput';
 
+const MAX_LARGE_TITLE_LENGTH = 70;
+
 /** An item's title, edited in place. An emptied title is not saved: the last one returns on blur. */
 export function TitleField(props: TextDraftOptions): ReactElement {
   const draft = useTextDraft(props, (text) => normalizeLine(text) || null);
@@ -15,7 +17,7 @@ export function TitleField(props: TextDraftOptions): ReactElement {
       <InlineInput
         label="Title"
         placeholder="Title"
-        variant="title"
+        variant={draft.value.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
         paddingVertical={spacing.xs + spacing.xxs}
         maxLength={MAX_TITLE_LENGTH}
         {...draft}

@@ -51,5 +51,5 @@ export function SyncIndicator(): ReactElement | null {
 
 const styles = StyleSheet.create({
   // Takes the height of the subtitle's line, so that the header keeps its own.
-  indicator: { minHeight: spacing.xl, marginBottom: -spacing.xs, justifyContent: 'flex-end' },
+  indicator: { minHeight: spacing.xl, marginVertical: -spacing.xxs, justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AccountForm } from './useAccountForm';
 import { Button } from '../../components/common/Button';
@@ -9,10 +9,9 @@ import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
 import { Text } from '../../components/common/Text';
 import { FieldError } from '../../components/forms/FieldError';
+import { useIsShortWindow } from '../../hooks/useCompactWindow';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { sizes, spacing } from '../../theme';
-
-/** Below this window height the icon would push the fields under the keyboard. */
-const MIN_HEIGHT_FOR_ICON = 700;
 
 interface AccountFrameProps {
   icon: IconSource;
@@ -34,30 +33,38 @@ export function AccountFrame({
   onSubmit,
   children,
 }: AccountFrameProps): ReactElement {
-  const hasRoomForIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const hasRoomForIcon = !useIsShortWindow();
+  const isWideLayout = useIsWideLayout();
+  const submitControls = (
+    <>
+      {form.errorMessage && <FieldError message={form.errorMessage} />}
+      <Button label={submitLabel} isBusy={form.isBusy} onPress={onSubmit} />
+    </>
+  );
   return (
-    <Screen
-      header={<StackHeader />}
-      footer={
-        <>
-          {form.errorMessage && <FieldError message={form.errorMessage} />}
-          <Button label={submitLabel} isBusy={form.isBusy} onPress={onSubmit} />
-        </>
-      }
-    >
-      <View style={styles.introduction}>
-        {hasRoomForIcon && <IconDisc icon={icon} size={sizes.button} />}
-        <Text role="heading" variant="display">
-          {title}
-        </Text>
-        <Text color="muted">{message}</Text>
+    <Screen header={<StackHeader />} footer={!isWideLayout && submitControls}>
+      <View style={[styles.form, isWideLayout && styles.centredForm]}>
+        <View style={styles.introduction}>
+          {hasRoomForIcon && <IconDisc icon={icon} size={sizes.button} />}
+          <Text role="heading" variant="display">
+            {title}
+          </Text>
+          <Text color="muted">{message}</Text>
+        </View>
+        <View style={styles.fields}>{children}</View>
+        {isWideLayout && submitControls}
       </View>
-      <View style={styles.fields}>{children}</View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  centredForm: {
+    width: sizes.formWidth - 2 * spacing.page,
+    margin: 'auto',
+    paddingBottom: sizes.button,
+  },
   introduction: { gap: spacing.sm, marginVertical: spacing.sm },
   fields: { gap: spacing.lg },
 });

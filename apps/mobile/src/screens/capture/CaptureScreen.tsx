@@ -18,6 +18,7 @@ import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import { LinkSuggestion } from '../../components/sync/LinkSuggestion';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useScrollEdges } from '../../hooks/useScrollEdges';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectCaptureEntries } from '../../store/selectors/captures';
@@ -31,6 +32,7 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
   // A link can clear `captureId` while an editor is open above the sheet, so the sheet stays mounted.
   const [lastCaptureId, setLastCaptureId] = useState(captureId);
   if (captureId !== undefined && captureId !== lastCaptureId) setLastCaptureId(captureId);
+  const edgeProps = useScrollEdges({ hasFooter: true });
   const recording = useVoiceRecording();
   // The keyboard takes the microphone's place.
   useEffect(() => {
@@ -68,6 +70,7 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
       }
     >
       <ScrollView
+        {...edgeProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyles.content, styles.content]}
       >

@@ -112,7 +112,7 @@ export function Composer({ onSort, onSaveUnsorted }: ComposerProps): ReactElemen
         </View>
         <View style={styles.footer}>
           {/* An error below the box would push Sort under the keyboard of a small phone. */}
-          <View style={styles.fill}>
+          <View style={styles.status}>
             {error ? (
               <FieldError message={error} />
             ) : (
@@ -163,6 +163,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  status: { flex: 1, paddingVertical: spacing.sm },
   footer: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

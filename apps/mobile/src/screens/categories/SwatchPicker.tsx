@@ -6,7 +6,7 @@ import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { SWATCHES } from '../../domain/categories';
-import { radii, sizes, spacing, useColors } from '../../theme';
+import { COMPACT_FONT_SCALE, radii, sizes, spacing, useColors } from '../../theme';
 
 const DISC_SIZE = 36;
 
@@ -36,7 +36,11 @@ export function SwatchPicker({ colorHex, onChange }: SwatchPickerProps): ReactEl
                 {isSelected && <Icon source={Check} color="onPrimary" />}
               </View>
             </View>
-            <Text variant="caption" color={isSelected ? 'text' : 'muted'}>
+            <Text
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="caption"
+              color={isSelected ? 'text' : 'muted'}
+            >
               {swatch.name}
             </Text>
           </Touchable>

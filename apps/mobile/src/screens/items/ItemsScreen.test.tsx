@@ -171,6 +171,23 @@ describe('on a tablet', () => {
   beforeEach(() => Dimensions.set({ window: { ...phoneWindow, width: 1180 } }));
   afterEach(() => act(() => Dimensions.set({ window: phoneWindow })));
 
+  test('opens the first item beside the list', async () => {
+    await renderApp({ tab: 'Items', records: { items: [buildItem({ title: 'Pay the bill' })] } });
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pay the bill');
+  });
+
+  test('opens the next item after the shown one is archived', async () => {
+    await renderApp({
+      tab: 'Items',
+      records: { items: [buildItem(), buildItem({ title: 'Call Mum' })] },
+    });
+
+    await pressControl('Archive');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call Mum');
+  });
+
   test('saves typed text to its own item when another row is chosen', async () => {
     await renderItems();
     await pressControl(/^Water the plants/);

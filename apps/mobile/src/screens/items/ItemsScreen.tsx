@@ -1,25 +1,26 @@
-import Pointer from 'lucide-react-native/icons/pointer';
 import { type ReactElement, useCallback, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { ItemDetail } from './detail/ItemDetail';
 import { ItemList } from './list/ItemList';
-import { EmptyState } from '../../components/common/EmptyState';
+import { useListedItemIds } from './list/useListedItemIds';
+import { DEFAULT_FILTER } from '../../domain/itemList';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useAppSelector } from '../../hooks/useStore';
 import type { TabScreenProps } from '../../navigation/routes';
-import { selectItems } from '../../store/selectors/records';
 import { createThemedStyles, sizes } from '../../theme';
 
 const LIST_PANE_MAX_WIDTH = 440;
 
-/** The list of items, and on a wide layout the chosen item's detail beside it. */
+/** The list of items, and on a wide layout the detail of the first or chosen one beside it. */
 export function ItemsScreen({ navigation }: TabScreenProps<'Items'>): ReactElement {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
-  const hasItems = useAppSelector((state) => selectItems(state).length > 0);
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
+  const itemIds = useListedItemIds(filter);
   const [selectedItemId, setSelectedItemId] = useState<string | null>(null);
-  const hasDetailPane = isWideLayout && (hasItems || selectedItemId !== null);
+  // Selected once, so that the detail stays on its item when an edit moves the row.
+  if (isWideLayout && selectedItemId === null && itemIds[0]) setSelectedItemId(itemIds[0]);
+  const hasDetailPane = isWideLayout && selectedItemId !== null;
 
   const openItem = useCallback(
     (itemId: string) => {
@@ -33,25 +34,23 @@ export function ItemsScreen({ navigation }: TabScreenProps<'Items'>): ReactEleme
   return (
     <View style={styles.panes}>
       <View style={hasDetailPane ? styles.listPane : styles.onlyPane}>
-        <ItemList selectedItemId={hasDetailPane ? selectedItemId : null} onOpenItem={openItem} />
+        <ItemList
+          itemIds={itemIds}
+          filter={filter}
+          onChangeFilter={setFilter}
+          selectedItemId={hasDetailPane ? selectedItemId : null}
+          onOpenItem={openItem}
+        />
       </View>
       {hasDetailPane && (
         <View style={styles.detailPane}>
-          {selectedItemId === null ? (
-            <EmptyState
-              icon={Pointer}
-              title="Choose an item"
-              message="Its steps and details open here."
-            />
-          ) : (
-            <ItemDetail
-              key={selectedItemId}
-              isPane
-              itemId={selectedItemId}
-              onOpenItem={openItem}
-              onClose={() => setSelectedItemId(null)}
-            />
-          )}
+          <ItemDetail
+            key={selectedItemId}
+            isPane
+            itemId={selectedItemId}
+            onOpenItem={openItem}
+            onClose={() => setSelectedItemId(null)}
+          />
         </View>
       )}
     </View>

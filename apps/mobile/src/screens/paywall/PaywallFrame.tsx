@@ -11,29 +11,41 @@ import { IconButton } from '../../components/common/IconButton';
 import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { Text } from '../../components/common/Text';
 import { ToastClearance } from '../../components/feedback/ToastClearance';
+import { useScrollEdges } from '../../hooks/useScrollEdges';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 /** The hero does not scroll, so its text must leave room for the offers. */
 const HERO_MAX_FONT_SCALE = 1.3;
 
-/** Below this window height, at normal font size, the hero is compact and the footer scrolls. */
+/** Below this window height, at normal font size, the hero is compact. */
 const MIN_TALL_WINDOW_HEIGHT = 760;
+/** Below this one the footer would leave no room for the offers, so it scrolls with them. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 540;
 const CROWN_SIZE = 32;
 
 interface PaywallFrameProps {
   message: string;
   footer: ReactNode;
+  /** Follows the footer in a tall window, and the content in any other. */
+  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
 /** The hero stays in place, so that Close is always in reach and the status bar stays legible. */
-export function PaywallFrame({ message, footer, children }: PaywallFrameProps): ReactElement {
+export function PaywallFrame({
+  message,
+  footer,
+  secondaryAction,
+  children,
+}: PaywallFrameProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const { height, fontScale } = useWindowDimensions();
   const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+  const edgeProps = useScrollEdges({ hasFooter: isFooterFixed });
   const title = (
     <Text role="heading" variant={isTall ? 'display' : 'title'} color="onGradient">
       Meantime Pro
@@ -66,11 +78,17 @@ export function PaywallFrame({ message, footer, children }: PaywallFrameProps): 
         </View>
       </GradientSurface>
       <View style={[styles.fill, sideInsets]}>
-        <ScrollView contentContainerStyle={[styles.column, styles.content]}>
+        <ScrollView {...edgeProps} contentContainerStyle={[styles.column, styles.content]}>
           {children}
-          {!isTall && <View style={styles.scrollingFooter}>{footer}</View>}
+          {!isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
+          {!isTall && secondaryAction}
         </ScrollView>
-        {isTall && <ToastClearance style={[styles.column, styles.footer]}>{footer}</ToastClearance>}
+        {isFooterFixed && (
+          <ToastClearance style={[styles.column, styles.footer]}>
+            {footer}
+            {isTall && secondaryAction}
+          </ToastClearance>
+        )}
       </View>
     </View>
   );

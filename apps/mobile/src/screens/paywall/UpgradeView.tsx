@@ -63,15 +63,17 @@ export function UpgradeView({
             </Text>
           )}
           {renderMainButton()}
-          <Button
-            label="Restore purchases"
-            variant="link"
-            isCompact
-            isBusy={status === 'restoring'}
-            isDisabled={!isOnline || status === 'purchasing'}
-            onPress={startRestore}
-          />
         </>
+      }
+      secondaryAction={
+        <Button
+          label="Restore purchases"
+          variant="link"
+          isCompact
+          isBusy={status === 'restoring'}
+          isDisabled={!isOnline || status === 'purchasing'}
+          onPress={startRestore}
+        />
       }
     >
       {children}

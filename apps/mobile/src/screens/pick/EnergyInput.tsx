@@ -8,7 +8,8 @@ import { Touchable } from '../../components/common/Touchable';
 import { ENERGY_ICONS } from '../../components/items/itemIcons';
 import { ENERGIES, type Energy } from '../../domain/records';
 import { ENERGY_LABELS } from '../../domain/wording';
-import { sizes, spacing } from '../../theme';
+import { useIsShortWindow } from '../../hooks/useCompactWindow';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 
 interface EnergyInputProps {
   energy: Energy;
@@ -17,6 +18,7 @@ interface EnergyInputProps {
 
 export function EnergyInput({ energy, onChange }: EnergyInputProps): ReactElement {
   const cardStyles = useCardStyles();
+  const isShort = useIsShortWindow();
   return (
     <View role="radiogroup" aria-label="Energy" style={styles.options}>
       {ENERGIES.map((option) => {
@@ -29,10 +31,21 @@ export function EnergyInput({ energy, onChange }: EnergyInputProps): ReactElemen
             aria-label={`${ENERGY_LABELS[option]} energy`}
             aria-checked={isSelected}
             onPress={() => onChange(option)}
-            style={[cardStyles.card, styles.option, isSelected && cardStyles.selected]}
+            style={[
+              cardStyles.card,
+              styles.option,
+              isShort && styles.shortOption,
+              isSelected && cardStyles.selected,
+            ]}
           >
             <Icon source={ENERGY_ICONS[option]} color={color} size={sizes.iconLarge} />
-            <Text variant="rowTitle" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="rowTitle"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {ENERGY_LABELS[option]}
             </Text>
           </Touchable>
@@ -44,5 +57,6 @@ export function EnergyInput({ energy, onChange }: EnergyInputProps): ReactElemen
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: spacing.sm },
+  shortOption: { paddingVertical: spacing.sm },
   option: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,9 @@ import { InputsSheet } from './InputsSheet';
 import type { PickMoment } from './usePickMoment';
 import { Chip } from '../../components/common/Chip';
 import { ENERGY_ICONS } from '../../components/items/itemIcons';
+import { getPlaceIcon } from '../../components/places/placeIcons';
 import { ENERGY_LABELS } from '../../domain/wording';
+import { useIsNarrowWindow } from '../../hooks/useCompactWindow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPlace } from '../../store/selectors/records';
 import { spacing } from '../../theme';
@@ -18,10 +19,15 @@ export function InputChips({ moment }: { moment: PickMoment }): ReactElement {
   const { minutesAvailable, energy, placeId } = moment.inputs;
   const place = useAppSelector((state) => selectPlace(state, placeId));
   const [isEditing, setIsEditing] = useState(false);
+  const isNarrow = useIsNarrowWindow();
   const chips = [
     { name: 'Time', label: `${minutesAvailable} min`, icon: Clock },
     { name: 'Energy', label: ENERGY_LABELS[energy], icon: ENERGY_ICONS[energy] },
-    { name: 'Place', label: place?.name ?? 'Anywhere', icon: place ? MapPin : Globe },
+    {
+      name: 'Place',
+      label: place?.name ?? 'Anywhere',
+      icon: place ? getPlaceIcon(place.name) : Globe,
+    },
   ];
   return (
     <View style={styles.chips}>
@@ -29,7 +35,7 @@ export function InputChips({ moment }: { moment: PickMoment }): ReactElement {
         <Chip
           key={name}
           label={label}
-          icon={icon}
+          icon={isNarrow ? undefined : icon}
           accessibilityLabel={`${name}, ${label}`}
           onPress={() => setIsEditing(true)}
           style={styles.chip}

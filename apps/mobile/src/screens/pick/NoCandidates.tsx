@@ -34,7 +34,7 @@ export function NoCandidates({ moment }: { moment: PickMoment }): ReactElement {
         <EmptyState
           icon={Sparkles}
           title="Nothing to pick from"
-          message="Tell us what’s on your mind, and we’ll find the right thing for each spare moment."
+          message="Tell us what’s on your mind, and we’ll find what fits each gap."
         >
           <Button label="Capture something" icon={Mic} onPress={openCapture} />
         </EmptyState>
@@ -44,7 +44,7 @@ export function NoCandidates({ moment }: { moment: PickMoment }): ReactElement {
         <EmptyState
           icon={Target}
           title="Only goals and ideas so far"
-          message="Pick offers tasks and projects. Open a goal or idea to turn its next step into a task."
+          message="Pick offers tasks and projects. Open an item to make its next step a task."
         >
           <Button label="See my items" onPress={openItems} />
           {captureButton}
@@ -53,6 +53,7 @@ export function NoCandidates({ moment }: { moment: PickMoment }): ReactElement {
     case 'allSkipped':
       return (
         <EmptyState
+          isPictureOptional
           icon={ListChecks}
           title="That’s everything that fits"
           message="You’ve seen it all for this moment. Go round again, or just take the break."

@@ -33,7 +33,7 @@ function describeOffers(offers: Offer[], isOneChangeEnough: boolean): string {
     .map(({ condition, itemCount }, index) =>
       index === 0
         ? `${condition} you’d have ${formatCount(itemCount, 'thing')} to choose from.`
-        : `${condition}, ${itemCount}.`,
+        : `${condition}, ${formatCount(itemCount, 'thing')}.`,
     )
     .join(' ');
 }
@@ -80,6 +80,7 @@ export function NothingFits({
 
   return (
     <EmptyState
+      isPictureOptional
       icon={Hourglass}
       title="Nothing fits this gap"
       message={describeOffers(offers, isOneChangeEnough)}

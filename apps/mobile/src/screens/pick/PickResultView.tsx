@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOutLeft } from 'react-native-reanimated';
@@ -12,6 +14,7 @@ import { usePickActions } from './usePickActions';
 import { type PickMoment, toPickTarget } from './usePickMoment';
 import { WinReasons } from './WinReasons';
 import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/TabHeader';
 import type { Candidate } from '../../domain/pick/ranking';
@@ -49,6 +52,9 @@ export function PickResultView({ winner, moment }: PickResultViewProps): ReactEl
         <TabHeader
           title="Do this"
           subtitle={standing + describeRemainingPicks(remainingPickCount)}
+          action={
+            <IconButton icon={RotateCcw} label="New gap" onPress={() => dispatch(restartPick())} />
+          }
         />
       }
       footer={
@@ -81,19 +87,20 @@ export function PickResultView({ winner, moment }: PickResultViewProps): ReactEl
           onPress={actions.openItem}
         />
       </Animated.View>
-      <WinReasons winner={winner} moment={moment} />
-      <View>
-        <ExcludedDueLine ranking={ranking} />
-        <View style={styles.links}>
-          <Button label="Not today" variant="link" isCompact onPress={actions.setAsideItem} />
+      <WinReasons
+        winner={winner}
+        moment={moment}
+        action={
           <Button
-            label="New gap"
+            label="Not today"
+            icon={CalendarClock}
             variant="link"
             isCompact
-            onPress={() => dispatch(restartPick())}
+            onPress={actions.setAsideItem}
           />
-        </View>
-      </View>
+        }
+      />
+      <ExcludedDueLine ranking={ranking} />
     </Screen>
   );
 }
@@ -102,5 +109,4 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   sideButton: { flexGrow: 1 },
   mainButton: { flexGrow: 5 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -1,12 +1,12 @@
 import Globe from 'lucide-react-native/icons/globe';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/common/Button';
 import { HintLine } from '../../components/common/HintLine';
 import { ChipGroup } from '../../components/forms/ChipGroup';
 import { LocationHint } from '../../components/places/LocationHint';
+import { getPlaceIcon } from '../../components/places/placeIcons';
 import { PlaceSheet } from '../../components/places/PlaceSheet';
 import { findPlaceAt } from '../../domain/places';
 import type { LocationReading } from '../../hooks/useLocationFix';
@@ -29,7 +29,7 @@ export function PlaceInput({ placeId, reading, onChange }: PlaceInputProps): Rea
     ...places.map((place) => ({
       value: place.id,
       label: place.name,
-      icon: place === detectedPlace ? LocateFixed : MapPin,
+      icon: place === detectedPlace ? LocateFixed : getPlaceIcon(place.name),
     })),
     { value: null, label: 'Anywhere', icon: Globe },
   ];

@@ -2,12 +2,13 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PickMoment } from './usePickMoment';
 import { Card } from '../../components/common/Card';
 import { Icon, type IconSource } from '../../components/common/Icon';
+import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import { ENERGY_ICONS } from '../../components/items/itemIcons';
 import { isDue } from '../../domain/deadlines';
@@ -20,11 +21,14 @@ import { type ColorName, sizes, spacing } from '../../theme';
 interface WinReasonsProps {
   winner: Candidate;
   moment: PickMoment;
+  /** Shown beside the title. */
+  action: ReactNode;
 }
 
 export function WinReasons({
   winner,
   moment: { inputs, now, ranking },
+  action,
 }: WinReasonsProps): ReactElement {
   const formats = useDateFormats();
   const places = useAppSelector((state) => state.records.places);
@@ -38,23 +42,22 @@ export function WinReasons({
   };
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="section" color="muted">
-        Why this one
-      </Text>
-      {reasons.map(({ topic, text }) => (
-        <View key={topic} style={styles.reason}>
-          <Icon {...icons[topic]} size={sizes.iconInline} />
-          <Text variant="bodySmall" style={styles.text}>
-            {text}
-          </Text>
-        </View>
-      ))}
+      <Section title="Why this one" action={action}>
+        {reasons.map(({ topic, text }) => (
+          <View key={topic} style={styles.reason}>
+            <Icon {...icons[topic]} size={sizes.iconInline} />
+            <Text variant="bodySmall" style={styles.text}>
+              {text}
+            </Text>
+          </View>
+        ))}
+      </Section>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs + spacing.xxs, paddingVertical: spacing.md },
+  card: { paddingTop: 0, paddingBottom: spacing.md },
   reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -93,7 +93,7 @@ export function BlockCard({ block, isCurrent, hasTimer, now }: BlockCardProps): 
       <Touchable
         aria-label={spokenParts.join(', ')}
         onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
-        style={styles.labels}
+        style={[styles.labels, status !== 'open' && styles.lastColumn]}
       >
         <Text
           variant="rowTitle"
@@ -139,5 +139,6 @@ const useStyles = createThemedStyles((colors) => ({
   postponed: { borderStyle: 'dashed', backgroundColor: colors.background },
   marker: { width: sizes.touchTarget, alignItems: 'center' },
   labels: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+  lastColumn: { paddingRight: spacing.sm },
   doneText: { textDecorationLine: 'line-through' },
 }));

@@ -81,7 +81,7 @@ export function MissingPlan({ phase, now }: MissingPlanProps): ReactElement {
         <EmptyState
           icon={CloudOff}
           title="You’re offline"
-          message="Your plan comes as soon as you’re back online. Pick works without a connection."
+          message="Your plan comes once you’re back online. Pick works meanwhile."
         >
           {pickButton}
         </EmptyState>

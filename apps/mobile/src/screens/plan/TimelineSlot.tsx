@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useCompactWindow';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
-/** Below this width, at normal font size, the time stands above its card instead of beside it. */
-const MIN_WIDTH_FOR_GUTTER = 350;
 const GUTTER_WIDTH_24_HOUR = 42;
 const GUTTER_WIDTH_12_HOUR = 60;
 
@@ -18,10 +17,11 @@ interface TimelineSlotProps {
 /** One card of the timeline, with its time and the line that leads to the next one. */
 export function TimelineSlot({ label, isLast, children }: TimelineSlotProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const { uses24HourClock } = useServices().locale.getLocaleSettings();
 
-  if (width / fontScale < MIN_WIDTH_FOR_GUTTER) {
+  if (isNarrow) {
     return (
       <View style={styles.stackedSlot}>
         <View style={styles.stackedLabel}>{label}</View>

@@ -27,7 +27,7 @@ export function SignOutRow(): ReactElement {
     const loss = itemCount > 0 ? `your ${formatCount(itemCount, 'item')}` : 'everything here';
     const choice = await showDialog({
       icon: TriangleAlert,
-      title: 'You won’t be able to sign back in',
+      title: 'You can’t sign back in',
       message: `Without an email, signing out loses ${loss} for good. Add one first to keep it all.`,
       choices: [
         { value: 'link', label: 'Add email first' },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useCountdown } from './useCountdown';
 import { useTimerControls } from './useTimerControls';
@@ -11,17 +11,21 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { useAppSelector } from '../../hooks/useStore';
 import { type ActiveTimer, selectActiveTimer } from '../../store/selectors/timer';
-import { brandColors, radii, sizes, spacing } from '../../theme';
+import { brandColors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 
 const RING_SIZE = 32;
 
-function RunningTimerBar({ active }: { active: ActiveTimer }): ReactElement {
+interface TimerBarProps {
+  style: StyleProp<ViewStyle>;
+}
+
+function RunningTimerBar({ active, style }: TimerBarProps & { active: ActiveTimer }): ReactElement {
   const navigation = useNavigation();
   const countdown = useCountdown(active.timer);
   const { pauseControl, finishStep } = useTimerControls(active);
   const status = `${countdown.text} ${countdown.isPaused ? '· paused' : 'left'}`;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, style]}>
       <Touchable
         aria-label={`Open timer: ${active.text}`}
         onPress={() => navigation.navigate('Timer')}
@@ -29,10 +33,19 @@ function RunningTimerBar({ active }: { active: ActiveTimer }): ReactElement {
       >
         <Ring fraction={countdown.remainingFraction} size={RING_SIZE} trackColor="gradientTrack" />
         <View style={styles.labels}>
-          <Text variant="labelStrong" color="onGradient" numberOfLines={1}>
+          <Text
+            variant="labelStrong"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            color="onGradient"
+            numberOfLines={1}
+          >
             {active.text}
           </Text>
-          <Text variant="caption" color="onGradientMuted">
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            color="onGradientMuted"
+          >
             {countdown.isFinished ? 'Time’s up' : status}
           </Text>
         </View>
@@ -47,9 +60,9 @@ function RunningTimerBar({ active }: { active: ActiveTimer }): ReactElement {
 }
 
 /** The minimized timer. */
-export function TimerBar(): ReactElement | null {
+export function TimerBar({ style }: TimerBarProps): ReactElement | null {
   const active = useAppSelector(selectActiveTimer);
-  return active && <RunningTimerBar active={active} />;
+  return active && <RunningTimerBar active={active} style={style} />;
 }
 
 const styles = StyleSheet.create({
@@ -57,8 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    margin: spacing.sm,
-    marginTop: 0,
+
     padding: spacing.xs,
     paddingLeft: spacing.md,
     borderRadius: radii.card,

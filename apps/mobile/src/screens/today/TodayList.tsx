@@ -8,6 +8,7 @@ import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import { SOON_DAY_COUNT } from '../../domain/deadlines';
 import type { TodayGroups } from '../../domain/today';
+import { useScrollEdges } from '../../hooks/useScrollEdges';
 import { type ColorName, sizes, spacing } from '../../theme';
 
 /** Enough rows to fill a phone's screen. */
@@ -41,6 +42,7 @@ interface TodayListProps {
 
 export function TodayList({ groups, header }: TodayListProps): ReactElement {
   const actions = useTodayActions();
+  const edgeProps = useScrollEdges();
   const entries = useMemo(() => listEntries(groups), [groups]);
 
   const renderEntry = useCallback(
@@ -56,7 +58,7 @@ export function TodayList({ groups, header }: TodayListProps): ReactElement {
         />
       );
       return (
-        <View style={moveButton ? styles.headingWithButton : styles.heading}>
+        <View style={styles.heading}>
           <Section title={title} titleColor={color} action={moveButton} />
         </View>
       );
@@ -67,6 +69,7 @@ export function TodayList({ groups, header }: TodayListProps): ReactElement {
   return (
     // FlashList recycles rows out of document order, which is the order that a browser reads them in.
     <FlatList
+      {...edgeProps}
       data={entries}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.title)}
       initialNumToRender={FIRST_ROW_COUNT}
@@ -88,8 +91,7 @@ export function TodayList({ groups, header }: TodayListProps): ReactElement {
 const styles = StyleSheet.create({
   // The last row can scroll clear of the toast.
   list: { paddingHorizontal: spacing.page, paddingBottom: sizes.button },
-  heading: { paddingTop: spacing.xs, paddingBottom: spacing.md },
-  // The button's touch target takes the place of the padding.
-  headingWithButton: { marginTop: -spacing.sm },
+  heading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+
   hint: { paddingVertical: spacing.sm },
 });

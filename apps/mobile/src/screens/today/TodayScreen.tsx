@@ -87,5 +87,5 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.md, paddingVertical: spacing.xs },
+  notices: { gap: spacing.md, paddingTop: spacing.xs },
 });

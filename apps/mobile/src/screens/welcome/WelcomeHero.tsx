@@ -1,18 +1,19 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientSurface } from '../../components/common/GradientSurface';
 import { Icon } from '../../components/common/Icon';
 import { Ring } from '../../components/common/Ring';
 import { Text } from '../../components/common/Text';
+import { useIsShortWindow } from '../../hooks/useCompactWindow';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme';
 
 const ILLUSTRATION_WIDTH = 300;
+const WIDE_SCALE = 1.25;
 const RING_SIZE = 54;
-/** Below this window height only the card is drawn, so that Start stays in view. */
-const MIN_HEIGHT_FOR_THOUGHTS = 700;
 
 const THOUGHTS = [
   { text: 'email landlord by Friday', alignSelf: 'flex-start', rotate: '-4deg' },
@@ -24,10 +25,18 @@ const THOUGHTS = [
 export function WelcomeHero(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasRoomForThoughts = useWindowDimensions().height >= MIN_HEIGHT_FOR_THOUGHTS;
+  const hasRoomForThoughts = !useIsShortWindow();
+  const isWideLayout = useIsWideLayout();
   return (
-    <GradientSurface aria-hidden style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
-      <View style={styles.illustration}>
+    <GradientSurface
+      aria-hidden
+      style={[
+        styles.hero,
+        isWideLayout && styles.sideHero,
+        { paddingTop: insets.top + spacing.xl },
+      ]}
+    >
+      <View style={[styles.illustration, isWideLayout && styles.enlarged]}>
         {hasRoomForThoughts && (
           <>
             {THOUGHTS.map(({ text, alignSelf, rotate }) => (
@@ -71,6 +80,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: radii.hero + spacing.md,
     borderBottomRightRadius: radii.hero + spacing.md,
   },
+  sideHero: {
+    flexBasis: 0,
+    borderBottomLeftRadius: 0,
+    borderTopRightRadius: radii.hero + spacing.md,
+  },
+  enlarged: { transform: [{ scale: WIDE_SCALE }] },
   illustration: { width: '100%', maxWidth: ILLUSTRATION_WIDTH, gap: spacing.md },
   thought: {
     paddingHorizontal: spacing.lg,

@@ -11,6 +11,7 @@ import { LinkLine } from '../../components/common/LinkLine';
 import { Text } from '../../components/common/Text';
 import { useFeedbackControls } from '../../components/feedback/feedbackContext';
 import { useAccountExitConfirmation } from '../../hooks/useAccountExitConfirmation';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { startSession } from '../../store/thunks/session';
@@ -19,6 +20,7 @@ import { sizes, spacing } from '../../theme';
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
   const confirmDiscard = useAccountExitConfirmation();
   const endReason = useAppSelector((state) => state.session.endReason);
   const email = useAppSelector((state) => state.account.email);
@@ -36,10 +38,19 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
   }
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.screen}>
-      <LightStatusBar />
+    <ScrollView
+      bounces={false}
+      contentContainerStyle={[styles.screen, isWideLayout && styles.panes]}
+    >
+      {!isWideLayout && <LightStatusBar />}
       <WelcomeHero />
-      <View style={[styles.body, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View
+        style={[
+          styles.body,
+          isWideLayout && styles.sideBody,
+          { paddingBottom: insets.bottom + spacing.md },
+        ]}
+      >
         <BrandMark />
         <Text role="heading" variant="display">
           One thing for the time you have
@@ -69,6 +80,8 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
 
 const styles = StyleSheet.create({
   screen: { flexGrow: 1 },
+  panes: { flexDirection: 'row' },
+  sideBody: { width: sizes.formWidth, marginHorizontal: '5%' },
   body: {
     width: '100%',
     maxWidth: sizes.contentWidth,

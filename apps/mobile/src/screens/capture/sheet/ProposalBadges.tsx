@@ -1,9 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Copy from 'lucide-react-native/icons/copy';
-import Globe from 'lucide-react-native/icons/globe';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Layers from 'lucide-react-native/icons/layers';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +9,7 @@ import { Badge } from '../../../components/common/Badge';
 import { type ItemFact, ItemFacts } from '../../../components/items/ItemFacts';
 import { ENERGY_ICONS, KIND_ICONS } from '../../../components/items/itemIcons';
 import { PriorityBadge } from '../../../components/items/PriorityBadge';
+import { getPlaceIcon } from '../../../components/places/placeIcons';
 import { toLocalDate } from '../../../domain/calendar';
 import { resolveDeadline } from '../../../domain/deadlines';
 import type { ReviewedProposal } from '../../../domain/proposals';
@@ -50,8 +49,8 @@ export function ProposalBadges({
 
   const facts: ItemFact[] = [
     { text: `${ENERGY_LABELS[proposal.energy]} energy`, icon: ENERGY_ICONS[proposal.energy] },
-    place ? { text: place.name, icon: MapPin } : { text: 'Anywhere', icon: Globe },
   ];
+  if (place) facts.push({ text: place.name, icon: getPlaceIcon(place.name) });
   if (startDay) {
     const dayText = formats.formatDate(toLocalDate(startDay), now);
     facts.push({ text: `Not before ${dayText}`, icon: Hourglass });

@@ -14,9 +14,11 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import type { ReviewedProposal } from '../../../domain/proposals';
+import { isTitleRepeated } from '../../../domain/steps';
 import { formatMinutes } from '../../../domain/wording';
 import { createThemedStyles, sizes, spacing, textVariants } from '../../../theme';
 
+const TITLE_LINE_COUNT = 4;
 const NOTES_LINE_COUNT = 2;
 
 interface ProposalCardProps {
@@ -47,7 +49,12 @@ export const ProposalCard = memo(function ProposalCard({
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <View style={styles.titleLine}>
-        <Text role="heading" variant="rowTitle" style={styles.title}>
+        <Text
+          role="heading"
+          variant="rowTitle"
+          numberOfLines={TITLE_LINE_COUNT}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton
@@ -83,7 +90,9 @@ export const ProposalCard = memo(function ProposalCard({
               {index + 1}
             </Text>
             <Text variant="bodySmall" style={styles.stepText}>
-              {step.text}
+              {steps.length === 1 && isTitleRepeated(step.text, proposal)
+                ? 'Do it in one go'
+                : step.text}
             </Text>
             <Text variant="caption" color="muted">
               {formatMinutes(step.minutes)}
@@ -110,7 +119,7 @@ export const ProposalCard = memo(function ProposalCard({
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: 0 },
   titleLine: { flexDirection: 'row', paddingLeft: spacing.lg, paddingTop: spacing.xs },
-  title: { flex: 1, paddingVertical: (sizes.touchTarget - textVariants.rowTitle.lineHeight) / 2 },
+  title: { flex: 1, marginVertical: (sizes.touchTarget - textVariants.rowTitle.lineHeight) / 2 },
   body: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   step: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   stepNumber: { minWidth: spacing.md },

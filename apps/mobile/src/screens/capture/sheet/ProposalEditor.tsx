@@ -45,7 +45,13 @@ export function ProposalEditor({
     );
   }
   return (
-    <Sheet isFullHeight title="Edit" footer={doneButton} onClose={onClose}>
+    <Sheet
+      isFullHeight
+      title="Edit"
+      subtitle="Tap anything to change it"
+      footer={doneButton}
+      onClose={onClose}
+    >
       <TitleField value={proposal.title} onChange={(title) => onChange({ title })} />
       <KindField value={proposal.kind} onChange={(kind) => onChange({ kind })} />
       <StepsEditor value={proposal.steps} onChange={(steps) => onChange({ steps })} />

@@ -15,6 +15,7 @@ import {
   type ReviewedProposal,
 } from '../../../domain/proposals';
 import { formatCount, quoteTitle } from '../../../domain/wording';
+import { useScrollEdges } from '../../../hooks/useScrollEdges';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectProposalEdits } from '../../../store/selectors/captures';
 import { proposalEdited, removalsUndone } from '../../../store/slices/sortingSlice';
@@ -39,6 +40,7 @@ export function ProposalList({
 }: ProposalListProps): ReactElement {
   const dispatch = useAppDispatch();
   const { showToast } = useFeedback();
+  const edgeProps = useScrollEdges({ hasFooter: true });
   const edits = useAppSelector((state) => selectProposalEdits(state, captureId));
   const [editor, setEditor] = useState<{ id: string; mode: ProposalEditorMode } | null>(null);
   const editedProposal = proposals.find(({ id }) => id === editor?.id);
@@ -68,6 +70,7 @@ export function ProposalList({
   return (
     <>
       <FlatList
+        {...edgeProps}
         data={proposals}
         initialNumToRender={FIRST_ROW_COUNT}
         maxToRenderPerBatch={FIRST_ROW_COUNT}

@@ -15,6 +15,7 @@ import { normalizeLine } from '../../../domain/itemFields';
 import { quoteTitle } from '../../../domain/wording';
 import { useDateFormats } from '../../../hooks/useDateFormats';
 import { useNow } from '../../../hooks/useNow';
+import { useScrollEdges } from '../../../hooks/useScrollEdges';
 import { useAppSelector } from '../../../hooks/useStore';
 import { type CaptureEntry, selectCaptureEntries } from '../../../store/selectors/captures';
 import { spacing } from '../../../theme';
@@ -53,11 +54,13 @@ function CaptureRow({ entry: { capture, status }, onPress }: CaptureRowProps): R
 }
 
 function CaptureList({ actions }: { actions: CaptureActions }): ReactElement {
+  const edgeProps = useScrollEdges();
   const entries = useAppSelector(selectCaptureEntries);
   const [openCaptureId, setOpenCaptureId] = useState<string | null>(null);
   return (
     <>
       <FlatList
+        {...edgeProps}
         data={entries}
         keyExtractor={({ capture }) => capture.id}
         contentContainerStyle={pageStyles.content}

@@ -3,7 +3,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { MicrophoneOrb } from './MicrophoneOrb';
@@ -13,10 +13,10 @@ import type { IconSource } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { NoticeCard } from '../../../components/common/NoticeCard';
 import { Text } from '../../../components/common/Text';
+import { useIsShortWindow } from '../../../hooks/useCompactWindow';
 import { useServices } from '../../../hooks/useServices';
 import { radii, spacing } from '../../../theme';
 
-const SHORT_WINDOW_HEIGHT = 700;
 const ORB_SIZE = 152;
 const SMALL_ORB_SIZE = 88;
 const PRESSED_SCALE = 1.08;
@@ -65,7 +65,7 @@ export function MicrophoneArea({
   isArmed,
   onDisarm,
 }: MicrophoneAreaProps): ReactElement {
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isWindowShort = useIsShortWindow();
   const { holdState, slideOffset, pressableProps } = useHoldToTalk(recording, onDisarm);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: slideOffset.get() }] }));
   if (recording.isPermissionDenied) return <PermissionNotice />;

@@ -1,8 +1,10 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
+import { NoticeCard } from '../../../components/common/NoticeCard';
 import { Ring } from '../../../components/common/Ring';
 import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
@@ -43,9 +45,12 @@ export function ChildrenSection({ parent, onOpenItem }: ChildrenSectionProps): R
   return (
     <Section title={`In this ${parent.kind}`} action={isContainer && addButton}>
       {children.length === 0 && (
-        <Text variant="bodySmall" color="muted">
-          Nothing yet. Tasks that belong here show up with their progress.
-        </Text>
+        <NoticeCard
+          icon={ListChecks}
+          tone="neutral"
+          title="No tasks yet"
+          message="They show up here, with your progress."
+        />
       )}
       {totalCount > 0 && (
         <View style={styles.progress}>

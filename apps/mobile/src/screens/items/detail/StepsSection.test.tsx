@@ -116,6 +116,16 @@ describe('Regenerate steps', () => {
     expect(screen.getByText('New steps need a connection')).toBeOnTheScreen();
   });
 
+  test('stops asking for a connection once it is back', async () => {
+    const { services } = await renderSteps();
+    await act(async () => services.connectivity.setConnected(false));
+    await pressControl('Regenerate steps');
+
+    await act(async () => services.connectivity.setConnected(true));
+
+    expect(screen.queryByText('New steps need a connection')).not.toBeOnTheScreen();
+  });
+
   test('can be retried after a failure', async () => {
     const { services, getTexts } = await renderSteps();
     await pressControl('Regenerate steps');

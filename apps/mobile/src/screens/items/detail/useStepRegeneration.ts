@@ -6,9 +6,10 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import type { IconSource } from '../../../components/common/Icon';
 import { useFeedback } from '../../../components/feedback/feedbackContext';
-import { useAppDispatch } from '../../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useUndoToast } from '../../../hooks/useUndoToast';
 import { ERROR_MESSAGES, getErrorCode } from '../../../services/apiErrors';
+import { selectIsOnline } from '../../../store/selectors/sync';
 import { regenerateSteps } from '../../../store/thunks/steps';
 
 interface Failure {
@@ -46,6 +47,13 @@ export function useStepRegeneration(itemId: string): StepRegeneration {
   const showUndoToast = useUndoToast();
   const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
+
+  const isOnline = useAppSelector(selectIsOnline);
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline);
+    if (isOnline) setFailure(null);
+  }
 
   async function requestSteps(): Promise<void> {
     // Leaving a text field saves it, so the request has the latest title and notes.

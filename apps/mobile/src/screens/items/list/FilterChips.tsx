@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/common/Chip';
+import { Icon } from '../../../components/common/Icon';
 import { IconDisc } from '../../../components/common/IconDisc';
 import { OptionSheet, type SheetOption } from '../../../components/forms/OptionSheet';
 import { KIND_ICONS } from '../../../components/items/itemIcons';
@@ -14,7 +15,7 @@ import { useCategoryOptions } from '../../../components/items/useCategoryOptions
 import { type ItemFilter, UNCATEGORIZED } from '../../../domain/itemList';
 import { ITEM_KINDS, type ItemKind, type ItemStatus } from '../../../domain/records';
 import { KIND_LABELS, STATUS_LABELS } from '../../../domain/wording';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 
 const ANY_ICON = <IconDisc icon={List} tone="neutral" />;
 
@@ -66,9 +67,17 @@ interface FilterChipsProps {
 
 export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
   const categoryOptions = [
-    { value: null, label: 'Any category' },
+    {
+      value: null,
+      label: 'Any category',
+      leading: <Icon source={List} color="muted" size={sizes.iconSmall} />,
+    },
     ...useCategoryOptions(),
-    { value: UNCATEGORIZED, label: 'No category' },
+    {
+      value: UNCATEGORIZED,
+      label: 'No category',
+      leading: <Icon source={Circle} color="muted" size={sizes.iconSmall} />,
+    },
   ];
   return (
     <ScrollView

@@ -6,21 +6,24 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AddButton } from './AddButton';
 import { EmptyList } from './EmptyList';
 import { FilterChips } from './FilterChips';
-import { useListedItemIds } from './useListedItemIds';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { TabHeader } from '../../../components/common/TabHeader';
 import { SearchField } from '../../../components/forms/SearchField';
 import { ItemRow } from '../../../components/items/ItemRow';
-import { DEFAULT_FILTER, isNarrowed, type ItemFilter } from '../../../domain/itemList';
+import { isNarrowed, type ItemFilter } from '../../../domain/itemList';
 import { formatCount, STATUS_LABELS } from '../../../domain/wording';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useScrollEdges } from '../../../hooks/useScrollEdges';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectCategory, selectItems } from '../../../store/selectors/records';
 import { sizes, spacing } from '../../../theme';
 import { NewItemSheet } from '../NewItemSheet';
 
 interface ItemListProps {
+  itemIds: readonly string[];
+  filter: ItemFilter;
+  onChangeFilter: (filter: ItemFilter) => void;
   selectedItemId: string | null;
   onOpenItem: (itemId: string) => void;
 }
@@ -32,18 +35,24 @@ function describeCount(itemCount: number, filter: ItemFilter): string {
   return formatCount(itemCount, statusText, statusText);
 }
 
-export function ItemList({ selectedItemId, onOpenItem }: ItemListProps): ReactElement {
+export function ItemList({
+  itemIds,
+  filter,
+  onChangeFilter,
+  selectedItemId,
+  onOpenItem,
+}: ItemListProps): ReactElement {
   const isWideLayout = useIsWideLayout();
   const listRef = useRef<FlashListRef<string>>(null);
-  const [filter, setFilter] = useState(DEFAULT_FILTER);
+  const { style: edgeStyle, onScroll } = useScrollEdges();
   const [isAdding, setIsAdding] = useState(false);
-  const itemIds = useListedItemIds(filter);
+
   const hasItems = useAppSelector((state) => selectItems(state).length > 0);
   const filterCategory = useAppSelector((state) => selectCategory(state, filter.categoryId));
   const isKeptWhenDone = filter.status === null;
 
   function changeFilter(changes: Partial<ItemFilter>): void {
-    setFilter({ ...filter, ...changes });
+    onChangeFilter({ ...filter, ...changes });
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
   const startAdding = (): void => setIsAdding(true);
@@ -97,6 +106,8 @@ export function ItemList({ selectedItemId, onOpenItem }: ItemListProps): ReactEl
       ) : (
         <FlashList
           ref={listRef}
+          style={StyleSheet.flatten(edgeStyle)}
+          onScroll={onScroll}
           data={itemIds}
           keyExtractor={(itemId) => itemId}
           renderItem={renderRow}
@@ -124,9 +135,13 @@ export function ItemList({ selectedItemId, onOpenItem }: ItemListProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  controls: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   search: { paddingHorizontal: spacing.page },
   // The last row can scroll clear of the add button.
-  list: { paddingHorizontal: spacing.page, paddingBottom: sizes.button + spacing.xl },
+  list: {
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: sizes.button + spacing.xl,
+  },
   row: { paddingBottom: spacing.sm + spacing.xxs },
 });
