@@ -136,10 +136,19 @@ async def _save_proposals(
         known_ids |= await find_stored_ids(session, user_id, model, ids)
     new_proposals = [proposal for proposal in proposals if proposal.id not in known_ids]
 
-    stamps = {"created_at": get_current_time(), "updated_at": EPOCH}
+    now = get_current_time()
+    stamps = {"created_at": now, "updated_at": EPOCH}
+    # One millisecond apart, so that the app lists the items in the order of the text.
     items = [
-        Item.model_validate({**proposal.model_dump(), **stamps, "capture_id": capture_id})
-        for proposal in new_proposals
+        Item.model_validate(
+            {
+                **proposal.model_dump(),
+                **stamps,
+                "created_at": now + timedelta(milliseconds=index),
+                "capture_id": capture_id,
+            }
+        )
+        for index, proposal in enumerate(new_proposals)
     ]
     steps = [
         NextStep.model_validate(

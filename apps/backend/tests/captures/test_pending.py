@@ -1,6 +1,7 @@
 import asyncio
 import threading
 from concurrent.futures import ThreadPoolExecutor
+from datetime import datetime
 
 import pytest
 
@@ -60,6 +61,13 @@ def test_pending_capture_becomes_sorted_with_its_items_and_steps(account, captur
         ("List the seeds", 0),
         ("Order them", 1),
     ]
+
+
+def test_items_are_created_in_the_order_of_the_text(account, capture, run_sorting_job):
+    run_sorting_job()
+
+    first, second = (datetime.fromisoformat(item["createdAt"]) for item in account.pull()["items"])
+    assert first < second
 
 
 @pytest.mark.parametrize(
