@@ -17,7 +17,7 @@ export const sizes = {
   listDrawDistance: 200,
   contentWidth: 640,
   dialogWidth: 400,
-  formWidth: 440,
+  formWidth: 400,
   sideRail: 230,
   wideLayout: 900,
 } as const;

@@ -17,7 +17,7 @@ interface EmptyStateProps {
   icon: IconSource;
   title: string;
   message: string;
-  /** Leaves the picture out of a short window, to make room for several buttons. */
+  /** Leaves the picture out of a short window, where the buttons need its room. */
   isPictureOptional?: boolean;
   /** Buttons that say what to do next. */
   children?: ReactNode;
@@ -37,7 +37,7 @@ export function EmptyState({
   return (
     <View style={[styles.state, isShort && styles.shortState]}>
       {!(isShort && isPictureOptional) && (
-        <View style={!isShort && styles.halo}>
+        <View style={isShort ? styles.smallPicture : styles.halo}>
           <GradientSurface style={[styles.orb, { width: orbSize, height: orbSize }]}>
             <Icon source={icon} color="onGradient" size={orbSize * ICON_SHARE} />
           </GradientSurface>
@@ -67,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xl,
   },
   shortState: { paddingVertical: 0 },
+  smallPicture: { marginBottom: spacing.xs },
   halo: {
     padding: spacing.page,
     marginBottom: spacing.md,

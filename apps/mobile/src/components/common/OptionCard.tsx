@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { sizes, spacing } from '../../theme';
 
+const MAX_TITLE_LINES = 3;
+
 interface OptionCardProps {
   role?: 'radio' | 'checkbox';
   title: string;
@@ -39,7 +41,11 @@ export function OptionCard({
     >
       {leading}
       <View style={styles.labels}>
-        <Text variant="rowTitle" color={isSelected ? 'link' : 'text'}>
+        <Text
+          variant="rowTitle"
+          numberOfLines={MAX_TITLE_LINES}
+          color={isSelected ? 'link' : 'text'}
+        >
           {title}
         </Text>
         {description && (

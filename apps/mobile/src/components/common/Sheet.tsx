@@ -25,7 +25,7 @@ import { ToastClearance } from '../feedback/ToastClearance';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 100;
-const WIDE_SHEET_WIDTH = 540;
+
 const WIDE_SHEET_MAX_HEIGHT = 740;
 
 interface SheetProps {
@@ -114,7 +114,11 @@ function SheetBody({
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <ToastClearance style={pageStyles.footer}>{footer}</ToastClearance>}
+          {footer && (
+            <ToastClearance isActive={isFullHeight || !isWideLayout} style={pageStyles.footer}>
+              {footer}
+            </ToastClearance>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
       <FeedbackLayer />
@@ -150,7 +154,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   wideFrame: { justifyContent: 'center' },
   wideSheet: {
-    maxWidth: WIDE_SHEET_WIDTH,
     maxHeight: WIDE_SHEET_MAX_HEIGHT,
     paddingBottom: spacing.xs,
     borderRadius: radii.hero,

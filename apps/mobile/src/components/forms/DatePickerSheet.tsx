@@ -22,6 +22,7 @@ const SHORTCUTS = [
 
 interface DatePickerSheetProps {
   title: string;
+  subtitle?: string;
   value: DayKey | undefined;
   /** With `lastDay`, the inclusive bounds of the days that can be chosen. */
   firstDay?: DayKey;
@@ -37,6 +38,7 @@ function toOptionalDate(day: DayKey | undefined): Date | undefined {
 /** A calendar with shortcuts. Choosing a day closes the sheet. */
 export function DatePickerSheet({
   title,
+  subtitle,
   value,
   firstDay,
   lastDay,
@@ -56,7 +58,7 @@ export function DatePickerSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <ChipGroup isJustified label="Day" options={shortcuts} value={value} onChange={chooseDay} />
       <View style={styles.calendar}>
         <PickerTheme backgroundColor="background">

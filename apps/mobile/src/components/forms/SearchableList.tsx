@@ -59,7 +59,7 @@ export function SearchableList<Option extends { id: string; title: string }>({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+  search: { paddingHorizontal: spacing.page, paddingTop: spacing.xs, paddingBottom: spacing.md },
   list: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
   option: { paddingBottom: spacing.sm },
   message: { padding: spacing.xl },

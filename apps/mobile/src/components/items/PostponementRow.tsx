@@ -61,6 +61,7 @@ export function PostponementRow({ value, onChange }: PostponementRowProps): Reac
       {isPicking && (
         <DatePickerSheet
           title="Not before"
+          subtitle={deadline ? 'Any day up to its deadline' : undefined}
           value={day ?? undefined}
           firstDay={firstDay}
           lastDay={hasValidDay ? lastDay : undefined}

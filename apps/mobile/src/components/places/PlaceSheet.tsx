@@ -76,6 +76,13 @@ export function PlaceSheet({ place, onSaved, onClose }: PlaceSheetProps): ReactE
         error={errors.name}
         onChangeText={(name) => changeValues({ name })}
       />
+      <PositionInput
+        coordinatesText={values.coordinatesText}
+        reading={reading}
+        error={errors.position}
+        onChange={(coordinatesText) => changeValues({ coordinatesText })}
+      />
+      <RadiusInput radiusM={values.radiusM} onChange={(radiusM) => changeValues({ radiusM })} />
       {placeableItems.length > 0 && (
         <RowGroup>
           <Row
@@ -88,13 +95,6 @@ export function PlaceSheet({ place, onSaved, onClose }: PlaceSheetProps): ReactE
           />
         </RowGroup>
       )}
-      <PositionInput
-        coordinatesText={values.coordinatesText}
-        reading={reading}
-        error={errors.position}
-        onChange={(coordinatesText) => changeValues({ coordinatesText })}
-      />
-      <RadiusInput radiusM={values.radiusM} onChange={(radiusM) => changeValues({ radiusM })} />
       {place && (
         <RowGroup>
           <Row

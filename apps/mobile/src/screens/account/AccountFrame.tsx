@@ -61,7 +61,7 @@ export function AccountFrame({
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
   centredForm: {
-    width: sizes.formWidth - 2 * spacing.page,
+    width: sizes.formWidth,
     margin: 'auto',
     paddingBottom: sizes.button,
   },

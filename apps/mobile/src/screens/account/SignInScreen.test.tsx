@@ -36,6 +36,7 @@ async function renderEndedSession() {
     testStore.store.dispatch(updateItem({ id: item.id, title: 'Unpushed' }));
     await testStore.store.dispatch(syncNow());
   });
+  await screen.findByText('Your sign-in has ended');
   return testStore;
 }
 

@@ -40,7 +40,7 @@ export function PlacesScreen(): ReactElement {
         <EmptyState
           icon={MapPin}
           title="No places yet"
-          message="Save where you often are, and Pick will offer things that can only be done there."
+          message="Save where you often are, and Pick offers what can be done there."
         >
           <Button label="Add a place" onPress={addPlace} />
         </EmptyState>

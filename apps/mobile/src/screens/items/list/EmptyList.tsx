@@ -66,6 +66,7 @@ function EmptyContent({ hasItems, filter, onChangeFilter, onAdd }: EmptyListProp
     const isFiltered = filter.status !== null || isNarrowed({ ...filter, query: '' });
     return (
       <EmptyState
+        isPictureOptional
         icon={SearchX}
         title="Nothing found"
         message={`No title, note or step ${isFiltered ? 'in this view ' : ''}has ${quoteTitle(query)}.`}
@@ -83,20 +84,30 @@ function EmptyContent({ hasItems, filter, onChangeFilter, onAdd }: EmptyListProp
   const resetFilter = (): void => onChangeFilter(DEFAULT_FILTER);
   if (isNarrowed(filter)) {
     return (
-      <EmptyState icon={SearchX} title="Nothing here" message="No item fits these filters.">
+      <EmptyState
+        isPictureOptional
+        icon={SearchX}
+        title="Nothing here"
+        message="No item fits these filters."
+      >
         <Button label="Reset filters" variant="secondary" onPress={resetFilter} />
       </EmptyState>
     );
   }
   if (filter.status === 'done' || filter.status === 'archived') {
     return (
-      <EmptyState {...STATUS_CONTENT[filter.status]}>
+      <EmptyState isPictureOptional {...STATUS_CONTENT[filter.status]}>
         <Button label="Show open items" variant="secondary" onPress={resetFilter} />
       </EmptyState>
     );
   }
   return (
-    <EmptyState icon={CheckCheck} title="All clear" message="Nothing is open. Enjoy the gap.">
+    <EmptyState
+      isPictureOptional
+      icon={CheckCheck}
+      title="All clear"
+      message="Nothing is open. Enjoy the gap."
+    >
       {captureButton}
     </EmptyState>
   );
