@@ -6,7 +6,7 @@ from dev.sample_week import build_sample_week
 from meantime.accounts.hashing import hash_password
 from meantime.accounts.schemas import AnonymousAccountRequest
 from meantime.accounts.service import create_user, find_user_by_email
-from meantime.billing.schemas import Entitlement
+from meantime.billing.schemas import FREE_ENTITLEMENT
 from meantime.billing.service import create_subscription, set_entitlement
 from meantime.database import connect_session
 from meantime.settings import Settings
@@ -21,7 +21,7 @@ async def seed_logins(settings: Settings) -> None:
     """Create the logins if they are missing, and restore their password, plan and sample dates."""
     password_hash = await hash_password(settings, PASSWORD)
     entitlements_by_email = {
-        FREE_EMAIL: Entitlement(pro=False, plan=None, expires_at=None),
+        FREE_EMAIL: FREE_ENTITLEMENT,
         PRO_EMAIL: create_subscription("annual"),
     }
     async with connect_session(settings) as session:

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from dev.fakes import PrintingMailer
 from meantime.accounts.dependencies import CurrentUser
-from meantime.billing.schemas import Entitlement, SubscriptionPlan
+from meantime.billing.schemas import FREE_ENTITLEMENT, Entitlement, SubscriptionPlan
 from meantime.billing.service import create_subscription, load_billing_status, set_entitlement
 from meantime.dependencies import SessionDep
 from meantime.mail.contract import Mail
@@ -29,7 +29,7 @@ def create_dev_router(mailer: PrintingMailer) -> APIRouter:
     async def replace_entitlement(
         body: EntitlementRequest, user: CurrentUser, session: SessionDep
     ) -> Entitlement:
-        entitlement = Entitlement(pro=False, plan=None, expires_at=None)
+        entitlement = FREE_ENTITLEMENT
         if body.pro:
             entitlement = create_subscription(body.plan or "monthly")
             entitlement.expires_at = body.expires_at or entitlement.expires_at

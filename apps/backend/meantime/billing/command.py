@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from meantime.accounts.models import UserRow
 from meantime.accounts.service import find_user_by_email
-from meantime.billing.schemas import Entitlement, SubscriptionPlan
+from meantime.billing.schemas import FREE_ENTITLEMENT, Entitlement, SubscriptionPlan
 from meantime.billing.service import create_subscription, set_entitlement
 from meantime.database import UNAVAILABLE_ERRORS, connect_session
 from meantime.settings import DatabaseSettings, load_settings
@@ -18,7 +18,7 @@ from meantime.settings import DatabaseSettings, load_settings
 
 def main() -> None:
     arguments = _parse_arguments()
-    entitlement = Entitlement(pro=False, plan=None, expires_at=None)
+    entitlement = FREE_ENTITLEMENT
     if arguments.action == "grant":
         entitlement = create_subscription(arguments.plan)
         if arguments.until is not None:

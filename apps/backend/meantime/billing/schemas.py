@@ -22,3 +22,6 @@ class Entitlement(Schema):
     pro: bool
     plan: SubscriptionPlan | None
     expires_at: datetime | None
+
+
+FREE_ENTITLEMENT = Entitlement(pro=False, plan=None, expires_at=None)

@@ -15,6 +15,8 @@ from meantime.records.schemas import DailyPlan, Item, NextStep, PlanEntry
 from meantime.records.storage import is_any_of, load_records
 
 SHORTLIST_SIZE_PER_GROUP = 50
+# A device dates items that it saves together a millisecond apart, under one `updated_at`.
+MAX_CREATION_STAMP_SPREAD = timedelta(seconds=1)
 
 _item = get_table(ItemRow).c
 _step = get_table(NextStepRow).c
@@ -52,7 +54,7 @@ async def load_eligible_items(
             *(_item.id, _item.title, _item.priority, _item.energy, _item.created_at),
             *(_item.estimated_minutes, _item.deadline, _item.deadline_date, _item.postponed_until),
             _item.place_id,
-            (_item.updated_at > _item.created_at).label("is_edited"),
+            (_item.updated_at > _item.created_at + MAX_CREATION_STAMP_SPREAD).label("is_edited"),
             rank.label("rank"),
         )
         .where(

@@ -25,9 +25,6 @@ class Account:
         body = response.raise_for_status().json()
         return cls(client, body["token"], body["user"]["id"])
 
-    def with_client(self, client):
-        return Account(client, self.token, self.user_id)
-
     def request(self, method, path, headers=None, **options):
         headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
         return self.client.request(method, path, headers=headers, **options)

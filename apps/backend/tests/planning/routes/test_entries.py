@@ -95,3 +95,11 @@ def test_deadline_that_the_user_postponed_is_no_appointment(pro_account):
     pro_account.push(items=[postponed])
 
     assert get_plan(pro_account)["entries"][0]["startTime"] == "07:45"
+
+
+def test_appointment_saved_with_other_items_keeps_its_time(pro_account):
+    stamps = {"createdAt": format_time_ago(milliseconds=99), "updatedAt": format_time_ago()}
+    schedule = {"deadline": "2027-01-10T10:00:00Z", "postponedUntil": "2027-01-10"}
+    push_items(pro_account, 1, title="Swimming", **stamps, **schedule)
+
+    assert get_plan(pro_account)["entries"][0]["startTime"] == "10:00"
