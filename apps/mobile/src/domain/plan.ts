@@ -110,6 +110,22 @@ export function countUnplannedDueItems(
   ).length;
 }
 
+/** Whether an item without a block was added or edited since `plan`, which saw all the others. */
+export function hasNewPlannableItems(
+  openItems: readonly Item[],
+  plan: DailyPlan,
+  now: Date,
+): boolean {
+  const plannedIds = new Set(plan.entries.map(({ itemId }) => itemId));
+  const plannedAt = Date.parse(plan.updatedAt);
+  return openItems.some(
+    (item) =>
+      Math.max(Date.parse(item.createdAt), Date.parse(item.updatedAt)) >= plannedAt &&
+      isPlannable(item, now) &&
+      !plannedIds.has(item.id),
+  );
+}
+
 export function isBlockOngoing({ startAt, minutes }: PlanBlock, now: Date): boolean {
   return startAt <= now && now < addMinutes(startAt, minutes);
 }

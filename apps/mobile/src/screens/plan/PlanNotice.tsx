@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 
 import { useMorningTimeText } from './useMorningTimeText';
 import { NoticeCard } from '../../components/common/NoticeCard';
-import { isPlannable, MIN_FULL_PLAN_SIZE, type PlanBlock } from '../../domain/plan';
+import { hasNewPlannableItems, MIN_FULL_PLAN_SIZE, type PlanBlock } from '../../domain/plan';
 import type { DailyPlan } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectPlannableItemCount } from '../../store/selectors/plan';
+import { selectOpenItems } from '../../store/selectors/records';
 
 interface PlanNoticeProps {
   plan: DailyPlan;
@@ -21,9 +21,7 @@ interface PlanNoticeProps {
 export function PlanNotice({ plan, blocks, now }: PlanNoticeProps): ReactElement | null {
   const navigation = useNavigation();
   const nextPlanText = `Your next plan comes tomorrow at ${useMorningTimeText(now)}.`;
-  const plannableCount = useAppSelector((state) => selectPlannableItemCount(state, now));
-  const hasUnplannedItems =
-    plannableCount > blocks.filter(({ item }) => isPlannable(item, now)).length;
+  const openItems = useAppSelector(selectOpenItems);
 
   if (plan.isDayNearlyOver) {
     return <NoticeCard icon={Moon} title="The day is nearly over" message={nextPlanText} />;
@@ -39,7 +37,7 @@ export function PlanNotice({ plan, blocks, now }: PlanNoticeProps): ReactElement
     );
   }
   if (plan.entries.length >= MIN_FULL_PLAN_SIZE) return null;
-  if (hasUnplannedItems) {
+  if (hasNewPlannableItems(openItems, plan, now)) {
     if (plan.regenerationsLeft === 0) return null;
     return (
       <NoticeCard

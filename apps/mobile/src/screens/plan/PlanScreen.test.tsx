@@ -126,6 +126,12 @@ describe('a plan', () => {
     expect(screen.getByText('That’s all there is to plan')).toBeOnTheScreen();
   });
 
+  test('does not suggest Regenerate for items that the planner saw and left out', async () => {
+    await openStoredPlan({ entries: [entries[0]], updatedAt: new Date().toISOString() });
+
+    expect(screen.getByText('That’s all there is to plan')).toBeOnTheScreen();
+  });
+
   test('suggests Regenerate when items were added after a short plan', async () => {
     await openStoredPlan({ entries: [entries[0]] });
 

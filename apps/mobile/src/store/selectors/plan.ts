@@ -38,7 +38,7 @@ export const selectPlanBlocks = createSelector(
     plan ? getPlanBlocks(plan, items, stepsByItemId, now) : [],
 );
 
-export function selectPlannableItemCount(state: RootState, now: Date): number {
+function selectPlannableItemCount(state: RootState, now: Date): number {
   return selectOpenItems(state).filter((item) => isPlannable(item, now)).length;
 }
 
