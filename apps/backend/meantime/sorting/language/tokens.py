@@ -92,6 +92,12 @@ def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
     return tokens
 
 
+@lru_cache(maxsize=16)
+def tokenize_with_cache(text: str) -> Sequence[Token]:
+    """Most title stages leave their text unchanged, so the next stage can reuse its tokens."""
+    return tokenize(text)
+
+
 def _refine_word_class(
     lexeme: Token, previous: Token | None, separator: set[str], is_capitalized: bool
 ) -> str:

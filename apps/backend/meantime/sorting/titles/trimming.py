@@ -2,13 +2,12 @@
 
 import re
 from collections.abc import Sequence
-from functools import lru_cache
 from pathlib import Path
 
 from meantime.sorting.data_files import read_toml
 from meantime.sorting.language.lexicon import VERBS
 from meantime.sorting.language.phrases import PhraseSet
-from meantime.sorting.language.tokens import LEAD_INS, Token, tokenize
+from meantime.sorting.language.tokens import LEAD_INS, Token, tokenize_with_cache
 from meantime.sorting.language.word_classes import VERB_CLASSES, get_base_verb
 
 _phrases = read_toml(Path(__file__).parent / "data" / "trimming.toml")
@@ -31,7 +30,7 @@ def remove_fillers(text: str) -> str:
 
 def remove_lead_in(text: str) -> str:
     """Return `text` from its first meaningful word, with a verb after a lead-in in base form."""
-    tokens = _tokenize_with_cache(text)
+    tokens = tokenize_with_cache(text)
     words = [token.word for token in tokens]
     index = 0
     while (length := _count_leading_tokens(tokens, words, index)) and index + length < len(tokens):
@@ -51,7 +50,7 @@ def remove_lead_in(text: str) -> str:
 
 def move_opening_adverbial(text: str) -> str:
     """Turn "after work I need to call Jo" into "I need to call Jo after work"."""
-    tokens = _tokenize_with_cache(text)
+    tokens = tokenize_with_cache(text)
     if not tokens or tokens[0].word_class not in ("preposition", "subordinator"):
         return text
     for index, token in enumerate(tokens[2:-1], start=2):
@@ -73,7 +72,7 @@ def remove_trailing_phrases(text: str) -> str:
 
 def split_explanation(text: str) -> tuple[str, str]:
     """Return the action in `text` and the explanation that follows it, which may be empty."""
-    tokens = _tokenize_with_cache(text)
+    tokens = tokenize_with_cache(text)
     words = [token.word for token in tokens]
     is_long = len(text) > LONG_TITLE_LENGTH
     for index, token in enumerate(tokens[MIN_ACTION_TOKEN_COUNT:], MIN_ACTION_TOKEN_COUNT):
@@ -81,12 +80,6 @@ def split_explanation(text: str) -> tuple[str, str]:
         if EXPLANATIONS.match_at(words, index) or (is_long and index > 2 and starts_qualifier):
             return text[: tokens[index - 1].end], text[token.start :]
     return text, ""
-
-
-@lru_cache(maxsize=16)
-def _tokenize_with_cache(text: str) -> Sequence[Token]:
-    """Most stages leave a title unchanged, so the next stage can reuse its tokens."""
-    return tokenize(text)
 
 
 def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: int) -> int:
