@@ -118,6 +118,8 @@ def _is_narrated(candidate: Candidate) -> bool:
     can_be_past = reading.previous_day or not reading.day or candidate.first_key == "today"
     if not can_be_past or reading.lead_in not in (None, LeadIn.SET, LeadIn.CLOCK):
         return False
+    if candidate.next_key in WORD_SETS["past_copulas"]:
+        return True
     for key, previous_key in pairwise([*candidate.preceding_keys, ""][: MAX_VERB_DISTANCE + 1]):
         if key in WORD_SETS["intent_words"]:
             return False

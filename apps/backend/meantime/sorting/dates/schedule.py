@@ -10,6 +10,7 @@ from meantime.sorting.dates.reading import DateRole, LeadIn
 from meantime.sorting.dates.resolution import END_OF_DAY, build_instant, resolve_reading
 
 SEPARATORS = " \t,;:-–—=>→"
+DANGLING_WORD = re.compile(r" (?:is|are|to)$")
 OPEN_REMARK = re.compile(r"\(\w[^()]*$")
 CORRECTION_BEFORE_PHRASE = re.compile(
     r"\b(?:no,? wait|wait,? no|i mean|(?:actually,? |no,? )?make (?:that|it)|actually|sorry)"
@@ -154,7 +155,7 @@ def _join_remainders(before: str, after: str) -> str:
         before, after = before[:-1], after[1:].lstrip()
     before = before.rstrip(SEPARATORS)
     if not after.strip(SEPARATORS + ".!"):
-        before = before.removesuffix(" is").removesuffix(" are")
+        before = DANGLING_WORD.sub("", before)
     if not before:
         return after.lstrip(SEPARATORS + ".")
     if not after.strip(SEPARATORS):

@@ -14,6 +14,7 @@ from meantime.sorting.splitting.fragments import (
     move_opening_adverbs,
 )
 from meantime.sorting.splitting.headings import (
+    announces_list,
     is_collection_heading,
     is_idea_heading,
     is_item_heading,
@@ -113,6 +114,8 @@ class ClauseReader:
     def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
         if is_only_dates(tokens):
             return build_clause(text, tokens, Role.DETAIL)
+        if announces_list(tokens) and not is_likely_item:
+            return build_clause(text, tokens, Role.CHATTER)
         role = self._role_model.classify_clause(tokens, WHOLE_ROW_ITEM_BIAS * is_likely_item)
         return build_clause(text, tokens, role)
 

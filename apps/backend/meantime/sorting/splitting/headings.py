@@ -6,6 +6,7 @@ from meantime.sorting.language.tokens import DATE, INTENT, LEAD_INS, MODAL, Toke
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.cues import COLLECTION_WORDS, GENERIC_HEADING_WORDS, LABEL_WORDS
 
+LIST_NOUNS = ("things", "stuff", "jobs", "tasks")
 PROJECT_LABELS = ("project", "goal")
 
 
@@ -17,6 +18,11 @@ def is_generic_heading(tokens: Sequence[Token]) -> bool:
 def is_label(tokens: Sequence[Token]) -> bool:
     """Return whether the heading only files its rows, as "Work stuff" and "Urgent" do."""
     return all(word in GENERIC_HEADING_WORDS or word in LABEL_WORDS for word in _get_words(tokens))
+
+
+def announces_list(tokens: Sequence[Token]) -> bool:
+    """Return whether a spoken clause is like "things for today"."""
+    return any(token.word in LIST_NOUNS for token in tokens) and is_generic_heading(tokens)
 
 
 def is_idea_heading(tokens: Sequence[Token]) -> bool:

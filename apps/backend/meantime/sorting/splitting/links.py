@@ -36,11 +36,13 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
     if _changes_subject(clause) or (statement.role is Role.ITEM and _has_action(statement)):
         return False
     if clause.role is not Role.ITEM:
-        return _admits_delay(clause) and DATE in statement.words
+        is_own_plan = statement.tokens[0].word_class == "first_person_verb"
+        return _admits_delay(clause) and DATE in statement.words and not is_own_plan
     if _is_consequence(clause) or is_vague_action(clause) or _refers_back(clause):
         return True
     if statement.role is Role.FINISHED:
-        return clause.tokens[0].word_class == "subject" or _is_bare_remedy(clause)
+        is_retry = "again" in clause.words and not _get_objects(clause)
+        return clause.tokens[0].word_class == "subject" or _is_bare_remedy(clause) or is_retry
     completes_sentence = _has_action(clause) and _is_whole_sentence(thought, clause, next_clause)
     if statement.role is not Role.ITEM:
         return (
@@ -83,7 +85,8 @@ def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | No
     if clause.tokens[0].word_class in ("subject", "subject_verb", "subordinator"):
         return True
     if "and" in clause.separator and thought.clause.role is Role.ITEM:
-        return bool(get_noun_stems(clause.tokens) & get_noun_stems(thought.tokens))
+        repeats_noun = bool(get_noun_stems(clause.tokens) & get_noun_stems(thought.tokens))
+        return repeats_noun or (_refers_back(clause) and not _get_objects(clause))
     return (
         not clause.separator.isdisjoint(("dash", "but"))
         or clause.words[0] in ("it", "her", "his", "their")

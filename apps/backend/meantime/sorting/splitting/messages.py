@@ -20,6 +20,7 @@ SENTENCE_END = re.compile(r"[.!?] ")
 MIN_HEADER_LINE_COUNT = 2
 MAX_GREETING_WORD_COUNT = 5
 MAX_SIGNATURE_LINE_COUNT = 5
+MIN_PROSE_WORD_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -80,7 +81,9 @@ def _find_sign_off_index(lines: Sequence[str]) -> int:
     for index in range(max(1, len(lines) - MAX_SIGNATURE_LINE_COUNT - 1), len(lines)):
         is_sign_off = lines[index].lower().strip(" ,.!") in SIGN_OFFS
         if is_sign_off and all(map(_is_signature_line, lines[index + 1 :])):
-            return index
+            # In a list of names, "Cheers" and "Love" are entries like the others.
+            has_prose = any(len(line.split()) >= MIN_PROSE_WORD_COUNT for line in lines[:index])
+            return index if has_prose else len(lines)
     return len(lines)
 
 

@@ -33,6 +33,11 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
             resolved.insert(-1, replace(clause, tokens=[first_token, *clause.tokens[1:]]))
         elif previous and _comments_on_item(clause, previous, is_list_row):
             resolved.append(replace(clause, role=Role.DETAIL))
+        elif previous and _reopens_finished(previous, clause):
+            resolved[-1:] = [
+                replace(previous, role=Role.SITUATION),
+                replace(clause, role=Role.DETAIL),
+            ]
         elif previous and _gives_reason(previous, clause):
             resolved[-1:] = [replace(previous, role=Role.BACKGROUND), clause]
         elif _is_addressee(clause, previous):
@@ -103,6 +108,13 @@ def _gives_reason(remark: Clause, clause: Clause) -> bool:
     is_consequence = clause.role is Role.ITEM and clause.separator - {"comma"} == {"so"}
     names_something = bool(get_noun_stems(remark.tokens))
     return remark.role is Role.CHATTER and is_consequence and names_something and not has_feeling
+
+
+def _reopens_finished(previous: Clause, clause: Clause) -> bool:
+    """Return whether `clause` is like the end of "sent the form but forgot the photo"."""
+    is_exception = "but" in clause.separator or "haven't" in clause.words
+    is_remark = clause.role not in (Role.ITEM, Role.SITUATION)
+    return previous.role is Role.FINISHED and is_exception and is_remark
 
 
 def _is_addressee(clause: Clause, previous: Clause | None) -> bool:

@@ -87,6 +87,7 @@ class RoleModel:
 def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
     """Return whether the words of `tokens` allow `role`, whatever the model's score for it."""
     words = {token.word for token in tokens}
+    opening = [token for token in tokens if token.word_class != "adverb"][:2]
     is_done = not words.isdisjoint(("did", "done", "already"))
     if role is Role.RETRACTION:
         names_something = DATE in words or bool(get_noun_stems(tokens))
@@ -94,10 +95,10 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
     if role is Role.FINISHED:
         has_participle = has_word_class(tokens, "participle")
         has_completion = has_participle or not COMPLETION_WORDS.isdisjoint(words)
-        is_open = _states_intention(tokens) or _reports_request(tokens)
+        has_exception = any("but" in token.separator for token in tokens[1:])
+        is_open = has_exception or _states_intention(tokens) or _reports_request(tokens)
         return has_completion and not is_open
     if role in (Role.DETAIL, Role.BACKGROUND):
-        opening = [token for token in tokens if token.word_class != "adverb"][:2]
         return not (
             _states_intention(opening) or _is_imperative(tokens) or _reports_request(tokens)
         )
@@ -105,7 +106,7 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
         is_vague = has_word_class(tokens, "feeling", "abstraction")
         is_command = tokens[0].word_class in VERB_CLASSES and tokens[0].word not in CHATTER_VERBS
         return is_vague or not (
-            is_command or _states_intention(tokens[:2]) or _reports_request(tokens)
+            is_command or _states_intention(opening) or _reports_request(tokens)
         )
     return True
 

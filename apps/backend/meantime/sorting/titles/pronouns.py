@@ -11,7 +11,8 @@ THING_PRONOUNS = frozenset({"it", "them", "that", "those", "this", "one", "ones"
 PERSON_PRONOUNS = frozenset({"him", "her"})
 QUANTITY_WORDS = frozenset({"more", "some", "another"})
 OBJECT_TAKING_VERBS = frozenset(
-    {"cancel", "chase", "fix", "pay", "refill", "renew", "reorder", "replace", "return"}
+    {"cancel", "chase", "collect", "fix", "pay", "pick up", "refill", "renew", "reorder"}
+    | {"replace", "return"}
 )
 NAME_CLASSES = frozenset({"name", "unknown", "genitive", "bare_noun", "plural"})
 MAX_BARE_ANTECEDENT_TOKEN_COUNT = 4
@@ -21,7 +22,7 @@ def resolve_pronouns(action: str, statement: str) -> str:
     """Return `action` with its first pronoun replaced by what `statement` names, if it is clear."""
     tokens = tokenize(action)
     thing = _find_thing(statement)
-    if len(tokens) == 1 and tokens[0].word in OBJECT_TAKING_VERBS and thing:
+    if action.lower() in OBJECT_TAKING_VERBS and thing:
         return f"{action} {thing}"
     for index, token in enumerate(tokens[1:], start=1):
         if token.word_class in NOUN_CLASSES:

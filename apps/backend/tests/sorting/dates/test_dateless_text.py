@@ -32,6 +32,7 @@ from tests.sorting.dates.clauses import NOW
         "first thing is the dentist",
         "fix the gate first thing",
         "ask Jo if Tuesday works",
+        "the call on Tuesday was useful",
         "check whether the pool is open on Saturday",
         "tell Bo I can't come on Friday",
         "I haven't been running in a week",

@@ -21,6 +21,7 @@ def read_deadline_under_heading(clause, heading_text):
         ("by 3 p.m. today, pay rent", "pay rent"),
         ("put the wash on tonight", "put the wash on"),
         ("stop by tomorrow", "stop by"),
+        ("apply before the deadline on 15 Jan", "apply"),
         ("report -> Friday", "report"),
         ("haircut this week or next", "haircut"),
         ("ask Jo if she agrees by Friday", "ask Jo if she agrees"),

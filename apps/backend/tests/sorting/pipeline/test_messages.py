@@ -43,3 +43,7 @@ def test_signature_is_kept_as_a_note():
 @pytest.mark.parametrize("line", ["pay the rent", "Pay the rent", "PS: pay the rent"])
 def test_request_after_a_sign_off_is_an_item(line):
     assert "Pay the rent" in get_titles(f"{REQUEST}\nThanks\n{line}")
+
+
+def test_list_entry_that_resembles_a_sign_off_is_kept():
+    assert "Love" in get_titles("Words to translate\nLove\nHope")

@@ -229,3 +229,26 @@ def test_opening_condition_is_a_note():
     item = sort_one("after the kids are in bed, do the ironing")
 
     assert item.notes == "After the kids are in bed"
+
+
+def test_intention_after_an_adverb_is_no_chatter():
+    assert "Sleep more" in get_titles("Honestly I just need to sleep more and stop scrolling")
+
+
+def test_spoken_announcement_of_a_list_is_no_item():
+    assert get_titles("okay things for today call the vet and pay the gardener") == [
+        "Call the vet",
+        "Pay the gardener",
+    ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "paid rent but not the electric",
+        "sent the email but forgot the attachment",
+        "I started the essay but it's not finished",
+    ],
+)
+def test_partly_finished_thing_is_kept(text):
+    assert sort_text(text)

@@ -68,6 +68,8 @@ def test_good_title_is_unchanged(clause):
         ("we still haven't got a photographer", "need to book one", "Book a photographer"),
         ("The car is filthy", "I need to wash it", "Wash the car"),
         ("the bike light is broken", "buy a new one", "Buy a new bike light"),
+        ("got the forms", "fill them in", "Fill the forms in"),
+        ("ordered the cake", "pick up", "Pick up the cake"),
         ("we're out of stamps", "get more", "Get more stamps"),
         ("Mum's birthday is", "get her a present", "Get Mum a present"),
         ("my passport expires soon", "need to renew", "Renew my passport"),
