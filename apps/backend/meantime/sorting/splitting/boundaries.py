@@ -93,12 +93,17 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
         and state.head_class in OPEN_CLASSES
         and following.word_class != "finite"
     )
+    continues_subclause = (
+        state.awaits_subclause
+        and previous.word_class in NOUN_CLASSES
+        and (token.word_class in NOUN_CLASSES or token.word == "still")
+    )
     is_determined_noun = token.word_class in DETERMINED_CLASSES and previous.word in ("her", "this")
     return not (
         token.word_class in CONTINUING_CLASSES
         or token.word in RELATIVE_PRONOUNS
         or is_lone_word
-        or (state.awaits_subclause and {previous.word_class, token.word_class} <= NOUN_CLASSES)
+        or continues_subclause
         or is_determined_noun
         or dates_current_clause
         or _completes_passive(token, following, state)

@@ -41,6 +41,7 @@ def test_comma_separated_nouns_are_separate_items():
         'read "Stop. Think. Act." again',
         "garden - prune the roses",
         "call the roofer and get a quote",
+        "ask the agent whether the break clause still applies if the boiler is not repaired",
         "sign the lease and send back to Omar",
         "find someone to sand and paint the porch",
         "The drains are blocked again. Ask Omar to clear them.",
