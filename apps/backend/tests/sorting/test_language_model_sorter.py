@@ -75,6 +75,14 @@ def test_appointment_is_postponed_to_its_day(language_model_stub):
     assert item.postponed_until == date(2027, 1, 14)
 
 
+def test_library_steps_do_not_book_a_dated_appointment(language_model_stub):
+    reply = build_item_reply(title="Dentist", date_phrase="Thursday", is_appointment=True, steps=[])
+
+    [item] = sort_reply(language_model_stub, reply)
+
+    assert not any("book" in step.text.lower() for step in item.steps)
+
+
 def test_unresolved_date_phrase_is_kept_as_a_note(language_model_stub):
     [item] = sort_reply(language_model_stub, build_item_reply(date_phrase="in the fall"))
 
