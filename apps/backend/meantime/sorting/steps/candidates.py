@@ -8,22 +8,27 @@ from meantime.sorting.steps.inflection import capitalize_first_letter
 from meantime.sorting.steps.interpretation import interpret_event, interpret_title
 from meantime.sorting.steps.library import RecipeStep, load_library
 from meantime.sorting.steps.lists import build_list_steps, extract_list
-from meantime.sorting.steps.matching import Interpretation, Match
-from meantime.sorting.steps.parsing import Clause, split_clauses
-from meantime.sorting.steps.slots import build_slots, fill_templates
+from meantime.sorting.steps.matching import Interpretation, Match, match_clause
+from meantime.sorting.steps.parsing import Clause, parse_verb_clause, split_clauses
+from meantime.sorting.steps.slots import build_slots, convert_to_second_person, fill_templates
 from meantime.sorting.steps.spelling import is_surname, is_unlisted_common_word
-from meantime.sorting.steps.tokens import Token, join_tokens, tokenize_title
+from meantime.sorting.steps.tokens import Token, join_keys, join_tokens, tokenize_title
 from meantime.sorting.steps.word_order import normalize_word_order
 
 _MAX_COMBINED_STEP_COUNT = 7
+_MAX_LABEL_WORD_COUNT = 3
 
 
 def generate_candidates(steps_input: StepsInput) -> Iterator[list[RecipeStep]]:
     """Yield at least two non-empty lists of steps."""
     title, kind = steps_input.title, steps_input.kind
-    tokens = normalize_word_order(tokenize_title(title))
+    title_tokens = tokenize_title(title)
+    tokens = normalize_word_order(title_tokens)
     if not tokens or _is_foreign(tokens):
         yield from fill_fallbacks("foreign", {"title": title.strip() or "…"})
+        return
+    if how_to_tokens := _strip_how_to(title_tokens):
+        yield from _generate_how_to_candidates(how_to_tokens)
         return
     heading, entries = extract_list(title, steps_input.notes)
     if entries and all(interpret_title(entry).clause.verb for entry in entries):
@@ -43,24 +48,61 @@ def fill_fallbacks(name: str, slots: dict[str, str]) -> list[list[RecipeStep]]:
     return [fill_templates(templates, slots) for templates in load_library().fallbacks[name]]
 
 
+def _strip_how_to(tokens: Sequence[Token]) -> Sequence[Token]:
+    """Return the words after a leading "how to", or none if the title starts otherwise."""
+    return tokens[2:] if join_keys(tokens[:2]) == "how to" else []
+
+
+def _generate_how_to_candidates(tokens: Sequence[Token]) -> Iterator[list[RecipeStep]]:
+    """The user does not know how, so one step that repeats the title is no answer."""
+    if clause := parse_verb_clause(normalize_word_order(tokens)):
+        yield from _fill_recipes(match_clause(clause), "goal")
+    title = join_tokens(convert_to_second_person(tokens))
+    yield from fill_fallbacks("how_to", {"title": title})
+
+
 def _generate_clause_candidates(
     tokens: Sequence[Token], kind: ItemKind = "task", is_scheduled: bool = False
 ) -> Iterator[list[RecipeStep]]:
     interpretation = interpret_title(tokens)
+    if _is_bare_label(interpretation, kind):
+        kind = "task"
     if is_scheduled and _needs_booking(interpretation):
         yield from _fill_recipes(interpret_event(interpretation.clause), kind)
-    if interpretation.clause.verb or kind != "idea":
+    if kind != "idea" or _is_concrete(interpretation):
         yield from _fill_recipes(interpretation, kind)
     if interpretation.clause.verb:
-        yield from fill_fallbacks(f"{kind}_command", build_slots(interpretation.clause))
+        # "Open a second shop" ends, so it needs a plan, not the weekly check-in of a habit.
+        is_project = kind == "goal" and interpretation.clause.has_indefinite_object
+        name = "project_command" if is_project else f"{kind}_command"
+        yield from fill_fallbacks(name, build_slots(interpretation.clause))
         return
     if kind == "task":
         yield from _fill_task_noun_fallbacks(interpretation.clause)
     yield from fill_fallbacks(f"{kind}_noun", {"title": join_tokens(tokens)})
 
 
+def _is_concrete(interpretation: Interpretation) -> bool:
+    """Whether an idea is definite enough for a recipe: "sell a canoe", but not "sell things"."""
+    clause = interpretation.clause
+    return bool(clause.verb) and (clause.has_indefinite_object or interpretation.specificity > 0)
+
+
+def _is_bare_label(interpretation: Interpretation, kind: ItemKind) -> bool:
+    """Whether a verbless title says too little to be planned as a goal or weighed as an idea."""
+    clause = interpretation.clause
+    if clause.verb or kind not in ("goal", "idea"):
+        return False
+    words = {token.lower for token in clause.complement_tokens}
+    has_cue = not words.isdisjoint(load_library().grammar["aspiration_cues"])
+    return len(clause.complement_tokens) <= _MAX_LABEL_WORD_COUNT and not has_cue
+
+
 def _fill_task_noun_fallbacks(clause: Clause) -> list[list[RecipeStep]]:
-    """Return steps without quotation marks if the head of `clause` is of a known kind."""
+    """Return steps for `clause` if it reports a fault, or if its head is of a known kind."""
+    tokens = clause.complement_tokens
+    if any(token.lower in load_library().grammar["fault_markers"] for token in tokens):
+        return fill_fallbacks("task_fault", {"title": join_tokens(tokens)})
     if clause.is_statement:
         return []
     head = clause.object_tokens[-1]
@@ -98,9 +140,9 @@ def _suits_kind(match: Match, step_count: int, kind: ItemKind) -> bool:
     """A goal or an idea needs more than the steps of an errand that shares its verb."""
     if kind == "task":
         return True
-    if match.specificity:
-        return step_count > 1
-    return kind != "idea" and step_count > 1 and len(match.recipe.plans[0]) > 1
+    if match.specificity and kind == "project":
+        return True
+    return step_count > 1 and len(match.recipe.plans[0]) > 1
 
 
 def _combine_clauses(clauses: Sequence[Sequence[Token]]) -> list[RecipeStep]:

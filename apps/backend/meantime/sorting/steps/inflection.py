@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 
 _SINGLE_SYLLABLE_WITH_SHORT_VOWEL = re.compile(r"(?:qu|[^aeiouy])*[aeiou][^aeiouwxy]")
+_VOWEL_SOUND = re.compile(r"(?!eu|one|uni|u[bkrst][aeiou]|usb)[aeiou]|hour|honor")
 _STRESSED_FINAL_SYLLABLES = (
     *("mit", "begin", "forget", "refer", "transfer", "reset", "repot", "debug", "format"),
     *("unplug", "unclog", "unwrap", "program", "control", "rerun"),
@@ -44,6 +45,13 @@ def build_gerund(verb: str) -> str:
     if is_stressed or _SINGLE_SYLLABLE_WITH_SHORT_VOWEL.fullmatch(verb):
         return verb + verb[-1] + "ing"
     return verb + "ing"
+
+
+def choose_indefinite_article(word: str) -> str:
+    """Return "a" or "an" by the first sound of `word`, which is spelled out if in capitals."""
+    if word.isupper():
+        return "an" if word[0] in "AEFHILMNORSX" else "a"
+    return "an" if _VOWEL_SOUND.match(word.lower()) else "a"
 
 
 def capitalize_first_letter(text: str) -> str:

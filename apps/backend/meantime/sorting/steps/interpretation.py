@@ -65,9 +65,9 @@ def _match_before_qualifier(as_noun: Interpretation) -> Interpretation | None:
 
 
 def _is_qualifier(token: Token) -> bool:
-    """Whether `token` says whose, where or which brand."""
+    """Whether `token` says whose, where, which brand or which size."""
     nouns = load_library().nouns
-    is_listed = any(token.key in nouns[name] for name in ("person", "room", "proper_noun"))
+    is_listed = any(token.key in nouns[name] for name in ("person", "room", "proper_noun", "size"))
     return is_listed or not is_english_word(token.lower)
 
 
@@ -95,7 +95,17 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
     # No recipe has the first word as a verb, and English mostly has it as a noun: "shift bid".
     if not as_command.matches and is_usually_noun(as_command.clause.verb):
         return as_command.clause.verb not in load_library().grammar["command_verbs"]
-    return len(tokens) == 2 and _is_noun_pair(as_noun, as_command)
+    if len(tokens) == 2:
+        return _is_noun_pair(as_noun, as_command)
+    first_word, second_word = tokens[0].lower, tokens[1].lower
+    return not _is_known_command(first_word, as_command) and is_compound_noun(
+        first_word, second_word
+    )
+
+
+def _is_known_command(first_word: str, as_command: Interpretation) -> bool:
+    is_imperative = first_word in load_library().grammar["imperative_verbs"]
+    return is_imperative or " " in as_command.clause.verb or as_command.specificity > 0
 
 
 def _is_single_noun(as_noun: Interpretation, as_command: Interpretation) -> bool:
@@ -117,12 +127,9 @@ def _is_noun_pair(as_noun: Interpretation, as_command: Interpretation) -> bool:
     """Tell "shed door" and "oil filters" from "light candles" and "scanning photos"."""
     grammar = load_library().grammar
     first, second = as_noun.clause.object_tokens
-    is_known_command = (
-        as_command.specificity
-        or " " in as_command.clause.verb
-        or first.lower in grammar["imperative_verbs"]
-    )
-    if not is_known_command and is_compound_noun(first.lower, second.lower):
+    if not _is_known_command(first.lower, as_command) and is_compound_noun(
+        first.lower, second.lower
+    ):
         return True
     if not _can_be_noun(first):
         return False

@@ -102,9 +102,20 @@ def _is_applicable(match: Match, clause: Clause, phrases: set[str]) -> bool:
     # "Glasses adjusted" is not about buying glasses.
     if clause.is_causative and not recipe.context:
         return False
+    if match.object_key == NO_OBJECT and _ignores_tail(recipe, clause):
+        return False
     if recipe.context and phrases.isdisjoint(recipe.context):
         return False
     return phrases.isdisjoint(recipe.exclusions)
+
+
+def _ignores_tail(recipe: Recipe, clause: Clause) -> bool:
+    """Whether the steps for "walk" would lose the point of "walk through the venue"."""
+    has_slots = any("{" in step.text for step in recipe.plans[0])
+    is_neutral = not clause.tail_tokens or (
+        clause.tail_tokens[0].lower in load_library().grammar["circumstance_words"]
+    )
+    return not (has_slots or recipe.context or is_neutral)
 
 
 def _match_object(tokens: Sequence[Token], head_phrases: Sequence[str]) -> list[Match]:

@@ -30,6 +30,10 @@ class Clause:
         return bool(self.object_tokens) and self.object_tokens[0].lower in CONJUNCTIONS
 
     @property
+    def has_indefinite_object(self) -> bool:
+        return bool(self.object_tokens) and self.object_tokens[0].lower in ("a", "an")
+
+    @property
     def is_followed_by_article(self) -> bool:
         return bool(self.tail_tokens) and self.tail_tokens[0].lower in ARTICLES
 
@@ -80,6 +84,8 @@ def parse_verb_clause(tokens: Sequence[Token]) -> Clause | None:
         verb = " ".join(words[:word_count])
         if verb in library.verbs and words[word_count : word_count + 1] != ["of"]:
             return _move_indirect_object(_attach_particle(_build_clause(verb, tokens[word_count:])))
+    if _starts_with_unlisted_phrasal_verb(tokens):
+        return _build_clause(" ".join(words[:2]), tokens[2:])
     return _build_clause(words[0], tokens[1:]) if _starts_with_unlisted_verb(tokens) else None
 
 
@@ -106,6 +112,8 @@ def find_phrase_end(tokens: Sequence[Token]) -> int:
     """Return the index of the first token after the noun phrase that starts `tokens`."""
     grammar, participles = load_library().grammar, load_library().nouns["participle"]
     for index, token in enumerate(tokens):
+        if index > 0 and _is_attributive(tokens, index):
+            continue
         is_last = index == len(tokens) - 1
         if token.lower in grammar["prepositions"] or token.lower in grammar["clause_markers"]:
             return index
@@ -116,6 +124,24 @@ def find_phrase_end(tokens: Sequence[Token]) -> int:
         if follows_noun and token.lower in (*ARTICLES, "my", "our"):
             return index
     return len(tokens)
+
+
+def _is_attributive(tokens: Sequence[Token], index: int) -> bool:
+    """Whether a word that could end a noun phrase is inside one: "an online course"."""
+    library = load_library()
+    previous, token = tokens[index - 1], tokens[index]
+    if previous.lower in library.grammar["bound_determiners"]:
+        return token.text[0].isalpha()
+    expects_noun = (
+        previous.lower in library.grammar["determiners"]
+        or previous.lower in library.grammar["modifiers"]
+        or previous.lower.endswith(("'s", "’s"))
+    )
+    is_adjective = (
+        token.lower in library.grammar["adverbs"] or token.lower in library.nouns["participle"]
+    )
+    next_keys = [next_token.key for next_token in tokens[index + 1 : index + 2]]
+    return expects_noun and is_adjective and not library.known_nouns.isdisjoint(next_keys)
 
 
 def _distribute_object(tokens: Sequence[Token]) -> list[Sequence[Token]]:
@@ -130,6 +156,17 @@ def _distribute_object(tokens: Sequence[Token]) -> list[Sequence[Token]]:
     if not second or not second.object_tokens or second.has_coordinated_verb:
         return []
     return [[*tokens[:conjunction_index], *second.object_tokens], second_tokens]
+
+
+def _starts_with_unlisted_phrasal_verb(tokens: Sequence[Token]) -> bool:
+    """Tell "pare down the list" from "crayon off the wall", whose first word is a known noun."""
+    library = load_library()
+    return (
+        len(tokens) > 3
+        and tokens[0].key not in library.known_nouns
+        and tokens[1].lower in ("up", "down", "out", "off", "back")
+        and tokens[2].lower in library.grammar["bound_determiners"]
+    )
 
 
 def _starts_with_unlisted_verb(tokens: Sequence[Token]) -> bool:

@@ -4,10 +4,14 @@ from collections.abc import Mapping, Sequence
 from functools import cache
 from string import Formatter
 
-from meantime.sorting.steps.inflection import capitalize_first_letter, is_plural
+from meantime.sorting.steps.inflection import (
+    capitalize_first_letter,
+    choose_indefinite_article,
+    is_plural,
+)
 from meantime.sorting.steps.library import RecipeStep, load_library
 from meantime.sorting.steps.parsing import ARTICLES, Clause, find_phrase_end, is_infinitive
-from meantime.sorting.steps.spelling import is_unlisted_common_word
+from meantime.sorting.steps.spelling import is_count_noun, is_unlisted_common_word
 from meantime.sorting.steps.tokens import Token, join_keys, join_tokens
 
 _SECOND_PERSON_FORMS = {"my": "your", "our": "your", "myself": "yourself", "me": "you"}
@@ -20,8 +24,8 @@ _YOUR = Token("your", "your")
 def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     """Return the value of every slot that `clause` can fill. See docs/steps.md for examples."""
     verb = clause.verb or default_verb
-    object_tokens = _add_article_after_of(_convert_to_second_person(clause.object_tokens))
-    tail_tokens = _convert_to_second_person(clause.tail_tokens)
+    object_tokens = _add_article_after_of(convert_to_second_person(clause.object_tokens))
+    tail_tokens = convert_to_second_person(clause.tail_tokens)
     if not clause.verb and tail_tokens and verb.endswith(f" {tail_tokens[0].lower}"):
         tail_tokens = tail_tokens[1:]
     # A user who writes one article has left out no other.
@@ -41,6 +45,7 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
         "title": _join_phrases(verb, complement),
         "action": verb and _join_phrases(verb, action_object, tail),
         "complement": complement,
+        "purchase": _join_phrases(join_tokens(_add_indefinite_article(object_tokens)), tail),
         "object": definite_object,
         "full_object": definite_object and _join_phrases(definite_object, tail),
         "noun": join_tokens(_strip_modifiers(_strip_article(object_tokens))),
@@ -93,7 +98,7 @@ def _is_possible_name(token: Token) -> bool:
     return not is_common_word and not token.lower.endswith("ing")
 
 
-def _convert_to_second_person(tokens: Sequence[Token]) -> list[Token]:
+def convert_to_second_person(tokens: Sequence[Token]) -> list[Token]:
     """Turn "my Mom" into "your mom": after a possessive, a form of address is a common noun."""
     forms_of_address = load_library().nouns["form_of_address"]
     converted_tokens: list[Token] = []
@@ -113,7 +118,8 @@ def _strip_article(tokens: Sequence[Token]) -> Sequence[Token]:
 
 def _strip_modifiers(tokens: Sequence[Token]) -> Sequence[Token]:
     """Turn "your new sink" into "sink"."""
-    while len(tokens) > 1 and tokens[0].lower in ("your", "new", "other", "more", "another"):
+    modifiers = load_library().grammar["dispensable_modifiers"]
+    while len(tokens) > 1 and tokens[0].lower in modifiers:
         tokens = tokens[1:]
     return tokens
 
@@ -159,6 +165,26 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
     return [_THE, *tokens]
 
 
+def _add_indefinite_article(tokens: Sequence[Token]) -> Sequence[Token]:
+    """Prefix "a" or "an" to a singular count noun: "a charger", but "glue" and "batteries"."""
+    words = [token.lower for token in tokens]
+    if not tokens or _add_article(tokens)[0] is not _THE or is_plural(words):
+        return tokens
+    if not all(word.replace("-", "").isalpha() for word in words):
+        return tokens
+    nouns = load_library().nouns
+    if "of" in words:
+        is_countable = tokens[words.index("of") - 1].key in nouns["quantity"]
+    else:
+        head = tokens[-1]
+        is_listed = head.key in nouns["count_noun"]
+        is_countable = head.key not in nouns["mass_noun"] and (is_listed or is_count_noun(head.key))
+    if not is_countable:
+        return tokens
+    article = choose_indefinite_article(tokens[0].text)
+    return [Token(article, article), *tokens]
+
+
 def _add_article_after_of(tokens: Sequence[Token]) -> Sequence[Token]:
     """Turn "chapter 3 of thesis" into "chapter 3 of the thesis"; "jar of garlic" is unchanged."""
     parts = load_library().nouns["part"]
@@ -185,6 +211,8 @@ def _format_person(tokens: Sequence[Token]) -> str:
 def _format_tail(tokens: Sequence[Token]) -> str:
     """Return the tail, with an article added after its first preposition where that is safe."""
     library = load_library()
+    if len(tokens) > 2 and join_keys(tokens[:2]) == "out of":
+        tokens = [Token("out of", "out of"), *tokens[2:]]
     if len(tokens) < 2 or tokens[0].lower not in library.grammar["article_prepositions"]:
         return join_tokens(tokens)
     if is_infinitive(tokens):

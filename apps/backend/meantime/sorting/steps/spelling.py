@@ -5,7 +5,11 @@ from collections.abc import Sequence
 from functools import cache
 from itertools import pairwise
 
-from meantime.sorting.language.word_statistics import get_association, is_english_word
+from meantime.sorting.language.word_statistics import (
+    get_association,
+    get_log_probability,
+    is_english_word,
+)
 from meantime.sorting.steps.library import load_library
 
 _DETACHED_S = re.compile(r"\b([A-Za-z][A-Za-z\d-]+) s\b(?![-/.'’&])")
@@ -14,6 +18,7 @@ _REPEATED_LETTER = re.compile(r"(.)\1")
 _MIN_TYPO_LENGTH = 5
 _MIN_LONG_WORD_LENGTH = 7
 _MIN_SURNAME_ASSOCIATION = 1.0
+_MIN_COUNT_NOUN_MARGIN = 0.29
 # "The" needs more evidence because it also precedes names: "the Edinburgh office".
 _MIN_ASSOCIATIONS_BY_ARTICLE = {"a": 0.0, "an": 0.0, "the": 0.25}
 
@@ -25,11 +30,19 @@ def restore_punctuation(title: str) -> str:
     return _DETACHED_S.sub(_attach_s, title)
 
 
+def restore_possessives(words: Sequence[str]) -> list[str]:
+    """Turn "moms gift" into "mom’s gift", but not "James" into "Jame’s"."""
+    return [
+        f"{word[:-1]}’s" if _is_possessive(word.lower(), next_word.lower()) else word
+        for word, next_word in pairwise([*words, ""])
+    ]
+
+
 def restore_brand_case(words: Sequence[str]) -> list[str]:
     """Capitalize each two-word brand name in `words`, as "home depot"."""
     restored_words = list(words)
     for index, pair in enumerate(pairwise(words)):
-        name = " ".join(pair).title()
+        name = " ".join(map(str.capitalize, pair))
         if name in load_library().grammar["brand_names"]:
             restored_words[index : index + 2] = name.split()
     return restored_words
@@ -52,6 +65,15 @@ def is_unlisted_common_word(word: str) -> bool:
     )
 
 
+def is_count_noun(word: str) -> bool:
+    """Whether `word` follows "a" much more readily than "some" or "of": "key", but not "glue"."""
+    if not is_english_word(word):
+        return False
+    after_article = max(get_association("a", word), get_association("an", word))
+    after_quantity = max(get_association("some", word), get_association("of", word), 0)
+    return after_article - after_quantity >= _MIN_COUNT_NOUN_MARGIN
+
+
 def is_surname(word: str) -> bool:
     return (
         is_english_word(word)
@@ -66,6 +88,18 @@ def correct_typo(key: str) -> str:
         return key
     near_words = load_library().spelling_index.find_near_words(key)
     return next((word for word in near_words if _is_likely_typo(key, word)), key)
+
+
+def _is_possessive(word: str, next_word: str) -> bool:
+    library = load_library()
+    name = word.removesuffix("s")
+    return (
+        name in library.nouns["named_person"]
+        and word not in library.grammar["personal_titles"]
+        and get_log_probability(name) > get_log_probability(word)
+        and next_word.isalpha()
+        and next_word not in library.grammar["prepositions"]
+    )
 
 
 def _is_likely_typo(word: str, spelling: str) -> bool:

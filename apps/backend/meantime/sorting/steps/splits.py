@@ -1,6 +1,6 @@
 """Looks up how the work in a step's text can be divided, in `data/splits.toml`."""
 
-from itertools import pairwise, takewhile
+from itertools import pairwise
 
 from meantime.sorting.steps.inflection import capitalize_first_letter, is_plural, normalize_word
 from meantime.sorting.steps.library import Split, load_library
@@ -47,9 +47,7 @@ def _find_split(words: list[str]) -> tuple[Split, int]:
 
 def _build_slots(verb_words: list[str], other_words: list[str]) -> dict[str, str]:
     """Return no slots if `other_words` do not start with an object or contain a second command."""
-    library = load_library()
-    boundaries = library.grammar["prepositions"] | library.grammar["clause_markers"]
-    object_words = list(takewhile(lambda word: word.lower() not in boundaries, other_words))
+    object_words = other_words[: _find_object_end(other_words)]
     if not object_words or object_words[0] in ("and", "or") or _has_second_command(other_words):
         return {}
     return {
@@ -58,6 +56,16 @@ def _build_slots(verb_words: list[str], other_words: list[str]) -> dict[str, str
         "full_object": " ".join(other_words),
         "it": "them" if is_plural([word.lower() for word in object_words]) else "it",
     }
+
+
+def _find_object_end(words: list[str]) -> int:
+    """Return the index of the first word after the object. "The to do list" is one object."""
+    grammar = load_library().grammar
+    boundaries = grammar["prepositions"] | grammar["clause_markers"]
+    for index, (previous, word) in enumerate(pairwise(["", *map(str.lower, words)])):
+        if word in boundaries and previous not in grammar["bound_determiners"]:
+            return index
+    return len(words)
 
 
 def _has_second_command(words: list[str]) -> bool:

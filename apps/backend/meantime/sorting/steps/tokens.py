@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
+from meantime.sorting.language.word_statistics import is_english_word
 from meantime.sorting.steps.inflection import normalize_word
 from meantime.sorting.steps.library import load_library
 from meantime.sorting.steps.spelling import (
@@ -14,11 +15,13 @@ from meantime.sorting.steps.spelling import (
     is_unlisted_acronym,
     is_unlisted_common_word,
     restore_brand_case,
+    restore_possessives,
     restore_punctuation,
 )
 
 _TYPED_ACRONYM_LENGTH = 3
 _TOKEN = re.compile(r'"[^"]+"|“[^”]+”|' + r"(?:[^\s(),:;]|[,:](?=[\d/]))+|[(),:;]")
+_BRACKETED_LABEL = re.compile(r"^\[([^]]+)\] (?=\S)")
 _SPACE_INSIDE_PUNCTUATION = re.compile(r" (?=[),:;])|(?<=\() ")
 
 
@@ -39,12 +42,13 @@ def tokenize_title(title: str) -> list[Token]:
     text = text.replace("\ufe0f", "").replace(" re: ", " re ").strip().rstrip(".!?…")
     # "Manuscript due" is about the manuscript, and "due" would be read as "dues".
     text = text.removesuffix(" due")
+    text = _BRACKETED_LABEL.sub(r"\1: ", text)
     words = [
         expanded_word
         for word in _TOKEN.findall(restore_punctuation(text))
         for expanded_word in library.abbreviations.get(word.lower(), word).split()
     ]
-    words = restore_brand_case(_capitalize_names(_normalize_case(words)))
+    words = restore_brand_case(_capitalize_names(_normalize_case(restore_possessives(words))))
     return [_build_token(word) for word in words]
 
 
@@ -85,7 +89,8 @@ def _lower_unlisted_first_word(words: Sequence[str]) -> list[str]:
     if len(words) < 2 or not words[0].istitle() or not words[1].islower():
         return list(words)
     is_name = normalize_word(words[0]) in load_library().nouns["proper_noun"]
-    if is_name or not is_unlisted_common_word(words[0]):
+    is_participle = words[0].endswith(("ed", "ing")) and is_english_word(words[0].lower())
+    if is_name or not (is_participle or is_unlisted_common_word(words[0])):
         return list(words)
     return [words[0].lower(), *words[1:]]
 

@@ -6,7 +6,7 @@ from meantime.sorting.steps import load_library
 VERB_SLOTS = {"action", "title", "verb"}
 SLOTS = VERB_SLOTS | {
     *("object", "full_object", "noun", "complement", "person", "full_person"),
-    *("topic", "recipient", "destination", "question", "particle", "it", "is", "s"),
+    *("topic", "recipient", "destination", "question", "particle", "purchase", "it", "is", "s"),
 }
 LIBRARY = load_library()
 PLANS = [plan for recipe in LIBRARY.recipes for plan in recipe.plans]

@@ -66,7 +66,7 @@ def test_a_title_without_a_verb_gets_the_usual_action_for_its_noun(title, expect
         ("Water bill", "Pay the water bill"),
         ("Water plants", "Water the plants"),
         ("Training video", "Watch the training video"),
-        ("Phone charger", "Buy phone charger"),
+        ("Phone charger", "Buy a phone charger"),
         ("Phone the dentist", "Phone the dentist"),
         ("Meeting with Bob", "Note your updates and questions for the meeting with Bob"),
     ],
