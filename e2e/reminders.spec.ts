@@ -77,3 +77,37 @@ test('a click on the notification opens the item', async ({ page }) => {
 
   await expect(page).toHaveURL(/items\/[0-9a-f-]{36}$/);
 });
+
+test.describe('without the permission', () => {
+  test.use({ permissions: [] });
+
+  async function openItemWithReminder(page: Page) {
+    const account = await startApp(page);
+    const deadline = new Date(Date.now() + 60 * MINUTE).toISOString();
+    await account.pushRecords({ items: [buildItem({ deadline, reminder: 'at' })] });
+    await openTab(page, 'Items');
+    await pressButton(page, /^Water the plants/);
+  }
+
+  test('a desktop browser is asked to allow notifications', async ({ page }) => {
+    await openItemWithReminder(page);
+
+    await expect(page.getByText(/can’t reach you here\. Allow notifications/)).toBeVisible();
+  });
+
+  test('a browser whose Notification constructor throws names the alternatives', async ({
+    page,
+  }) => {
+    await page.addInitScript(() => {
+      globalThis.Notification = class extends Notification {
+        constructor() {
+          throw new TypeError('Illegal constructor.');
+        }
+      };
+    });
+
+    await openItemWithReminder(page);
+
+    await expect(page.getByText(/Use the app or a computer/)).toBeVisible();
+  });
+});

@@ -2,7 +2,8 @@
 import { getTextBox, holdMicrophone, waitForRecordedSeconds } from './support/capture';
 import { expect, pressButton, restartApp, startApp, test } from './support/fixtures';
 
-const SPEECH_SECONDS = 9;
+/** The speech ends after 7 seconds. On a busy machine, the fake microphone can play it slower. */
+const RECORDING_SECONDS = 12;
 const TRANSCRIPTION_TIMEOUT = { timeout: 120_000 };
 
 test.use({ permissions: ['microphone'] });
@@ -11,7 +12,7 @@ test('held speech becomes a transcript and then sorted items', async ({ page }) 
   await startApp(page);
 
   await holdMicrophone(page);
-  await waitForRecordedSeconds(page, SPEECH_SECONDS);
+  await waitForRecordedSeconds(page, RECORDING_SECONDS);
   await page.mouse.up();
   await expect(getTextBox(page)).toHaveValue(/electricity bill/i, TRANSCRIPTION_TIMEOUT);
   await pressButton(page, 'Sort');
@@ -24,7 +25,7 @@ test('a recording whose upload failed survives a reload and is transcribed', asy
   await startApp(page);
   await page.route('**/ai/transcribe', (route) => route.abort());
   await pressButton(page, 'Record');
-  await waitForRecordedSeconds(page, SPEECH_SECONDS);
+  await waitForRecordedSeconds(page, RECORDING_SECONDS);
   await pressButton(page, 'Finish recording');
   await expect(page.getByText('1 recording waiting')).toBeVisible();
 
