@@ -1,7 +1,12 @@
 import { saveScreenshots } from './saveScreenshots';
 import { toDayKey } from '../../apps/mobile/src/domain/calendar';
 import { buildDeadlineFields } from '../../apps/mobile/src/domain/deadlines';
-import { buildItem, buildPlace, buildStep } from '../../apps/mobile/testing/builders';
+import {
+  buildItem,
+  buildPickEvent,
+  buildPlace,
+  buildStep,
+} from '../../apps/mobile/testing/builders';
 import { openTab, pressButton, startApp, test } from '../support/fixtures';
 
 const HOME_CATEGORY_ID = '00000000-0000-4000-8000-000000000002';
@@ -91,6 +96,20 @@ test('Pick with too little energy at the longest gap', async ({ page }) => {
   await pressButton(page, 'Pick for me');
   await pressButton(page, 'Widen time');
   await saveScreenshots(page, 'pick-longest-gap');
+});
+
+test('Pick at the free limit', async ({ page }) => {
+  const account = await startApp(page);
+  await account.pushRecords({
+    pickEvents: Array.from({ length: 59 }, () => buildPickEvent()),
+    items: [buildItem({ title: 'Pay the bill', priority: 1 }), buildItem()],
+  });
+  await openTab(page, 'Pick');
+  await page.getByText(/1 free Pick left/).waitFor();
+  await pressButton(page, 'Pick for me');
+  await pressButton(page, 'Done');
+  await page.getByText('No free Picks left').waitFor();
+  await saveScreenshots(page, 'pick-limit');
 });
 
 test('Places', async ({ page }) => {

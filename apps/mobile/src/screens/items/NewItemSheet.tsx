@@ -48,7 +48,7 @@ export function NewItemSheet({ defaults, onOpenItem, onClose }: NewItemSheetProp
   const now = useNow();
   const title = normalizeLine(text);
   const dueDayOptions = [
-    { value: null, label: 'No deadline' },
+    { value: null, label: 'No date' },
     { value: toDayKey(now), label: 'Today' },
     { value: toDayKey(addDays(now, 1)), label: 'Tomorrow' },
   ];
