@@ -14,7 +14,6 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import type { ReviewedProposal } from '../../../domain/proposals';
-import { isTitleRepeated } from '../../../domain/steps';
 import { formatMinutes } from '../../../domain/wording';
 import { createThemedStyles, sizes, spacing, textVariants } from '../../../theme';
 
@@ -90,9 +89,7 @@ export const ProposalCard = memo(function ProposalCard({
               {index + 1}
             </Text>
             <Text variant="bodySmall" style={styles.stepText}>
-              {steps.length === 1 && isTitleRepeated(step.text, proposal)
-                ? 'Do it in one go'
-                : step.text}
+              {step.text}
             </Text>
             <Text variant="caption" color="muted">
               {formatMinutes(step.minutes)}
