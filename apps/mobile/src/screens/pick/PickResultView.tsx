@@ -94,7 +94,7 @@ export function PickResultView({ winner, moment }: PickResultViewProps): ReactEl
           <Button
             label="Not today"
             icon={CalendarClock}
-            variant="link"
+            variant="secondary"
             isCompact
             onPress={actions.setAsideItem}
           />

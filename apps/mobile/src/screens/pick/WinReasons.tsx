@@ -57,7 +57,7 @@ export function WinReasons({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, paddingBottom: spacing.md },
+  card: { paddingVertical: spacing.md },
   reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });
