@@ -11,15 +11,19 @@ from meantime.sorting.dates import (
     extract_schedule,
     find_date_phrases,
 )
-from meantime.sorting.language.tokens import DATE
+from meantime.sorting.language.tokens import DATE, has_word_class
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting import Thought
 from meantime.sorting.splitting.cues import (
     DATE_CORRECTION_WORDS,
+    DEADLINE_WORDS,
     DECLINING_PHRASES,
     PAST_TENSE_WORDS,
+    UNDATED_PHRASES,
 )
 from meantime.sorting.splitting.thought import Clause, Role
+
+COPULA_CLASSES = ("finite", "subject_verb", "genitive")
 
 
 @dataclass(frozen=True)
@@ -37,7 +41,8 @@ def read_deadline(
     """Return the thought's schedule. `heading_dates` are those of its headings, outermost first."""
     text = thought.clause.text
     inherited_dates = [*heading_dates, *_find_opening_days(thought, now, locale)]
-    inherited_date = inherited_dates[-1] if inherited_dates else None
+    is_undated = any(UNDATED_PHRASES.occurs_in(clause.words) for clause in thought.clauses)
+    inherited_date = inherited_dates[-1] if inherited_dates and not is_undated else None
     own = DatedClause(text, Schedule())
     if inherited_date or DATE in thought.clause.words:
         own = extract_schedule(text, now, locale, inherited_date)
@@ -68,12 +73,24 @@ def _find_opening_days(thought: Thought, now: datetime, locale: str | None) -> l
 def _find_dating_remark(thought: Thought) -> Clause | None:
     """Return the context clause that corrects, completes or supplies the item's date."""
     has_own_date = DATE in thought.clause.words
-    for clause in (*thought.following_context, *thought.preceding_context):
+    following_context = filter(_states_deadline, thought.following_context)
+    for clause in (*following_context, *thought.preceding_context):
         if DATE not in clause.words or _looks_back(clause) or _declines_date(clause):
             continue
         if not has_own_date or _corrects_date(clause) or clause.words == [DATE]:
             return clause
     return None
+
+
+def _states_deadline(clause: Clause) -> bool:
+    """Accept "she needs it by Friday" and "the party is on Friday", but not "it rains Friday"."""
+    if DATE not in clause.words:
+        return False
+    leading_tokens = clause.tokens[: clause.words.index(DATE)]
+    leading_tokens = [token for token in leading_tokens if token.word_class != "adverb"]
+    is_predicate = not leading_tokens or has_word_class(leading_tokens[-1:], *COPULA_CLASSES)
+    has_deadline_word = not DEADLINE_WORDS.isdisjoint(clause.text.lower().split())
+    return is_predicate or has_deadline_word or _corrects_date(clause)
 
 
 def _looks_back(clause: Clause) -> bool:

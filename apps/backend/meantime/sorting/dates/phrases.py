@@ -5,16 +5,16 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 
+from meantime.sorting.dates.candidate import Candidate
 from meantime.sorting.dates.grammar import Parser
-from meantime.sorting.dates.plausibility import (
-    Candidate,
+from meantime.sorting.dates.plausibility import is_plausible
+from meantime.sorting.dates.reading import Context, DateRole, Evidence, LeadIn, Reading
+from meantime.sorting.dates.relevance import (
     is_about_another_time,
     is_end_of_wait,
     is_modifier,
-    is_plausible,
     is_preparation,
 )
-from meantime.sorting.dates.reading import Context, DateRole, Evidence, LeadIn, Reading
 from meantime.sorting.dates.resolution import resolve_reading
 from meantime.sorting.dates.rules import GRAMMAR
 from meantime.sorting.dates.tokens import Token, tokenize_text

@@ -101,12 +101,14 @@ def tokenize_with_cache(text: str) -> Sequence[Token]:
 def _refine_word_class(
     lexeme: Token, previous: Token | None, separator: set[str], is_capitalized: bool
 ) -> str:
-    """Use context: a capital inside a sentence marks a name, and no verb follows "the"."""
+    """Use context: a capital marks a name, a verb follows "I need to" and none follows "the"."""
     if previous is None or not separator.isdisjoint(CLAUSE_PUNCTUATION):
         return lexeme.word_class
     may_start_action = bool(separator) and lexeme.word_class in VERB_CLASSES
     if is_capitalized and lexeme.word_class in NAME_LIKE_CLASSES and not may_start_action:
         return "name"
+    if previous.word == INTENT and lexeme.word_class == "unknown":
+        return "verb"
     follows_determiner = previous.word_class in ("article", "possessive") and not separator
     return "noun" if follows_determiner and lexeme.word_class in VERB_CLASSES else lexeme.word_class
 

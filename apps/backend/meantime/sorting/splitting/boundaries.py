@@ -22,6 +22,7 @@ CONTINUING_CLASSES = frozenset({"to", "of", "particle", "preposition"})
 RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
 DETERMINED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
 DESTINATION_WORDS = frozenset({"work", "shop", "store", "park", "practice", "study", "sleep"})
+AUXILIARIES = frozenset({"can", "can't", "will", "won't", "would"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 1.0
 
@@ -90,7 +91,7 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
     dates_current_clause = (
         token.word == DATE
         and not state.has_date
-        and state.head_class in OPEN_CLASSES
+        and (state.head_class in OPEN_CLASSES or previous.word_class == "participle")
         and following.word_class != "finite"
     )
     continues_subclause = (
@@ -106,8 +107,29 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
         or continues_subclause
         or is_determined_noun
         or dates_current_clause
+        or _follows_auxiliary(tokens, index)
+        or _starts_relative_clause(tokens, index)
         or _completes_passive(token, following, state)
     )
+
+
+def _follows_auxiliary(tokens: Sequence[Token], index: int) -> bool:
+    """Recognize "ask if she can | water the plants", but not "if I can | call the bank"."""
+    subject, auxiliary = tokens[index - 2], tokens[index - 1]
+    return auxiliary.word in AUXILIARIES and subject.word_class != "first_person"
+
+
+def _starts_relative_clause(tokens: Sequence[Token], index: int) -> bool:
+    """Recognize "sell the tent | we never used", whose last verb has no object."""
+    if (
+        tokens[index].word_class != "first_person"
+        or tokens[index - 1].word_class not in NOUN_CLASSES
+    ):
+        return False
+    following = [get_joined_token(tokens, index + offset) for offset in (1, 2, 3)]
+    if following[0].word in ("never", "just", "haven't"):
+        del following[0]
+    return following[0].word_class == "participle" and following[1] is PADDING
 
 
 def _completes_passive(token: Token, following: Token, state: ClauseState) -> bool:

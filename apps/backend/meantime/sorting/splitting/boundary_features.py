@@ -100,7 +100,7 @@ def extract_boundary_features(tokens: Sequence[Token], index: int, state: Clause
     upcoming = _describe_upcoming_clause(tokens, index)
     progress = f"{_generalize(state.head_class)} {min(state.words_after_head, 3)}"
     predicate = f"{state.has_predicate} {state.awaits_subclause}"
-    is_possessive = second.word == "her" and third.word_class in NOUN_CLASSES
+    is_possessive = second.word == "her" and third.word_class in NOUN_CLASSES | {"gerund"}
     refers_back = not (
         is_possessive or DEPENDENT_OBJECT_WORDS.isdisjoint((second.word, third.word))
     )
@@ -202,7 +202,10 @@ def name_verb_pair(state: ClauseState, first: Token, second: Token) -> str:
         return "subordinate" if state.awaits_subclause else "separate"
     # One can "get a quote" during a call, but not "get the papers".
     is_fetching = first.word == "get" and second.word in ("the", "my")
-    if state.head_word in CONTACT_VERBS and first.word in SPEECH_VERBS and not is_fetching:
+    # Once "about" has given the purpose of a call, a verb with its own object is another task.
+    has_own_object = second.word in ("the", "my") and first.word not in ("ask", "tell")
+    is_separate = is_fetching or (has_own_object and "about" in state.prepositions)
+    if state.head_word in CONTACT_VERBS and first.word in SPEECH_VERBS and not is_separate:
         return f"contact {first.word}"
     return "motion" if state.head_word in MOTION_VERBS else "separate"
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from meantime.sorting.language.tokens import Token
+from meantime.sorting.language.tokens import DATE, Token
 from meantime.sorting.language.word_classes import NOUN_CLASSES, PERSON_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import (
     FINITE_CLASSES,
@@ -29,9 +29,10 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
     ):
         return PRIOR_LOGIT
     if (
-        _continues_compound(previous, token)
+        _continues_compound(previous, token, following)
         or _pairs_names(previous, token, following)
         or _gives_purpose_of_trip(token, state)
+        or _starts_message(token, state)
     ):
         return -PRIOR_LOGIT
     return 0.0
@@ -44,7 +45,10 @@ def _starts_action(previous: Token, token: Token, following: Token, state: Claus
         and previous.word_class in NOUN_CLASSES
         and token.separator <= {"and"}
         and name_verb_pair(state, token, following) == "separate"
-        and following.word_class in ("article", "possessive")
+        and (
+            following.word_class in ("article", "possessive")
+            or (token.word_class == "verb" and following.word_class in ("genitive", "name"))
+        )
     )
 
 
@@ -54,9 +58,12 @@ def _starts_entry(token: Token, following: Token, state: ClauseState) -> bool:
     return token.separator == {"comma"} and token.word_class in THING_CLASSES and not has_goods
 
 
-def _continues_compound(previous: Token, token: Token) -> bool:
-    """Recognize "leftover | wedding food"."""
-    is_noun = token.word_class in (NOUN_CLASSES - {"noun_or_verb"}) | {"gerund"}
+def _continues_compound(previous: Token, token: Token, following: Token) -> bool:
+    """Recognize "leftover | wedding food" and "the sales | report before lunch"."""
+    lacks_object = following.word in ("at", "before", "after", "from", "of", DATE)
+    is_noun = token.word_class in (NOUN_CLASSES - {"noun_or_verb"}) | {"gerund"} or (
+        token.word_class in VERB_CLASSES - {"verb"} and lacks_object
+    )
     return not token.separator and previous.word_class in NOUN_CLASSES and is_noun
 
 
@@ -81,3 +88,9 @@ def _starts_parallel_object(token: Token, third: Token, state: ClauseState) -> b
 def _gives_purpose_of_trip(token: Token, state: ClauseState) -> bool:
     """Recognize "stop by the bank | and ask about the fee"."""
     return state.head_word in MOTION_VERBS and token.word == "ask" and token.separator == {"and"}
+
+
+def _starts_message(token: Token, state: ClauseState) -> bool:
+    """Recognize "tell the team | the office is closed"."""
+    follows_recipient = state.head_word in ("tell", "remind") and state.words_after_head <= 2
+    return follows_recipient and not token.separator and token.word_class not in VERB_CLASSES

@@ -65,5 +65,6 @@ def _is_background(thought: Thought) -> bool:
     has_deadline = any(DATE in clause.words for clause in thought.following_context)
     has_deadline |= thought.clause.role is Role.DETAIL and DATE in thought.clause.words
     has_situation = any(clause.role is Role.SITUATION for clause in thought.clauses)
+    has_action = any(clause.role is Role.ITEM for clause in thought.following_context)
     is_remark = thought.clause.role in (Role.BACKGROUND, Role.DETAIL)
-    return is_remark and not has_deadline and not has_situation
+    return is_remark and not (has_deadline or has_situation or has_action)

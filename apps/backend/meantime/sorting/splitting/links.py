@@ -24,7 +24,6 @@ from meantime.sorting.splitting.cues import (
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", "those", "they"})
-NEW_SUBJECT_SEPARATORS = frozenset({"also", "oh"})
 DATING_WORDS = frozenset({"latest", "earliest", "happen", "deadline", "done", "finished"})
 OBJECT_CLASSES = NOUN_CLASSES | {"gerund", "genitive", LINK, QUOTATION}
 THING_CLASSES = OBJECT_CLASSES - PERSON_CLASSES
@@ -34,6 +33,8 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
     """Return whether `clause` says what to do about `thought`, which so far has no action."""
     statement = thought.clause
     if _changes_subject(clause) or (statement.role is Role.ITEM and _has_action(statement)):
+        return False
+    if "stop" in clause.separator and any(map(_is_consequence, thought.following_context)):
         return False
     if clause.role is not Role.ITEM:
         is_own_plan = statement.tokens[0].word_class == "first_person_verb"
@@ -68,7 +69,7 @@ def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | No
         return not (leads_to_action and "stop" in clause.separator and _get_objects(clause))
     if Role.FINISHED in (clause.role, thought.clause.role) or _changes_subject(clause):
         return False
-    if _only_dates_thought(clause, thought):
+    if not leads_to_action and _only_dates_thought(clause, thought):
         return True
     if clause.role is Role.ITEM:
         lacks_subject = clause.words[0] in ("need", "needs") and not get_noun_stems(clause.tokens)
@@ -107,7 +108,12 @@ def _only_dates_thought(clause: Clause, thought: Thought) -> bool:
     """Return whether `clause` is like "needs to happen today" or "enrolment closes on Friday"."""
     if DATE not in clause.words or DATE in thought.clause.words or "and" in clause.separator:
         return False
-    is_closing = not CLOSING_WORDS.isdisjoint(clause.words[1:])
+    has_own_subject = (
+        "stop" in clause.separator
+        and len(get_noun_stems(clause.tokens)) > 1
+        and not _shares_subject(clause.tokens, thought.tokens)
+    )
+    is_closing = not (has_own_subject or CLOSING_WORDS.isdisjoint(clause.words[1:]))
     names_nothing = COMPLETE_VERBS.isdisjoint(clause.words) and DATING_WORDS.issuperset(
         _get_objects(clause)
     )
@@ -119,7 +125,10 @@ def _is_consequence(clause: Clause) -> bool:
 
 
 def _changes_subject(clause: Clause) -> bool:
-    return not clause.separator.isdisjoint(NEW_SUBJECT_SEPARATORS)
+    is_addition = clause.words[-1] == "too" or clause.words[-2:] == ["as", "well"]
+    is_further_item = is_addition and bool(_get_objects(clause))
+    follows_interjection = "oh" in clause.separator and "it" not in clause.words[:2]
+    return is_further_item or follows_interjection or "also" in clause.separator
 
 
 def _admits_delay(clause: Clause) -> bool:

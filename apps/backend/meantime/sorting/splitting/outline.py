@@ -50,7 +50,13 @@ def parse_outline(text: str, is_unmarked_heading: Callable[[Row, Row], bool]) ->
     """
     rows = _read_rows(text)
     for row, next_row in pairwise(rows):
-        row.is_heading = row.is_heading or _is_heading(row, next_row, is_unmarked_heading)
+        # Once the first row is a heading in capitals, the later ones need no blank line.
+        follows_pattern = rows[0].is_heading and rows[0].text.isupper()
+        row.is_heading = (
+            row.is_heading
+            or _is_heading(row, next_row, is_unmarked_heading)
+            or (follows_pattern and _is_capitalized_alone(row, next_row))
+        )
     return _nest_rows(rows)
 
 
@@ -148,15 +154,18 @@ def _is_heading(row: Row, next_row: Row, is_unmarked_heading: Callable[[Row, Row
         return True
     if row.has_marker or len(row.text.split()) > MAX_HEADING_WORD_COUNT:
         return False
-    first_word = row.text.split()[0].lower()
-    is_to_do = first_word in ACRONYMS or (first_word in VERBS and " " in row.text)
-    is_capitalized_alone = row.text.isupper() and not next_row.text.isupper() and not is_to_do
     starts_paragraph = row.follows_blank_line and not next_row.follows_blank_line
     return (
         next_row.has_marker
-        or (is_capitalized_alone and starts_paragraph)
+        or (_is_capitalized_alone(row, next_row) and starts_paragraph)
         or is_unmarked_heading(row, next_row)
     )
+
+
+def _is_capitalized_alone(row: Row, next_row: Row) -> bool:
+    first_word, *other_words = row.text.lower().split()
+    is_to_do = first_word in ACRONYMS or (first_word in VERBS and bool(other_words))
+    return row.text.isupper() and not (next_row.text.isupper() or is_to_do or row.has_marker)
 
 
 def _nest_rows(rows: Sequence[Row]) -> list[Row]:

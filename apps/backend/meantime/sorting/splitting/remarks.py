@@ -40,6 +40,8 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
             ]
         elif previous and _gives_reason(previous, clause):
             resolved[-1:] = [replace(previous, role=Role.BACKGROUND), clause]
+        elif previous and _states_remedy(previous, clause):
+            resolved.append(replace(clause, role=Role.ITEM))
         elif _is_addressee(clause, previous):
             resolved.append(replace(clause, role=Role.CHATTER))
         elif _has_own_subject(clause):
@@ -89,6 +91,8 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
     if clause.role is Role.CHATTER:
         has_feeling = has_word_class(clause.tokens, "feeling")
         return clause.tokens[0].word_class == "first_person" and not has_feeling
+    if clause.role is Role.SITUATION and not get_noun_stems(clause.tokens):
+        return True
     is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or "due" in clause.words
     return is_list_row and is_statement and previous.tokens[0].word_class in VERB_CLASSES
 
@@ -108,6 +112,12 @@ def _gives_reason(remark: Clause, clause: Clause) -> bool:
     is_consequence = clause.role is Role.ITEM and clause.separator - {"comma"} == {"so"}
     names_something = bool(get_noun_stems(remark.tokens))
     return remark.role is Role.CHATTER and is_consequence and names_something and not has_feeling
+
+
+def _states_remedy(previous: Clause, clause: Clause) -> bool:
+    """Return whether `clause` is like the end of "the kids broke it, so we need a new one"."""
+    follows_statement = previous.role in (Role.SITUATION, Role.BACKGROUND)
+    return follows_statement and "so" in clause.separator and "need" in clause.words[:2]
 
 
 def _reopens_finished(previous: Clause, clause: Clause) -> bool:

@@ -18,7 +18,14 @@ from meantime.sorting.language.tokens import (
 from meantime.sorting.language.topics import get_noun_stems, get_topics
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES, generalize_word_class
 from meantime.sorting.language.words import stem_word
-from meantime.sorting.splitting.cues import COMPLETION_WORDS, RETRACTION_WORDS, TROUBLE_STEMS
+from meantime.sorting.splitting.cues import (
+    AVAILABILITY_PHRASES,
+    COMPLETION_WORDS,
+    PLEASANTRIES,
+    PRIORITY_WORDS,
+    RETRACTION_WORDS,
+    TROUBLE_STEMS,
+)
 from meantime.sorting.splitting.examples import (
     RANDOM_SEED,
     ExampleClause,
@@ -36,6 +43,7 @@ PREDICATE_CLASSES = frozenset({"gerund", "participle", "feeling", "adverb", "art
 CHATTER_VERBS = frozenset({"let", "hang", "hold", "wait", "thank", "think", "work", "be"})
 STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see"})
 MAX_DISCARDED_TOKEN_COUNT = 16
+MAX_PLEASANTRY_TOKEN_COUNT = 10
 MIN_DISCARD_MARGIN = 1.0
 """A clause that names something is kept as background when its role wins by a smaller logit."""
 PLAIN_STATEMENT_BIAS = 1.5
@@ -56,8 +64,10 @@ class RoleModel:
         """Return the likeliest role, after adding `item_bias` to the logit of `Role.ITEM`."""
         if tokens in self._stock_phrases:
             return Role.CHATTER
-        if all(token.word_class in NOUN_CLASSES for token in tokens):
+        if item_bias and tokens[0].word_class in NOUN_CLASSES and tokens[-1].word == "stuff":
             return Role.ITEM
+        if fixed_role := _find_fixed_role(tokens):
+            return fixed_role
         scores = dict(
             zip(ROLES, self._model.compute_scores(_extract_features(tokens)), strict=True)
         )
@@ -82,6 +92,28 @@ class RoleModel:
             role is Role.CHATTER and (get_topics(tokens) or _names_dated_thing(tokens))
         )
         return Role.BACKGROUND if is_doubtful or has_substance else role
+
+
+def _find_fixed_role(tokens: Sequence[Token]) -> Role | None:
+    """Return the role of a clause whose words leave no doubt."""
+    words = [token.word for token in tokens]
+    if PRIORITY_WORDS.issuperset(words):
+        return Role.DETAIL
+    if has_word_class(tokens, *LEAD_INS):
+        return None
+    if PLEASANTRIES.match_at(words, 0) and len(tokens) <= MAX_PLEASANTRY_TOKEN_COUNT:
+        return Role.CHATTER
+    if all(token.word_class in NOUN_CLASSES for token in tokens) or words[:2] == ["how", "to"]:
+        return Role.ITEM
+    is_availability = AVAILABILITY_PHRASES.occurs_in(words) and (
+        _is_statement(tokens) or tokens[0].word_class == "first_person_verb"
+    )
+    return Role.BACKGROUND if is_availability else None
+
+
+def is_announcement(tokens: Sequence[Token]) -> bool:
+    """Return whether the clause is an undated statement of no problem: "enrolment is open"."""
+    return _is_statement(tokens) and not (_mentions_trouble(tokens) or has_word_class(tokens, DATE))
 
 
 def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:

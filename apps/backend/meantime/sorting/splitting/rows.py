@@ -11,8 +11,10 @@ from meantime.sorting.splitting.corrections import apply_corrections
 from meantime.sorting.splitting.cues import CONTACT_VERBS, FINISHED_HEADINGS, SPEECH_VERBS
 from meantime.sorting.splitting.grouping import fold_background, group_clauses
 from meantime.sorting.splitting.headings import is_collection_heading, is_item_heading, is_label
+from meantime.sorting.splitting.links import is_vague_action
 from meantime.sorting.splitting.messages import split_message
 from meantime.sorting.splitting.outline import EMOJI, Row, parse_outline
+from meantime.sorting.splitting.roles import is_announcement
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 DateSpanFinder = Callable[[str], Sequence[Span]]
@@ -48,6 +50,8 @@ class RowReader:
             return [_build_verbatim_thought(text, Role.ITEM)]
         self._is_list = len(rows) > 1 or any(row.children for row in rows)
         self._read_rows(rows, _Scope())
+        if message.is_pasted:
+            _demote_announcements(self._thoughts)
         context = [_build_verbatim_thought(line, Role.BACKGROUND) for line in message.context_lines]
         return fold_background([*context, *self._thoughts])
 
@@ -137,9 +141,26 @@ class RowReader:
         if passage.heading:
             scope = self._open_heading(passage.heading, scope)
         for thought in group_clauses(passage.clauses):
+            if self._thoughts and _only_points_back(thought):
+                self._thoughts[-1].following_context += thought.clauses
+                continue
             thought.headings = scope.headings
             thought.parent = scope.parent
             self._thoughts.append(thought)
+
+
+def _only_points_back(thought: Thought) -> bool:
+    """Return whether `thought` is like "do this", written under a pasted message."""
+    clause = thought.clause
+    has_pronoun = not {"this", "that", "it"}.isdisjoint(clause.words)
+    return not thought.preceding_context and has_pronoun and is_vague_action(clause)
+
+
+def _demote_announcements(thoughts: Sequence[Thought]) -> None:
+    """Make background of what a sender only reports, which a user's own list would not hold."""
+    for thought in thoughts:
+        if not thought.preceding_context and is_announcement(thought.clause.tokens):
+            thought.clause = replace(thought.clause, role=Role.BACKGROUND)
 
 
 def _build_verbatim_thought(text: str, role: Role) -> Thought:

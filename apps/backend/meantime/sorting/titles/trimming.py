@@ -7,12 +7,13 @@ from pathlib import Path
 from meantime.sorting.data_files import read_toml
 from meantime.sorting.language.lexicon import VERBS
 from meantime.sorting.language.phrases import PhraseSet
-from meantime.sorting.language.tokens import LEAD_INS, Token, tokenize_with_cache
+from meantime.sorting.language.tokens import INTENT, LEAD_INS, Token, tokenize_with_cache
 from meantime.sorting.language.word_classes import VERB_CLASSES, get_base_verb
 
 _phrases = read_toml(Path(__file__).parent / "data" / "trimming.toml")
 LEADING_PHRASES = PhraseSet(_phrases["leading"])
-LABELS = PhraseSet(_phrases["labels"])
+LABELS = PhraseSet(_phrases["labels"] + _phrases["priority_labels"])
+TRAILING_LABEL = re.compile(rf"(?:,| -) (?:{'|'.join(_phrases['priority_labels'])})$", re.I)
 REVERSED_TRAILING_PHRASES = PhraseSet(" ".join(p.split()[::-1]) for p in _phrases["trailing"])
 EXPLANATIONS = PhraseSet(_phrases["explanations"])
 QUALIFIERS = PhraseSet(_phrases["qualifiers"])
@@ -62,6 +63,7 @@ def move_opening_adverbial(text: str) -> str:
 
 
 def remove_trailing_phrases(text: str) -> str:
+    text = TRAILING_LABEL.sub("", text)
     matches = list(WORD.finditer(text))[::-1]
     words = [match[0].lower() for match in matches]
     index = 0
@@ -89,6 +91,8 @@ def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: 
         return 1
     if length := LEADING_PHRASES.match_at(words, index):
         return length
+    if words[index].startswith("@") and words[index + 1 : index + 2] in (["please"], [INTENT]):
+        return 1
     if words[index] == "to" and index + 1 < len(words) and words[index + 1] in VERBS:
         return 1
     length = LABELS.match_at(words, index)

@@ -36,6 +36,7 @@ from tests.sorting.dates.clauses import NOW
         "check whether the pool is open on Saturday",
         "tell Bo I can't come on Friday",
         "I haven't been running in a week",
+        "sat review book",
         "buy night cream",
         "update the BOM",
         "write the month end checklist",
@@ -61,6 +62,11 @@ def test_ordinary_word_is_no_date(clause):
         "set up monday.com",
         "go for a Sunday walk",
         "swap my Saturday shift",
+        "hire a new Friday cleaner",
+        "delete the 6am alarm",
+        "give April 2 options",
+        "stream 6 Months Later",
+        "read up on Sunday league rules",
         "plan Mia's 5th",
         "visit the shop on 5th Avenue",
         "fix the light on the 3rd floor",
@@ -76,6 +82,7 @@ def test_name_that_contains_a_date_word_is_no_date(clause):
     "clause",
     [
         "buy 3/4 inch screws",
+        "buy 10/3 cable",
         "add 1/2 cup of sugar",
         "cut 1 1/2",
         "read chapter 3/4",
@@ -127,6 +134,11 @@ def test_number_is_no_date(clause):
         "chase the order from 3 weeks ago",
         "return the shoes I bought on Saturday",
         "Mum fell again today",
+        "answer the text Bo sent this morning",
+        "thank Bo for the lift on Saturday",
+        "type up Monday's notes",
+        "Tuesday's lesson was hard",
+        "great session today",
         "sort the photos of 3 March 2020",
         "it has leaked since Tuesday",
     ],
@@ -172,4 +184,16 @@ def test_date_that_the_task_changes_or_rules_out_is_no_deadline(clause):
     ],
 )
 def test_impossible_date_is_no_deadline(clause):
+    assert extract_schedule(clause, NOW, "en-US") == DatedClause(clause, Schedule())
+
+
+@pytest.mark.parametrize(
+    "clause",
+    [
+        "let Bo know I'll be late tomorrow",
+        "tell the tenants the water is off on Friday",
+        "find out when the pool opens on Sunday",
+    ],
+)
+def test_date_inside_a_message_or_question_is_no_deadline(clause):
     assert extract_schedule(clause, NOW, "en-US") == DatedClause(clause, Schedule())

@@ -87,3 +87,36 @@ def test_opening_time_covers_only_its_own_action():
     items = sort_text("in ten minutes call the bank then pay the gardener")
 
     assert [item.deadline is not None for item in items] == [True, False]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "email Bo, he's back on Monday",
+        "Wash the car. It's supposed to rain tomorrow.",
+        "Book a haircut. The garden centre sale ends on Friday.",
+        "Clean the oven. The shop closes at 6 so get bread.",
+    ],
+)
+def test_date_of_an_unrelated_remark_is_no_deadline(text):
+    assert sort_text(text)[0].deadline is None
+
+
+def test_opening_date_skips_an_action_with_a_vague_time():
+    items = sort_text("tomorrow call the bank and at some point sort the garage")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 11), None]
+
+
+def test_date_after_a_passive_verb_stays_with_it():
+    items = sort_text("quick one the forms have to be signed by Friday I also want to buy a lamp")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 15), None]
+
+
+def test_date_of_meeting_notes_is_no_deadline():
+    assert sort_one("Meeting notes 12 Jan\n- send Bo the deck").deadline is None
+
+
+def test_time_of_an_attended_event_is_its_deadline():
+    assert sort_one("join the 3pm call").deadline.hour == 15

@@ -17,6 +17,17 @@ REQUEST = "Could you sign the contract?"
         f"Ana Silva  5:41 PM\n{REQUEST}\nAna Silva  5:42 PM\nthanks",
         f"{REQUEST}\nSent from my phone",
         f"{REQUEST} Text STOP to unsubscribe.",
+        f"Subject: Re: Lease\n\nSam,\n\n{REQUEST}\n\nAna Silva | Lettings",
+        f"Hi Sam,\n{REQUEST}\nAna Silva\nHead of Lettings",
+        f"On Fri, 8 Jan 2027 at 17:41, Ana Silva wrote:\n> {REQUEST}",
+        f"Hope you're well. {REQUEST} Let me know if anything is unclear. Thanks in advance!",
+        f"Hi Sam,\nThe new lease is ready. {REQUEST}",
+        f"{REQUEST} I'm out of the office on Friday.",
+        f"{REQUEST}\nThis message is confidential.",
+        f"{REQUEST}\n\n^ do that",
+        f"Ana: {REQUEST}\nMe: sure\nAna: thanks",
+        "Anneke 5:41 PM\n@sam please sign the contract",
+        "You'll also need to sign the contract when you get a chance.",
         f"[17:41] Ana: {REQUEST}",
         f"[08/01/2027, 5:41:09 PM] Ana Silva: {REQUEST}",
         f"08/01/2027, 17:41 - Ana: {REQUEST}",
@@ -47,3 +58,11 @@ def test_request_after_a_sign_off_is_an_item(line):
 
 def test_list_entry_that_resembles_a_sign_off_is_kept():
     assert "Love" in get_titles("Words to translate\nLove\nHope")
+
+
+def test_appointment_above_a_question_is_kept():
+    assert "Dentist" in get_titles("Dentist 2:30 PM\nsell the bike?")
+
+
+def test_names_in_a_family_list_are_kept():
+    assert "Ana: new shoes" in get_titles("Me: haircut\nAna: new shoes\nAna: flu jab")

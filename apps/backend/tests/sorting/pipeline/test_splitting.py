@@ -253,3 +253,32 @@ def test_spoken_announcement_of_a_list_is_no_item():
 )
 def test_partly_finished_thing_is_kept(text):
     assert sort_text(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "sell the camping stove we never used",
+        "ask Noor if she can water the garden while we're away",
+        "tell the tenants the lift is broken",
+        "order ink, we ran out",
+        "roof repair - crucial",
+        "how to complain politely",
+        "lidl stuff",
+    ],
+)
+def test_short_capture_with_one_task_is_one_item(text):
+    assert len(get_titles(text)) == 1
+
+
+def test_action_after_the_purpose_of_a_call_is_another_item():
+    titles = get_titles("ring the council about the bins and make the costume")
+
+    assert titles == ["Ring the council about the bins", "Make the costume"]
+
+
+def test_headings_in_capitals_need_no_blank_line_after_the_first():
+    assert get_titles("SHED\noil the mower\nBOAT\npatch the sail") == [
+        "Oil the mower",
+        "Patch the sail",
+    ]

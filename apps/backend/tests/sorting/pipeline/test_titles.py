@@ -99,3 +99,8 @@ def test_rewrite_that_drops_meaning_keeps_the_statement_as_a_note():
 
 def test_comparative_better_is_not_a_lead_in():
     assert build_title("better sleep habits") == Title("Better sleep habits")
+
+
+@pytest.mark.parametrize("text", ["P3 - oil the mower", "oil the mower - important"])
+def test_priority_label_leaves_the_title(text):
+    assert build_title(text).text == "Oil the mower"

@@ -1,0 +1,134 @@
+"""Decides from the surrounding words how a real date relates to the task."""
+
+from itertools import pairwise
+
+from meantime.sorting.dates.candidate import Candidate, includes_word, is_at_boundary
+from meantime.sorting.dates.reading import LeadIn
+from meantime.sorting.dates.vocabulary import TERMS, WORD_SETS
+
+MAX_VERB_DISTANCE = 3
+
+
+def is_about_another_time(candidate: Candidate) -> bool:
+    """Whether a real date is the task's subject, not its deadline: "notes from Monday"."""
+    preceding_keys = candidate.preceding_keys
+    is_from = candidate.first_key == "from"
+    is_moved = (is_from or candidate.previous_key == "to") and includes_word(
+        preceding_keys, "rescheduling_verbs"
+    )
+    is_origin = (
+        is_from and not candidate.reading.clock and includes_word(preceding_keys[:1], "records")
+    )
+    is_history = candidate.reading.lead_in is LeadIn.HISTORY
+    return (
+        is_moved
+        or is_origin
+        or is_history
+        or _is_narrated(candidate)
+        or _is_recalled(candidate)
+        or _is_label(candidate)
+        or _is_reported(candidate)
+    )
+
+
+def _is_reported(candidate: Candidate) -> bool:
+    """Recognize "ask Jo if Tuesday works" and "tell Bo the party is on Friday"."""
+    if candidate.reading.lead_in in (LeadIn.DUE, LeadIn.OVERDUE):
+        return False
+    keys = candidate.preceding_keys
+    asks_about_schedule = includes_word(keys[:1], "schedule_words")
+    for index, key in enumerate(keys):
+        earlier_keys = keys[index + 1 :]
+        if key in WORD_SETS["statement_words"] and includes_word(earlier_keys, "informing_verbs"):
+            return True
+        opens_clause = key in WORD_SETS["reported_clause_openers"] or (
+            asks_about_schedule and key in ("what", "when", "who", "whos")
+        )
+        if opens_clause and includes_word(earlier_keys[:MAX_VERB_DISTANCE], "reporting_verbs"):
+            return True
+    return False
+
+
+def _is_narrated(candidate: Candidate) -> bool:
+    """Recognize "the parcel came on Friday", "Mum fell today" and "I haven't run in a week"."""
+    if candidate.first_key == "in" and includes_word(candidate.preceding_keys, "perfect_negations"):
+        return True
+    if not _can_be_past(candidate):
+        return False
+    if _precedes_past_copula(candidate) or _is_appraised(candidate):
+        return True
+    for key, previous_key in pairwise([*candidate.preceding_keys, ""][: MAX_VERB_DISTANCE + 1]):
+        if key in WORD_SETS["intent_words"]:
+            return False
+        if key in WORD_SETS["past_verbs"]:
+            # "When I get paid", "to be sent" and "return the borrowed tent" narrate nothing.
+            return previous_key not in ("get", "be", "to", "the", "my")
+    return False
+
+
+def _precedes_past_copula(candidate: Candidate) -> bool:
+    """Recognize "the call on Monday went well" and "Monday's call was useless"."""
+    offsets = (2, 3) if candidate.next_key == "'s" else (0,)
+    keys = [candidate.get_key(candidate.end_index + offset) for offset in offsets]
+    return includes_word(keys, "past_copulas")
+
+
+def _is_appraised(candidate: Candidate) -> bool:
+    """Recognize "great session today" and "rough start this morning"."""
+    keys = candidate.preceding_keys
+    is_short = len(keys) <= MAX_VERB_DISTANCE
+    return is_short and includes_word(keys[-1:], "appraisals") and _is_current_day(candidate)
+
+
+def _is_recalled(candidate: Candidate) -> bool:
+    """Recognize "thank Jo for helping on Saturday" and "type up Monday's notes"."""
+    keys = candidate.preceding_keys
+    is_reason = "for" in keys and includes_word(keys, "acknowledging_verbs")
+    is_record = (
+        candidate.next_key == "'s"
+        and candidate.get_key(candidate.end_index + 1) in WORD_SETS["past_records"]
+    )
+    return _can_be_past(candidate) and (is_record or (is_reason and candidate.first_key == "on"))
+
+
+def _can_be_past(candidate: Candidate) -> bool:
+    reading = candidate.reading
+    is_ambiguous = bool(reading.previous_day) or not reading.day or _is_current_day(candidate)
+    return is_ambiguous and reading.lead_in in (None, LeadIn.SET, LeadIn.CLOCK)
+
+
+def _is_current_day(candidate: Candidate) -> bool:
+    own_keys = {token.key for token in candidate.own_tokens}
+    return "today" in own_keys or ("this" in own_keys and bool(candidate.reading.day_part))
+
+
+def _is_label(candidate: Candidate) -> bool:
+    """Recognize "swap my Saturday shift" and "fix the 6am alarm", but not "join the 3pm call"."""
+    reading, keys = candidate.reading, candidate.preceding_keys
+    is_bare_weekday = len(candidate.own_tokens) == 1 and candidate.first_key in TERMS["weekday"]
+    is_bare_time = reading.day is None and reading.lead_in is None and len(keys) > 1
+    describes_noun = candidate.next_key != "'s" and not is_at_boundary(candidate)
+    is_owned = candidate.previous_key in WORD_SETS["determiners"] or keys[:1] == ["new"]
+    is_upcoming = is_preparation(candidate) or includes_word(keys, "attending_verbs")
+    return (is_bare_weekday or is_bare_time) and describes_noun and is_owned and not is_upcoming
+
+
+def is_modifier(candidate: Candidate) -> bool:
+    """Whether the date is the task's topic: "Friday's meeting", "keep Friday free"."""
+    if candidate.next_key in ("'s", "mornings", "afternoons", "evenings", "nights"):
+        return True
+    if candidate.previous_key in WORD_SETS["topic_words"] and candidate.reading.lead_in is None:
+        return True
+    return candidate.previous_key in WORD_SETS["determiners"] and not is_at_boundary(candidate)
+
+
+def is_preparation(candidate: Candidate) -> bool:
+    """Whether the date is that of an event which the task comes before."""
+    return includes_word(candidate.preceding_keys, "preparation_words")
+
+
+def is_end_of_wait(candidate: Candidate) -> bool:
+    """Recognize "wait until Friday" and "don't call until Monday"."""
+    return candidate.first_key == "until" and includes_word(
+        candidate.preceding_keys, "waiting_words"
+    )
