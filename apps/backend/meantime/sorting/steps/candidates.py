@@ -65,21 +65,27 @@ def _generate_clause_candidates(
     tokens: Sequence[Token], kind: ItemKind = "task", is_scheduled: bool = False
 ) -> Iterator[list[RecipeStep]]:
     interpretation = interpret_title(tokens)
-    if _is_bare_label(interpretation, kind):
+    # Nobody has to look up how to finish what they have already begun.
+    if _is_bare_label(interpretation, kind) or interpretation.clause.verb.startswith("finish "):
         kind = "task"
     if is_scheduled and _needs_booking(interpretation):
         yield from _fill_recipes(interpret_event(interpretation.clause), kind)
     if kind != "idea" or _is_concrete(interpretation):
         yield from _fill_recipes(interpretation, kind)
     if interpretation.clause.verb:
-        # "Open a second shop" ends, so it needs a plan, not the weekly check-in of a habit.
-        is_project = kind == "goal" and interpretation.clause.has_indefinite_object
+        is_project = kind == "goal" and _has_end_result(interpretation.clause)
         name = "project_command" if is_project else f"{kind}_command"
         yield from fill_fallbacks(name, build_slots(interpretation.clause))
         return
     if kind == "task":
         yield from _fill_task_noun_fallbacks(interpretation.clause)
     yield from fill_fallbacks(f"{kind}_noun", {"title": join_tokens(tokens)})
+
+
+def _has_end_result(clause: Clause) -> bool:
+    """Tell "open a shop", which needs a plan, from "be a better cook", which needs check-ins."""
+    is_ongoing = clause.verb in load_library().grammar["ongoing_verbs"]
+    return clause.has_indefinite_object and not is_ongoing
 
 
 def _is_concrete(interpretation: Interpretation) -> bool:
@@ -132,17 +138,17 @@ def _fill_recipes(interpretation: Interpretation, kind: ItemKind) -> Iterator[li
             steps = fill_templates(templates, slots)
             if not steps:
                 break
-            if _suits_kind(match, len(steps), kind):
+            if _suits_kind(match, len(steps), kind, interpretation.clause):
                 yield steps
 
 
-def _suits_kind(match: Match, step_count: int, kind: ItemKind) -> bool:
+def _suits_kind(match: Match, step_count: int, kind: ItemKind, clause: Clause) -> bool:
     """A goal or an idea needs more than the steps of an errand that shares its verb."""
-    if kind == "task":
+    if kind == "task" or (kind == "project" and match.specificity):
         return True
-    if match.specificity and kind == "project":
-        return True
-    return step_count > 1 and len(match.recipe.plans[0]) > 1
+    # An errand's `alternative` suits "hang the bat house", but not "organize a conference".
+    is_job_at_hand = kind == "project" and not clause.has_indefinite_object
+    return step_count > 1 and (is_job_at_hand or len(match.recipe.plans[0]) > 1)
 
 
 def _combine_clauses(clauses: Sequence[Sequence[Token]]) -> list[RecipeStep]:

@@ -112,7 +112,9 @@ def _is_single_noun(as_noun: Interpretation, as_command: Interpretation) -> bool
     """Tell "gift for Sam" and "meeting with Sam" from "pack for Lisbon"."""
     [word], tail_tokens = as_noun.clause.object_tokens, as_noun.clause.tail_tokens
     if not as_noun.object_word_count:
-        return False
+        # "Training" is done; the command "train" would lack its object.
+        is_activity = word.lower.endswith("ing") and word.key in load_library().nouns["activity"]
+        return is_activity and not tail_tokens
     if not tail_tokens:
         return True
     if word.lower in load_library().verbs_by_gerund:

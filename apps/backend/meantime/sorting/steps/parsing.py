@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from meantime.sorting.language.word_classes import get_word_class
 from meantime.sorting.steps.library import load_library
 from meantime.sorting.steps.tokens import Token, join_keys
+from meantime.sorting.steps.unlisted_verbs import PARTICLES, count_unlisted_verb_words
 
 _MAX_VERB_WORD_COUNT = 4
 ARTICLES = ("a", "an", "the")
@@ -78,15 +78,18 @@ def parse_verb_clause(tokens: Sequence[Token]) -> Clause | None:
         return None
     library = load_library()
     words = [token.lower for token in tokens[:_MAX_VERB_WORD_COUNT]]
+    if words[0] == "finish" and has_gerund_complement(tokens):
+        word_count = 3 if words[2] in PARTICLES else 2
+        return _build_clause(" ".join(words[:word_count]), tokens[word_count:])
     first_alternative = words[0].partition("/")[0]
     words[0] = library.verbs_by_gerund.get(first_alternative, first_alternative)
     for word_count in range(len(words), 0, -1):
         verb = " ".join(words[:word_count])
         if verb in library.verbs and words[word_count : word_count + 1] != ["of"]:
             return _move_indirect_object(_attach_particle(_build_clause(verb, tokens[word_count:])))
-    if _starts_with_unlisted_phrasal_verb(tokens):
-        return _build_clause(" ".join(words[:2]), tokens[2:])
-    return _build_clause(words[0], tokens[1:]) if _starts_with_unlisted_verb(tokens) else None
+    if word_count := count_unlisted_verb_words(tokens):
+        return _build_clause(" ".join(words[:word_count]), tokens[word_count:])
+    return None
 
 
 def parse_noun_clause(tokens: Sequence[Token]) -> Clause:
@@ -98,7 +101,8 @@ def parse_action_noun_clause(tokens: Sequence[Token]) -> Clause | None:
     clause = parse_noun_clause(tokens)
     if len(clause.object_tokens) < 2 or clause.object_tokens[-2].lower in CONJUNCTIONS:
         return None
-    if clause.is_followed_by_article:
+    has_only_determiner = clause.object_tokens[-2].lower in load_library().grammar["determiners"]
+    if has_only_determiner or clause.is_followed_by_article:
         return None
     *object_tokens, action_noun = clause.object_tokens
     for particle_count in (1, 0):
@@ -158,35 +162,6 @@ def _distribute_object(tokens: Sequence[Token]) -> list[Sequence[Token]]:
     return [[*tokens[:conjunction_index], *second.object_tokens], second_tokens]
 
 
-def _starts_with_unlisted_phrasal_verb(tokens: Sequence[Token]) -> bool:
-    """Tell "pare down the list" from "crayon off the wall", whose first word is a known noun."""
-    library = load_library()
-    return (
-        len(tokens) > 3
-        and tokens[0].key not in library.known_nouns
-        and tokens[1].lower in ("up", "down", "out", "off", "back")
-        and tokens[2].lower in library.grammar["bound_determiners"]
-    )
-
-
-def _starts_with_unlisted_verb(tokens: Sequence[Token]) -> bool:
-    """Whether the first word is followed or formed as only a verb is: "regrout the shower"."""
-    library = load_library()
-    word = tokens[0].lower
-    if len(tokens) < 2 or not word.isalpha():
-        return False
-    if any(word in library.grammar[name] for name in ("determiners", "prepositions", "lead_ins")):
-        return False
-    if tokens[1].lower in ("the", "my", "our", "your"):
-        return tokens[0].key not in library.nouns["named_person"]
-    return tokens[0].key not in library.known_nouns and (
-        tokens[1].lower in ("a", "an", "all", "it")
-        or word.endswith(("ize", "ify"))
-        or get_word_class(word) == "verb"
-        or (word[:2] in ("re", "un", "de") and len(word) > 5 and word[2:] in library.verbs)
-    )
-
-
 def _build_clause(verb: str, tokens: Sequence[Token]) -> Clause:
     end = find_phrase_end(tokens)
     return Clause(verb, tokens[:end], tokens[end:])
@@ -233,6 +208,18 @@ def is_infinitive(tokens: Sequence[Token]) -> bool:
         return False
     library = load_library()
     return tokens[1].lower in library.verbs and tokens[1].key not in library.nouns["place"]
+
+
+def has_gerund_complement(tokens: Sequence[Token]) -> bool:
+    """Tell "start washing the car" from "start washing machine" and "start running club"."""
+    library = load_library()
+    if len(tokens) < 3 or tokens[1].lower not in library.verbs_by_gerund:
+        return False
+    is_listed_verb = f"{tokens[0].lower} {tokens[1].lower}" in library.verbs
+    is_modifier = tokens[1].lower in library.grammar["attributive_gerunds"] and (
+        tokens[2].key in library.nouns["gerund_compound_head"]
+    )
+    return not (is_listed_verb or is_modifier or join_keys(tokens[1:3]) in library.known_nouns)
 
 
 def _is_complete(clause: Clause) -> bool:

@@ -26,7 +26,9 @@ def build_slots(clause: Clause, default_verb: str = "") -> dict[str, str]:
     verb = clause.verb or default_verb
     object_tokens = _add_article_after_of(convert_to_second_person(clause.object_tokens))
     tail_tokens = convert_to_second_person(clause.tail_tokens)
-    if not clause.verb and tail_tokens and verb.endswith(f" {tail_tokens[0].lower}"):
+    # The default verb of "bins out" is "take out", which already has the particle.
+    has_particle = bool(tail_tokens) and verb.endswith(f" {tail_tokens[0].lower}")
+    if not clause.verb and has_particle and tail_tokens[0].lower not in ("for", "to", "with", "on"):
         tail_tokens = tail_tokens[1:]
     # A user who writes one article has left out no other.
     has_articles = any(token.lower in ARTICLES for token in clause.complement_tokens)
@@ -154,13 +156,14 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
     is_name = (
         first.key in library.nouns["first_name"]
         or first.key in library.nouns["form_of_address"]
+        or (first.key in library.nouns["relation"] and last.key in library.nouns["first_name"])
         or (first.text[0].isupper() and last.text.istitle() and not last.text[-1].isdigit())
         or (len(tokens) == 1 and not first.text.islower() and first.key not in library.common_words)
         or (len(tokens) > 1 and (last.text[0].isdigit() or tokens[1].text.isdigit()))
     )
     if is_determined or is_name or join_keys(tokens) in library.nouns["zero_article"]:
         return tokens
-    if len(tokens) == 1 and first.key in library.nouns["relation"]:
+    if len(tokens) == 1 and first.key in library.nouns["personal_noun"]:
         return [_YOUR, first]
     return [_THE, *tokens]
 

@@ -130,7 +130,8 @@ def _build_token(word: str) -> Token:
     key = normalize_word(word)
     is_listed_acronym = word.lower().replace("-", "") in library.grammar["acronyms"]
     if is_listed_acronym or is_unlisted_acronym(word):
-        return Token(word.upper(), key)
+        is_typed_plural = word[:-1].isupper() and word.endswith("s") and len(word) > 2
+        return Token(word if is_typed_plural else word.upper(), key)
     if word.islower() and key in library.nouns["proper_noun"]:
         return Token(word.capitalize(), key)
     if key in library.common_words or key in library.nouns["proper_noun"]:

@@ -3,14 +3,14 @@
 from collections.abc import Sequence
 
 from meantime.sorting.steps.library import load_library
-from meantime.sorting.steps.parsing import is_infinitive, parse_verb_clause
+from meantime.sorting.steps.parsing import has_gerund_complement, is_infinitive, parse_verb_clause
 from meantime.sorting.steps.tokens import Token, enclose_tokens
 
 _LABEL_SEPARATORS = (":", "-", "–", "—")
 
 
 def normalize_word_order(tokens: Sequence[Token]) -> Sequence[Token]:
-    command_tokens = _strip_lead_in(tokens)
+    command_tokens = _strip_aspect_verb(_strip_lead_in(tokens))
     if quantity_first := _move_quantity_to_front(command_tokens):
         return quantity_first
     has_one_word_label = len(tokens) > 2 and tokens[1].text == ":"
@@ -27,6 +27,12 @@ def _strip_lead_in(tokens: Sequence[Token]) -> Sequence[Token]:
     if len(tokens) > 1 and tokens[0].lower == "go" and tokens[1].lower in grammar["errand_verbs"]:
         return tokens[1:]
     return tokens
+
+
+def _strip_aspect_verb(tokens: Sequence[Token]) -> Sequence[Token]:
+    """Turn "start sorting the garage" into "sorting the garage", which parses as a command."""
+    is_aspect_verb = bool(tokens) and tokens[0].lower in load_library().grammar["aspect_verbs"]
+    return tokens[1:] if is_aspect_verb and has_gerund_complement(tokens) else tokens
 
 
 def _move_quantity_to_front(tokens: Sequence[Token]) -> list[Token] | None:
