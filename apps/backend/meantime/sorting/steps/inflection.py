@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from functools import lru_cache
 
 _SINGLE_SYLLABLE_WITH_SHORT_VOWEL = re.compile(r"(?:qu|[^aeiouy])*[aeiou][^aeiouwxy]")
 _VOWEL_SOUND = re.compile(r"(?!eu|one|uni|u[bkrst][aeiou]|usb)[aeiou]|hour|honor")
@@ -11,6 +12,7 @@ _STRESSED_FINAL_SYLLABLES = (
 )
 
 
+@lru_cache(maxsize=50_000)
 def normalize_word(word: str) -> str:
     """Return the lookup key of `word`: lower case, singular and without a possessive ending."""
     key = word.lower().replace("’", "'").removesuffix("'s").rstrip("'.")

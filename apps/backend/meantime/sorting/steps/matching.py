@@ -96,15 +96,15 @@ def _is_applicable(match: Match, clause: Clause, phrases: set[str]) -> bool:
         return False
     if not verb and (not recipe.default_verb or match.object_key in recipe.verb_only_objects):
         return False
+    if recipe.context and phrases.isdisjoint(recipe.context):
+        return False
     modifiers = clause.object_tokens[: -max(1, match.object_word_count)]
     if not verb and any(token.key in recipe.modifier_exclusions for token in modifiers):
         return False
     # "Glasses adjusted" is not about buying glasses.
-    if clause.is_causative and not recipe.context:
+    if not recipe.context and clause.is_causative:
         return False
     if match.object_key == NO_OBJECT and _ignores_tail(recipe, clause):
-        return False
-    if recipe.context and phrases.isdisjoint(recipe.context):
         return False
     return phrases.isdisjoint(recipe.exclusions)
 

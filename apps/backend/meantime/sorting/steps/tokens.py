@@ -4,6 +4,7 @@ import re
 import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property, lru_cache
 from itertools import pairwise
 
 from meantime.sorting.language.word_statistics import is_english_word
@@ -31,7 +32,7 @@ class Token:
     """The word as it is shown in a step."""
     key: str
 
-    @property
+    @cached_property
     def lower(self) -> str:
         return self.text.lower()
 
@@ -115,6 +116,7 @@ def _is_typed_acronym(word: str) -> bool:
     return len(letters) == _TYPED_ACRONYM_LENGTH and letters.isupper() and is_noun
 
 
+@lru_cache(maxsize=50_000)
 def _is_common_word(word: str) -> bool:
     library = load_library()
     key = normalize_word(word)
@@ -125,6 +127,7 @@ def _is_common_word(word: str) -> bool:
     )
 
 
+@lru_cache(maxsize=50_000)
 def _build_token(word: str) -> Token:
     library = load_library()
     key = normalize_word(word)

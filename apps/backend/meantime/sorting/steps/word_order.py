@@ -13,7 +13,7 @@ def normalize_word_order(tokens: Sequence[Token]) -> Sequence[Token]:
     command_tokens = _strip_aspect_verb(_strip_lead_in(tokens))
     if quantity_first := _move_quantity_to_front(command_tokens):
         return quantity_first
-    has_one_word_label = len(tokens) > 2 and tokens[1].text == ":"
+    has_one_word_label = len(tokens) > 3 and tokens[1].text == ":"
     if parse_verb_clause(command_tokens) and not has_one_word_label:
         return command_tokens
     return _move_label_to_end(tokens) or _move_infinitive_to_front(tokens) or tokens
