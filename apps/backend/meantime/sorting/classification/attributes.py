@@ -19,6 +19,8 @@ _ERRAND_BIAS = 1.5
 # These usually do too, as does a title with no verb.
 _ONE_OFF_ACTIONS = frozenset({"buy", "finish", None})
 _ONE_OFF_BIAS = 0.8
+_MAX_TERSE_WORD_COUNT = 5
+_HABIT_TOPICS = frozenset({"comparative", "frequency", "invention", "whole"})
 # Pick never offers a goal or an idea, so a dated item is rarely either.
 _DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
 
@@ -60,7 +62,8 @@ def decide_kind(evidence: Evidence) -> ItemKind:
     scores = {
         kind: evidence.title.scores["kind"][kind] + bias for kind, bias in _KIND_BIASES.items()
     }
-    if evidence.title.parsed.action in _ERRAND_ACTIONS:
+    is_errand = evidence.title.parsed.action in _ERRAND_ACTIONS
+    if is_errand or (not evidence.cues and _is_terse_entry(evidence)):
         scores["task"] += _ERRAND_BIAS
     elif evidence.title.parsed.action in _ONE_OFF_ACTIONS and not evidence.cues:
         scores["task"] += _ONE_OFF_BIAS
@@ -71,6 +74,15 @@ def decide_kind(evidence: Evidence) -> ItemKind:
         for kind, penalty in _DEADLINE_PENALTIES.items():
             scores[kind] -= penalty
     return max(scores, key=scores.__getitem__)
+
+
+def _is_terse_entry(evidence: Evidence) -> bool:
+    """Return True for a few words with no verb, unless they resemble "a tool library"."""
+    title = evidence.title.parsed
+    has_article = evidence.item.title.lower().startswith(("a ", "an "))
+    is_habit = not _HABIT_TOPICS.isdisjoint(title.topics)
+    is_short = len(title.words) <= _MAX_TERSE_WORD_COUNT
+    return title.action is None and is_short and not (has_article or is_habit)
 
 
 def decide_priority(evidence: Evidence, kind: ItemKind, today: date) -> int:

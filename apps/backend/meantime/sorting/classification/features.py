@@ -1,17 +1,14 @@
 """Turns a title into the sparse feature values that the linear models read."""
 
-from functools import lru_cache
 from itertools import pairwise
 from math import sqrt
 
 from meantime.sorting.classification.lexicon import ParsedTitle, load_topics
 
-_NGRAM_LENGTH = 4
 _MAX_LENGTH_BUCKET = 8
 
 _WORD_WEIGHT = 1.25
 _BIGRAM_WEIGHT = 0.9
-_NGRAM_WEIGHT = 0.7
 _TOPIC_WEIGHT = 0.8
 _ACTION_WEIGHT = 0.8
 _MINOR_WEIGHT = 0.4
@@ -29,7 +26,6 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
     feature_groups = [
         (_WORD_WEIGHT, [f"word:{stem}" for stem in stems]),
         (_BIGRAM_WEIGHT, [f"bigram:{left} {right}" for left, right in pairwise(["^", *stems])]),
-        (_NGRAM_WEIGHT, [ngram for word in title.words for ngram in _extract_ngrams(word)]),
         (_TOPIC_WEIGHT, [f"topic:{topic}" for topic in topic_names]),
         (_MINOR_WEIGHT, [f"last word:{stem}" for stem in stems[-1:]]),
         (_MINOR_WEIGHT, [f"first topic:{topic}" for topic in title.topics[:1]]),
@@ -53,10 +49,3 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
             # Every group has the same norm in a long title as in a short one.
             features.update(dict.fromkeys(names, weight / sqrt(len(set(names)))))
     return features
-
-
-@lru_cache(maxsize=20_000)
-def _extract_ngrams(word: str) -> tuple[str, ...]:
-    padded_word = f"<{word}>"
-    start_indexes = range(len(padded_word) - _NGRAM_LENGTH + 1)
-    return tuple(padded_word[index : index + _NGRAM_LENGTH] for index in start_indexes)

@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
-from meantime.sorting.classification.evidence import Evidence
+from meantime.sorting.classification.evidence import Evidence, ScoredText
 from meantime.sorting.classification.habits import Habit
+from meantime.sorting.classification.lexicon import ParsedTitle
 from meantime.sorting.classification.meanings import Meaning, MeaningIndex
 from meantime.sorting.classification.model import Scores, compute_probabilities, get_best_label
 from meantime.sorting.contract import NamedRecord
@@ -14,9 +15,9 @@ from meantime.sorting.language.phrases import PhraseIndex
 from meantime.sorting.language.words import Words, split_singulars
 
 _ANYWHERE_LABEL = "anywhere"
-_MIN_PLACE_PROBABILITY = 0.47
-# For a call or message, which can be made anywhere.
-_MIN_REMOTE_WORK_PROBABILITY = 0.9
+_MIN_PLACE_PROBABILITY = 0.5
+# The probability of the category Work for a call or message, which can be made anywhere.
+_MIN_REMOTE_WORK_PROBABILITY = 0.8
 # The probability that the item needs a different place, which is the costlier mistake.
 _MAX_RIVAL_PROBABILITY = 0.25
 
@@ -24,6 +25,9 @@ _MAX_RIVAL_PROBABILITY = 0.25
 # "bring the charger to work" is done elsewhere, so fewer phrases count as a mention of them.
 _BASE_LABELS = frozenset({"home", "work"})
 _WORKPLACE_CATEGORIES = ("Work", "Learning")
+# Home is doubtful for an item that may well be an errand or part of a job.
+_AWAY_CATEGORIES = ("Work", "Errands")
+_MAX_AWAY_PROBABILITY = 0.35
 _PRESENCE_WORDS = frozenset({"at", "in", "inside", "around"})
 _TRIP_WORDS = frozenset({"to", "from", "by"})
 _DETERMINERS = frozenset({"the", "my", "our"})
@@ -70,6 +74,34 @@ def _interpret_place(record: NamedRecord) -> _Place:
     return _Place(record.id, meaning, [name for name in names if name])
 
 
+def _infer_place_label(title: ScoredText, category_scores: Scores) -> str | None:
+    """Return the type of place that the item needs, or None if any doubt remains."""
+    categories = compute_probabilities(category_scores)
+    probabilities = compute_probabilities(title.scores["place"])
+    del probabilities[_ANYWHERE_LABEL]
+    label = get_best_label(probabilities)
+    probability = probabilities.pop(label)
+    is_private = sum(categories[name] for name in _AWAY_CATEGORIES) <= _MAX_AWAY_PROBABILITY
+    is_coursework = get_best_label(categories) == "Learning"
+    if title.parsed.action == "compose" and is_private and not is_coursework:
+        return "home"
+    if probability < _MIN_PLACE_PROBABILITY or sum(probabilities.values()) > _MAX_RIVAL_PROBABILITY:
+        return None
+    if label == "work":
+        return label if _is_office_work(title.parsed, categories) else None
+    if title.parsed.action in _REMOTE_ACTIONS or (label == "home" and not is_private):
+        return None
+    return label
+
+
+def _is_office_work(title: ParsedTitle, categories: Scores) -> bool:
+    if "job_search" in title.topics:
+        return False
+    if title.action in _REMOTE_ACTIONS:
+        return categories["Work"] >= _MIN_REMOTE_WORK_PROBABILITY
+    return get_best_label(categories) in _WORKPLACE_CATEGORIES
+
+
 class PlaceChooser:
     def __init__(self, places: Sequence[NamedRecord]) -> None:
         self._places = {str(record.id): _interpret_place(record) for record in places}
@@ -85,7 +117,7 @@ class PlaceChooser:
         if habit.same_task:
             place_id = habit.same_task.place_id
             return place_id if str(place_id) in self._places else None
-        return self._find_place_by_type(evidence, get_best_label(category_scores))
+        return self._find_place_by_type(evidence, category_scores)
 
     def _find_named_place(self, evidence: Evidence) -> UUID | None:
         """Return the place at which the title or its heading says that the item is done."""
@@ -114,21 +146,10 @@ class PlaceChooser:
                 return place.id
         return None
 
-    def _find_place_by_type(self, evidence: Evidence, category: str) -> UUID | None:
+    def _find_place_by_type(self, evidence: Evidence, category_scores: Scores) -> UUID | None:
         """Return the user's only place of the type that the item needs."""
         title = evidence.title.parsed
-        probabilities = compute_probabilities(evidence.title.scores["place"])
-        del probabilities[_ANYWHERE_LABEL]
-        label = get_best_label(probabilities)
-        probability = probabilities.pop(label)
-        rival_probability = sum(probabilities.values())
-        if probability < _MIN_PLACE_PROBABILITY or rival_probability > _MAX_RIVAL_PROBABILITY:
-            return None
-        if label == "work" and category not in _WORKPLACE_CATEGORIES:
-            return None
-        is_clearly_office_work = label == "work" and probability >= _MIN_REMOTE_WORK_PROBABILITY
-        if title.action in _REMOTE_ACTIONS and not is_clearly_office_work:
-            return None
+        label = _infer_place_label(evidence.title, category_scores)
         place_ids = [
             place.id
             for place in self._places.values()
