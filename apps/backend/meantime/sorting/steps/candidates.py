@@ -56,7 +56,8 @@ def _strip_how_to(tokens: Sequence[Token]) -> Sequence[Token]:
 def _generate_how_to_candidates(tokens: Sequence[Token]) -> Iterator[list[RecipeStep]]:
     """The user does not know how, so one step that repeats the title is no answer."""
     if clause := parse_verb_clause(normalize_word_order(tokens)):
-        yield from _fill_recipes(match_clause(clause), "goal")
+        # As for an idea, only a recipe of several steps explains anything.
+        yield from _fill_recipes(match_clause(clause), "idea")
     title = join_tokens(convert_to_second_person(tokens))
     yield from fill_fallbacks("how_to", {"title": title})
 
@@ -99,9 +100,13 @@ def _is_bare_label(interpretation: Interpretation, kind: ItemKind) -> bool:
     clause = interpretation.clause
     if clause.verb or kind not in ("goal", "idea"):
         return False
-    words = {token.lower for token in clause.complement_tokens}
-    has_cue = not words.isdisjoint(load_library().grammar["aspiration_cues"])
-    return len(clause.complement_tokens) <= _MAX_LABEL_WORD_COUNT and not has_cue
+    is_short = len(clause.complement_tokens) <= _MAX_LABEL_WORD_COUNT
+    return is_short and not _has_aspiration_cue(clause)
+
+
+def _has_aspiration_cue(clause: Clause) -> bool:
+    cues = load_library().grammar["aspiration_cues"]
+    return any(token.lower in cues or token.text.isdigit() for token in clause.complement_tokens)
 
 
 def _fill_task_noun_fallbacks(clause: Clause) -> list[list[RecipeStep]]:
@@ -144,7 +149,8 @@ def _fill_recipes(interpretation: Interpretation, kind: ItemKind) -> Iterator[li
 
 def _suits_kind(match: Match, step_count: int, kind: ItemKind, clause: Clause) -> bool:
     """A goal or an idea needs more than the steps of an errand that shares its verb."""
-    if kind == "task" or (kind == "project" and match.specificity):
+    is_plain_job = kind == "project" or (kind == "goal" and not _has_aspiration_cue(clause))
+    if kind == "task" or (is_plain_job and match.specificity):
         return True
     # An errand's `alternative` suits "hang the bat house", but not "organize a conference".
     is_job_at_hand = kind == "project" and not clause.has_indefinite_object

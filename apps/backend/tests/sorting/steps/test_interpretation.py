@@ -77,3 +77,11 @@ def test_an_ongoing_goal_ends_with_a_check_in():
 
 def test_a_project_at_hand_gets_the_longer_steps_of_its_verb():
     assert build_step_texts("Hang the bat house", "project")[0].startswith("Choose the spot")
+
+
+def test_a_goal_that_names_a_plain_job_keeps_its_one_step():
+    assert build_step_texts("Start the car", "goal") == ["Start the car"]
+
+
+def test_a_thing_that_is_fetched_from_storage_is_not_bought():
+    assert build_step_texts("Get box from attic") == ["Get the box from the attic"]
