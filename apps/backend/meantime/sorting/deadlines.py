@@ -95,7 +95,12 @@ def _states_deadline(clause: Clause) -> bool:
 
 def _looks_back(clause: Clause) -> bool:
     """Return whether `clause` is like "it was on Monday" or "following today's meeting"."""
-    is_past = not PAST_TENSE_WORDS.isdisjoint(clause.words[:3])
+    is_relative = clause.words[0] in ("who", "which", "it")
+    is_past = not PAST_TENSE_WORDS.isdisjoint(clause.words[:3]) or (
+        is_relative
+        and has_word_class(clause.tokens[1:2], "participle")
+        and "moved" not in clause.words
+    )
     reports_deadline = "said" in clause.words and "by" in clause.text.split()
     return clause.words[0] == "following" or (is_past and not reports_deadline)
 

@@ -97,8 +97,10 @@ def _is_title_of_work(candidate: Candidate) -> bool:
 
 
 def _is_distant_future(candidate: Candidate) -> bool:
-    """Recognize "retire in 10 years", which names no particular day."""
-    return any(
+    """Recognize "in 10 years" and "in a few months", which name no particular day."""
+    keys = {token.key for token in candidate.own_tokens}
+    is_rough = not (keys.isdisjoint(("few", "couple")) or keys.isdisjoint(("month", "year")))
+    return is_rough or any(
         amount.key == NUMBER and amount.value >= MIN_HORIZON_YEAR_COUNT and unit.key == "year"
         for amount, unit in pairwise(candidate.own_tokens)
     )

@@ -1,10 +1,12 @@
 """Decides from the surrounding words how a real date relates to the task."""
 
+from collections.abc import Sequence
 from itertools import pairwise
 
 from meantime.sorting.dates.candidate import Candidate, includes_word, is_at_boundary
 from meantime.sorting.dates.reading import LeadIn
 from meantime.sorting.dates.vocabulary import TERMS, WORD_SETS
+from meantime.sorting.language.word_classes import NOUN_CLASSES, get_word_class
 
 MAX_VERB_DISTANCE = 3
 
@@ -26,6 +28,8 @@ def is_about_another_time(candidate: Candidate) -> bool:
         or is_history
         or _is_narrated(candidate)
         or _is_recalled(candidate)
+        or _describes_current_state(candidate)
+        or _is_subject_matter(candidate)
         or _is_label(candidate)
         or _is_reported(candidate)
     )
@@ -55,7 +59,7 @@ def _is_narrated(candidate: Candidate) -> bool:
         return True
     if not _can_be_past(candidate):
         return False
-    if _precedes_past_copula(candidate) or _is_appraised(candidate):
+    if _precedes_past_copula(candidate) or _follows_past_clause(candidate.preceding_keys):
         return True
     for key, previous_key in pairwise([*candidate.preceding_keys, ""][: MAX_VERB_DISTANCE + 1]):
         if key in WORD_SETS["intent_words"]:
@@ -73,11 +77,33 @@ def _precedes_past_copula(candidate: Candidate) -> bool:
     return includes_word(keys, "past_copulas")
 
 
-def _is_appraised(candidate: Candidate) -> bool:
-    """Recognize "great session today" and "rough start this morning"."""
+def _follows_past_clause(keys: Sequence[str]) -> bool:
+    """Recognize "the boiler packed in" and "I couldn't park". `keys` are in reverse order."""
+    opens_with_subject = includes_word(keys[-1:], "determiners")
+    for key, previous_key in pairwise([*keys, ""][: MAX_VERB_DISTANCE + 2]):
+        if key in WORD_SETS["intent_words"] or key in WORD_SETS["arranging_verbs"]:
+            return False
+        if key in WORD_SETS["past_negations"]:
+            return True
+        if get_word_class(key) == "participle":
+            follows_noun = opens_with_subject and get_word_class(previous_key) in NOUN_CLASSES
+            return follows_noun or previous_key in WORD_SETS["subject_pronouns"]
+    return False
+
+
+def _describes_current_state(candidate: Candidate) -> bool:
+    """Recognize "great session today" and "Dad's feeling better today"."""
     keys = candidate.preceding_keys
-    is_short = len(keys) <= MAX_VERB_DISTANCE
-    return is_short and includes_word(keys[-1:], "appraisals") and _is_current_day(candidate)
+    is_appraisal = len(keys) <= MAX_VERB_DISTANCE and includes_word(keys[-1:], "appraisals")
+    is_state = includes_word(keys[:2], "state_words") and includes_word(keys, "state_verbs")
+    return (is_appraisal or is_state) and _is_current_day(candidate)
+
+
+def _is_subject_matter(candidate: Candidate) -> bool:
+    """Recognize "ask Jo about Saturday" and "a post about the 4th of July"."""
+    keys = [key for key in candidate.preceding_keys[:2] if key != "the"]
+    has_topic_word = keys[:1] in (["about"], ["re"], ["regarding"])
+    return has_topic_word and candidate.reading.lead_in is None and bool(candidate.reading.day)
 
 
 def _is_recalled(candidate: Candidate) -> bool:
@@ -109,7 +135,11 @@ def _is_label(candidate: Candidate) -> bool:
     is_bare_time = reading.day is None and reading.lead_in is None and len(keys) > 1
     describes_noun = candidate.next_key != "'s" and not is_at_boundary(candidate)
     is_owned = candidate.previous_key in WORD_SETS["determiners"] or keys[:1] == ["new"]
-    is_upcoming = is_preparation(candidate) or includes_word(keys, "attending_verbs")
+    # "The Friday quiz" recurs, so "for" alone does not make the next one a deadline.
+    other_keys = [key for key in keys if key != "for"] if is_bare_weekday else keys
+    is_upcoming = includes_word(other_keys, "preparation_words") or includes_word(
+        keys, "attending_verbs"
+    )
     return (is_bare_weekday or is_bare_time) and describes_noun and is_owned and not is_upcoming
 
 

@@ -22,7 +22,7 @@ CONTINUING_CLASSES = frozenset({"to", "of", "particle", "preposition"})
 RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
 DETERMINED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
 DESTINATION_WORDS = frozenset({"work", "shop", "store", "park", "practice", "study", "sleep"})
-AUXILIARIES = frozenset({"can", "can't", "will", "won't", "would"})
+AUXILIARIES = frozenset({"can", "can't", "will", "won't", "would", "did"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 1.0
 

@@ -10,7 +10,7 @@ from meantime.sorting.splitting.boundary_features import (
     get_joined_token,
     name_verb_pair,
 )
-from meantime.sorting.splitting.cues import MOTION_VERBS
+from meantime.sorting.splitting.cues import CONTACT_VERBS, ERRAND_DESTINATIONS, MOTION_VERBS
 
 PRIOR_LOGIT = 1.5
 THING_CLASSES = NOUN_CLASSES - PERSON_CLASSES
@@ -21,6 +21,8 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
     previous, token = tokens[index - 1], tokens[index]
     following, third = (get_joined_token(tokens, index + offset) for offset in (1, 2))
     object_start = third if following.word_class == "particle" else following
+    if _gives_purpose_of_trip(previous, token, state):
+        return -2 * PRIOR_LOGIT
     if (
         _starts_action(previous, token, object_start, state)
         or _starts_entry(token, following, state)
@@ -31,7 +33,6 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
     if (
         _continues_compound(previous, token, following)
         or _pairs_names(previous, token, following)
-        or _gives_purpose_of_trip(token, state)
         or _starts_message(token, state)
     ):
         return -PRIOR_LOGIT
@@ -85,9 +86,11 @@ def _starts_parallel_object(token: Token, third: Token, state: ClauseState) -> b
     return token.word_class == "article" and (is_parallel or "then" in token.separator)
 
 
-def _gives_purpose_of_trip(token: Token, state: ClauseState) -> bool:
+def _gives_purpose_of_trip(previous: Token, token: Token, state: ClauseState) -> bool:
     """Recognize "stop by the bank | and ask about the fee"."""
-    return state.head_word in MOTION_VERBS and token.word == "ask" and token.separator == {"and"}
+    is_errand = previous.word in ERRAND_DESTINATIONS and token.word not in CONTACT_VERBS
+    is_purpose = token.word == "ask" or (is_errand and token.word_class in VERB_CLASSES)
+    return state.head_word in MOTION_VERBS and is_purpose and token.separator == {"and"}
 
 
 def _starts_message(token: Token, state: ClauseState) -> bool:

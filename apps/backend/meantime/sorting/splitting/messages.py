@@ -81,14 +81,15 @@ def _remove_speaker_lines(lines: list[str]) -> list[str]:
 
 
 def _is_person(name: str) -> bool:
-    return get_word_class(name.split()[0].lower()) in ("unknown", "bare_noun")
+    return get_word_class(name.split()[0].lower()) in ("unknown", "bare_noun", "person")
 
 
 def _remove_speaker_prefixes(lines: list[str]) -> list[str]:
-    """Remove each "Ana: " of a chat with "Me". In a list, the name says whose task it is."""
+    """Remove each "Ana: " of a chat. In a list, the name says whose task it is."""
     prefixes = [SPEAKER_PREFIX.match(line) for line in lines]
     names = [prefix[1] for prefix in prefixes if prefix]
-    has_turns = "Me" in names and len(set(names)) < len(names)
+    is_monologue = len(set(names)) == 1 and all(prefixes) and _is_person(names[0])
+    has_turns = ("Me" in names or is_monologue) and len(set(names)) < len(names)
     if not (has_turns and any(map(REQUEST.search, lines))):
         return lines
     return [

@@ -113,7 +113,11 @@ def _find_fixed_role(tokens: Sequence[Token]) -> Role | None:
 
 def is_announcement(tokens: Sequence[Token]) -> bool:
     """Return whether the clause is an undated statement of no problem: "enrolment is open"."""
-    return _is_statement(tokens) and not (_mentions_trouble(tokens) or has_word_class(tokens, DATE))
+    is_narrative = tokens[0].word_class in ("article", "possessive") and has_word_class(
+        tokens[2:4], "participle"
+    )
+    is_statement = _is_statement(tokens) or (is_narrative and not has_word_class(tokens, *LEAD_INS))
+    return is_statement and not (_mentions_trouble(tokens) or has_word_class(tokens, DATE))
 
 
 def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:

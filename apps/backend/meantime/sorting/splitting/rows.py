@@ -159,7 +159,11 @@ def _only_points_back(thought: Thought) -> bool:
 def _demote_announcements(thoughts: Sequence[Thought]) -> None:
     """Make background of what a sender only reports, which a user's own list would not hold."""
     for thought in thoughts:
-        if not thought.preceding_context and is_announcement(thought.clause.tokens):
+        is_sender_task = thought.clause.text.startswith(("I'll ", "I will ", "We'll ", "We will "))
+        is_reported = is_announcement(thought.clause.tokens) or (
+            is_sender_task and "need" not in thought.clause.text
+        )
+        if is_reported and not thought.preceding_context:
             thought.clause = replace(thought.clause, role=Role.BACKGROUND)
 
 

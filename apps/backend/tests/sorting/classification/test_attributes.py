@@ -12,6 +12,8 @@ from tests.sorting.classification.builders import (
     [
         ("Email the landlord about the lease", "task"),
         ("Get more stamps", "task"),
+        ("12 month wall planner", "task"),
+        ("How to stop snoring", "task"),
         ("Renovate the guest bathroom", "project"),
         ("Repaint five rooms", "project"),
         ("Learn Swedish", "goal"),
@@ -41,7 +43,15 @@ def test_tentative_chore_stays_a_task():
 
 @pytest.mark.parametrize(
     ("remark", "expected_priority"),
-    [("asap", 1), ("it's important", 2), ("", 3), ("no rush", 4), ("not urgent", 4)],
+    [
+        ("asap", 1),
+        ("P3", 3),
+        ("when you get a chance", 4),
+        ("it's important", 2),
+        ("", 3),
+        ("no rush", 4),
+        ("not urgent", 4),
+    ],
 )
 def test_priority_follows_the_stated_urgency(remark, expected_priority):
     assert classify_title("Text Sam", clause=f"text Sam {remark}").priority == expected_priority

@@ -93,6 +93,7 @@ def test_opening_time_covers_only_its_own_action():
     "text",
     [
         "email Bo, he's back on Monday",
+        "reply to Bo, who wrote before Easter",
         "Wash the car. It's supposed to rain tomorrow.",
         "Book a haircut. The garden centre sale ends on Friday.",
         "Clean the oven. The shop closes at 6 so get bread.",

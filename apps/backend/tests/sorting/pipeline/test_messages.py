@@ -25,6 +25,8 @@ REQUEST = "Could you sign the contract?"
         f"{REQUEST} I'm out of the office on Friday.",
         f"{REQUEST}\nThis message is confidential.",
         f"{REQUEST}\n\n^ do that",
+        f"Hi Sam,\n{REQUEST} I'll post the keys.",
+        f"Dad: {REQUEST}\nDad: thanks",
         f"Ana: {REQUEST}\nMe: sure\nAna: thanks",
         "Anneke 5:41 PM\n@sam please sign the contract",
         "You'll also need to sign the contract when you get a chance.",

@@ -262,6 +262,7 @@ def test_partly_finished_thing_is_kept(text):
         "ask Noor if she can water the garden while we're away",
         "tell the tenants the lift is broken",
         "order ink, we ran out",
+        "go to the pharmacy and collect Bo's tablets",
         "roof repair - crucial",
         "how to complain politely",
         "lidl stuff",
