@@ -43,7 +43,7 @@ def _is_reported(candidate: Candidate) -> bool:
     asks_about_schedule = includes_word(keys[:1], "schedule_words")
     for index, key in enumerate(keys):
         earlier_keys = keys[index + 1 :]
-        if key in WORD_SETS["statement_words"] and includes_word(earlier_keys, "informing_verbs"):
+        if key in WORD_SETS["statement_words"] and _informs_someone(earlier_keys):
             return True
         opens_clause = key in WORD_SETS["reported_clause_openers"] or (
             asks_about_schedule and key in ("what", "when", "who", "whos")
@@ -51,6 +51,11 @@ def _is_reported(candidate: Candidate) -> bool:
         if opens_clause and includes_word(earlier_keys[:MAX_VERB_DISTANCE], "reporting_verbs"):
             return True
     return False
+
+
+def _informs_someone(keys: Sequence[str]) -> bool:
+    """Accept "remind Jo" and "let Jo know", but not "remind me"."""
+    return includes_word(keys, "informing_verbs") and "me" not in keys
 
 
 def _is_narrated(candidate: Candidate) -> bool:
@@ -92,18 +97,19 @@ def _follows_past_clause(keys: Sequence[str]) -> bool:
 
 
 def _describes_current_state(candidate: Candidate) -> bool:
-    """Recognize "great session today" and "Dad's feeling better today"."""
+    """Recognize "great session today", "Dad's better today" and "glad it's Friday"."""
     keys = candidate.preceding_keys
     is_appraisal = len(keys) <= MAX_VERB_DISTANCE and includes_word(keys[-1:], "appraisals")
-    is_state = includes_word(keys[:2], "state_words") and includes_word(keys, "state_verbs")
-    return (is_appraisal or is_state) and _is_current_day(candidate)
+    is_state = includes_word(keys[:3], "state_words") and includes_word(keys, "state_verbs")
+    names_current_day = _is_current_day(candidate) or keys[:1] in (["its"], ["'s"])
+    return (is_appraisal or is_state) and names_current_day
 
 
 def _is_subject_matter(candidate: Candidate) -> bool:
     """Recognize "ask Jo about Saturday" and "a post about the 4th of July"."""
     keys = [key for key in candidate.preceding_keys[:2] if key != "the"]
     has_topic_word = keys[:1] in (["about"], ["re"], ["regarding"])
-    return has_topic_word and candidate.reading.lead_in is None and bool(candidate.reading.day)
+    return has_topic_word and not (candidate.reading.lead_in or candidate.reading.clock)
 
 
 def _is_recalled(candidate: Candidate) -> bool:

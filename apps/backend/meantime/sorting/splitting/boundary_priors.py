@@ -10,7 +10,12 @@ from meantime.sorting.splitting.boundary_features import (
     get_joined_token,
     name_verb_pair,
 )
-from meantime.sorting.splitting.cues import CONTACT_VERBS, ERRAND_DESTINATIONS, MOTION_VERBS
+from meantime.sorting.splitting.cues import (
+    CONTACT_VERBS,
+    ERRAND_DESTINATIONS,
+    MOTION_VERBS,
+    TRANSFER_VERBS,
+)
 
 PRIOR_LOGIT = 1.5
 THING_CLASSES = NOUN_CLASSES - PERSON_CLASSES
@@ -20,9 +25,14 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
     """Return the amount to add to the model's logit for a boundary before `tokens[index]`."""
     previous, token = tokens[index - 1], tokens[index]
     following, third = (get_joined_token(tokens, index + offset) for offset in (1, 2))
-    object_start = third if following.word_class == "particle" else following
+    has_particle = following.word_class == "particle" or (
+        following.word == "in" and token.word in TRANSFER_VERBS
+    )
+    object_start = third if has_particle else following
     if _gives_purpose_of_trip(previous, token, state):
         return -2 * PRIOR_LOGIT
+    if _follows_completion(tokens[index - 2], previous, token):
+        return 2 * PRIOR_LOGIT
     if (
         _starts_action(previous, token, object_start, state)
         or _starts_entry(token, following, state)
@@ -97,3 +107,9 @@ def _starts_message(token: Token, state: ClauseState) -> bool:
     """Recognize "tell the team | the office is closed"."""
     follows_recipient = state.head_word in ("tell", "remind") and state.words_after_head <= 2
     return follows_recipient and not token.separator and token.word_class not in VERB_CLASSES
+
+
+def _follows_completion(verb: Token, pronoun: Token, token: Token) -> bool:
+    """Recognize "no I did that | pay the rent", whose action would be discarded if joined."""
+    is_completion = verb.word in ("did", "done") and pronoun.word in ("that", "it", "those")
+    return is_completion and token.word_class in VERB_CLASSES

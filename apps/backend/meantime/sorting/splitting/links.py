@@ -1,6 +1,7 @@
 """Decides whether two neighbouring clauses are about the same item."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 from meantime.sorting.language.tokens import (
     DATE,
@@ -24,7 +25,9 @@ from meantime.sorting.splitting.cues import (
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", "those", "they"})
-DATING_WORDS = frozenset({"latest", "earliest", "happen", "deadline", "done", "finished"})
+DATING_WORDS = frozenset(
+    {"latest", "earliest", "happen", "deadline", "done", "finished"} | {"aiming", "cutoff", "valid"}
+)
 OBJECT_CLASSES = NOUN_CLASSES | {"gerund", "genitive", LINK, QUOTATION}
 THING_CLASSES = OBJECT_CLASSES - PERSON_CLASSES
 
@@ -117,7 +120,11 @@ def _only_dates_thought(clause: Clause, thought: Thought) -> bool:
     names_nothing = COMPLETE_VERBS.isdisjoint(clause.words) and DATING_WORDS.issuperset(
         _get_objects(clause)
     )
-    return is_closing or (names_nothing and not _has_action(clause))
+    is_demand = any(
+        verb in ("wants", "needs") and pronoun in ("it", "them")
+        for verb, pronoun in pairwise(clause.words)
+    )
+    return is_closing or is_demand or (names_nothing and not _has_action(clause))
 
 
 def _is_consequence(clause: Clause) -> bool:

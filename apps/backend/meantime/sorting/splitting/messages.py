@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import takewhile
 
+from meantime.sorting.classification.lexicon import load_topics
 from meantime.sorting.language.lexicon import VERBS
 from meantime.sorting.language.word_classes import get_word_class
 from meantime.sorting.splitting.cues import GREETINGS, MESSAGE_FOOTERS, SIGN_OFFS
@@ -24,8 +25,8 @@ UNAMBIGUOUS_HEADER_LINE = re.compile(
     r"|[- ]*(?:begin )?(?:forwarded|original) message[-: ]*$",
     re.I,
 )
-MINUTES_TITLE = re.compile(r"(?:\w+ ){0,2}(?:notes|minutes)\b.{0,40}$", re.I)
-SALUTATION = re.compile(r"[A-Z][a-z]+(?: [A-Z][a-z]+)?,")
+MINUTES_TITLE = re.compile(r"(?:\w+ ){0,2}(?:notes|minutes)\b(?! by | due ).{0,40}$", re.I)
+NAME = re.compile(r"[A-Z]\w+(?: [A-Z][\w'-]+)?")
 CONTACT_LINE = re.compile(r" \| |@|www\.|\d{3}[ -]\d{3}")
 SENTENCE_END = re.compile(r"[.!?] ")
 MIN_HEADER_LINE_COUNT = 2
@@ -81,7 +82,9 @@ def _remove_speaker_lines(lines: list[str]) -> list[str]:
 
 
 def _is_person(name: str) -> bool:
-    return get_word_class(name.split()[0].lower()) in ("unknown", "bare_noun", "person")
+    first_word = name.split()[0].lower()
+    is_listed = first_word in load_topics()["first_name"].terms
+    return is_listed or get_word_class(first_word) in ("unknown", "bare_noun", "person")
 
 
 def _remove_speaker_prefixes(lines: list[str]) -> list[str]:
@@ -130,8 +133,16 @@ def _remove_greetings(lines: Sequence[str]) -> list[str]:
     """Remove "Dear all," anywhere, and a name such as "Ana," that opens a letter."""
     filled_lines = [line for line in lines if line.strip()]
     is_letter = len(filled_lines) > 1 and _is_prose(filled_lines[1])
-    salutation = filled_lines[0] if is_letter and SALUTATION.fullmatch(filled_lines[0]) else None
+    salutation = filled_lines[0] if is_letter and _is_salutation(filled_lines[0]) else None
     return [line for line in lines if line != salutation and not _is_greeting(line)]
+
+
+def _is_salutation(line: str) -> bool:
+    return line.endswith(",") and _is_name(line.removesuffix(","))
+
+
+def _is_name(text: str) -> bool:
+    return bool(NAME.fullmatch(text)) and _is_person(text)
 
 
 def _is_prose(line: str) -> bool:
@@ -165,7 +176,7 @@ def _find_signature_index(lines: Sequence[str]) -> int:
     is_signature = (
         0 < len(last_lines) <= MAX_SIGNATURE_LINE_COUNT
         and all(map(_is_signature_line, last_lines))
-        and (last_lines[0].istitle() or any(map(CONTACT_LINE.search, last_lines)))
+        and (_is_name(last_lines[0]) or any(map(CONTACT_LINE.search, last_lines)))
     )
     return prose_indexes[-1] + 1 if is_signature else len(lines)
 

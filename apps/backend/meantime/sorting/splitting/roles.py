@@ -41,6 +41,7 @@ INVERSE_REGULARIZATION = 8.0
 OPAQUE_CLASSES = NOUN_CLASSES | {"genitive", LINK, QUOTATION, ASIDE}
 PREDICATE_CLASSES = frozenset({"gerund", "participle", "feeling", "adverb", "article", "negation"})
 CHATTER_VERBS = frozenset({"let", "hang", "hold", "wait", "thank", "think", "work", "be"})
+BOOKING_WORDS = frozenset({"booked", "rebooked", "scheduled", "rescheduled"})
 STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see"})
 MAX_DISCARDED_TOKEN_COUNT = 16
 MAX_PLEASANTRY_TOKEN_COUNT = 10
@@ -133,7 +134,8 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
         has_completion = has_participle or not COMPLETION_WORDS.isdisjoint(words)
         has_exception = any("but" in token.separator for token in tokens[1:])
         is_open = has_exception or _states_intention(tokens) or _reports_request(tokens)
-        return has_completion and not is_open
+        is_booking = DATE in words and not is_done and not words.isdisjoint(BOOKING_WORDS)
+        return has_completion and not (is_open or is_booking)
     if role in (Role.DETAIL, Role.BACKGROUND):
         return not (
             _states_intention(opening) or _is_imperative(tokens) or _reports_request(tokens)

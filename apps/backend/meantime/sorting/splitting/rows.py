@@ -158,13 +158,17 @@ def _only_points_back(thought: Thought) -> bool:
 
 def _demote_announcements(thoughts: Sequence[Thought]) -> None:
     """Make background of what a sender only reports, which a user's own list would not hold."""
-    for thought in thoughts:
-        is_sender_task = thought.clause.text.startswith(("I'll ", "I will ", "We'll ", "We will "))
-        is_reported = is_announcement(thought.clause.tokens) or (
-            is_sender_task and "need" not in thought.clause.text
-        )
-        if is_reported and not thought.preceding_context:
+    reports = list(filter(_is_report, thoughts))
+    if len(reports) < len(thoughts):
+        for thought in reports:
             thought.clause = replace(thought.clause, role=Role.BACKGROUND)
+
+
+def _is_report(thought: Thought) -> bool:
+    text = thought.clause.text
+    is_sender_task = text.startswith(("I'll ", "I will ", "We'll ", "We will "))
+    is_reported = is_announcement(thought.clause.tokens) or (is_sender_task and "need" not in text)
+    return is_reported and not thought.preceding_context
 
 
 def _build_verbatim_thought(text: str, role: Role) -> Thought:

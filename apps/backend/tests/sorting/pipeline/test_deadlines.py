@@ -121,3 +121,15 @@ def test_date_of_meeting_notes_is_no_deadline():
 
 def test_time_of_an_attended_event_is_its_deadline():
     assert sort_one("join the 3pm call").deadline.hour == 15
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "remind me that the dentist is on Friday",
+        "I booked the dentist for Friday",
+        "Finish the essay. Prof wants it Friday.",
+    ],
+)
+def test_reported_date_of_the_users_own_item_is_its_deadline(text):
+    assert sort_one(text).deadline_date == date(2027, 1, 15)

@@ -68,3 +68,12 @@ def test_appointment_above_a_question_is_kept():
 
 def test_names_in_a_family_list_are_kept():
     assert "Ana: new shoes" in get_titles("Me: haircut\nAna: new shoes\nAna: flu jab")
+
+
+@pytest.mark.parametrize("text", ["Have a good look at the lease", "Good morning routine"])
+def test_task_that_starts_like_a_courtesy_is_kept(text):
+    assert get_titles(text) == [text]
+
+
+def test_capitalized_list_after_a_sentence_is_no_signature():
+    assert "Dentist" in get_titles("Subject: jobs\nI have a few things to do.\nDentist\nCar Tax")

@@ -283,3 +283,7 @@ def test_headings_in_capitals_need_no_blank_line_after_the_first():
         "Oil the mower",
         "Patch the sail",
     ]
+
+
+def test_action_directly_after_a_retraction_is_kept():
+    assert "Feed the cat" in get_titles("email the bank wait no I did that feed the cat")
