@@ -152,6 +152,20 @@ describe('a capture that is saved without sorting', () => {
     expect(items.map(({ title }) => title)).toEqual(['garden', 'seeds', 'Buy seeds']);
   });
 
+  test('does not undo an earlier edit of a worker’s item that syncs later', async () => {
+    const records = buildWorkerRecords();
+    const offlineEdit = { ...records.items[1], notes: 'Basil', updatedAt: '2027-01-10T09:00:00Z' };
+    const { store, services } = await createTestStore({ records: { captures: [pendingCapture] } });
+    store.dispatch(saveCaptureUnsorted(capture.id));
+    services.api.account.storeRecords(records);
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    services.api.account.applyPush({ items: [offlineEdit] });
+    await store.dispatch(syncNow());
+
+    expect(selectItem(store.getState(), task.id)?.notes).toBe('Basil');
+  });
+
   test('on two devices gives its items once', async () => {
     const itemsOfOtherDevice = await saveAndSync({});
 

@@ -5,7 +5,7 @@ import { saveSteps } from './steps';
 import { getPlainItemId, splitIntoPlainItems } from '../../domain/captures';
 import type { ProposalEdit } from '../../domain/proposals';
 import type { Proposal } from '../../domain/records';
-import { isUnedited } from '../../domain/timestamps';
+import { createNextStamp, isUnedited } from '../../domain/timestamps';
 import {
   selectCapture,
   selectCaptureItems,
@@ -15,7 +15,9 @@ import {
 } from '../selectors/captures';
 import { selectSteps } from '../selectors/records';
 import { draftAppended, draftCleared } from '../slices/draftSlice';
+import { recordsEdited } from '../slices/recordsSlice';
 import { arrivalSeen, reviewEnded } from '../slices/sortingSlice';
+import { getCorrectedTime } from '../sync/clock';
 import type { AppThunk } from '../types';
 
 const SORTED = { state: 'sorted', errorMessage: null } as const;
@@ -94,14 +96,18 @@ export function saveCaptureUnsorted(captureId: string): AppThunk<number> {
   };
 }
 
-/** Where the user saved a capture without sorting, deletes the worker's items that nobody edited. */
+/**
+ * Where the user saved a capture without sorting, deletes the worker's items that nobody edited.
+ * The stamp is only just newer than the worker's, so that an edit that syncs later still wins.
+ */
 export function deleteWorkerDuplicates(captureId: string): AppThunk {
   return (dispatch, getState) => {
     if (!getState().records.items.has(getPlainItemId(captureId, 0))) return;
-    const duplicates = selectCaptureItems(getState(), captureId).filter(
-      (item) => isUnedited(item) && selectSteps(getState(), item.id).every(isUnedited),
-    );
-    for (const { id } of duplicates) dispatch(deleteItem(id));
+    const deletedAt = new Date(dispatch(getCorrectedTime())).toISOString();
+    const items = selectCaptureItems(getState(), captureId)
+      .filter((item) => isUnedited(item) && selectSteps(getState(), item.id).every(isUnedited))
+      .map((item) => ({ ...item, deletedAt, updatedAt: createNextStamp(item.updatedAt) }));
+    if (items.length > 0) dispatch(recordsEdited({ items }));
   };
 }
 
