@@ -29,14 +29,19 @@ export function ensureAccount(): AppThunk<Promise<void>> {
   };
 }
 
-/** Follows a push, so that the merged account's records are on the server throughout. */
+/**
+ * Waits for an empty outbox, so that the merged account's records are on the server throughout.
+ * A failure does not fail the sync: the next one tries again.
+ */
 export function deleteMergedAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
     const { credentials } = getState().session;
-    if (!credentials?.mergedAccountToken) return;
-    await api.deleteAnonymousAccount(credentials.mergedAccountToken).catch((error: unknown) => {
-      if (!FINAL_DELETION_CODES.includes(getErrorCode(error))) throw error;
-    });
+    if (!credentials?.mergedAccountToken || getState().records.outbox.size > 0) return;
+    try {
+      await api.deleteAnonymousAccount(credentials.mergedAccountToken);
+    } catch (error) {
+      if (!FINAL_DELETION_CODES.includes(getErrorCode(error))) return;
+    }
     dispatch(credentialsReceived({ ...credentials, mergedAccountToken: undefined }));
   };
 }
@@ -48,6 +53,7 @@ export function refreshOldToken(): AppThunk<Promise<void>> {
     if (!session.credentials || account.email === null) return;
     const tokenAge = Math.abs(getDeviceTime() - session.credentials.receivedAt);
     if (tokenAge < TOKEN_REFRESH_INTERVAL_MS) return;
-    dispatch(credentialsReceived(toCredentials(await api.refreshToken(), getDeviceTime())));
+    const credentials = toCredentials(await api.refreshToken(), getDeviceTime());
+    dispatch(credentialsReceived({ ...session.credentials, ...credentials }));
   };
 }

@@ -8,6 +8,7 @@ import { DEFAULT_CATEGORIES } from '../../domain/defaultCategories';
 import { ApiError } from '../../services/apiErrors';
 import { selectCaptureEntry } from '../selectors/captures';
 import { selectCategory, selectItems } from '../selectors/records';
+import { syncNow } from '../sync/syncNow';
 
 const item = buildItem({ title: 'Mine' });
 const records = { items: [item] };
@@ -132,5 +133,62 @@ describe('signing in to another account', () => {
     await finishTasks();
 
     expect(anonymousAccount.isDeleted).toBe(false);
+  });
+
+  test.each(['invalid_record', 'future_timestamp'])(
+    'keeps the anonymous account while a record is rejected as %s',
+    async (code) => {
+      const { store, services } = await createTestStore({ records });
+      const anonymousAccount = services.api.account;
+      addLinkedAccount(services);
+      services.api.pushRecords = async () => ({
+        rejectedRecords: [{ id: item.id, code }],
+        serverTime: new Date().toISOString(),
+      });
+
+      await store.dispatch(signIn(OTHER_LOGIN));
+      await finishTasks();
+
+      expect(anonymousAccount.isDeleted).toBe(false);
+    },
+  );
+
+  async function signInWithFailingDeletion() {
+    const { store, services } = await createTestStore({ records });
+    const anonymousAccount = services.api.account;
+    addLinkedAccount(services);
+    const deletion = jest.spyOn(services.api, 'deleteAnonymousAccount');
+    deletion.mockRejectedValue(new ApiError('internal_error'));
+    await store.dispatch(signIn(OTHER_LOGIN));
+    await finishTasks();
+    return { store, anonymousAccount, deletion };
+  }
+
+  test('syncs although the anonymous account cannot be deleted', async () => {
+    const { store } = await signInWithFailingDeletion();
+
+    expect(await store.dispatch(syncNow())).toBe(true);
+  });
+
+  test('retries a failed deletion, also after a token refresh', async () => {
+    const { store, anonymousAccount, deletion } = await signInWithFailingDeletion();
+    jest.setSystemTime(new Date(2027, 0, 12));
+    await store.dispatch(syncNow());
+    deletion.mockRestore();
+
+    await store.dispatch(syncNow());
+
+    expect(anonymousAccount.isDeleted).toBe(true);
+  });
+
+  test('keeps the Pro that an anonymous user bought', async () => {
+    const { store, services } = await createTestStore();
+    await services.billing.purchasePlan('annual');
+    addLinkedAccount(services);
+
+    await store.dispatch(signIn(OTHER_LOGIN));
+    await finishTasks();
+
+    expect(store.getState().account.entitlement.pro).toBe(true);
   });
 });

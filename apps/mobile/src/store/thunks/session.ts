@@ -2,6 +2,7 @@
  * Everything that changes whose records the device holds. Each change runs in the sync queue,
  * so no push or pull of one account ends after the switch to another.
  */
+import { restorePurchases } from './billing';
 import type {
   AuthResponse,
   LinkRequest,
@@ -9,6 +10,7 @@ import type {
   SignInRequest,
 } from '../../api/generated/types.gen';
 import { DEFAULT_CATEGORIES } from '../../domain/defaultCategories';
+import { hasActivePro } from '../../domain/usage';
 import type { ApiError } from '../../services/apiErrors';
 import type { Credentials } from '../../services/tokenStorage';
 import { ownerChanged, userDataCleared } from '../lifecycle';
@@ -69,13 +71,16 @@ function getAnonymousToken({ account, session }: RootState): string | undefined 
 
 /**
  * An anonymous account may hold records, from the worker, that this device has yet to pull. It is
- * marked for deletion only if that pull succeeded.
+ * marked for deletion only if that pull succeeded. Its Pro is no record, so the store restores it.
  */
 function syncAndAuthenticate(sendRequest: () => Promise<AuthResponse>): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const hasAllRecords = await dispatch(syncNow());
     const mergedAccountToken = hasAllRecords ? getAnonymousToken(getState()) : undefined;
+    const { email, entitlement } = getState().account;
+    const isLeavingPro = email === null && hasActivePro(entitlement, new Date());
     await dispatch(authenticate(sendRequest, mergedAccountToken));
+    if (isLeavingPro) void dispatch(restorePurchases());
   };
 }
 
