@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { MODAL_DISMISSAL_MS } from './ScreenModal';
-import { buildCapture, buildItem, buildProposal, buildSortResult } from '../../../testing/builders';
+import {
+  buildCapture,
+  buildItem,
+  buildPlace,
+  buildProposal,
+  buildSortResult,
+} from '../../../testing/builders';
 import { advanceTime, pressControl, renderApp } from '../../../testing/renderApp';
 import { recordsReceived } from '../../store/slices/recordsSlice';
 import { syncNow } from '../../store/sync/syncNow';
@@ -83,4 +90,47 @@ test('the inner sheet closes first when the picked item is finished elsewhere', 
   await act(async () => store.dispatch(recordsReceived({ items: [{ ...item, status: 'done' }] })));
 
   expect(listSheets(['This moment', 'New place'])).toEqual(['This moment']);
+});
+
+test('the inner sheet closes first when the open item is deleted elsewhere', async () => {
+  const item = buildItem();
+  const { store } = await renderApp({ tab: 'Items', records: { items: [item] } });
+  await pressControl(/^Water the plants/);
+  await pressControl(/^Place/);
+  await pressControl('Add a place');
+
+  await act(async () => store.dispatch(recordsReceived({ items: [{ ...item, ...DELETION }] })));
+
+  expect(listSheets(['Place', 'New place'])).toEqual(['Place']);
+});
+
+test('the inner sheet closes first when the edited place is deleted elsewhere', async () => {
+  const place = buildPlace({ name: 'Studio' });
+  const { store } = await renderApp({ records: { places: [place], items: [buildItem()] } });
+  await pressControl('Settings');
+  await pressControl(/^Places/);
+  await pressControl(/^Studio/);
+  await pressControl(/^Only done here/);
+
+  await act(async () => store.dispatch(recordsReceived({ places: [{ ...place, ...DELETION }] })));
+
+  expect(listSheets(['Edit place', 'Only done here'])).toEqual(['Edit place']);
+});
+
+describe('on a tablet', () => {
+  const phoneWindow = Dimensions.get('window');
+  const resizeWindow = (size) =>
+    act(async () => Dimensions.set({ window: { ...phoneWindow, ...size } }));
+  afterEach(() => resizeWindow(phoneWindow));
+
+  test('the inner sheet closes first when a rotation removes the detail pane', async () => {
+    await resizeWindow({ width: 1180, height: 820 });
+    await renderApp({ tab: 'Items', records: { items: [buildItem()] } });
+    await pressControl(/^Place/);
+    await pressControl('Add a place');
+
+    await resizeWindow({ width: 820, height: 1180 });
+
+    expect(listSheets(['Place', 'New place'])).toEqual(['Place']);
+  });
 });

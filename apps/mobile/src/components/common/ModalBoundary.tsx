@@ -11,7 +11,7 @@ const Freeze = memo(
 
 interface ModalBoundaryProps {
   /** Must change whenever the new `children` could unmount an open sheet. */
-  contentKey: string | undefined;
+  contentKey: string | boolean | undefined;
   children: ReactNode;
 }
 

@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { ItemDetail } from './detail/ItemDetail';
 import { ItemList } from './list/ItemList';
 import { useListedItemIds } from './list/useListedItemIds';
+import { ModalBoundary } from '../../components/common/ModalBoundary';
 import { DEFAULT_FILTER } from '../../domain/itemList';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -42,17 +43,20 @@ export function ItemsScreen({ navigation }: TabScreenProps<'Items'>): ReactEleme
           onOpenItem={openItem}
         />
       </View>
-      {hasDetailPane && (
-        <View style={styles.detailPane}>
-          <ItemDetail
-            key={selectedItemId}
-            isPane
-            itemId={selectedItemId}
-            onOpenItem={openItem}
-            onClose={() => setSelectedItemId(null)}
-          />
-        </View>
-      )}
+      {/* Rotating a tablet removes the pane. */}
+      <ModalBoundary contentKey={hasDetailPane}>
+        {hasDetailPane && (
+          <View style={styles.detailPane}>
+            <ItemDetail
+              key={selectedItemId}
+              isPane
+              itemId={selectedItemId}
+              onOpenItem={openItem}
+              onClose={() => setSelectedItemId(null)}
+            />
+          </View>
+        )}
+      </ModalBoundary>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
+import { ModalBoundary } from '../../components/common/ModalBoundary';
 import { Row } from '../../components/common/Row';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
@@ -66,7 +67,9 @@ export function PlacesScreen(): ReactElement {
         </>
       )}
       {isAdding && <PlaceSheet onClose={() => setIsAdding(false)} />}
-      {editedPlace && <PlaceSheet place={editedPlace} onClose={() => setEditedPlaceId(null)} />}
+      <ModalBoundary contentKey={editedPlace?.id}>
+        {editedPlace && <PlaceSheet place={editedPlace} onClose={() => setEditedPlaceId(null)} />}
+      </ModalBoundary>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { ItemActions } from './ItemActions';
 import { ItemNotice } from './ItemNotice';
 import { MissingItem } from './MissingItem';
 import { StepsSection } from './StepsSection';
+import { ModalBoundary } from '../../../components/common/ModalBoundary';
 import { Screen } from '../../../components/common/Screen';
 import { DeadlineCard } from '../../../components/items/DeadlineCard';
 import { DetailRows } from '../../../components/items/DetailRows';
@@ -30,30 +31,16 @@ interface ItemDetailProps {
   onClose: () => void;
 }
 
-/** Every field of an item. Each change is saved as it happens, and patches only its own field. */
-export function ItemDetail({
-  itemId,
-  isPane = false,
-  onOpenItem,
-  onClose,
-}: ItemDetailProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const item = useAppSelector((state) => state.records.items.get(itemId));
-  const [isTitleHidden, setIsTitleHidden] = useState(false);
-  // Keeps the form on the screen while it slides away after the user's own deletion.
-  const [isClosing, setIsClosing] = useState(false);
+interface ItemFormProps extends Required<Omit<ItemDetailProps, 'itemId'>> {
+  item: Item;
+}
 
-  if (!item || (!isLive(item) && !isClosing)) {
-    return <MissingItem deletedItem={item} isPane={isPane} onClose={onClose} />;
-  }
+function ItemForm({ item, isPane, onOpenItem, onClose }: ItemFormProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
 
   function saveChanges(changes: Partial<Item>): void {
-    dispatch(updateItem({ ...changes, id: itemId }));
-  }
-
-  function closeDetail(): void {
-    setIsClosing(true);
-    onClose();
+    dispatch(updateItem({ ...changes, id: item.id }));
   }
 
   return (
@@ -83,7 +70,35 @@ export function ItemDetail({
         onChange={(notes) => saveChanges({ notes })}
       />
       <DeadlineCard value={item} onChange={saveChanges} />
-      <ItemActions item={item} onClose={closeDetail} />
+      <ItemActions item={item} onClose={onClose} />
     </Screen>
+  );
+}
+
+/** Every field of an item. Each change is saved as it happens, and patches only its own field. */
+export function ItemDetail({
+  itemId,
+  isPane = false,
+  onOpenItem,
+  onClose,
+}: ItemDetailProps): ReactElement {
+  const item = useAppSelector((state) => state.records.items.get(itemId));
+  // Keeps the form on the screen while it slides away after the user's own deletion.
+  const [isClosing, setIsClosing] = useState(false);
+  const hasForm = item !== undefined && (isLive(item) || isClosing);
+
+  function closeDetail(): void {
+    setIsClosing(true);
+    onClose();
+  }
+
+  return (
+    <ModalBoundary contentKey={hasForm}>
+      {hasForm ? (
+        <ItemForm item={item} isPane={isPane} onOpenItem={onOpenItem} onClose={closeDetail} />
+      ) : (
+        <MissingItem deletedItem={item} isPane={isPane} onClose={onClose} />
+      )}
+    </ModalBoundary>
   );
 }
