@@ -1,4 +1,4 @@
-import { saveWhenShown } from './saveScreenshots';
+import { saveScreenshots, saveWhenShown } from './saveScreenshots';
 import { buildCapture, buildItem } from '../../apps/mobile/testing/builders';
 import { getApiUrl } from '../support/account';
 import { openTab, pressButton, startApp, test } from '../support/fixtures';
@@ -91,6 +91,19 @@ test('Signing out, deleting and an ended sign-in', async ({ page, context }) => 
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete everything');
   await saveWhenShown(page, 'Your account was deleted', 'account-deleted');
+});
+
+test('The first pull after a sign-in', async ({ page }) => {
+  const login = createLogin();
+  await createLinkedAccount(login);
+  // A route that is never fulfilled keeps the request pending.
+  await page.route(/\/sync\/pull/, () => {});
+  await signIn(page, login);
+  for (const tabName of ['Pick', 'Today', 'Plan', 'Items']) {
+    await openTab(page, tabName);
+    await page.getByRole('progressbar').filter({ visible: true }).last().waitFor();
+    await saveScreenshots(page, `first-pull-${tabName.toLowerCase()}`);
+  }
 });
 
 test('Sync notices', async ({ page }) => {

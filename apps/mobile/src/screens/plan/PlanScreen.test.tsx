@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createLinkedServices, LOGIN } from '../../../testing/accounts';
 import { buildDailyPlan, buildItem, buildPlanEntry, buildStep } from '../../../testing/builders';
 import { createProServices } from '../../../testing/createProServices';
 import { pressControl, renderApp } from '../../../testing/renderApp';
 import { ApiError } from '../../services/apiErrors';
 import { selectActiveTimer } from '../../store/selectors/timer';
+import { signIn } from '../../store/thunks/session';
 
 const bill = buildItem({ title: 'Electricity bill' });
 const report = buildItem({ title: 'Quarterly report' });
@@ -251,4 +253,15 @@ describe('without a plan', () => {
 
     expect(screen.getByText('The day is nearly over')).toBeOnTheScreen();
   });
+});
+
+test('shows a placeholder, not the offer of Pro, until the first pull after a sign-in', async () => {
+  services = createLinkedServices();
+  services.api.pullRecords = () => new Promise(() => {});
+  const { store } = await renderApp({ isFirstLaunch: true, services });
+
+  await act(() => store.dispatch(signIn(LOGIN)));
+  await pressControl('Plan', 'tab');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading your items' })).toBeOnTheScreen();
 });
