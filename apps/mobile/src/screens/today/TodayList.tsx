@@ -75,8 +75,9 @@ export function TodayList({ groups, header }: TodayListProps): ReactElement {
       initialNumToRender={FIRST_ROW_COUNT}
       maxToRenderPerBatch={FIRST_ROW_COUNT}
       windowSize={3}
+      // Android's default can detach a row while it animates.
+      removeClippedSubviews={false}
       renderItem={renderEntry}
-
       ListHeaderComponent={header}
       ListFooterComponent={
         <Text variant="caption" color="muted" align="center" style={styles.hint}>
@@ -92,6 +93,5 @@ const styles = StyleSheet.create({
   // The last row can scroll clear of the toast.
   list: { paddingHorizontal: spacing.page, paddingBottom: sizes.button },
   heading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-
   hint: { paddingVertical: spacing.sm },
 });

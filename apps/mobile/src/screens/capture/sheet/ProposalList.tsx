@@ -75,6 +75,8 @@ export function ProposalList({
         initialNumToRender={FIRST_ROW_COUNT}
         maxToRenderPerBatch={FIRST_ROW_COUNT}
         windowSize={5}
+        // Android's default can detach a row while it animates.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.content}
         ListHeaderComponent={
