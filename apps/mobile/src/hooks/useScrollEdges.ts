@@ -19,13 +19,15 @@ type ScrollEdgeProps = Required<
 export function useScrollEdges({ hasFooter = false } = {}): ScrollEdgeProps {
   const colors = useColors();
   const metrics = useRef({ offset: 0, height: 0, contentHeight: 0 });
-  const [isCutAtTop, setIsCutAtTop] = useState(false);
-  const [isCutAtBottom, setIsCutAtBottom] = useState(false);
+  const [isClippedAtTop, setIsClippedAtTop] = useState(false);
+  const [isClippedAtBottom, setIsClippedAtBottom] = useState(false);
 
   function updateEdges(changes: Partial<typeof metrics.current>): void {
     const { offset, height, contentHeight } = Object.assign(metrics.current, changes);
-    setIsCutAtTop(offset > TOP_TOLERANCE);
-    setIsCutAtBottom(hasFooter && height > 0 && contentHeight - offset - height > BOTTOM_TOLERANCE);
+    setIsClippedAtTop(offset > TOP_TOLERANCE);
+    setIsClippedAtBottom(
+      hasFooter && height > 0 && contentHeight - offset - height > BOTTOM_TOLERANCE,
+    );
   }
 
   return {
@@ -36,8 +38,8 @@ export function useScrollEdges({ hasFooter = false } = {}): ScrollEdgeProps {
     style: {
       borderTopWidth: sizes.border,
       borderBottomWidth: sizes.border,
-      borderTopColor: isCutAtTop ? colors.border : colors.transparent,
-      borderBottomColor: isCutAtBottom ? colors.border : colors.transparent,
+      borderTopColor: isClippedAtTop ? colors.border : colors.transparent,
+      borderBottomColor: isClippedAtBottom ? colors.border : colors.transparent,
     },
   };
 }

@@ -9,7 +9,7 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 
 const ORB_SIZE = 92;
 const SMALL_ORB_SIZE = 52;
-const ICON_SHARE = 0.42;
+const ICON_RATIO = 0.42;
 const MAX_TEXT_WIDTH = 320;
 const MAX_ACTIONS_WIDTH = 280;
 
@@ -39,7 +39,7 @@ export function EmptyState({
       {!(isShort && isPictureOptional) && (
         <View style={isShort ? styles.smallPicture : styles.halo}>
           <GradientSurface style={[styles.orb, { width: orbSize, height: orbSize }]}>
-            <Icon source={icon} color="onGradient" size={orbSize * ICON_SHARE} />
+            <Icon source={icon} color="onGradient" size={orbSize * ICON_RATIO} />
           </GradientSurface>
         </View>
       )}
@@ -79,6 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-
   actions: { width: '100%', gap: spacing.sm, marginTop: spacing.md },
 }));

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { type ColorName, useColors } from '../../theme';
 
 interface RingProps {
-  /** The filled share, from 0 to 1. */
+  /** The filled fraction, from 0 to 1. */
   fraction: number;
   size: number;
   strokeWidth?: number;

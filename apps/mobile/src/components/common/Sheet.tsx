@@ -25,7 +25,6 @@ import { ToastClearance } from '../feedback/ToastClearance';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 100;
-
 const WIDE_SHEET_MAX_HEIGHT = 740;
 
 interface SheetProps {
@@ -146,7 +145,6 @@ const useStyles = createThemedStyles((colors) => ({
   fullHeight: { flexGrow: 1, flexBasis: 0 },
   sheet: {
     flexShrink: 1,
-
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.background,

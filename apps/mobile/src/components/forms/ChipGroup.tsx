@@ -36,8 +36,8 @@ export function ChipGroup<Value extends string | number | null>({
 }: ChipGroupProps<Value>): ReactElement {
   // Larger text needs chips as wide as their labels.
   const hasEqualWidths = useWindowDimensions().fontScale <= 1;
-  const share = `${100 / (columnCount + 1)}%` as const;
-  const columnStyle = hasEqualWidths ? { flexBasis: share } : { minWidth: share };
+  const columnWidth = `${100 / (columnCount + 1)}%` as const;
+  const columnStyle = hasEqualWidths ? { flexBasis: columnWidth } : { minWidth: columnWidth };
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(({ value: optionValue, ...chipProps }) => (

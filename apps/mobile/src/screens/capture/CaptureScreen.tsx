@@ -109,9 +109,5 @@ export function CaptureScreen({ navigation, route }: TabScreenProps<'Capture'>):
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-
-    paddingBottom: spacing.sm,
-  },
+  content: { flexGrow: 1, paddingBottom: spacing.sm },
 });

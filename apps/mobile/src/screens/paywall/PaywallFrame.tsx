@@ -9,10 +9,11 @@ import { GradientSurface } from '../../components/common/GradientSurface';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { LightStatusBar } from '../../components/common/LightStatusBar';
+import { pageStyles } from '../../components/common/pageStyles';
 import { Text } from '../../components/common/Text';
 import { ToastClearance } from '../../components/feedback/ToastClearance';
 import { useScrollEdges } from '../../hooks/useScrollEdges';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 
 /** The hero does not scroll, so its text must leave room for the offers. */
 const HERO_MAX_FONT_SCALE = 1.3;
@@ -97,12 +98,7 @@ export function PaywallFrame({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.page,
-  },
+  column: { ...pageStyles.column, paddingHorizontal: spacing.page },
   hero: { borderBottomLeftRadius: radii.hero, borderBottomRightRadius: radii.hero },
   heroContent: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.page },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

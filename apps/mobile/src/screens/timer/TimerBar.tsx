@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-
     padding: spacing.xs,
     paddingLeft: spacing.md,
     borderRadius: radii.card,

@@ -11,6 +11,7 @@ import { useCountdown } from './useCountdown';
 import { useTimerControls } from './useTimerControls';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
+import { pageStyles } from '../../components/common/pageStyles';
 import { Ring } from '../../components/common/Ring';
 import { Text } from '../../components/common/Text';
 import { ToastClearance } from '../../components/feedback/ToastClearance';
@@ -24,7 +25,7 @@ import {
   timerExtended,
   timerStopped,
 } from '../../store/slices/timerSlice';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 const MAX_RING_SIZE = 272;
 const RING_SHARE_OF_HEIGHT = 0.36;
@@ -119,9 +120,7 @@ export function TimerView({ active, onMinimize }: TimerViewProps): ReactElement 
 const styles = StyleSheet.create({
   view: {
     flex: 1,
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
+    ...pageStyles.column,
     paddingHorizontal: spacing.page,
     paddingTop: spacing.md,
   },

@@ -8,6 +8,7 @@ import { BrandMark } from '../../components/common/BrandMark';
 import { Button } from '../../components/common/Button';
 import { LightStatusBar } from '../../components/common/LightStatusBar';
 import { LinkLine } from '../../components/common/LinkLine';
+import { pageStyles } from '../../components/common/pageStyles';
 import { Text } from '../../components/common/Text';
 import { useFeedbackControls } from '../../components/feedback/feedbackContext';
 import { useAccountExitConfirmation } from '../../hooks/useAccountExitConfirmation';
@@ -83,9 +84,7 @@ const styles = StyleSheet.create({
   panes: { flexDirection: 'row' },
   sideBody: { width: sizes.formWidth, marginHorizontal: '5%' },
   body: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
+    ...pageStyles.column,
     gap: spacing.md,
     paddingHorizontal: spacing.page,
     paddingTop: spacing.xl,

@@ -52,7 +52,6 @@ function useSheetContent(
   actions: CaptureActions,
 ): SheetContent {
   const dispatch = useAppDispatch();
-
   const gapMinutes = useAppSelector(selectUsualGapMinutes);
   const waitingReason = useWaitingReason();
   const captureText = <CaptureText capture={capture} actions={actions} />;

@@ -12,12 +12,12 @@ import { GradientSurface } from '../../../components/common/GradientSurface';
 import { Icon, type IconSource } from '../../../components/common/Icon';
 import { createThemedStyles, radii, shadows, spacing } from '../../../theme';
 
-/** The diameters, as shares of the whole, and how much a loud voice adds to a halo. */
-const ORB_SHARE = 0.69;
-const ICON_SHARE = 0.29;
+/** The diameters, as ratios of the whole, and how much a loud voice adds to a halo. */
+const ORB_RATIO = 0.69;
+const ICON_RATIO = 0.29;
 const HALOS = [
-  { share: 1, growth: 0.22, opacity: 0.08 },
-  { share: 0.85, growth: 0.14, opacity: 0.14 },
+  { ratio: 1, growth: 0.22, opacity: 0.08 },
+  { ratio: 0.85, growth: 0.14, opacity: 0.14 },
 ];
 
 interface HaloProps {
@@ -66,16 +66,16 @@ export function MicrophoneOrb({
   isCancelling,
 }: MicrophoneOrbProps): ReactElement {
   const styles = useStyles();
-  const orbSize = { width: size * ORB_SHARE, height: size * ORB_SHARE };
+  const orbSize = { width: size * ORB_RATIO, height: size * ORB_RATIO };
   const Surface = isCancelling ? View : GradientSurface;
   return (
     <View style={[styles.center, { width: size, height: size }]}>
-      {HALOS.map(({ share, ...halo }) => (
-        <Halo key={share} {...halo} size={size * share} isDanger={isCancelling} levels={levels} />
+      {HALOS.map(({ ratio, ...halo }) => (
+        <Halo key={ratio} {...halo} size={size * ratio} isDanger={isCancelling} levels={levels} />
       ))}
       {isArmed && <View style={styles.armedRing} />}
       <Surface style={[styles.center, styles.orb, isCancelling && styles.danger, orbSize]}>
-        <Icon source={icon} color="onGradient" size={size * ICON_SHARE} />
+        <Icon source={icon} color="onGradient" size={size * ICON_RATIO} />
       </Surface>
     </View>
   );

@@ -46,7 +46,6 @@ export function ItemList({
   const listRef = useRef<FlashListRef<string>>(null);
   const { style: edgeStyle, onScroll } = useScrollEdges();
   const [isAdding, setIsAdding] = useState(false);
-
   const hasItems = useAppSelector((state) => selectItems(state).length > 0);
   const filterCategory = useAppSelector((state) => selectCategory(state, filter.categoryId));
   const isKeptWhenDone = filter.status === null;
