@@ -63,14 +63,19 @@ test('a tab whose token is refused before the linking tab has the new one stays 
   context,
 }) => {
   const login = createLogin();
+  await context.clock.install();
   await startApp(page);
   const otherTab = await context.newPage();
   await otherTab.goto('/settings');
+  await expect(otherTab.getByText(/^Synced/)).toBeVisible();
   await requestLinkCode(page, login);
   const refusal = otherTab.waitForResponse((response) => response.status() === 401);
   await page.route('**/auth/link/confirm', async (route) => {
+    // Otherwise the other tab's wait for the token could time out on a slow machine.
+    await context.clock.pauseAt(Date.now() + 60_000);
     const response = await route.fetch();
     await refusal;
+    await context.clock.runFor(1_000);
     await route.fulfill({ response });
   });
 
