@@ -1,21 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
+import { Card } from '../common/Card';
 import { Skeleton } from '../common/Skeleton';
 
-const SKELETON_COUNT = 4;
-const SKELETON_HEIGHT = 76;
+const TITLE_WIDTHS: readonly DimensionValue[] = ['78%', '55%', '88%', '64%'];
 
 /** Stands in for an empty state until the first pull after a sign-in has arrived. */
 export function LoadingItems(): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading your items" style={styles.skeletons}>
-      {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-        <Skeleton key={index} height={SKELETON_HEIGHT} />
+    <View accessible role="progressbar" aria-label="Loading your items" style={styles.rows}>
+      {TITLE_WIDTHS.map((titleWidth, index) => (
+        <Card key={index} style={styles.row}>
+          <Skeleton height={sizes.iconLarge} width={sizes.iconLarge} />
+          <View style={styles.lines}>
+            <Skeleton height={spacing.lg} width={titleWidth} />
+            <Skeleton height={spacing.md} width="38%" />
+          </View>
+        </Card>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ skeletons: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  rows: { gap: spacing.sm + spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+});

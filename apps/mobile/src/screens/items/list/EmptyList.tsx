@@ -123,5 +123,10 @@ export function EmptyList(props: EmptyListProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.page, paddingBottom: sizes.button },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+    paddingBottom: sizes.button,
+  },
 });
