@@ -116,7 +116,7 @@ test('a sign-in deletes the anonymous account that it merged', async ({ page }) 
 
   await expect
     .poll(() => anonymousAccount.pullRecords().catch(String))
-    .toContain('account_deleted');
+    .toContain('invalid_token');
 });
 
 test('a new device that signs in leaves renamed categories and the settings as they are', async ({

@@ -121,16 +121,27 @@ async def complete_password_reset(
 
 
 async def delete_user(session: AsyncSession, user: UserRow) -> None:
-    """Delete the user's row, and with it, by cascade, every row that they own."""
-    await session.delete(await lock_user(session, user.id))
+    """Delete the account. Its tokens then get `account_deleted`, which erases its devices."""
+    user = await lock_user(session, user.id)
     session.add(DeletedAccountRow(id=user.id))
-    await publish_change(session, user.id)
-    await session.commit()
+    await _delete_user_row(session, user)
 
 
 async def delete_anonymous_user(session: AsyncSession, user: UserRow) -> None:
-    _require_anonymous(await lock_user(session, user.id))
-    await delete_user(session, user)
+    """Delete the account. Its tokens then get `invalid_token`, which erases no device.
+
+    A phone that was restored from a backup of the leaving one may hold the same token.
+    """
+    user = await lock_user(session, user.id)
+    _require_anonymous(user)
+    await _delete_user_row(session, user)
+
+
+async def _delete_user_row(session: AsyncSession, locked_user: UserRow) -> None:
+    """Delete the user's row, and with it, by cascade, every row that they own."""
+    await session.delete(locked_user)
+    await publish_change(session, locked_user.id)
+    await session.commit()
 
 
 async def _deliver_mail(mailer: Mailer, mail: Mail) -> bool:

@@ -58,10 +58,18 @@ def test_email_of_a_deleted_account_can_be_linked_again(account, other_account, 
     assert other_account.link(mailer, EMAIL).pull()["user"]["email"] == EMAIL
 
 
-def test_anonymous_deletion_removes_an_account_without_an_email(account):
+def test_anonymous_deletion_removes_an_account_without_an_email(account, database):
+    account.push(items=[records.build_item()])
+
     account.request("DELETE", "/account/anonymous")
 
-    assert get_error(account.get("/sync/pull")) == (401, "account_deleted")
+    assert find_nonempty_tables(database) == set()
+
+
+def test_anonymous_deletion_does_not_tell_another_device_to_erase_its_records(account):
+    account.request("DELETE", "/account/anonymous")
+
+    assert get_error(account.get("/sync/pull")) == (401, "invalid_token")
 
 
 def test_anonymous_deletion_refuses_a_linked_account(account, mailer):

@@ -93,6 +93,7 @@ export class FakeApi implements Api, ChangeNotices {
     const account = this.requireAccount(token);
     if (account.user.email !== null) throw new ApiError('already_linked');
     account.isDeleted = true;
+    account.token = randomUUID();
   };
 
   pushRecords: Api['pushRecords'] = async (request) => {
