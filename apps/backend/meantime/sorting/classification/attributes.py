@@ -17,8 +17,9 @@ _KIND_BIASES: dict[ItemKind, float] = {"task": 0.0, "project": 0.9, "goal": 0.5,
 _ERRAND_ACTIONS = frozenset({"call", "cancel", "collect", "message", "order", "return", "submit"})
 _ERRAND_BIAS = 1.5
 # These usually do too, as does a title with no verb.
-_ONE_OFF_ACTIONS = frozenset({"buy", "finish", None})
+_ONE_OFF_ACTIONS = frozenset({"buy", "finish", "fix", None})
 _ONE_OFF_BIAS = 0.8
+_TERSE_ENTRY_BIAS = 2.5
 _MAX_TERSE_WORD_COUNT = 5
 _HABIT_TOPICS = frozenset({"comparative", "frequency", "invention", "whole"})
 # Pick never offers a goal or an idea, so a dated item is rarely either.
@@ -62,8 +63,9 @@ def decide_kind(evidence: Evidence) -> ItemKind:
     scores = {
         kind: evidence.title.scores["kind"][kind] + bias for kind, bias in _KIND_BIASES.items()
     }
-    is_errand = evidence.title.parsed.action in _ERRAND_ACTIONS
-    if is_errand or (not evidence.cues and _is_terse_entry(evidence)):
+    if not evidence.cues and _is_terse_entry(evidence):
+        scores["task"] += _TERSE_ENTRY_BIAS
+    elif evidence.title.parsed.action in _ERRAND_ACTIONS:
         scores["task"] += _ERRAND_BIAS
     elif evidence.title.parsed.action in _ONE_OFF_ACTIONS and not evidence.cues:
         scores["task"] += _ONE_OFF_BIAS

@@ -110,6 +110,9 @@ def parse_title(title: str) -> ParsedTitle:
     names = split_words(" ".join(_CAPITALIZED_AFTER_WORD.findall(title)))
 
     leading_verb = verbs[0] if verbs and verbs[0].start_index == 0 else None
+    if leading_verb and words[0].endswith("ation"):
+        # The stemmer reduces "graduation" to the verb "graduate".
+        leading_verb = None
     if leading_verb and nouns and nouns[0].start_index == 0:
         # "Book club" and "meeting prep" start with a noun phrase, "book flights" with a verb.
         if nouns[0].end_index > leading_verb.end_index or _INFLECTED_WORD.fullmatch(words[0]):

@@ -23,6 +23,7 @@ def is_plausible(candidate: Candidate) -> bool:
         _is_part_of_name(candidate)
         or _is_given_name(candidate)
         or _is_title_of_work(candidate)
+        or _ends_capitalized_title(candidate)
         or _is_distant_future(candidate)
         or _is_quantity(candidate)
         or _is_introduced_amount(candidate)
@@ -66,9 +67,10 @@ def _is_part_of_name(candidate: Candidate) -> bool:
     """Recognize "Black Friday", "USA Today", "Sunday roast" and "a Sunday walk"."""
     day_words = (*TERMS["weekday"], "today", "tonight", "tomorrow")
     last_key = candidate.own_tokens[-1].key
-    if candidate.first_key in day_words and (
-        candidate.previous_key in WORD_SETS["name_prefixes"] or candidate.previous_key == "a"
-    ):
+    if candidate.first_key in day_words and candidate.previous_key in WORD_SETS["name_prefixes"]:
+        return True
+    is_bare_day = candidate.reading.day and candidate.reading.lead_in is None
+    if is_bare_day and candidate.previous_key == "a":
         return True
     is_introduced = candidate.first_key in ("by", "this", "next", "before", "due") or (
         candidate.first_key == "on" and not candidate.preceding_keys
@@ -94,6 +96,16 @@ def _is_title_of_work(candidate: Candidate) -> bool:
     is_continued = candidate.next_key != "'s" and not is_at_boundary(candidate)
     is_narrative = candidate.own_tokens[-1].key == "later"
     return is_object and (is_continued or is_narrative) and candidate.reading.lead_in is None
+
+
+def _ends_capitalized_title(candidate: Candidate) -> bool:
+    """Recognize "read Gone In Sixty Minutes", where the words that make a date have capitals."""
+    earlier_tokens = candidate.tokens[: candidate.start_index]
+    has_lowercase_verb = any(token.text in WORD_SETS["media_verbs"] for token in earlier_tokens)
+    return has_lowercase_verb and any(
+        token.text.istitle() and token.key in WORD_SETS["title_words"]
+        for token in (*earlier_tokens[-1:], *candidate.own_tokens)
+    )
 
 
 def _is_distant_future(candidate: Candidate) -> bool:

@@ -30,6 +30,7 @@ def is_about_another_time(candidate: Candidate) -> bool:
         or _is_recalled(candidate)
         or _describes_current_state(candidate)
         or _is_subject_matter(candidate)
+        or _describes_routine(candidate)
         or _is_label(candidate)
         or _is_reported(candidate)
     )
@@ -99,7 +100,8 @@ def _follows_past_clause(keys: Sequence[str]) -> bool:
 def _describes_current_state(candidate: Candidate) -> bool:
     """Recognize "great session today", "Dad's better today" and "glad it's Friday"."""
     keys = candidate.preceding_keys
-    is_appraisal = len(keys) <= MAX_VERB_DISTANCE and includes_word(keys[-1:], "appraisals")
+    is_short = len(keys) <= MAX_VERB_DISTANCE or keys[1:2] == ["with"]
+    is_appraisal = is_short and includes_word(keys[-1:], "appraisals")
     is_state = includes_word(keys[:3], "state_words") and includes_word(keys, "state_verbs")
     names_current_day = _is_current_day(candidate) or keys[:1] in (["its"], ["'s"])
     return (is_appraisal or is_state) and names_current_day
@@ -112,15 +114,37 @@ def _is_subject_matter(candidate: Candidate) -> bool:
     return has_topic_word and not (candidate.reading.lead_in or candidate.reading.clock)
 
 
-def _is_recalled(candidate: Candidate) -> bool:
-    """Recognize "thank Jo for helping on Saturday" and "type up Monday's notes"."""
+def _describes_routine(candidate: Candidate) -> bool:
+    """Recognize "a gym that opens at 5am", "stop snacking at 10pm" and "I usually go on Friday"."""
     keys = candidate.preceding_keys
-    is_reason = "for" in keys and includes_word(keys, "acknowledging_verbs")
-    is_record = (
-        candidate.next_key == "'s"
-        and candidate.get_key(candidate.end_index + 1) in WORD_SETS["past_records"]
+    if len(keys) < 2 or candidate.reading.lead_in in (LeadIn.DUE, LeadIn.OVERDUE):
+        return False
+    is_time_of_day = candidate.reading.day is None
+    is_opening_time = keys[0] == "open" and (is_time_of_day or "that" in keys)
+    is_in_subclause = "why" in keys or keys[1] in ("that", "which")
+    is_habit = any(key.endswith("ing") and verb == "stop" for key, verb in pairwise(keys))
+    return (
+        includes_word(keys, "frequency_adverbs")
+        or is_opening_time
+        or (is_time_of_day and (is_habit or (is_in_subclause and keys[0].endswith("s"))))
     )
-    return _can_be_past(candidate) and (is_record or (is_reason and candidate.first_key == "on"))
+
+
+def _is_recalled(candidate: Candidate) -> bool:
+    """Recognize "thanks for helping on Saturday", "Monday's notes" and "per our call on Monday"."""
+    keys = candidate.preceding_keys
+    if includes_word(keys[-1:], "reference_openers"):
+        is_due = candidate.reading.lead_in in (LeadIn.DUE, LeadIn.OVERDUE)
+        return includes_word(keys[:2], "records") and not is_due
+    is_reason = (
+        candidate.first_key == "on" and "for" in keys and includes_word(keys, "acknowledging_verbs")
+    )
+    is_record = candidate.next_key == "'s" and (
+        candidate.get_key(candidate.end_index + 1) in WORD_SETS["past_records"]
+        or includes_word(keys, "retrospective_verbs")
+    )
+    is_missed = "was" in keys and includes_word(keys, "missed_plan_words")
+    return _can_be_past(candidate) and (is_record or is_reason or is_missed)
 
 
 def _can_be_past(candidate: Candidate) -> bool:
@@ -151,7 +175,9 @@ def _is_label(candidate: Candidate) -> bool:
 
 def is_modifier(candidate: Candidate) -> bool:
     """Whether the date is the task's topic: "Friday's meeting", "keep Friday free"."""
-    if candidate.next_key in ("'s", "mornings", "afternoons", "evenings", "nights"):
+    if candidate.next_key in ("'s", "off", "mornings", "afternoons", "evenings", "nights"):
+        return True
+    if candidate.previous_key in ("the", "my", "our"):
         return True
     if candidate.previous_key in WORD_SETS["topic_words"] and candidate.reading.lead_in is None:
         return True

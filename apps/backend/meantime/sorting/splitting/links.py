@@ -102,8 +102,9 @@ def is_vague_action(clause: Clause) -> bool:
     """Return whether `clause` is like "I really need to get that done by Friday"."""
     specific_words = [token.word for token in _remove_modifiers(clause.tokens)]
     has_lead_in = clause.tokens[0].word in LEAD_INS
+    has_pronoun = "this" in specific_words or not BACK_REFERENCES.isdisjoint(specific_words)
     return VAGUE_ACTION_WORDS.issuperset(specific_words) and (
-        has_lead_in or specific_words == ["check"] or not BACK_REFERENCES.isdisjoint(specific_words)
+        has_lead_in or has_pronoun or specific_words == ["check"]
     )
 
 

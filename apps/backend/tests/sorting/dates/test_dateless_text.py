@@ -67,6 +67,8 @@ def test_ordinary_word_is_no_date(clause):
         "design a logo for the Friday club",
         "give April 2 options",
         "stream 6 Months Later",
+        "read Gone in 60 Minutes",
+        "order a 5th of November mask",
         "read up on Sunday league rules",
         "plan Mia's 5th",
         "visit the shop on 5th Avenue",
@@ -142,6 +144,9 @@ def test_number_is_no_date(clause):
         "great session today",
         "the fridge packed in on Sunday",
         "query the bill dated 4 Feb",
+        "mark Monday's essays",
+        "per our call on Monday",
+        "I was supposed to ring Bo on Monday",
         "I couldn't park this morning",
         "Gran is feeling better today",
         "sort the photos of 3 March 2020",
@@ -203,4 +208,17 @@ def test_impossible_date_is_no_deadline(clause):
     ],
 )
 def test_date_inside_a_message_or_question_is_no_deadline(clause):
+    assert extract_schedule(clause, NOW, "en-US") == DatedClause(clause, Schedule())
+
+
+@pytest.mark.parametrize(
+    "clause",
+    [
+        "find a pool that opens at 6am",
+        "work out why the job fails at midnight",
+        "stop snacking at 10pm",
+        "I usually swim on Friday",
+    ],
+)
+def test_time_of_a_routine_is_no_deadline(clause):
     assert extract_schedule(clause, NOW, "en-US") == DatedClause(clause, Schedule())

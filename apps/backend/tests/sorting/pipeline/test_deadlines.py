@@ -133,3 +133,8 @@ def test_time_of_an_attended_event_is_its_deadline():
 )
 def test_reported_date_of_the_users_own_item_is_its_deadline(text):
     assert sort_one(text).deadline_date == date(2027, 1, 15)
+
+
+@pytest.mark.parametrize("text", ["Ask for Friday off", "Move my 3pm"])
+def test_date_that_is_the_object_stays_in_the_title(text):
+    assert sort_one(text).title == text
