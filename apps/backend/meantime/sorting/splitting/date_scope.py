@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from meantime.sorting.language.tokens import DATE, LEAD_INS
+from meantime.sorting.splitting.cues import UNDATED_PHRASES
 from meantime.sorting.splitting.headings import is_label
 from meantime.sorting.splitting.thought import Clause, Role
 
@@ -32,7 +33,8 @@ def _introduces_list(clause: Clause) -> bool:
 
 def _continues_sentence(clause: Clause) -> bool:
     has_own_lead_in = clause.words[0] in LEAD_INS and "then" not in clause.separator
-    return clause.separator <= CONTINUING_SEPARATORS and not has_own_lead_in
+    is_digression = clause.role is Role.SITUATION or UNDATED_PHRASES.occurs_in(clause.words)
+    return clause.separator <= CONTINUING_SEPARATORS and not (has_own_lead_in or is_digression)
 
 
 def _get_date_text(clause: Clause) -> str:

@@ -60,6 +60,12 @@ def fold_background(thoughts: Sequence[Thought]) -> list[Thought]:
     return items
 
 
+def promote_background(entry_thoughts: Sequence[Thought]) -> None:
+    """Make an item of a bulleted entry that holds only background: it is no note on another."""
+    if entry_thoughts and all(map(_is_background, entry_thoughts)):
+        entry_thoughts[0].clause = replace(entry_thoughts[0].clause, role=Role.ITEM)
+
+
 def _is_background(thought: Thought) -> bool:
     """Return whether nothing in `thought` asks for action, as a deadline in a detail would."""
     has_deadline = any(DATE in clause.words for clause in thought.following_context)

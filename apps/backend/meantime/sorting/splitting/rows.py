@@ -9,7 +9,7 @@ from meantime.sorting.language.word_classes import VERB_CLASSES, is_goods_word
 from meantime.sorting.splitting.clauses import ClauseReader, Passage, build_clause
 from meantime.sorting.splitting.corrections import apply_corrections
 from meantime.sorting.splitting.cues import CONTACT_VERBS, FINISHED_HEADINGS, SPEECH_VERBS
-from meantime.sorting.splitting.grouping import fold_background, group_clauses
+from meantime.sorting.splitting.grouping import fold_background, group_clauses, promote_background
 from meantime.sorting.splitting.headings import is_collection_heading, is_item_heading, is_label
 from meantime.sorting.splitting.links import is_vague_action
 from meantime.sorting.splitting.messages import split_message
@@ -128,8 +128,11 @@ class RowReader:
         passages = self._read_passages(text, is_list_row)
         clauses = [clause for passage in passages for clause in passage.clauses]
         if not clauses or any(clause.role is not Role.DETAIL for clause in clauses):
+            earlier_count = len(self._thoughts)
             for passage in passages:
                 self._read_passage(passage, scope)
+            if has_marker:
+                promote_background(self._thoughts[earlier_count:])
         elif self._thoughts and not has_marker and _continues_previous_row(tokens):
             self._thoughts[-1].following_context.extend(clauses)
         else:

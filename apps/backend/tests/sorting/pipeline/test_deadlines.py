@@ -37,6 +37,17 @@ def test_opening_date_covers_the_actions_joined_to_it():
     assert [item.deadline_date for item in items] == [date(2027, 1, 11)] * 2
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "tomorrow call the bank and at some point fix the shelf and pay the gardener",
+        "by Friday call the bank and the car is filthy wash it",
+    ],
+)
+def test_opening_date_ends_at_a_digression(text):
+    assert sort_text(text)[-1].deadline is None
+
+
 def test_closing_date_covers_only_its_own_action():
     items = sort_text("call the bank tomorrow and pay the gardener")
 

@@ -105,6 +105,12 @@ def test_opening_remark_goes_to_the_item_after_it():
     assert [item.notes for item in items] == [None, "No rush"]
 
 
+def test_numbered_entry_is_never_a_note_on_another():
+    titles = get_titles("1. Pay the gardener\n2. Someday: sabbatical in Peru")
+
+    assert titles == ["Pay the gardener", "Sabbatical in Peru"]
+
+
 def test_narrative_is_a_note_and_not_an_item():
     item = sort_one("I bumped into Noor at the gym. Need to renew my railcard.")
 
