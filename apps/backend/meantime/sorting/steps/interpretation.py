@@ -15,6 +15,7 @@ from meantime.sorting.steps.parsing import (
     parse_verb_clause,
 )
 from meantime.sorting.steps.tokens import Token, enclose_tokens, join_keys
+from meantime.sorting.steps.unlisted_verbs import has_separate_object, starts_with_leading_verb
 
 
 def interpret_title(tokens: Sequence[Token]) -> Interpretation:
@@ -28,7 +29,7 @@ def interpret_title(tokens: Sequence[Token]) -> Interpretation:
         is_action_noun = as_action and is_bare_pair and _can_be_noun(tokens[0])
         if not is_action_noun and not _is_noun_phrase(as_noun, as_command):
             return as_command
-    if as_action:
+    if as_action and not _names_result(as_noun, as_action):
         # The head of "leaf pick up" is not "pick".
         has_particle = len(as_action.clause.tail_tokens) < len(as_noun.clause.tail_tokens)
         if has_particle or as_action.object_word_count >= as_noun.object_word_count:
@@ -39,6 +40,14 @@ def interpret_title(tokens: Sequence[Token]) -> Interpretation:
 def interpret_event(clause: Clause) -> Interpretation:
     """Read `clause` as something already booked: "dentist" and "see dentist" are attended."""
     return match_clause(replace(clause, verb="attend"))
+
+
+def _names_result(as_noun: Interpretation, as_action: Interpretation) -> bool:
+    """Whether the action noun is a thing, as in "camera uploads" and "market study"."""
+    *_, modifier, head = as_noun.clause.object_tokens
+    if as_action.specificity or head.key not in load_library().nouns["result_noun"]:
+        return False
+    return is_plural([head.lower]) or is_common_pair(modifier.lower, head.lower)
 
 
 def _match_before_qualifier(as_noun: Interpretation) -> Interpretation | None:
@@ -90,17 +99,35 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
         return not as_command.object_word_count
     if _starts_with_compound_noun(tokens) and not as_command.object_word_count:
         return True
-    if as_noun.object_word_count == len(tokens):
+    if as_noun.object_word_count == len(tokens) or _modifies_head(tokens):
         return True
-    # No recipe has the first word as a verb, and English mostly has it as a noun: "shift bid".
-    if not as_command.matches and is_usually_noun(as_command.clause.verb):
-        return as_command.clause.verb not in load_library().grammar["command_verbs"]
+    if starts_with_leading_verb(tokens):
+        return False
+    if not as_command.matches and _is_likely_noun(as_command.clause.verb):
+        is_command_verb = as_command.clause.verb in load_library().grammar["command_verbs"]
+        return not (is_command_verb or has_separate_object(tokens))
     if len(tokens) == 2:
         return _is_noun_pair(as_noun, as_command)
     first_word, second_word = tokens[0].lower, tokens[1].lower
     return not _is_known_command(first_word, as_command) and is_compound_noun(
         first_word, second_word
     )
+
+
+def _modifies_head(tokens: Sequence[Token]) -> bool:
+    """Whether the first word cannot act on the last: "mulch delivery", "knit hat pattern"."""
+    library = load_library()
+    return (
+        tokens[0].lower in library.grammar["modifier_verbs"]
+        and tokens[-1].key in library.nouns["compound_head"]
+    )
+
+
+def _is_likely_noun(verb: str) -> bool:
+    """Whether `verb`, when no recipe applies, is more likely a modifier: "shift bid"."""
+    grammar = load_library().grammar
+    is_listed = verb in grammar["noun_like_verbs"] and verb not in grammar["command_verbs"]
+    return is_listed or is_usually_noun(verb)
 
 
 def _is_known_command(first_word: str, as_command: Interpretation) -> bool:

@@ -117,6 +117,7 @@ class _SplitTable(TypedDict):
 @cache
 def load_library() -> Library:
     vocabulary = read_toml(DATA_DIRECTORY / "vocabulary.toml")
+    leading_verbs = read_toml(DATA_DIRECTORY / "leading_verbs.toml")
     noun_lists = read_toml(DATA_DIRECTORY / "nouns.toml")
     fallbacks = read_toml(DATA_DIRECTORY / "fallbacks.toml")
     senses = read_toml(DATA_DIRECTORY / "senses.toml")["senses"]
@@ -130,6 +131,7 @@ def load_library() -> Library:
     ]
     recipes_by_object = _index_by_object(recipes)
     grammar = {name: frozenset(words) for name, words in vocabulary["grammar"].items()}
+    grammar |= {name: frozenset(words.split()) for name, words in leading_verbs.items()}
     verbs = frozenset(verb for recipe in recipes for verb in recipe.verbs)
     verbs |= grammar["other_verbs"] | grammar["indivisible_verbs"]
     known_nouns = frozenset(recipes_by_object).union(*nouns.values())

@@ -156,6 +156,7 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
     is_name = (
         first.key in library.nouns["first_name"]
         or first.key in library.nouns["form_of_address"]
+        or (first.lower in library.grammar["personal_titles"] and last.text.istitle())
         or (first.key in library.nouns["relation"] and last.key in library.nouns["first_name"])
         or (first.text[0].isupper() and last.text.istitle() and not last.text[-1].isdigit())
         or (len(tokens) == 1 and not first.text.islower() and first.key not in library.common_words)

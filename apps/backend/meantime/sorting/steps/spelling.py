@@ -13,6 +13,7 @@ from meantime.sorting.language.word_statistics import (
 from meantime.sorting.steps.library import load_library
 
 _DETACHED_S = re.compile(r"\b([A-Za-z][A-Za-z\d-]+) s\b(?![-/.'’&])")
+_FINAL_FORM_NUMBER = re.compile(r"(?<= )w (\d)$", re.IGNORECASE)
 _ACRONYM_SHAPE = re.compile(r"[a-z]{2,3}|[b-df-hj-np-tv-xz]{4}")
 _REPEATED_LETTER = re.compile(r"(.)\1")
 _MIN_TYPO_LENGTH = 5
@@ -27,7 +28,7 @@ def restore_punctuation(title: str) -> str:
     """Turn "dad s w 2" into "dad’s W-2"."""
     spellings = load_library().phrase_spellings
     title = _compile_phrase_pattern().sub(lambda match: spellings[match[0].casefold()], title)
-    return _DETACHED_S.sub(_attach_s, title)
+    return _DETACHED_S.sub(_attach_s, _FINAL_FORM_NUMBER.sub(r"W-\1", title))
 
 
 def restore_possessives(words: Sequence[str]) -> list[str]:

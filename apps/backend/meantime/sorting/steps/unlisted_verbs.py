@@ -1,12 +1,13 @@
-"""Recognizes a verb that the library does not list, by its form and by the words after it."""
+"""Recognizes a verb that no recipe lists, by its form and by the words after it."""
 
 from collections.abc import Sequence
 
 from meantime.sorting.language.word_classes import get_word_class
 from meantime.sorting.language.word_statistics import is_english_word
-from meantime.sorting.steps.inflection import build_gerund
+from meantime.sorting.steps.compounds import is_common_pair, is_compound_noun
+from meantime.sorting.steps.inflection import build_gerund, is_plural
 from meantime.sorting.steps.library import load_library
-from meantime.sorting.steps.tokens import Token
+from meantime.sorting.steps.tokens import Token, join_keys
 
 PARTICLES = ("up", "down", "out", "off", "back")
 
@@ -22,7 +23,52 @@ def count_unlisted_verb_words(tokens: Sequence[Token]) -> int:
         return 1
     if _is_two_word_verb(tokens):
         return 2
-    return 1 if _has_verb_form(tokens[0]) else 0
+    return 1 if starts_with_leading_verb(tokens) or _has_verb_form(tokens[0]) else 0
+
+
+def starts_with_leading_verb(tokens: Sequence[Token]) -> bool:
+    """Whether `tokens` start with a word of leading_verbs.toml that is a verb in this title."""
+    grammar = load_library().grammar
+    if len(tokens) < 2 or tokens[1].lower in (*grammar["clause_markers"], "of"):
+        return False
+    if tokens[0].lower in grammar["likely_verbs"]:
+        return not _is_compound(tokens[0], tokens[1])
+    return tokens[0].lower in grammar["possible_verbs"] and has_separate_object(tokens)
+
+
+def has_separate_object(tokens: Sequence[Token]) -> bool:
+    """Tell "chip fallen branches" and "quiz Eli" from "chip clips" and "net income report"."""
+    library = load_library()
+    first, second = tokens[:2]
+    if second.lower in library.nouns["named_person"] or second.lower in library.grammar["pronouns"]:
+        return True
+    if _is_compound(first, second) or is_common_pair(first.lower, second.lower):
+        return False
+    if len(tokens) == 2:
+        return is_plural([second.lower]) and second.key in library.nouns["food"]
+    third = tokens[2]
+    if any(token.lower in library.grammar["prepositions"] for token in (second, third)):
+        return False
+    return (
+        _is_adjective(second)
+        or second.key in library.nouns["room"]
+        or join_keys([second, third]) in library.known_nouns
+        or is_common_pair(second.lower, third.lower)
+    )
+
+
+def _is_compound(first: Token, second: Token) -> bool:
+    is_listed = join_keys([first, second]) in load_library().known_nouns
+    return is_listed or is_compound_noun(first.lower, second.lower)
+
+
+def _is_adjective(token: Token) -> bool:
+    library = load_library()
+    return (
+        token.lower in library.grammar["modifiers"]
+        or token.key in library.nouns["fault"]
+        or get_word_class(token.lower) in ("participle", "genitive")
+    ) and token.lower not in ("and", "or", "of")
 
 
 def _can_start_command(token: Token) -> bool:
@@ -56,7 +102,8 @@ def _is_two_word_verb(tokens: Sequence[Token]) -> bool:
         return False
     if tokens[1].lower in PARTICLES:
         return tokens[0].key not in library.nouns["product"] and _is_conjugable(tokens[0].lower)
-    return tokens[1].lower in library.verbs and tokens[0].key not in library.known_nouns
+    is_label = any(tokens[0].key in library.nouns[name] for name in ("room", "person"))
+    return tokens[1].lower in library.verbs and not is_label
 
 
 def _has_verb_form(token: Token) -> bool:

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from meantime.sorting.steps.library import load_library
+from meantime.sorting.steps.omissions import restore_omissions
 from meantime.sorting.steps.parsing import has_gerund_complement, is_infinitive, parse_verb_clause
 from meantime.sorting.steps.tokens import Token, enclose_tokens
 
@@ -15,8 +16,10 @@ def normalize_word_order(tokens: Sequence[Token]) -> Sequence[Token]:
         return quantity_first
     has_one_word_label = len(tokens) > 3 and tokens[1].text == ":"
     if parse_verb_clause(command_tokens) and not has_one_word_label:
-        return command_tokens
-    return _move_label_to_end(tokens) or _move_infinitive_to_front(tokens) or tokens
+        return restore_omissions(command_tokens)
+    return (
+        _move_label_to_end(tokens) or _move_infinitive_to_front(tokens) or restore_omissions(tokens)
+    )
 
 
 def _strip_lead_in(tokens: Sequence[Token]) -> Sequence[Token]:

@@ -85,3 +85,36 @@ def test_a_goal_that_names_a_plain_job_keeps_its_one_step():
 
 def test_a_thing_that_is_fetched_from_storage_is_not_bought():
     assert build_step_texts("Get box from attic") == ["Get the box from the attic"]
+
+
+def test_a_likely_verb_starts_a_command():
+    assert build_step_texts("Fletch arrows") == ["Fletch the arrows"]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_text"),
+    [
+        ("Chip fallen branches", "Chip the fallen branches"),
+        ("Bait mouse traps", "Bait the mouse traps"),
+        ("Quiz Eli on capitals", "Quiz Eli on capitals"),
+        ("Pit cherries", "Pit the cherries"),
+    ],
+)
+def test_a_possible_verb_starts_a_command_before_a_separate_object(title, expected_text):
+    assert build_step_texts(title) == [expected_text]
+
+
+def test_a_possible_verb_without_a_separate_object_is_a_modifier():
+    assert build_step_texts("Chip clips") == ["Buy chip clips"]
+
+
+def test_a_verb_that_cannot_act_on_the_head_noun_is_a_modifier():
+    assert build_step_texts("Mulch delivery") == ["Book the mulch delivery"]
+
+
+def test_an_action_noun_that_names_a_result_is_not_turned_into_a_command():
+    assert build_step_texts("Camera uploads") == ["Do the camera uploads"]
+
+
+def test_a_name_after_a_personal_title_takes_no_article():
+    assert "the" not in build_step_texts("Call pastor Rick")[0].split()

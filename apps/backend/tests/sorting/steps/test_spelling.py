@@ -21,3 +21,7 @@ def test_stripped_punctuation_is_restored(title, expected_step):
 )
 def test_a_name_is_capitalized(title, expected_step):
     assert build_step_texts(title) == [expected_step]
+
+
+def test_a_final_w_and_digit_is_a_form_number():
+    assert build_step_texts("Laminate w 3")[0].endswith("W-3")

@@ -1,0 +1,30 @@
+import pytest
+
+from tests.support.steps import build_step_texts
+
+
+def test_a_noun_after_the_addressee_is_the_topic():
+    assert build_step_texts("Call plumber leak") == ["Call the plumber about the leak"]
+
+
+def test_a_verb_after_the_addressee_is_the_request():
+    assert build_step_texts("Ask Lisa babysit") == ["Ask Lisa to babysit"]
+
+
+def test_a_noun_that_continues_the_addressee_is_not_the_topic():
+    assert build_step_texts("Call dentist office") == ["Call the dentist office"]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_text"),
+    [
+        ("Make vet appointment Luna", "Book the vet appointment (Luna)"),
+        ("Hang pictures hallway", "Hang the pictures (hallway)"),
+    ],
+)
+def test_a_final_qualifier_is_not_the_head_noun(title, expected_text):
+    assert build_step_texts(title) == [expected_text]
+
+
+def test_a_two_word_verb_before_a_compound_head_is_a_modifier():
+    assert build_step_texts("Check in form") == ["Fill in and submit the check-in form"]
