@@ -59,8 +59,11 @@ def _enclose_final_qualifier(tokens: Sequence[Token]) -> list[Token] | None:
     if not is_thing or _is_in(noun, "addressee") or _is_in(noun, "addressee_head"):
         return None
     # A singular noun before a common noun is usually its modifier: "laundry room".
+    is_complete = (
+        is_plural([noun.lower]) and noun.lower not in library.grammar["attributive_plurals"]
+    )
     if _is_in(qualifier, "name_qualifier") or (
-        is_plural([noun.lower]) and _is_in(qualifier, "common_qualifier")
+        is_complete and _is_in(qualifier, "common_qualifier")
     ):
         return [*leading_tokens, noun, *enclose_tokens([qualifier])]
     return None

@@ -142,5 +142,7 @@ def _build_token(word: str) -> Token:
     corrected_key = correct_typo(key)
     if corrected_key == key:
         return Token(word, key)
-    is_verb = corrected_key in library.verbs and key == word.lower()
+    # "Deprecated" is no misspelling of "deprecate".
+    is_base_form = key == word.lower() and key not in (f"{corrected_key}d", f"{corrected_key}r")
+    is_verb = corrected_key in library.verbs and is_base_form
     return Token(corrected_key if is_verb else word, corrected_key)

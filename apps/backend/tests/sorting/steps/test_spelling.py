@@ -25,3 +25,7 @@ def test_a_name_is_capitalized(title, expected_step):
 
 def test_a_final_w_and_digit_is_a_form_number():
     assert build_step_texts("Laminate w 3")[0].endswith("W-3")
+
+
+def test_a_participle_is_not_corrected_to_its_verb():
+    assert build_step_texts("Remove deprecated endpoints") == ["Remove the deprecated endpoints"]
