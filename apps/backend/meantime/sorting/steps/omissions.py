@@ -30,14 +30,18 @@ def _hyphenate_modifier(tokens: Sequence[Token]) -> list[Token] | None:
 
 
 def _link_addressee_to_topic(tokens: Sequence[Token]) -> list[Token] | None:
-    """Turn "call Mike roof" into "call Mike about roof", and "ask Lisa babysit" likewise."""
+    """Insert the "about" of "call Mike roof" or the "to" of "ask Lisa babysit"."""
     library = load_library()
     verb, addressee, *topic = tokens
     if verb.lower not in library.grammar["addressing_verbs"] or not _is_in(addressee, "addressee"):
         return None
     first = topic[0]
     is_possessive = addressee.lower.endswith(("'s", "’s"))
-    is_compound = join_keys(tokens[1:3]) in library.known_nouns or _is_in(first, "addressee_head")
+    is_compound = (
+        join_keys(tokens[1:3]) in library.known_nouns
+        or _is_in(first, "addressee_head")
+        or addressee.lower in library.grammar["personal_titles"]
+    )
     if is_possessive or is_compound or not first.text.islower() or not find_phrase_end(topic):
         return None
     if first.lower in library.verbs and first.key not in library.known_nouns:
@@ -49,24 +53,30 @@ def _link_addressee_to_topic(tokens: Sequence[Token]) -> list[Token] | None:
 
 def _enclose_final_qualifier(tokens: Sequence[Token]) -> list[Token] | None:
     """Turn "return shoes Kohls" into "return shoes (Kohls)", so that "shoes" is the head noun."""
-    library = load_library()
     *leading_tokens, noun, qualifier = tokens
+    if not _is_qualifier_of(qualifier, noun):
+        return None
     clause = parse_verb_clause(tokens)
     phrase = clause.object_tokens if clause else tokens[: find_phrase_end(tokens)]
-    if list(phrase[-2:]) != [noun, qualifier] or join_keys(phrase[-2:]) in library.known_nouns:
-        return None
-    is_thing = noun.key in library.known_nouns and noun.text.islower()
-    if not is_thing or _is_in(noun, "addressee") or _is_in(noun, "addressee_head"):
-        return None
+    is_in_phrase = list(phrase[-2:]) == [noun, qualifier]
+    return [*leading_tokens, noun, *enclose_tokens([qualifier])] if is_in_phrase else None
+
+
+def _is_qualifier_of(qualifier: Token, noun: Token) -> bool:
+    library = load_library()
     # A singular noun before a common noun is usually its modifier: "laundry room".
-    is_complete = (
-        is_plural([noun.lower]) and noun.lower not in library.grammar["attributive_plurals"]
+    is_qualifier = _is_in(qualifier, "name_qualifier") or (
+        _is_in(qualifier, "common_qualifier")
+        and is_plural([noun.lower])
+        and noun.lower not in library.grammar["attributive_plurals"]
     )
-    if _is_in(qualifier, "name_qualifier") or (
-        is_complete and _is_in(qualifier, "common_qualifier")
-    ):
-        return [*leading_tokens, noun, *enclose_tokens([qualifier])]
-    return None
+    return (
+        is_qualifier
+        and noun.key in library.known_nouns
+        and noun.text.islower()
+        and not _is_in(noun, "addressee_head")
+        and join_keys([noun, qualifier]) not in library.known_nouns
+    )
 
 
 def _is_in(token: Token, noun_class: str) -> bool:

@@ -29,7 +29,7 @@ def count_unlisted_verb_words(tokens: Sequence[Token]) -> int:
 def starts_with_leading_verb(tokens: Sequence[Token]) -> bool:
     """Whether `tokens` start with a word of leading_verbs.toml that is a verb in this title."""
     grammar = load_library().grammar
-    if len(tokens) < 2 or tokens[1].lower in (*grammar["clause_markers"], "of"):
+    if len(tokens) < 2 or tokens[1].lower == "of" or tokens[1].lower in grammar["clause_markers"]:
         return False
     if tokens[0].lower in grammar["likely_verbs"]:
         return not _is_compound(tokens[0], tokens[1])
@@ -75,7 +75,7 @@ def _can_start_command(token: Token) -> bool:
     library = load_library()
     function_classes = ("determiners", "prepositions", "lead_ins", "statement_markers")
     return (
-        token.lower.isalpha()
+        token.lower.replace("-", "").isalpha()
         and token.key not in library.nouns["named_person"]
         and not any(token.lower in library.grammar[name] for name in function_classes)
     )

@@ -118,3 +118,11 @@ def test_an_action_noun_that_names_a_result_is_not_turned_into_a_command():
 
 def test_a_name_after_a_personal_title_takes_no_article():
     assert "the" not in build_step_texts("Call pastor Rick")[0].split()
+
+
+def test_a_hyphenated_verb_starts_a_command():
+    assert build_step_texts("Re-pot the fig") == ["Re-pot the fig"]
+
+
+def test_a_new_furnishing_is_bought():
+    assert build_step_texts("New curtains") == ["Buy new curtains"]

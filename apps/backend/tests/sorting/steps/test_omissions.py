@@ -28,3 +28,7 @@ def test_a_final_qualifier_is_not_the_head_noun(title, expected_text):
 
 def test_a_two_word_verb_before_a_compound_head_is_a_modifier():
     assert build_step_texts("Check in form") == ["Fill in and submit the check-in form"]
+
+
+def test_a_word_after_a_personal_title_is_not_the_topic():
+    assert "about" not in build_step_texts("Call aunt peg")[0]
