@@ -29,7 +29,9 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
         following.word == "in" and token.word in TRANSFER_VERBS
     )
     object_start = third if has_particle else following
-    if _gives_purpose_of_trip(previous, token, state):
+    if _gives_purpose_of_trip(previous, token, state) or _only_resembles_command(
+        previous, token, following
+    ):
         return -2 * PRIOR_LOGIT
     if _follows_completion(tokens[index - 2], previous, token):
         return 2 * PRIOR_LOGIT
@@ -101,6 +103,14 @@ def _gives_purpose_of_trip(previous: Token, token: Token, state: ClauseState) ->
     is_errand = previous.word in ERRAND_DESTINATIONS and token.word not in CONTACT_VERBS
     is_purpose = token.word == "ask" or (is_errand and token.word_class in VERB_CLASSES)
     return state.head_word in MOTION_VERBS and is_purpose and token.separator == {"and"}
+
+
+def _only_resembles_command(previous: Token, token: Token, following: Token) -> bool:
+    """Recognize "a flat | close to work" and "who offered to help | load the van"."""
+    is_complement = previous.word == "help" and token.word_class in VERB_CLASSES
+    return not token.separator and (
+        is_complement or (token.word, following.word) == ("close", "to")
+    )
 
 
 def _starts_message(token: Token, state: ClauseState) -> bool:

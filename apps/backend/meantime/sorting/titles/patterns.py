@@ -15,7 +15,7 @@ from meantime.sorting.language.word_classes import (
 )
 from meantime.sorting.language.word_statistics import get_association
 
-NOUN_PHRASE = r"\S+(?: \S+){0,4}?"
+NOUN_PHRASE = r"\S+(?:(?<!:) \S+){0,4}?"
 SLOTS = {
     "{thing}": rf"(?P<thing>{NOUN_PHRASE})",
     "{person}": rf"(?P<person>{NOUN_PHRASE})",

@@ -45,6 +45,8 @@ def test_comma_separated_nouns_are_separate_items():
         "sign the lease and send back to Omar",
         "find someone to sand and paint the porch",
         "The drains are blocked again. Ask Omar to clear them.",
+        "Rent a garage unit close to the new office",
+        "Thank everyone who came to help load the van",
     ],
 )
 def test_one_action_stays_one_item(text):

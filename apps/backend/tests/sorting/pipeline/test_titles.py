@@ -104,3 +104,7 @@ def test_comparative_better_is_not_a_lead_in():
 @pytest.mark.parametrize("text", ["P3 - oil the mower", "oil the mower - important"])
 def test_priority_label_leaves_the_title(text):
     assert build_title(text).text == "Oil the mower"
+
+
+def test_label_before_a_colon_is_no_subject_of_a_rewrite():
+    assert build_title("Bug: login expires too early").text == "Bug: login expires too early"
