@@ -114,9 +114,7 @@ test('a sign-in deletes the anonymous account that it merged', async ({ page }) 
 
   await submitSignIn(page, login);
 
-  await expect
-    .poll(() => anonymousAccount.pullRecords().catch(String))
-    .toContain('invalid_token');
+  await expect.poll(() => anonymousAccount.pullRecords().catch(String)).toContain('invalid_token');
 });
 
 test('a new device that signs in leaves renamed categories and the settings as they are', async ({
