@@ -11,6 +11,7 @@ from meantime.sorting.dates.vocabulary import WORD_SETS
 SENTENCE_BREAKS = frozenset("\n.;!?")
 CLAUSE_BREAKS = SENTENCE_BREAKS | {",", "and", "then", "also", "but", "so"}
 NEARBY_TOKEN_COUNT = 8
+MAX_VERB_DISTANCE = 3
 
 
 @dataclass(frozen=True)
@@ -37,6 +38,11 @@ class Candidate:
     @property
     def next_key(self) -> str:
         return self.get_key(self.end_index)
+
+    @property
+    def is_current_day(self) -> bool:
+        own_keys = {token.key for token in self.own_tokens}
+        return "today" in own_keys or ("this" in own_keys and bool(self.reading.day_part))
 
     def get_key(self, index: int) -> str:
         return self.tokens[index].key if 0 <= index < len(self.tokens) else ""

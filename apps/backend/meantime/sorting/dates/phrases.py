@@ -149,7 +149,7 @@ def _determine_role(candidate: Candidate) -> DateRole:
     is_start = reading.lead_in in (LeadIn.START, LeadIn.AFTER) or is_end_of_wait(candidate)
     if is_start and reading.clock is None:
         return DateRole.NOT_BEFORE
-    if reading.lead_in in (LeadIn.DUE, LeadIn.OVERDUE, LeadIn.TOPIC):
+    if reading.is_due or reading.lead_in is LeadIn.TOPIC:
         return DateRole.DUE_BY
     if reading.is_period and reading.clock is None:
         return DateRole.DUE_BY

@@ -55,8 +55,7 @@ def _has_required_evidence(candidate: Candidate) -> bool:
     if reading.evidence is Evidence.BOUNDARY:
         return True
     if reading.evidence is Evidence.LEAD_IN:
-        lead_ins = (LeadIn.CLOCK if reading.clock else LeadIn.SET, LeadIn.DUE, LeadIn.OVERDUE)
-        return reading.lead_in in lead_ins
+        return reading.is_due or reading.lead_in is (LeadIn.CLOCK if reading.clock else LeadIn.SET)
     if reading.lead_in is not None:
         return reading.lead_in is not LeadIn.TOPIC or reading.clock is not None
     is_followed_by_word = candidate.next_key[:1].isalpha()

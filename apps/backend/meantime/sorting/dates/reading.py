@@ -84,6 +84,11 @@ class Reading:
     following_day: date | None = None
     """The occurrence after `day`, which applies when the clock time has passed."""
 
+    @property
+    def is_due(self) -> bool:
+        """Whether the wording states a deadline: "by Friday", "was due on Monday"."""
+        return self.lead_in in (LeadIn.DUE, LeadIn.OVERDUE)
+
     def fill_from(self, other: "Reading") -> "Reading":
         """Return this reading, with the day or the time that it lacks taken from `other`."""
         dated = self if self.day or not other.day else other

@@ -110,8 +110,7 @@ def _select_deadline_phrases(phrases: Sequence[DatePhrase]) -> list[DatePhrase]:
 def _rank_phrase(phrase: DatePhrase) -> tuple[bool, bool, date]:
     """Rank "by Thursday" first, and "for Saturday" or "Saturday's party" last."""
     is_topic = phrase.is_modifier or phrase.reading.lead_in is LeadIn.TOPIC
-    is_due = phrase.reading.lead_in in (LeadIn.DUE, LeadIn.OVERDUE)
-    return is_topic, not is_due, phrase.day
+    return is_topic, not phrase.reading.is_due, phrase.day
 
 
 def _build_schedule(sources: Sequence[DatePhrase], now: datetime) -> Schedule:

@@ -2,8 +2,8 @@
 
 from collections.abc import Sequence
 
-from meantime.sorting.language.tokens import DATE, Token
-from meantime.sorting.language.word_classes import NOUN_CLASSES, PERSON_CLASSES, VERB_CLASSES
+from meantime.sorting.language.tokens import Token
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import (
     FINITE_CLASSES,
     ClauseState,
@@ -11,14 +11,15 @@ from meantime.sorting.splitting.boundary_features import (
     name_verb_pair,
 )
 from meantime.sorting.splitting.cues import (
+    COMPLETION_PHRASES,
     CONTACT_VERBS,
     ERRAND_DESTINATIONS,
     MOTION_VERBS,
+    OBJECTLESS_WORDS,
     TRANSFER_VERBS,
 )
 
 PRIOR_LOGIT = 1.5
-THING_CLASSES = NOUN_CLASSES - PERSON_CLASSES
 
 
 def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> float:
@@ -35,18 +36,9 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
         return -2 * PRIOR_LOGIT
     if _follows_completion(tokens[index - 2], previous, token):
         return 2 * PRIOR_LOGIT
-    if (
-        _starts_action(previous, token, object_start, state)
-        or _starts_entry(token, following, state)
-        or _starts_admission(previous, token, following)
-        or _starts_parallel_object(token, third, state)
-    ):
+    if _starts_action(previous, token, object_start, state):
         return PRIOR_LOGIT
-    if (
-        _continues_compound(previous, token, following)
-        or _pairs_names(previous, token, following)
-        or _starts_message(token, state)
-    ):
+    if _continues_compound(previous, token, following) or _pairs_names(previous, token, following):
         return -PRIOR_LOGIT
     return 0.0
 
@@ -65,15 +57,9 @@ def _starts_action(previous: Token, token: Token, following: Token, state: Claus
     )
 
 
-def _starts_entry(token: Token, following: Token, state: ClauseState) -> bool:
-    """Recognize "collect prescription, | gym", where neither side is a list of goods."""
-    has_goods = state.has_goods or "goods" in (token.word_class, following.word_class)
-    return token.separator == {"comma"} and token.word_class in THING_CLASSES and not has_goods
-
-
 def _continues_compound(previous: Token, token: Token, following: Token) -> bool:
     """Recognize "leftover | wedding food" and "the sales | report before lunch"."""
-    lacks_object = following.word in ("at", "before", "after", "from", "of", DATE)
+    lacks_object = following.word in OBJECTLESS_WORDS
     is_noun = token.word_class in (NOUN_CLASSES - {"noun_or_verb"}) | {"gerund"} or (
         token.word_class in VERB_CLASSES - {"verb"} and lacks_object
     )
@@ -84,18 +70,6 @@ def _pairs_names(previous: Token, token: Token, following: Token) -> bool:
     """Recognize "talk to Liam | and Beth about it"."""
     are_names = previous.word_class == token.word_class == "name"
     return token.separator == {"and"} and are_names and following.word_class not in FINITE_CLASSES
-
-
-def _starts_admission(previous: Token, token: Token, following: Token) -> bool:
-    """Recognize "book the vet | I never called Jo", which resembles a relative clause."""
-    is_admission = token.word_class == "first_person" and following.word in ("never", "haven't")
-    return is_admission and previous.word_class in NOUN_CLASSES
-
-
-def _starts_parallel_object(token: Token, third: Token, state: ClauseState) -> bool:
-    """Recognize "call the school about the trip | and the vet about the cat"."""
-    is_parallel = third.word in state.prepositions and token.separator == {"and"}
-    return token.word_class == "article" and (is_parallel or "then" in token.separator)
 
 
 def _gives_purpose_of_trip(previous: Token, token: Token, state: ClauseState) -> bool:
@@ -113,13 +87,7 @@ def _only_resembles_command(previous: Token, token: Token, following: Token) -> 
     )
 
 
-def _starts_message(token: Token, state: ClauseState) -> bool:
-    """Recognize "tell the team | the office is closed"."""
-    follows_recipient = state.head_word in ("tell", "remind") and state.words_after_head <= 2
-    return follows_recipient and not token.separator and token.word_class not in VERB_CLASSES
-
-
 def _follows_completion(verb: Token, pronoun: Token, token: Token) -> bool:
     """Recognize "no I did that | pay the rent", whose action would be discarded if joined."""
-    is_completion = verb.word in ("did", "done") and pronoun.word in ("that", "it", "those")
+    is_completion = COMPLETION_PHRASES.occurs_in([verb.word, pronoun.word])
     return is_completion and token.word_class in VERB_CLASSES
