@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, useCallback, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, type View } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { pageStyles } from './pageStyles';
 import { useScrollEdges } from '../../hooks/useScrollEdges';
@@ -21,14 +21,17 @@ export function PageScrollView({
   children,
 }: PageScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
   const edgeProps = useScrollEdges({ hasFooter });
   const offsetY = useRef(0);
 
+  // Scroll events are throttled, so `offsetY` can be stale, and the target must not depend on it.
   const revealView = useCallback((view: View) => {
-    scrollRef.current?.getNativeScrollRef()?.measureInWindow((_x, pageTop, _width, pageHeight) => {
-      view.measureInWindow((_viewX, top, _viewWidth, height) => {
-        const hiddenHeight = top + height + spacing.md - (pageTop + pageHeight);
-        if (hiddenHeight > 0) scrollRef.current?.scrollTo({ y: offsetY.current + hiddenHeight });
+    scrollRef.current?.getNativeScrollRef()?.measureInWindow((_x, _y, _width, pageHeight) => {
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top, _viewWidth, height) => {
+        const targetY = top + height + spacing.md - pageHeight;
+        if (targetY > offsetY.current) scrollRef.current?.scrollTo({ y: targetY });
       });
     });
   }, []);
@@ -43,11 +46,13 @@ export function PageScrollView({
         edgeProps.onScroll(event);
         onScroll?.(event);
       }}
-      contentContainerStyle={[pageStyles.column, pageStyles.content, styles.content]}
+      contentContainerStyle={styles.grow}
     >
-      <RevealViewContext value={revealView}>{children}</RevealViewContext>
+      <View ref={contentRef} style={[pageStyles.column, pageStyles.content, styles.grow]}>
+        <RevealViewContext value={revealView}>{children}</RevealViewContext>
+      </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
