@@ -81,7 +81,7 @@ def _build_draft(
 ) -> DraftItem:
     schedule = description.schedule
     # The "Sundays" of "maybe a class on Sundays" describes the idea, and nothing is due.
-    if kind == "idea" and description.is_date_in_title:
+    if kind == "idea" and description.is_date_incidental:
         schedule = Schedule()
     is_preparation = description.is_date_from_context and not classification.is_fixed_to_day
     is_available_now = is_preparation or (description.is_occasion and not schedule.has_clock_time)

@@ -19,9 +19,9 @@ from meantime.sorting.splitting.cues import (
     DEADLINE_WORDS,
     DECLINING_PHRASES,
     PAST_TENSE_WORDS,
-    UNDATED_PHRASES,
 )
 from meantime.sorting.splitting.thought import Clause, Role
+from meantime.sorting.splitting.venting import is_appraisal
 
 COPULA_CLASSES = ("finite", "subject_verb", "genitive")
 
@@ -41,7 +41,7 @@ def read_deadline(
     """Return the thought's schedule. `heading_dates` are those of its headings, outermost first."""
     text = thought.clause.text
     inherited_dates = [*heading_dates, *_find_opening_days(thought, now, locale)]
-    is_undated = any(UNDATED_PHRASES.occurs_in(clause.words) for clause in thought.clauses)
+    is_undated = any(clause.is_undated for clause in thought.clauses)
     inherited_date = inherited_dates[-1] if inherited_dates and not is_undated else None
     own = DatedClause(text, Schedule())
     if inherited_date or DATE in thought.clause.words:
@@ -74,8 +74,11 @@ def _find_dating_remark(thought: Thought) -> Clause | None:
     """Return the context clause that corrects, completes or supplies the item's date."""
     has_own_date = DATE in thought.clause.words
     following_context = filter(_states_deadline, thought.following_context)
-    for clause in (*following_context, *thought.preceding_context):
+    preceding_context = [] if thought.clause.is_undated else thought.preceding_context
+    for clause in (*following_context, *preceding_context):
         if DATE not in clause.words or _looks_back(clause) or _declines_date(clause):
+            continue
+        if is_appraisal(clause.tokens):
             continue
         if not has_own_date or _corrects_date(clause) or clause.words == [DATE]:
             return clause

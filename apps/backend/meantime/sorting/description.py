@@ -13,7 +13,7 @@ from meantime.sorting.dates import (
 )
 from meantime.sorting.deadlines import only_states_date, read_deadline
 from meantime.sorting.durations import extract_duration
-from meantime.sorting.language.tokens import DATE, has_word_class, tokenize, tokenize_with_cache
+from meantime.sorting.language.tokens import has_word_class, tokenize, tokenize_with_cache
 from meantime.sorting.splitting import Thought
 from meantime.sorting.splitting.cues import CONTACT_VERBS, OCCASION_WORDS
 from meantime.sorting.splitting.fragments import is_noun_phrase
@@ -33,7 +33,8 @@ class Description:
     """What the headings above the item say, less their dates."""
     schedule: Schedule
     is_date_from_context: bool
-    is_date_in_title: bool
+    is_date_incidental: bool
+    """True when the date stays in the title, or comes from a heading or an earlier action."""
     is_occasion: bool
     """True for a birthday or the like, which needs something done before its day."""
     stated_minutes: int | None
@@ -84,7 +85,8 @@ def _describe_thought(
         heading=" ".join(heading.text for heading in headings if not heading.is_generic) or None,
         schedule=dated.schedule,
         is_date_from_context=dated.is_date_from_context,
-        is_date_in_title=DATE in thought.clause.words and dated.undated_text == thought.clause.text,
+        is_date_incidental=dated.undated_text == thought.clause.text
+        and not dated.is_date_from_context,
         is_occasion=_names_occasion(thought.clause),
         stated_minutes=timed_clause.minutes or next(filter(None, context_minutes), None),
     )

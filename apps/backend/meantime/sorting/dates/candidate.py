@@ -52,9 +52,13 @@ class Candidate:
         """The nearby words before the candidate in its clause, nearest first."""
         return self._list_keys(range(self.start_index - 1, -1, -1))
 
+    @cached_property
+    def following_keys(self) -> list[str]:
+        """The nearby words after the candidate in its clause, nearest first."""
+        return self._list_keys(range(self.end_index, len(self.tokens)))
+
     def list_nearby_keys(self) -> list[str]:
-        following_keys = self._list_keys(range(self.end_index, len(self.tokens)))
-        return self.preceding_keys + following_keys[:3]
+        return self.preceding_keys + self.following_keys[:3]
 
     def _list_keys(self, indexes: range) -> list[str]:
         keys = []

@@ -1,18 +1,28 @@
 """Decides from the surrounding words whether a date lies in the past."""
 
 from collections.abc import Sequence
+from datetime import date, timedelta
 from itertools import pairwise
 
-from meantime.sorting.dates.candidate import MAX_VERB_DISTANCE, Candidate, includes_word
+from meantime.sorting.dates.candidate import (
+    MAX_VERB_DISTANCE,
+    Candidate,
+    includes_word,
+    is_at_boundary,
+)
 from meantime.sorting.dates.reading import LeadIn
 from meantime.sorting.dates.vocabulary import WORD_SETS
 from meantime.sorting.language.word_classes import NOUN_CLASSES, get_word_class
 
+MAX_RECORD_AGE = timedelta(days=60)
 
-def is_in_past(candidate: Candidate) -> bool:
+
+def is_in_past(candidate: Candidate, today: date) -> bool:
     """Whether the text looks back at the date, whichever day the phrase alone resolves to."""
     keys = candidate.preceding_keys
     if candidate.reading.lead_in is LeadIn.HISTORY or _is_origin(candidate):
+        return True
+    if _is_acknowledged(candidate):
         return True
     if candidate.first_key == "in" and includes_word(keys, "perfect_negations"):
         return True
@@ -21,6 +31,7 @@ def is_in_past(candidate: Candidate) -> bool:
         or _follows_past_clause(keys)
         or _follows_past_verb(keys)
         or _is_recalled(candidate)
+        or _dates_record(candidate, today)
     )
 
 
@@ -52,8 +63,8 @@ def _follows_past_clause(keys: Sequence[str]) -> bool:
     for key, previous_key in pairwise([*keys, ""][: MAX_VERB_DISTANCE + 2]):
         if key in WORD_SETS["intent_words"] or key in WORD_SETS["arranging_verbs"]:
             return False
-        if key in WORD_SETS["past_negations"]:
-            return True
+        if key in WORD_SETS["past_auxiliaries"]:
+            return not includes_word(keys, "backshifting_verbs")
         if get_word_class(key) == "participle":
             follows_noun = opens_with_subject and get_word_class(previous_key) in NOUN_CLASSES
             return follows_noun or previous_key in WORD_SETS["subject_pronouns"]
@@ -70,15 +81,39 @@ def _follows_past_verb(keys: Sequence[str]) -> bool:
     return False
 
 
-def _is_recalled(candidate: Candidate) -> bool:
-    """Recognize "thanks for helping on Saturday" and "Monday's notes"."""
+def _is_acknowledged(candidate: Candidate) -> bool:
+    """Recognize "thank Jo for Saturday" and "thank Jo for the lift on Friday"."""
     keys = candidate.preceding_keys
-    is_reason = (
+    if candidate.reading.previous_day is None:
+        return False
+    if candidate.first_key == "for":
+        is_repaid = keys[:1] == ["back"] and "pay" in keys
+        return is_repaid or includes_word(keys[:2], "acknowledging_verbs")
+    return (
         candidate.first_key == "on" and "for" in keys and includes_word(keys, "acknowledging_verbs")
     )
-    is_record = candidate.next_key == "'s" and (
-        candidate.get_key(candidate.end_index + 1) in WORD_SETS["past_records"]
-        or includes_word(keys, "retrospective_verbs")
-    )
-    is_missed = "was" in keys and includes_word(keys, "missed_plan_words")
-    return is_record or is_reason or is_missed
+
+
+def _is_recalled(candidate: Candidate) -> bool:
+    """Recognize "mark Monday's tests" and "I was supposed to call on Monday"."""
+    keys = candidate.preceding_keys
+    is_reviewed = candidate.next_key == "'s" and includes_word(keys, "retrospective_verbs")
+    return is_reviewed or ("was" in keys and includes_word(keys, "missed_plan_words"))
+
+
+def _dates_record(candidate: Candidate, today: date) -> bool:
+    """Recognize "Monday's receipts", "Monday meeting notes" and "the charge on 3 January"."""
+    reading, following_keys = candidate.reading, candidate.following_keys
+    if includes_word(candidate.preceding_keys[:1], "preparation_words"):
+        return False
+    if candidate.next_key == "'s":
+        return includes_word(following_keys[1:2], "past_records") or includes_word(
+            following_keys[1:3], "written_records"
+        )
+    if reading.lead_in is None and not is_at_boundary(candidate):
+        return includes_word(following_keys[:2], "written_records")
+    if reading.previous_day is None or reading.day is None:
+        return False
+    has_just_passed = today - reading.previous_day <= MAX_RECORD_AGE < reading.day - today
+    nouns = [key for key in candidate.preceding_keys if key != "of"]
+    return has_just_passed and includes_word(nouns[:1], "dated_records")

@@ -113,7 +113,8 @@ def _skip_pauses(candidate: Candidate, index: int) -> int:
 
 def _build_phrase(candidate: Candidate, now: datetime) -> DatePhrase | None:
     reading = candidate.reading
-    if (reading.day is None and reading.clock is None) or is_about_another_time(candidate):
+    is_empty = reading.day is None and reading.clock is None
+    if is_empty or is_about_another_time(candidate, now.date()):
         return None
     if reading.lead_in is LeadIn.AFTER and reading.day is None:
         # "After 5pm" is no deadline, and the title is the only field that can hold it.

@@ -1,6 +1,7 @@
 """Decides from the surrounding words how a real date relates to the task."""
 
 from collections.abc import Sequence
+from datetime import date
 from itertools import pairwise
 
 from meantime.sorting.dates.candidate import (
@@ -10,15 +11,19 @@ from meantime.sorting.dates.candidate import (
     is_at_boundary,
 )
 from meantime.sorting.dates.past import is_in_past
+from meantime.sorting.dates.reading import LeadIn
 from meantime.sorting.dates.vocabulary import TERMS, WORD_SETS
+from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES, get_word_class
+
+NOUN_PHRASE_CLASSES = NOUN_CLASSES | {"gerund", "verb_or_noun"}
 
 
-def is_about_another_time(candidate: Candidate) -> bool:
+def is_about_another_time(candidate: Candidate, today: date) -> bool:
     """Whether a real date is the task's subject, not its deadline: "notes from Monday"."""
     if candidate.reading.is_due:
         return False
     return (
-        is_in_past(candidate)
+        is_in_past(candidate, today)
         or _is_rescheduled(candidate)
         or _describes_current_state(candidate)
         or _is_subject_matter(candidate)
@@ -73,39 +78,74 @@ def _is_subject_matter(candidate: Candidate) -> bool:
 
 
 def _describes_routine(candidate: Candidate) -> bool:
-    """Recognize "a gym that opens at 5am", "stop snacking at 10pm" and "I usually go on Friday"."""
-    keys = candidate.preceding_keys
+    """Recognize "a gym that opens at 5am", "stop snacking at 10pm" and "a sitter for Fridays"."""
+    reading, keys = candidate.reading, candidate.preceding_keys
     if len(keys) < 2:
         return False
-    is_time_of_day = candidate.reading.day is None
-    is_opening_time = keys[0] == "open" and (is_time_of_day or "that" in keys)
-    is_in_subclause = "why" in keys or keys[1] in ("that", "which")
-    is_habit = any(key.endswith("ing") and verb == "stop" for key, verb in pairwise(keys))
-    return (
-        includes_word(keys, "frequency_adverbs")
-        or is_opening_time
-        or (is_time_of_day and (is_habit or (is_in_subclause and keys[0].endswith("s"))))
+    if includes_word(keys, "frequency_adverbs") or (keys[0] == "open" and "that" in keys):
+        return True
+    if reading.is_recurring or reading.has_several_days:
+        is_qualifier = reading.lead_in is LeadIn.TOPIC or includes_word(keys, "qualifier_openers")
+        is_plural = any(token.key in TERMS["plural_weekday"] for token in candidate.own_tokens)
+        return includes_word(keys[:2], "opening_words") or (is_plural and is_qualifier)
+    is_in_subclause = ("why" in keys or keys[1] in ("that", "which")) and keys[0].endswith("s")
+    is_habit = any(
+        key.endswith("ing") and verb in WORD_SETS["habit_verbs"] for key, verb in pairwise(keys)
     )
+    return reading.day is None and (keys[0] == "open" or is_habit or is_in_subclause)
 
 
 def _is_label(candidate: Candidate) -> bool:
-    """Recognize "swap my Saturday shift" and "fix the 6am alarm", but not "join the 3pm call"."""
+    """Recognize "iron Sunday clothes" and "fix the 6am alarm", but not "join the 3pm call"."""
+    if not _is_attributive(candidate):
+        return False
+    keys, nouns = candidate.preceding_keys, candidate.following_keys[:2]
+    if includes_word(nouns, "deadline_nouns"):
+        return False
+    if candidate.reading.lead_in is LeadIn.TOPIC:
+        return includes_word(nouns, "series_nouns") and not includes_word(keys, "preparation_words")
+    if candidate.first_key in TERMS["weekday"]:
+        # "The Friday quiz" recurs, so "for" alone does not make the next one a deadline.
+        keys = [key for key in keys if key != "for"]
+    is_destination = keys[1:2] in (["to"], ["into"]) and includes_word(keys[:1], "determiners")
+    is_attended = is_destination or includes_word(keys, "attending_verbs")
+    return not (is_attended or includes_word(keys, "preparation_words"))
+
+
+def _is_attributive(candidate: Candidate) -> bool:
+    """Whether the date stands inside a noun phrase, before its noun: "type up Monday notes"."""
     reading, keys = candidate.reading, candidate.preceding_keys
-    is_bare_weekday = len(candidate.own_tokens) == 1 and candidate.first_key in TERMS["weekday"]
-    is_bare_time = reading.day is None and reading.lead_in is None and len(keys) > 1
-    describes_noun = candidate.next_key != "'s" and not is_at_boundary(candidate)
-    is_owned = candidate.previous_key in WORD_SETS["determiners"] or keys[:1] == ["new"]
-    # "The Friday quiz" recurs, so "for" alone does not make the next one a deadline.
-    other_keys = [key for key in keys if key != "for"] if is_bare_weekday else keys
-    is_upcoming = includes_word(other_keys, "preparation_words") or includes_word(
-        keys, "attending_verbs"
+    if candidate.next_key == "'s" or is_at_boundary(candidate) or not keys:
+        return False
+    is_determined = includes_word(keys[:1], "determiners") or keys[0] == "new"
+    if reading.day is None:
+        return is_determined and reading.lead_in is None and len(keys) > 1
+    is_day_name = reading.previous_day and not (
+        reading.clock or reading.day_part or reading.is_recurring
     )
-    return (is_bare_weekday or is_bare_time) and describes_noun and is_owned and not is_upcoming
+    is_specific = any(token.key in ("this", "next") for token in candidate.own_tokens)
+    if not is_day_name or is_specific or reading.lead_in not in (None, LeadIn.TOPIC):
+        return False
+    opens_noun_phrase = (
+        reading.lead_in is LeadIn.TOPIC or candidate.first_key == "the" or _lacks_object(keys)
+    )
+    precedes_noun = get_word_class(candidate.next_key) in NOUN_PHRASE_CLASSES
+    return is_determined or (opens_noun_phrase and precedes_noun)
+
+
+def _lacks_object(keys: Sequence[str]) -> bool:
+    """Accept "iron" and "need to look into", but not "ring the vet". `keys` are in reverse."""
+    if get_word_class(keys[0]) in ("particle", "preposition"):
+        keys = keys[1:]
+    opens_clause = len(keys) == 1 or includes_word(keys[1:2], "intent_words")
+    if not opens_clause or keys[0] in WORD_SETS["objectless_words"]:
+        return False
+    return get_word_class(keys[0]) in VERB_CLASSES
 
 
 def is_modifier(candidate: Candidate) -> bool:
     """Whether the date is the task's topic: "Friday's meeting", "keep Friday free"."""
-    if candidate.next_key in WORD_SETS["modifier_suffixes"]:
+    if candidate.next_key in WORD_SETS["modifier_suffixes"] or _is_attributive(candidate):
         return True
     if candidate.previous_key in ("the", "my", "our"):
         return True

@@ -15,6 +15,7 @@ ACRONYMS = frozenset(_words["acronyms"].split())
 SPELLINGS: dict[str, str] = _words["spellings"]
 TRANSITIONS = PhraseSet(_words["transitions"])
 CONNECTORS = invert_word_lists(_words["connectors"])
+COMPLAINTS = frozenset(_words["complaints"].split())
 COPULAS = frozenset(_words["copulas"]["words"].split())
 CLOSED_CLASSES = invert_word_lists(_words["classes"])
 VERBS = frozenset(_verbs["base_forms"].split())

@@ -8,6 +8,7 @@ from typing import NamedTuple
 from meantime.sorting.language.lead_ins import match_lead_in
 from meantime.sorting.language.lexicon import (
     ABBREVIATIONS,
+    COMPLAINTS,
     CONNECTORS,
     COPULAS,
     SPELLINGS,
@@ -26,6 +27,8 @@ INTENT = "@intent"
 """A lead-in with its subject: "I need to"."""
 MODAL = "@modal"
 """A lead-in with no subject: "need to"."""
+COMPLAINT = "complaint"
+"""The separator name of an interjection such as "ugh"."""
 LEAD_INS = frozenset({INTENT, MODAL})
 MODIFIER_CLASSES = LEAD_INS | {DATE, "adverb"}
 """Tokens of these classes say when or how firmly, and not what."""
@@ -37,6 +40,7 @@ LEXEME = re.compile(
     | (?P<quotation>"[^"]{{1,120}}")
     | (?P<aside>\([^()]{{1,200}}\))
     | (?P<word>
+        (?:Ah\ (?=[A-Z][a-z]))?  # part of a name, as in "Ah Ma", and no interjection
         [$£€\#@]?\w+ (?: (?:['./&+-] | (?<=\d)[,:](?=\d)) \w+ )* (?:(?<=s)'|\+\+|[%\#]|(?<=\bw)/)?
         | [@$%] | [^\x00-\x7f\s•·→。、]+
     )
@@ -71,7 +75,7 @@ class Token(NamedTuple):
 
 def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
     """Return the tokens of the single line `text`. Each of `date_spans` becomes one `DATE`."""
-    lexemes = _merge_lead_ins(list(_scan_line(text, date_spans)))
+    lexemes = _merge_lead_ins(_read_lone_slash(text, list(_scan_line(text, date_spans))))
     has_meaningful_capitals = not _is_title_case(text)
     tokens: list[Token] = []
     separator: set[str] = set()
@@ -182,6 +186,20 @@ def _is_abbreviation(word: str, following_text: str) -> bool:
     return word.lower() in ABBREVIATIONS or (len(word) == 1 and word.isupper() and word != "I")
 
 
+def _read_lone_slash(text: str, lexemes: list[Token]) -> list[Token]:
+    """Read the only slash of "delete old branches / tags" as "or". Several slashes make a list."""
+    indexes = [index for index, lexeme in enumerate(lexemes) if text[lexeme.start] == "/"]
+    if len(indexes) != 1 or lexemes[0].word_class not in VERB_CLASSES:
+        return lexemes
+    [index] = indexes
+    following = lexemes[index + 1 :]
+    if not following or has_word_class(following[:1], *VERB_CLASSES):
+        return lexemes
+    if has_word_class(following, DATE, "finite", "separator", "to"):
+        return lexemes
+    return [*lexemes[:index], lexemes[index]._replace(word="or", word_class="or"), *following]
+
+
 def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
     """Yield `lexemes` with each lead-in merged into one and connectors marked as separators."""
     words = ["" if lexeme.word_class == "separator" else lexeme.word for lexeme in lexemes]
@@ -199,6 +217,8 @@ def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
             continue
         if words[index] in CONNECTORS and not _is_ordinary_word(words, index):
             yield Token(CONNECTORS[lexeme.word], "separator", lexeme.start, lexeme.end)
+            if lexeme.word in COMPLAINTS:
+                yield Token(COMPLAINT, "separator", lexeme.start, lexeme.end)
         else:
             yield lexeme
         index += 1

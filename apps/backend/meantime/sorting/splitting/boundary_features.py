@@ -201,7 +201,9 @@ def name_verb_pair(state: ClauseState, first: Token, second: Token) -> str:
             return "causative"
         return "subordinate" if state.awaits_subclause else "separate"
     # One can "get a quote" during a call, but not "get the papers".
-    is_fetching = first.word == "get" and second.word in ("the", "my")
+    is_fetching = first.word == "get" and (
+        second.word in ("the", "my", "new", "more") or second.word_class == "goods"
+    )
     # Once "about" has given the purpose of a call, a verb with its own object is another task.
     has_own_object = second.word in ("the", "my") and first.word not in ("ask", "tell")
     is_separate = is_fetching or (has_own_object and "about" in state.prepositions)

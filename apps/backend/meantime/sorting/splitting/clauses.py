@@ -10,6 +10,7 @@ from meantime.sorting.splitting.fragments import (
     is_noun_phrase,
     join_bare_verbs,
     join_enumerations,
+    join_object_pair,
     join_opening_dates,
     move_opening_adverbs,
 )
@@ -23,6 +24,7 @@ from meantime.sorting.splitting.headings import (
 from meantime.sorting.splitting.remarks import resolve_remarks
 from meantime.sorting.splitting.roles import RoleModel
 from meantime.sorting.splitting.thought import Clause, Role
+from meantime.sorting.splitting.venting import is_exclamation
 
 # A short row is usually one to-do, so splitting it or discarding it takes more evidence.
 MAX_SHORT_ROW_TOKEN_COUNT = 7
@@ -109,10 +111,11 @@ class ClauseReader:
         else:
             min_unmarked_logit = 2 * min_logit
         groups = self._boundary_model.split_sentence(tokens, min_logit, min_unmarked_logit)
-        return join_enumerations(join_bare_verbs(join_opening_dates(move_opening_adverbs(groups))))
+        groups = join_bare_verbs(join_opening_dates(move_opening_adverbs(groups)))
+        return join_object_pair(join_enumerations(groups))
 
     def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
-        if is_only_dates(tokens):
+        if is_only_dates(tokens) and not is_exclamation(tokens):
             return build_clause(text, tokens, Role.DETAIL)
         if announces_list(tokens) and not is_likely_item:
             return build_clause(text, tokens, Role.CHATTER)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from meantime.sorting.language.tokens import DATE, Token
 from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES
-from meantime.sorting.splitting.cues import CORRECTION_MARKERS
+from meantime.sorting.splitting.cues import CORRECTION_MARKERS, DENIAL_MARKERS
 
 MAX_CORRECTED_TOKEN_COUNT = 6
 REPLACEABLE_CLASS_GROUPS = (NOUN_CLASSES, {"number"}, {"adjective"}, {"genitive"})
@@ -17,14 +17,18 @@ def apply_corrections(text: str, tokens: Sequence[Token]) -> str:
     kept_start = 0
     earliest_index = 0
     for index in range(1, len(tokens)):
-        replacement_index = index + CORRECTION_MARKERS.match_at(words, index)
+        denial_length, repeated_count = _match_denial(words, index)
+        replacement_index = index + (denial_length or CORRECTION_MARKERS.match_at(words, index))
         if index <= earliest_index or replacement_index in (index, len(tokens)):
             continue
         candidates = tokens[max(earliest_index, index - MAX_CORRECTED_TOKEN_COUNT) : index]
         is_apology = words[index:replacement_index] == ["sorry"]
         if is_apology and "comma" not in tokens[index].separator:
             continue
-        if corrected := _find_first_corrected_token(candidates, tokens[replacement_index:]):
+        corrected = _find_first_corrected_token(candidates, tokens[replacement_index:])
+        if repeated_count and not corrected:
+            corrected = candidates[-repeated_count:][0]
+        if corrected:
             kept_parts.append(text[kept_start : corrected.start])
             kept_start = tokens[replacement_index].start
             if _is_enclosed_by_commas(tokens, index, replacement_index):
@@ -33,6 +37,17 @@ def apply_corrections(text: str, tokens: Sequence[Token]) -> str:
                 replacement_index += 1
             earliest_index = replacement_index
     return "".join([*kept_parts, text[kept_start:]])
+
+
+def _match_denial(words: Sequence[str], index: int) -> tuple[int, int]:
+    """Return the word count of a denial such as "no not Nick", and of the words that it repeats."""
+    marker_length = DENIAL_MARKERS.match_at(words, index)
+    start_index = index + marker_length
+    for count in range(min(index, MAX_CORRECTED_TOKEN_COUNT), 0, -1) if marker_length else ():
+        is_repeated = words[start_index : start_index + count] == words[index - count : index]
+        if is_repeated and words[index - 1] != DATE:
+            return marker_length + count, count
+    return 0, 0
 
 
 def _is_enclosed_by_commas(

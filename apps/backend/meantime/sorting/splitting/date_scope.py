@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 
 from meantime.sorting.language.tokens import DATE, LEAD_INS
-from meantime.sorting.splitting.cues import UNDATED_PHRASES
 from meantime.sorting.splitting.headings import is_label
 from meantime.sorting.splitting.thought import Clause, Role
+from meantime.sorting.splitting.venting import is_exclamation
 
 CONTINUING_SEPARATORS = frozenset({"and", "comma", "then", "hesitation"})
 
@@ -28,12 +28,13 @@ def find_governing_dates(clauses: Sequence[Clause]) -> list[str | None]:
 
 def _introduces_list(clause: Clause) -> bool:
     """Return whether `clause` is like "a few things for tomorrow"."""
-    return clause.role is Role.CHATTER and DATE in clause.words and is_label(clause.tokens)
+    is_dated_label = DATE in clause.words and is_label(clause.tokens)
+    return clause.role is Role.CHATTER and is_dated_label and not is_exclamation(clause.tokens)
 
 
 def _continues_sentence(clause: Clause) -> bool:
     has_own_lead_in = clause.words[0] in LEAD_INS and "then" not in clause.separator
-    is_digression = clause.role is Role.SITUATION or UNDATED_PHRASES.occurs_in(clause.words)
+    is_digression = clause.role is Role.SITUATION or clause.is_undated
     return clause.separator <= CONTINUING_SEPARATORS and not (has_own_lead_in or is_digression)
 
 

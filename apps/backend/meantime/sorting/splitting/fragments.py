@@ -12,7 +12,7 @@ from meantime.sorting.language.tokens import (
 )
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import FINITE_CLASSES, NOUN_PHRASE_CLASSES
-from meantime.sorting.splitting.cues import COMPLETE_VERBS, TRANSFER_VERBS
+from meantime.sorting.splitting.cues import COMPLETE_VERBS, CONTACT_VERBS, TRANSFER_VERBS
 
 ENUMERATION_SEPARATORS = frozenset({"comma", "and", "hesitation"})
 
@@ -87,6 +87,18 @@ def join_enumerations(groups: Sequence[list[Token]]) -> list[list[Token]]:
             joined_groups += [*pending_groups, list(group)]
             pending_groups = []
     return joined_groups + pending_groups
+
+
+def join_object_pair(groups: Sequence[list[Token]]) -> list[list[Token]]:
+    """Join the two objects of a sentence's only action: "buy bubble wrap and wardrobe boxes"."""
+    if len(groups) != 2:
+        return list(groups)
+    action, phrase = groups
+    takes_second_object = action[0].word_class in VERB_CLASSES and not (
+        action[0].word in CONTACT_VERBS or has_word_class(action, DATE, "preposition")
+    )
+    is_object = phrase[0].separator == {"and"} and is_noun_phrase(phrase)
+    return [action + phrase] if takes_second_object and is_object else [action, phrase]
 
 
 def is_noun_phrase(tokens: Sequence[Token]) -> bool:

@@ -1,5 +1,6 @@
 """Decides whether two neighbouring clauses are about the same item."""
 
+import re
 from collections.abc import Sequence
 from itertools import pairwise
 
@@ -28,6 +29,7 @@ BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", 
 DATING_WORDS = frozenset(
     {"latest", "earliest", "happen", "deadline", "done", "finished"} | {"aiming", "cutoff", "valid"}
 )
+CLOCK_TIME = re.compile(r"\d ?[ap]\.?m\b|\bat \d", re.IGNORECASE)
 OBJECT_CLASSES = NOUN_CLASSES | {"gerund", "genitive", LINK, QUOTATION}
 THING_CLASSES = OBJECT_CLASSES - PERSON_CLASSES
 
@@ -38,6 +40,8 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
     if _changes_subject(clause) or (statement.role is Role.ITEM and _has_action(statement)):
         return False
     if "stop" in clause.separator and any(map(_is_consequence, thought.following_context)):
+        return False
+    if DATE in statement.words and _leaves_event(clause, statement):
         return False
     if clause.role is not Role.ITEM:
         is_own_plan = statement.tokens[0].word_class == "first_person_verb"
@@ -126,6 +130,13 @@ def _only_dates_thought(clause: Clause, thought: Thought) -> bool:
         for verb, pronoun in pairwise(clause.words)
     )
     return is_closing or is_demand or (names_nothing and not _has_action(clause))
+
+
+def _leaves_event(clause: Clause, event: Clause) -> bool:
+    """Return whether `clause` is a task of its own after a sentence that dates `event`."""
+    shares_noun = bool(get_noun_stems(clause.tokens) & get_noun_stems(event.tokens))
+    follows_appointment = CLOCK_TIME.search(event.text) and _get_objects(clause) and not shares_noun
+    return "stop" in clause.separator and bool(clause.is_undated or follows_appointment)
 
 
 def _is_consequence(clause: Clause) -> bool:

@@ -14,7 +14,7 @@ from meantime.sorting.splitting.thought import Clause, Role
 WEAK_SEPARATORS = frozenset({"comma", "dash", "colon", "but", "hesitation"})
 OPENING_SEPARATORS = frozenset({"stop", "semicolon", "and", "also", "oh", "then"})
 SALUTATIONS = GREETINGS | SIGN_OFFS
-MAX_NAME_TOKEN_COUNT = 2
+MAX_NAME_TOKEN_COUNT = 3
 ADVERBIAL_OPENERS = frozenset({"following", "after", "given", "regarding", "besides"})
 PRONOUN_SUBJECT_CLASSES = ("subject", "subject_verb", "pronoun", "demonstrative", "first_person")
 

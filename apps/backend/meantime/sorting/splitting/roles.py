@@ -35,6 +35,7 @@ from meantime.sorting.splitting.examples import (
 )
 from meantime.sorting.splitting.logistic_model import LogisticModel
 from meantime.sorting.splitting.thought import Role
+from meantime.sorting.splitting.venting import is_appraisal, is_exclamation
 
 ROLES = list(Role)
 INVERSE_REGULARIZATION = 8.0
@@ -63,7 +64,7 @@ class RoleModel:
 
     def classify_clause(self, tokens: Sequence[Token], item_bias: float = 0) -> Role:
         """Return the likeliest role, after adding `item_bias` to the logit of `Role.ITEM`."""
-        if tokens in self._stock_phrases:
+        if tokens in self._stock_phrases or is_exclamation(tokens):
             return Role.CHATTER
         if item_bias and tokens[0].word_class in NOUN_CLASSES and tokens[-1].word == "stuff":
             return Role.ITEM
@@ -83,6 +84,8 @@ class RoleModel:
             if _has_required_words(role, tokens)
         )
         role = next(ranking)
+        if role in (Role.ITEM, Role.SITUATION) and is_appraisal(tokens):
+            return Role.BACKGROUND
         if role in (Role.ITEM, Role.SITUATION, Role.DETAIL):
             return role
         if not _is_understood(tokens):

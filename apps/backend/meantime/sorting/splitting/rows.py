@@ -4,7 +4,15 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 from itertools import groupby
 
-from meantime.sorting.language.tokens import ASIDE, LINK, Span, Token, is_only_dates, tokenize
+from meantime.sorting.language.tokens import (
+    ASIDE,
+    LINK,
+    Span,
+    Token,
+    has_word_class,
+    is_only_dates,
+    tokenize,
+)
 from meantime.sorting.language.word_classes import VERB_CLASSES, is_goods_word
 from meantime.sorting.splitting.clauses import ClauseReader, Passage, build_clause
 from meantime.sorting.splitting.corrections import apply_corrections
@@ -16,6 +24,7 @@ from meantime.sorting.splitting.messages import split_message
 from meantime.sorting.splitting.outline import EMOJI, Row, parse_outline
 from meantime.sorting.splitting.roles import is_announcement
 from meantime.sorting.splitting.thought import Clause, Role, Thought
+from meantime.sorting.splitting.venting import is_exclamation
 
 DateSpanFinder = Callable[[str], Sequence[Span]]
 MAX_LIST_ROW_TOKEN_COUNT = 12
@@ -69,7 +78,7 @@ class RowReader:
 
     def _is_unmarked_heading(self, row: Row, next_row: Row) -> bool:
         tokens = self._tokenize(row.text)
-        is_shopping_list = is_collection_heading(tokens[-2:]) and _is_goods_row(next_row)
+        is_shopping_list = _names_collection(tokens) and _is_goods_row(next_row)
         return is_label(tokens) or (is_shopping_list and len(tokens) <= MAX_GOODS_ROW_WORD_COUNT)
 
     def _read_rows(self, rows: Sequence[Row], scope: _Scope) -> None:
@@ -87,7 +96,7 @@ class RowReader:
         text = row.text.rstrip(": ")
         tokens = self._tokenize(text)
         is_empty_heading = row.is_heading and not row.children and is_label(tokens)
-        if row.is_finished or not tokens or is_empty_heading:
+        if row.is_finished or not tokens or is_empty_heading or is_exclamation(tokens):
             self._read_rows(row.children, scope)
         elif row.children and _is_short_phrase(tokens):
             self._read_parent_row(row, build_clause(text, tokens, Role.ITEM), scope)
@@ -181,6 +190,14 @@ def _build_verbatim_thought(text: str, role: Role) -> Thought:
 def _is_short_phrase(tokens: Sequence[Token]) -> bool:
     has_stop = any("stop" in token.separator for token in tokens)
     return len(tokens) <= MAX_LIST_ROW_TOKEN_COUNT and not has_stop
+
+
+def _names_collection(tokens: Sequence[Token]) -> bool:
+    """Accept "Aldi run" and "buy today", but not "order toner", whose verb has its object."""
+    has_object = has_word_class(tokens[:1], *VERB_CLASSES) and not (
+        is_label(tokens[1:]) or is_collection_heading(tokens[1:])
+    )
+    return is_collection_heading(tokens[-2:]) and not has_object
 
 
 def _is_action(row: Row) -> bool:

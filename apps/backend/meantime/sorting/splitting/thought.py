@@ -5,6 +5,8 @@ from enum import StrEnum
 from functools import cached_property
 
 from meantime.sorting.language.tokens import Token
+from meantime.sorting.language.words import split_words
+from meantime.sorting.splitting.cues import UNDATED_PHRASES
 
 
 class Role(StrEnum):
@@ -38,6 +40,11 @@ class Clause:
     @cached_property
     def words(self) -> list[str]:
         return [token.word for token in self.tokens]
+
+    @cached_property
+    def is_undated(self) -> bool:
+        """Whether the clause says "someday" or the like, also inside its lead-in."""
+        return UNDATED_PHRASES.occurs_in(split_words(self.text))
 
 
 @dataclass(eq=False)

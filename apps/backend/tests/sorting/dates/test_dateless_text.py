@@ -151,6 +151,10 @@ def test_number_is_no_date(clause):
         "Gran is feeling better today",
         "sort the photos of 3 March 2020",
         "it has leaked since Tuesday",
+        "the baby was up at 3am",
+        "pay Bo back for Friday",
+        "reply to Friday's email",
+        "query the charge on 3 January",
     ],
 )
 def test_past_date_is_no_deadline(clause):
@@ -218,7 +222,32 @@ def test_date_inside_a_message_or_question_is_no_deadline(clause):
         "work out why the job fails at midnight",
         "stop snacking at 10pm",
         "I usually swim on Friday",
+        "find a cleaner for Fridays",
+        "the library is shut on Mondays",
     ],
 )
 def test_time_of_a_routine_is_no_deadline(clause):
     assert extract_schedule(clause, NOW, "en-US") == DatedClause(clause, Schedule())
+
+
+@pytest.mark.parametrize(
+    "clause",
+    [
+        "iron Sunday clothes",
+        "type up Monday standup actions",
+        "look into Thursday pottery classes",
+        "sign Bo up for Saturday swimming lessons",
+        "dispute the 3 March charge",
+        "Monday meeting notes",
+    ],
+)
+def test_date_that_describes_a_noun_is_no_deadline(clause):
+    assert extract_schedule(clause, NOW, "en-US") == DatedClause(clause, Schedule())
+
+
+@pytest.mark.parametrize("clause", ["buy a cake for Saturday party", "cook Sunday lunch"])
+def test_date_that_describes_a_coming_event_stays_in_the_text(clause):
+    dated_clause = extract_schedule(clause, NOW, "en-US")
+
+    assert dated_clause.text == clause
+    assert dated_clause.schedule.deadline is not None

@@ -149,3 +149,31 @@ def test_reported_date_of_the_users_own_item_is_its_deadline(text):
 @pytest.mark.parametrize("text", ["Ask for Friday off", "Move my 3pm"])
 def test_date_that_is_the_object_stays_in_the_title(text):
     assert sort_one(text).title == text
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "So tired today, need to call the vet",
+        "What a week this week. Call the vet.",
+        "ugh this week\ncall the vet",
+        "Monday thoughts:\n- call the vet",
+        "call the vet, doesn't have to be this week",
+        "Slow day at the shop today so I should call the vet at some point",
+    ],
+)
+def test_date_in_venting_or_a_waiver_is_no_deadline(text):
+    assert sort_one(text).deadline is None
+
+
+@pytest.mark.parametrize(
+    "action", ["I need to collect her tablets", "Long term I'd love to take her to Rome"]
+)
+def test_appointment_does_not_date_the_next_sentence(action):
+    items = sort_text(f"Gran has the optician on Friday at 11am. {action}.")
+
+    assert [item.deadline is not None for item in items] == [True, False]
+
+
+def test_idea_takes_no_date_from_its_heading():
+    assert sort_one("Tomorrow:\n- idea: a podcast about bees").deadline is None

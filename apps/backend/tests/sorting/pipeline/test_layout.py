@@ -110,3 +110,7 @@ def test_closing_symbol_stays_in_the_title(text):
 
 def test_quantities_that_count_up_are_no_row_numbers():
     assert get_titles("1 leek\n2 onions\n3 carrots") == ["Buy 1 leek, 2 onions, 3 carrots"]
+
+
+def test_order_with_an_object_is_no_shopping_heading():
+    assert get_titles("order contacts\nlightbulbs") == ["Order contacts", "Lightbulbs"]

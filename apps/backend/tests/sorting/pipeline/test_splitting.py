@@ -47,6 +47,9 @@ def test_comma_separated_nouns_are_separate_items():
         "The drains are blocked again. Ask Omar to clear them.",
         "Rent a garage unit close to the new office",
         "Thank everyone who came to help load the van",
+        "Sort out Ah Ma's pillbox",
+        "clean up branches / tags",
+        "cancel lawn service and pest control",
     ],
 )
 def test_one_action_stays_one_item(text):
@@ -81,6 +84,8 @@ def test_action_that_resembles_a_retraction_is_an_item():
         ("buy milk no wait oat milk", "Buy oat milk"),
         ("call the dentist no wait call the doctor", "Call the doctor"),
         ("book a table for 4, no wait, 5 people", "Book a table for 5 people"),
+        ("send it to Nick no not Nick to Nat", "Send it to Nat"),
+        ("email Tom sorry not Tom Tim about the rent", "Email Tim about the rent"),
     ],
 )
 def test_self_correction_replaces_the_earlier_words(text, expected_title):
@@ -176,8 +181,9 @@ def test_spelled_out_characters_stay_one_item():
     assert len(sort_text("k x 7 w q b 2 i a m z p r 9 u c d")) == 1
 
 
-def test_errand_after_a_call_is_an_item_of_its_own():
-    assert get_titles("ring Gran and get the papers") == ["Ring Gran", "Get the papers"]
+@pytest.mark.parametrize("goods", ["the papers", "new wiper blades"])
+def test_errand_after_a_call_is_an_item_of_its_own(goods):
+    assert get_titles(f"ring Gran and get {goods}") == ["Ring Gran", f"Get {goods}"]
 
 
 def test_statement_after_no_wait_withdraws_the_action():
