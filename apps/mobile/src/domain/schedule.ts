@@ -1,6 +1,4 @@
 /** Edits of a deadline that keep the reminder and the "not before" date consistent with it. */
-import { addDays } from 'date-fns/addDays';
-
 import { type DayKey, toDayKey } from './calendar';
 import { buildDeadlineFields, resolveDeadline } from './deadlines';
 import type { Item } from './records';
@@ -13,15 +11,22 @@ function isPostponedUntilDeadline(schedule: Schedule): boolean {
 }
 
 /**
- * An appointment's "not before" date moves with its deadline. Any other stays, but never after the
- * deadline. A date of tomorrow does not count as an appointment's: postponing in Today sets it too.
+ * Once the day has come, only a clock time marks an appointment. Postponing in Today leaves the same
+ * two dates on an ordinary task, which a later deadline must not take out of Pick again.
  */
+function isAppointment(schedule: Schedule, now: Date): boolean {
+  return (
+    isPostponedUntilDeadline(schedule) &&
+    (getActivePostponement(schedule, now) !== null || schedule.deadlineDate === null)
+  );
+}
+
+/** An appointment's "not before" date moves with its deadline. Any other stays, but never after it. */
 function getPostponedUntil(schedule: Schedule, deadlineDay: DayKey, now: Date): DayKey | null {
   const { postponedUntil } = schedule;
   if (postponedUntil === null) return null;
-  const isAppointment =
-    isPostponedUntilDeadline(schedule) && postponedUntil > toDayKey(addDays(now, 1));
-  const day = isAppointment || postponedUntil > deadlineDay ? deadlineDay : postponedUntil;
+  const day =
+    isAppointment(schedule, now) || postponedUntil > deadlineDay ? deadlineDay : postponedUntil;
   return day > toDayKey(now) ? day : null;
 }
 

@@ -68,6 +68,12 @@ describe('postponeByOneDay', () => {
     expect(postponeByOneDay(item, new Date()).postponedUntil).toBe('2027-01-13');
   });
 
+  test('keeps tomorrow’s appointment out of Pick until the day after', () => {
+    const item = buildDueItem('2027-01-11', '15:00', { postponedUntil: '2027-01-11' });
+
+    expect(postponeByOneDay(item, new Date()).postponedUntil).toBe('2027-01-12');
+  });
+
   test('keeps the reminder', () => {
     const item = buildDueItem('2027-01-10', '17:00', { reminder: '1h' });
 

@@ -70,6 +70,16 @@ test('clears the not-before date', async () => {
   expect(getItem().postponedUntil).toBeNull();
 });
 
+test('keeps the not-before date when a first deadline is chosen', async () => {
+  const { getItem } = await renderItemDetail(buildItem({ postponedUntil: '2027-01-12' }));
+
+  await pressControl('Has a deadline', 'switch');
+  await pressControl(/^Date,/);
+  await pressControl('In a week', 'radio');
+
+  expect(getItem()).toMatchObject({ deadlineDate: '2027-01-17', postponedUntil: '2027-01-12' });
+});
+
 test('sets the not-before date', async () => {
   const { getItem } = await renderItemDetail(buildItem());
 

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -41,6 +42,12 @@ interface DeadlineCardProps {
   onChange: (changes: Partial<Schedule>) => void;
 }
 
+/** The day after a "not before" date: on the same day, that date would follow the deadline. */
+function suggestDueDate(schedule: Schedule, now: Date): Date {
+  const postponedUntil = getActivePostponement(schedule, now);
+  return postponedUntil ? addDays(toLocalDate(postponedUntil), 1) : now;
+}
+
 /** The next full hour for a deadline today, so that the suggestion is never in the past. */
 function suggestClockTime(day: string, now: Date): string {
   if (day !== toDayKey(now)) return MORNING_TIME;
@@ -53,10 +60,7 @@ export function DeadlineCard({ value, onChange }: DeadlineCardProps): ReactEleme
   const now = useNow();
   const [picker, setPicker] = useState<OpenPicker | null>(null);
   const deadline = resolveDeadline(value);
-  const postponedUntil = getActivePostponement(value, now);
-  const dueDate = deadline
-    ? new Date(deadline.dueAt)
-    : toLocalDate(postponedUntil ?? toDayKey(now));
+  const dueDate = deadline ? new Date(deadline.dueAt) : suggestDueDate(value, now);
   const day = toDayKey(dueDate);
   const clockTime = deadline?.hasClockTime ? toClockTime(dueDate) : null;
   const dayText = formats.formatDate(dueDate, now);
