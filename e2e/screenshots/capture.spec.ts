@@ -1,4 +1,6 @@
-import { saveScreenshots } from './saveScreenshots';
+import type { Route } from '@playwright/test';
+
+import { saveScreenshots, saveWhenShown } from './saveScreenshots';
 import {
   buildCapture,
   buildItem,
@@ -153,4 +155,16 @@ test('recording', async ({ page, context }) => {
   releaseRequest();
   await page.getByText('We didn’t hear anything').waitFor();
   await saveScreenshots(page, 'voice-silence');
+});
+
+test('a transcript on another tab', async ({ page, context }) => {
+  await context.grantPermissions(['microphone']);
+  await startApp(page);
+  await pressButton(page, 'Record');
+  await waitForRecordedSeconds(page, 1);
+  const requested = new Promise<Route>((resolve) => void page.route('**/ai/transcribe', resolve));
+  await pressButton(page, 'Finish recording');
+  await openTab(page, 'Today');
+  await (await requested).fulfill({ json: { text: TEXT } });
+  await saveWhenShown(page, 'Your recording is ready to sort', 'voice-ready');
 });

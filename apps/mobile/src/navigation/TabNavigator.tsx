@@ -10,6 +10,7 @@ import { useReminderTaps } from './useReminderTaps';
 import { useFeedbackControls } from '../components/feedback/feedbackContext';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
+import { useTranscriptToast } from '../screens/capture/voice/useTranscriptToast';
 import { ItemsScreen } from '../screens/items/ItemsScreen';
 import { PickScreen } from '../screens/pick/PickScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
   const isWideLayout = useIsWideLayout();
   useReminderTaps();
   useTimerLifecycle();
+  useTranscriptToast();
   const { dismissToast } = useFeedbackControls();
   // The tabs unmount when the session ends, and its last toast may name one of its items.
   useEffect(() => dismissToast, [dismissToast]);

@@ -13,6 +13,8 @@ export interface VoiceState {
   /** Why the latest attempt left recordings in the queue. */
   failureCode: ApiErrorCode | null;
   emptyReason: EmptyReason | null;
+  /** What the latest recording gave, until the user has been told. */
+  unreportedResult: 'text' | 'empty' | null;
 }
 
 const initialState: VoiceState = {
@@ -20,6 +22,7 @@ const initialState: VoiceState = {
   isTranscribing: false,
   failureCode: null,
   emptyReason: null,
+  unreportedResult: null,
 };
 
 export const voiceSlice = createSlice({
@@ -33,8 +36,15 @@ export const voiceSlice = createSlice({
     recordingDequeued(state, { payload: recordingId }: PayloadAction<string>) {
       state.recordingIds = state.recordingIds.filter((id) => id !== recordingId);
     },
+    recordingGaveText(state) {
+      state.unreportedResult = 'text';
+    },
     recordingGaveNoText(state, { payload }: PayloadAction<EmptyReason>) {
       state.emptyReason = payload;
+      state.unreportedResult = 'empty';
+    },
+    recordingResultReported(state) {
+      state.unreportedResult = null;
     },
     transcriptionStarted(state) {
       state.isTranscribing = true;
@@ -53,7 +63,9 @@ export const voiceSlice = createSlice({
 export const {
   recordingQueued,
   recordingDequeued,
+  recordingGaveText,
   recordingGaveNoText,
+  recordingResultReported,
   transcriptionStarted,
   transcriptionEnded,
 } = voiceSlice.actions;

@@ -8,6 +8,7 @@ import {
   type EmptyReason,
   recordingDequeued,
   recordingGaveNoText,
+  recordingGaveText,
   recordingQueued,
   transcriptionEnded,
   transcriptionStarted,
@@ -68,11 +69,12 @@ function transcribeRecording(recordingId: string): AppThunk<Promise<void>> {
     const transcription = await dispatch(transcribeAudio(audio));
     // The user may have discarded it, or signed out, during the request.
     if (!getState().voice.recordingIds.includes(recordingId)) return;
-    dispatch(
-      'text' in transcription
-        ? draftAppended({ text: transcription.text, source: 'voice' })
-        : recordingGaveNoText(transcription.emptyReason),
-    );
+    if ('text' in transcription) {
+      dispatch(draftAppended({ text: transcription.text, source: 'voice' }));
+      dispatch(recordingGaveText());
+    } else {
+      dispatch(recordingGaveNoText(transcription.emptyReason));
+    }
     await dispatch(discardRecording(recordingId));
   };
 }
