@@ -63,8 +63,8 @@ function SheetBody({
   const drag = Gesture.Pan()
     .activeOffsetY(spacing.sm)
     .onChange((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    .onEnd((event, isReleased) => {
+      if (isReleased && event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
       offset.set(withTiming(0, { duration: durations.normal }));
     });
 
