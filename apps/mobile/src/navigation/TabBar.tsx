@@ -16,12 +16,25 @@ const MAX_LABEL_SCALE = 1.2;
 export function TabBar(props: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const { bottom, left, right } = props.insets;
   return (
     <ToastClearance isActive={isFocused}>
-      <TimerBar style={styles.timer} />
+      <TimerBar
+        style={[
+          styles.timer,
+          { marginLeft: left + spacing.page, marginRight: right + spacing.page },
+        ]}
+      />
       <View
         role="tablist"
-        style={[styles.bar, { paddingBottom: Math.max(props.insets.bottom, spacing.sm) }]}
+        style={[
+          styles.bar,
+          {
+            paddingBottom: Math.max(bottom, spacing.sm),
+            paddingLeft: left + spacing.xs,
+            paddingRight: right + spacing.xs,
+          },
+        ]}
       >
         {getTabEntries(props).map(({ name, icon, isSelected, onPress }) => (
           <Touchable
@@ -51,11 +64,10 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  timer: { marginHorizontal: spacing.page, marginBottom: spacing.sm },
+  timer: { marginBottom: spacing.sm },
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.xs,
     borderTopWidth: sizes.border,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
