@@ -113,7 +113,10 @@ async def load_finished_entries(
 def _find_shown_step(
     entry: PlanEntry, live_steps: Sequence[NextStep], plan: DailyPlan
 ) -> NextStep | None:
-    """A deleted step is replaced by the first one that was not yet done when `plan` was made."""
+    """A deleted step is replaced by the first one that was not yet done when `plan` was made.
+
+    The app's timeline works offline, so `findStep` in `domain/plan.ts` repeats this. Change both.
+    """
     if entry.step_id is None:
         return None
     for step in live_steps:

@@ -53,7 +53,10 @@ export function getNextMorningTime(now: Date, morningPlanTime: string): Date {
   return morningTime > now ? morningTime : getMorningTime(addDays(now, 1), morningPlanTime);
 }
 
-/** A deleted step is replaced by the first one that was not already done when `plan` was made. */
+/**
+ * A deleted step is replaced by the first one that was not already done when `plan` was made.
+ * The timeline works offline, so this repeats `_find_shown_step` on the server. Change both.
+ */
 function findStep(
   { stepId }: PlanEntry,
   steps: readonly NextStep[],
