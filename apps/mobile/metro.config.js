@@ -2,7 +2,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 module.exports = {
   ...getDefaultConfig(__dirname),
-  // The address is compiled into the entry point. Without it in the cache key, a release could
-  // keep the address of an earlier build.
-  cacheVersion: `api:${process.env.EXPO_PUBLIC_API_URL}`,
+  // These addresses are compiled into the bundle. Without them in the cache key, a release could
+  // keep those of an earlier build.
+  cacheVersion: JSON.stringify([
+    process.env.EXPO_PUBLIC_API_URL,
+    process.env.EXPO_PUBLIC_TERMS_URL,
+    process.env.EXPO_PUBLIC_PRIVACY_URL,
+  ]),
 };

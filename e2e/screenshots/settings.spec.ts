@@ -92,3 +92,10 @@ test('Categories', async ({ page }) => {
   await page.getByText('No categories').waitFor();
   await saveScreenshots(page, 'categories-empty');
 });
+
+test('The end of Settings', async ({ page }) => {
+  await openSettings(page);
+  await page.getByText('Delete account').hover();
+  await page.mouse.wheel(0, 2000);
+  await saveScreenshots(page, 'settings-end');
+});

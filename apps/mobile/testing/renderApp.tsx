@@ -9,7 +9,7 @@ import {
 import { App } from '../src/App';
 import type { TabRoutes } from '../src/navigation/routes';
 
-type Role = 'button' | 'radio' | 'tab' | 'checkbox' | 'switch';
+type Role = 'button' | 'link' | 'radio' | 'tab' | 'checkbox' | 'switch';
 
 /** Presses the control with `role` and the accessible `name`, once it is on the screen. */
 export async function pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {

@@ -3,6 +3,7 @@ import { FakeApi } from './fakeApi';
 import { FakeBilling } from './fakeBilling';
 import { FakeFileSharing } from './fakeFileSharing';
 import { FakeHaptics } from './fakeHaptics';
+import { FakeLegalPages } from './fakeLegalPages';
 import { FakeLinks } from './fakeLinks';
 import { FakeLocation } from './fakeLocation';
 import { FakeNotifier } from './fakeNotifier';
@@ -32,6 +33,7 @@ export interface FakeServices extends Services {
   fileSharing: FakeFileSharing;
   haptics: FakeHaptics;
   notifier: FakeNotifier;
+  legalPages: FakeLegalPages;
   links: FakeLinks;
   location: FakeLocation;
   widget: FakeWidget;
@@ -55,6 +57,7 @@ export function createFakeServices(): FakeServices {
     createId: createSequentialId,
     fileSharing: new FakeFileSharing(),
     haptics: new FakeHaptics(),
+    legalPages: new FakeLegalPages(),
     links: new FakeLinks(),
     locale: { getLocaleSettings: () => LOCALE_SETTINGS },
     location: new FakeLocation(),

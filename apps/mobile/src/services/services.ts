@@ -5,6 +5,7 @@ import type { ChangeNotices } from './changeNotices';
 import type { DeviceSignal } from './deviceSignal';
 import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
+import type { LegalPages } from './legalPages';
 import type { LinkSource } from './links';
 import type { LocaleSource } from './locale';
 import type { LocationSource } from './location';
@@ -33,6 +34,7 @@ export interface Services {
   createId: () => string;
   fileSharing: FileSharing;
   haptics: Haptics;
+  legalPages: LegalPages;
   links: LinkSource;
   locale: LocaleSource;
   location: LocationSource;

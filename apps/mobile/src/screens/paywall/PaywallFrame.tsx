@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LegalLinks } from '../../components/billing/LegalLinks';
 import { GradientSurface } from '../../components/common/GradientSurface';
 import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
@@ -52,6 +53,12 @@ export function PaywallFrame({
       Meantime Pro
     </Text>
   );
+  const links = (
+    <View>
+      {secondaryAction}
+      <LegalLinks />
+    </View>
+  );
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <LightStatusBar />
@@ -82,12 +89,12 @@ export function PaywallFrame({
         <ScrollView {...edgeProps} contentContainerStyle={[styles.column, styles.content]}>
           {children}
           {!isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
-          {!isTall && secondaryAction}
+          {!isTall && links}
         </ScrollView>
         {isFooterFixed && (
           <ToastClearance style={[styles.column, styles.footer]}>
             {footer}
-            {isTall && secondaryAction}
+            {isTall && links}
           </ToastClearance>
         )}
       </View>

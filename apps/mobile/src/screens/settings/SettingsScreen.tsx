@@ -5,6 +5,7 @@ import { AccountSection } from './AccountSection';
 import { DaySection } from './DaySection';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { SyncStatusLine } from './SyncStatusLine';
+import { LegalLinks } from '../../components/billing/LegalLinks';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/StackHeader';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
         <DeleteAccountRow />
       </RowGroup>
       <SyncStatusLine />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { createBrowserRecordStorage } from './browserRecordStorage';
 import { setBrowserAppearance, setPhoneAppearance } from './deviceAppearance';
 import { browserFileSharing, phoneFileSharing } from './deviceFileSharing';
 import { deviceHaptics } from './deviceHaptics';
+import { createDeviceLegalPages } from './deviceLegalPages';
 import { iosLinks, systemLinks } from './deviceLinks';
 import { createDeviceLocale } from './deviceLocale';
 import { deviceLocation } from './deviceLocation';
@@ -42,6 +43,10 @@ export function createDeviceServices(apiUrl: string): Services {
     createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
     fileSharing: isWeb ? browserFileSharing : phoneFileSharing,
     haptics: deviceHaptics,
+    legalPages: createDeviceLegalPages(
+      process.env.EXPO_PUBLIC_TERMS_URL,
+      process.env.EXPO_PUBLIC_PRIVACY_URL,
+    ),
     links: Platform.OS === 'ios' ? iosLinks : systemLinks,
     locale: createDeviceLocale(),
     location: deviceLocation,
