@@ -54,6 +54,8 @@ const { result } = concurrently(
       raw: true,
       cwd: path.join(REPOSITORY_DIRECTORY, 'apps/mobile/dev'),
       env: {
+        // `expo start` signs nothing, but the widget's config plugin warns without a team.
+        APPLE_TEAM_ID: process.env.APPLE_TEAM_ID ?? 'unused',
         EXPO_PUBLIC_API_PORT: apiPort,
         EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
         EXPO_NO_TELEMETRY: '1',
