@@ -8,7 +8,7 @@ from meantime.sorting.steps.inflection import capitalize_first_letter
 from meantime.sorting.steps.interpretation import interpret_event, interpret_title
 from meantime.sorting.steps.library import RecipeStep, load_library
 from meantime.sorting.steps.lists import build_list_steps, extract_list
-from meantime.sorting.steps.matching import Interpretation, Match, match_clause
+from meantime.sorting.steps.matching import Interpretation, Match, extract_phrases, match_clause
 from meantime.sorting.steps.parsing import Clause, parse_verb_clause, split_clauses
 from meantime.sorting.steps.slots import build_slots, convert_to_second_person, fill_templates
 from meantime.sorting.steps.spelling import is_surname, is_unlisted_common_word
@@ -78,9 +78,10 @@ def _generate_clause_candidates(
         name = "project_command" if is_project else f"{kind}_command"
         yield from fill_fallbacks(name, build_slots(interpretation.clause))
         return
+    slots = build_slots(interpretation.clause) | {"title": join_tokens(tokens)}
     if kind == "task":
-        yield from _fill_task_noun_fallbacks(interpretation.clause)
-    yield from fill_fallbacks(f"{kind}_noun", {"title": join_tokens(tokens)})
+        yield from fill_fallbacks(_choose_noun_fallback(interpretation.clause), slots)
+    yield from fill_fallbacks(f"{kind}_noun", slots)
 
 
 def _has_end_result(clause: Clause) -> bool:
@@ -109,21 +110,24 @@ def _has_aspiration_cue(clause: Clause) -> bool:
     return any(token.lower in cues or token.text.isdigit() for token in clause.complement_tokens)
 
 
-def _fill_task_noun_fallbacks(clause: Clause) -> list[list[RecipeStep]]:
-    """Return steps for `clause` if it reports a fault, or if its head is of a known kind."""
-    tokens = clause.complement_tokens
-    if any(token.lower in load_library().grammar["fault_markers"] for token in tokens):
-        return fill_fallbacks("task_fault", {"title": join_tokens(tokens)})
-    if clause.is_statement:
-        return []
-    head = clause.object_tokens[-1]
-    if head.key in load_library().nouns["activity"]:
-        return fill_fallbacks("task_activity", build_slots(clause))
+def _choose_noun_fallback(clause: Clause) -> str:
+    """Return the name of the fallback for a task without a verb."""
+    library = load_library()
+    if any(token.lower in library.grammar["fault_markers"] for token in clause.complement_tokens):
+        return "task_fault"
+    if clause.is_statement or clause.is_followed_by_article:
+        return "task_statement"
+    *modifiers, head = clause.object_tokens
+    if head.key in library.nouns["activity"]:
+        return "task_activity"
+    phrases = extract_phrases(modifiers)
+    for domain, words in library.words_by_domain.items():
+        if not words.isdisjoint(phrases):
+            return f"task_{domain}"
     if head.text.isupper() or is_surname(head.lower):
-        return fill_fallbacks("task_name", build_slots(clause))
-    if head.key in load_library().known_nouns or is_unlisted_common_word(head.key):
-        return fill_fallbacks("task_common_noun", build_slots(clause))
-    return []
+        return "task_name"
+    is_common_noun = head.key in library.known_nouns or is_unlisted_common_word(head.key)
+    return "task_common_noun" if is_common_noun else "task_unknown"
 
 
 def _needs_booking(interpretation: Interpretation) -> bool:

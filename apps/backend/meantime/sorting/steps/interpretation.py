@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from meantime.sorting.language.word_statistics import is_english_word
 from meantime.sorting.steps.compounds import is_common_pair, is_compound_noun, is_usually_noun
 from meantime.sorting.steps.inflection import is_plural
 from meantime.sorting.steps.library import load_library
@@ -14,7 +13,7 @@ from meantime.sorting.steps.parsing import (
     parse_noun_clause,
     parse_verb_clause,
 )
-from meantime.sorting.steps.tokens import Token, enclose_tokens, join_keys
+from meantime.sorting.steps.tokens import Token, join_keys
 from meantime.sorting.steps.unlisted_verbs import has_separate_object, starts_with_leading_verb
 
 
@@ -34,7 +33,7 @@ def interpret_title(tokens: Sequence[Token]) -> Interpretation:
         has_particle = len(as_action.clause.tail_tokens) < len(as_noun.clause.tail_tokens)
         if has_particle or as_action.object_word_count >= as_noun.object_word_count:
             return as_action
-    return _match_before_qualifier(as_noun) or as_noun
+    return as_noun
 
 
 def interpret_event(clause: Clause) -> Interpretation:
@@ -48,36 +47,6 @@ def _names_result(as_noun: Interpretation, as_action: Interpretation) -> bool:
     if as_action.specificity or head.key not in load_library().nouns["result_noun"]:
         return False
     return is_plural([head.lower]) or is_common_pair(modifier.lower, head.lower)
-
-
-def _match_before_qualifier(as_noun: Interpretation) -> Interpretation | None:
-    """Read "flu shots kids" as "flu shots (kids)", if that matches more than `as_noun` does."""
-    clause, nouns = as_noun.clause, load_library().nouns
-    tokens = clause.object_tokens
-    if clause.is_statement or not _is_qualifier(tokens[-1]):
-        return None
-    for end in range(len(tokens) - 1, 0, -1):
-        head = tokens[end - 1]
-        tail_tokens = [*enclose_tokens(tokens[end:]), *clause.tail_tokens]
-        interpretation = match_clause(Clause("", tokens[:end], tail_tokens))
-        # A singular noun before another common noun is usually its modifier.
-        is_complete = (
-            is_plural([head.lower])
-            or head.key in nouns["product"]
-            or interpretation.object_word_count > 1
-            or tokens[end].key in nouns["named_person"]
-        )
-        is_better = interpretation.specificity > as_noun.specificity
-        if is_complete and is_better and head.key not in nouns["person"]:
-            return interpretation
-    return None
-
-
-def _is_qualifier(token: Token) -> bool:
-    """Whether `token` says whose, where, which brand or which size."""
-    nouns = load_library().nouns
-    is_listed = any(token.key in nouns[name] for name in ("person", "room", "proper_noun", "size"))
-    return is_listed or not is_english_word(token.lower)
 
 
 def _can_be_noun(token: Token) -> bool:
@@ -176,7 +145,7 @@ def _is_noun_pair(as_noun: Interpretation, as_command: Interpretation) -> bool:
 
 
 def _starts_with_compound_noun(tokens: Sequence[Token]) -> bool:
-    """Whether a verb is only the first half of a modifier: "post office run"."""
+    """Whether a verb is only the first half of a compound: "post office run"."""
     library = load_library()
     key = join_keys(tokens[:2])
-    return len(tokens) > 2 and key in library.known_nouns and key not in library.verbs
+    return key in library.known_nouns and key not in library.verbs

@@ -76,6 +76,10 @@ class Library:
     """Noun classes, as lookup keys."""
     modifiers_by_ambiguous_head: Mapping[str, frozenset[str]]
     """The words after which a noun has the sense that its recipes assume."""
+    synonyms_by_ambiguous_head: Mapping[str, Sequence[str]]
+    """The nouns whose recipes apply after any other modifier."""
+    words_by_domain: Mapping[str, frozenset[str]]
+    """The words that select the fallback "task_DOMAIN" for a noun phrase, in order of priority."""
     verbs: frozenset[str]
     verbs_by_gerund: Mapping[str, str]
     verbs_by_action_noun: Mapping[str, str]
@@ -120,7 +124,7 @@ def load_library() -> Library:
     leading_verbs = read_toml(DATA_DIRECTORY / "leading_verbs.toml")
     noun_lists = read_toml(DATA_DIRECTORY / "nouns.toml")
     fallbacks = read_toml(DATA_DIRECTORY / "fallbacks.toml")
-    senses = read_toml(DATA_DIRECTORY / "senses.toml")["senses"]
+    senses = read_toml(DATA_DIRECTORY / "senses.toml")
     split_tables = read_toml(DATA_DIRECTORY / "splits.toml")["splits"]
     noun_classes = noun_lists | _load_topic_classes()
     nouns = {name: _expand_nouns(words, noun_classes) for name, words in noun_lists.items()}
@@ -150,7 +154,11 @@ def load_library() -> Library:
         splits_by_verb=_index_splits(split_tables, noun_classes),
         grammar=grammar,
         nouns=nouns,
-        modifiers_by_ambiguous_head=_index_senses(senses, noun_classes),
+        modifiers_by_ambiguous_head=_index_senses(senses["senses"], noun_classes),
+        synonyms_by_ambiguous_head=senses["synonyms"],
+        words_by_domain={
+            name: _expand_nouns(words, noun_classes) for name, words in senses["domains"].items()
+        },
         verbs=verbs,
         verbs_by_gerund={build_gerund(verb): verb for verb in verbs if " " not in verb},
         verbs_by_action_noun=vocabulary["action_nouns"],

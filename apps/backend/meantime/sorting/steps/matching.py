@@ -6,10 +6,7 @@ from dataclasses import dataclass
 from itertools import takewhile
 
 from meantime.sorting.steps.library import ANY_OBJECT, NO_OBJECT, Recipe, load_library
-from meantime.sorting.steps.parsing import (
-    CONJUNCTIONS,
-    Clause,
-)
+from meantime.sorting.steps.parsing import CONJUNCTIONS, Clause
 from meantime.sorting.steps.tokens import Token, join_keys
 
 _MAX_OBJECT_WORD_COUNT = 4
@@ -49,10 +46,12 @@ class Interpretation:
 def match_clause(clause: Clause) -> Interpretation:
     if clause.has_coordinated_verb or clause.is_statement:
         return Interpretation(clause, [])
-    phrases = _extract_phrases(clause.complement_tokens)
+    phrases = extract_phrases(clause.complement_tokens)
     head_phrases = _extract_head_phrases(clause.object_tokens)
     if _has_other_sense(clause):
-        phrases.discard(head_phrases.pop())
+        head = head_phrases.pop()
+        phrases.discard(head)
+        head_phrases += load_library().synonyms_by_ambiguous_head.get(head, [])
     wildcard = ANY_OBJECT if clause.object_tokens else NO_OBJECT
     matches = _match_object(clause.object_tokens, head_phrases) + [
         Match(recipe, wildcard)
@@ -65,7 +64,7 @@ def match_clause(clause: Clause) -> Interpretation:
 
 
 def _has_other_sense(clause: Clause) -> bool:
-    """Whether a modifier gives the head noun a sense that no recipe has: "pricing sheet"."""
+    """Whether a modifier gives the head noun a sense that its recipes lack: "pricing sheet"."""
     if clause.verb or len(clause.object_tokens) < 2:
         return False
     library = load_library()
@@ -80,7 +79,7 @@ def _has_other_sense(clause: Clause) -> bool:
     return not (supporting_modifiers is None or is_neutral or modifier.key in supporting_modifiers)
 
 
-def _extract_phrases(tokens: Sequence[Token]) -> set[str]:
+def extract_phrases(tokens: Sequence[Token]) -> set[str]:
     """Return the lookup key of every run of up to `_MAX_OBJECT_WORD_COUNT` tokens."""
     units = {token.key.lstrip("0123456789.") for token in tokens}  # The "kg" of "10kg".
     return units | {
@@ -104,13 +103,11 @@ def _is_applicable(match: Match, clause: Clause, phrases: set[str]) -> bool:
     # "Glasses adjusted" is not about buying glasses.
     if not recipe.context and clause.is_causative:
         return False
-    if match.object_key == NO_OBJECT and _ignores_tail(recipe, clause):
-        return False
-    return phrases.isdisjoint(recipe.exclusions)
+    return not _ignores_tail(recipe, clause) and phrases.isdisjoint(recipe.exclusions)
 
 
 def _ignores_tail(recipe: Recipe, clause: Clause) -> bool:
-    """Whether the steps for "walk" would lose the point of "walk through the venue"."""
+    """Whether the steps for "clear leaves" would lose the point of "clear leaves off the roof"."""
     has_slots = any("{" in step.text for step in recipe.plans[0])
     is_neutral = not clause.tail_tokens or (
         clause.tail_tokens[0].lower in load_library().grammar["circumstance_words"]

@@ -2,35 +2,38 @@
 
 from collections.abc import Sequence
 
+from meantime.sorting.language.word_statistics import is_english_word
 from meantime.sorting.steps.inflection import is_plural
 from meantime.sorting.steps.library import load_library
-from meantime.sorting.steps.parsing import find_phrase_end, parse_verb_clause
+from meantime.sorting.steps.parsing import (
+    CONJUNCTIONS,
+    find_phrase_end,
+    parse_noun_clause,
+    parse_verb_clause,
+)
 from meantime.sorting.steps.tokens import Token, enclose_tokens, join_keys
 
 
 def restore_omissions(tokens: Sequence[Token]) -> Sequence[Token]:
-    if len(tokens) < 3:
-        return tokens
-    return (
-        _hyphenate_modifier(tokens)
-        or _link_addressee_to_topic(tokens)
-        or _enclose_final_qualifier(tokens)
-        or tokens
-    )
+    tokens = _hyphenate_modifier(tokens)
+    return _link_addressee_to_topic(tokens) or _enclose_final_qualifier(tokens) or tokens
 
 
-def _hyphenate_modifier(tokens: Sequence[Token]) -> list[Token] | None:
-    """Turn "move out checklist" into "move-out checklist", in which "move" cannot be a verb."""
-    library = load_library()
-    words = [token.lower for token in tokens[:2]]
-    is_modifier = " ".join(words) in library.grammar["modifier_verbs"]
-    if is_modifier and tokens[2].key in library.nouns["compound_head"]:
-        return [Token("-".join(words), "-".join(words)), *tokens[2:]]
-    return None
+def _hyphenate_modifier(tokens: Sequence[Token]) -> Sequence[Token]:
+    """Turn "print sign in sheets" into "print sign-in sheets", in which "in" starts no phrase."""
+    modifier_verbs = load_library().grammar["modifier_verbs"]
+    for index in range(len(tokens) - 2):
+        verb, particle, noun = tokens[index : index + 3]
+        if f"{verb.lower} {particle.lower}" in modifier_verbs and _is_in(noun, "compound_head"):
+            modifier = f"{verb.lower}-{particle.lower}"
+            return [*tokens[:index], Token(modifier, modifier), *tokens[index + 2 :]]
+    return tokens
 
 
 def _link_addressee_to_topic(tokens: Sequence[Token]) -> list[Token] | None:
     """Insert the "about" of "call Mike roof" or the "to" of "ask Lisa babysit"."""
+    if len(tokens) < 3:
+        return None
     library = load_library()
     verb, addressee, *topic = tokens
     if verb.lower not in library.grammar["addressing_verbs"] or not _is_in(addressee, "addressee"):
@@ -53,30 +56,48 @@ def _link_addressee_to_topic(tokens: Sequence[Token]) -> list[Token] | None:
 
 def _enclose_final_qualifier(tokens: Sequence[Token]) -> list[Token] | None:
     """Turn "return shoes Kohls" into "return shoes (Kohls)", so that "shoes" is the head noun."""
-    *leading_tokens, noun, qualifier = tokens
-    if not _is_qualifier_of(qualifier, noun):
+    clause = parse_verb_clause(tokens) or parse_noun_clause(tokens)
+    phrase = clause.object_tokens
+    is_addressee = clause.verb in load_library().grammar["addressing_verbs"]
+    if clause.is_statement or is_addressee or not _ends_with_qualifier(phrase):
         return None
-    clause = parse_verb_clause(tokens)
-    phrase = clause.object_tokens if clause else tokens[: find_phrase_end(tokens)]
-    is_in_phrase = list(phrase[-2:]) == [noun, qualifier]
-    return [*leading_tokens, noun, *enclose_tokens([qualifier])] if is_in_phrase else None
+    start = tokens.index(phrase[0])
+    end = start + len(phrase)
+    for index in range(end - 1, start, -1):
+        if tokens[index].lower in ("of", *CONJUNCTIONS):
+            break
+        if _ends_with_head_noun(tokens[:index], tokens[index]):
+            return [*tokens[:index], *enclose_tokens(tokens[index:end]), *tokens[end:]]
+    return None
 
 
-def _is_qualifier_of(qualifier: Token, noun: Token) -> bool:
+def _ends_with_qualifier(phrase: Sequence[Token]) -> bool:
+    """Whether the last word says whose, where, which brand or which size."""
+    if len(phrase) < 2:
+        return False
+    first, last = phrase[0], phrase[-1]
+    # A user who writes "a paver patio" has left nothing out.
+    if first.lower in load_library().grammar["bound_determiners"]:
+        return _is_in(last, "strong_qualifier")
+    is_unknown = not (is_english_word(last.lower) or last.key in load_library().known_nouns)
+    return _is_in(last, "qualifier") or (is_unknown and not last.key.isdigit())
+
+
+def _ends_with_head_noun(tokens: Sequence[Token], next_token: Token) -> bool:
+    """Tell "shots" in "flu shots kids" from "laundry" in "laundry room", which is a modifier."""
     library = load_library()
-    # A singular noun before a common noun is usually its modifier: "laundry room".
-    is_qualifier = _is_in(qualifier, "name_qualifier") or (
-        _is_in(qualifier, "common_qualifier")
-        and is_plural([noun.lower])
-        and noun.lower not in library.grammar["attributive_plurals"]
+    noun = tokens[-1]
+    is_modifier = (
+        noun.lower in library.grammar["attributive_plurals"]
+        or noun.lower in library.grammar["personal_titles"]
+        or join_keys([noun, next_token]) in library.known_nouns
     )
-    return (
-        is_qualifier
-        and noun.key in library.known_nouns
-        and noun.text.islower()
-        and not _is_in(noun, "addressee_head")
-        and join_keys([noun, qualifier]) not in library.known_nouns
-    )
+    if is_modifier or not noun.text.islower() or _is_in(noun, "person"):
+        return False
+    if len(tokens) > 1 and join_keys(tokens[-2:]) in library.recipes_by_object:
+        return True
+    is_complete = is_plural([noun.lower]) or _is_in(next_token, "strong_qualifier")
+    return is_complete and noun.key in library.known_nouns
 
 
 def _is_in(token: Token, noun_class: str) -> bool:

@@ -102,7 +102,7 @@ def parse_action_noun_clause(tokens: Sequence[Token]) -> Clause | None:
     if len(clause.object_tokens) < 2 or clause.object_tokens[-2].lower in CONJUNCTIONS:
         return None
     has_only_determiner = clause.object_tokens[-2].lower in load_library().grammar["determiners"]
-    if has_only_determiner or clause.is_followed_by_article:
+    if has_only_determiner or clause.is_followed_by_article or clause.is_statement:
         return None
     *object_tokens, action_noun = clause.object_tokens
     for particle_count in (1, 0):

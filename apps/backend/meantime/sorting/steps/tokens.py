@@ -8,7 +8,7 @@ from functools import cached_property, lru_cache
 from itertools import pairwise
 
 from meantime.sorting.language.word_statistics import is_english_word
-from meantime.sorting.steps.inflection import normalize_word
+from meantime.sorting.steps.inflection import normalize_phrase, normalize_word
 from meantime.sorting.steps.library import load_library
 from meantime.sorting.steps.spelling import (
     correct_typo,
@@ -38,7 +38,6 @@ class Token:
 
 
 def tokenize_title(title: str) -> list[Token]:
-    library = load_library()
     text = "".join(char for char in title if unicodedata.category(char) not in ("So", "Cf"))
     text = text.replace("\ufe0f", "").replace(" re: ", " re ").strip().rstrip(".!?…")
     # "Manuscript due" is about the manuscript, and "due" would be read as "dues".
@@ -46,8 +45,8 @@ def tokenize_title(title: str) -> list[Token]:
     text = _BRACKETED_LABEL.sub(r"\1: ", text)
     words = [
         expanded_word
-        for word in _TOKEN.findall(restore_punctuation(text))
-        for expanded_word in library.abbreviations.get(word.lower(), word).split()
+        for word, next_word in pairwise([*_TOKEN.findall(restore_punctuation(text)), ""])
+        for expanded_word in _expand_abbreviation(word, next_word).split()
     ]
     words = restore_brand_case(_capitalize_names(_normalize_case(restore_possessives(words))))
     return [_build_token(word) for word in words]
@@ -63,6 +62,13 @@ def enclose_tokens(tokens: Sequence[Token]) -> list[Token]:
 
 def join_keys(tokens: Sequence[Token]) -> str:
     return " ".join(token.key for token in tokens)
+
+
+def _expand_abbreviation(word: str, next_word: str) -> str:
+    """Turn the "pickup" of "pickup milk" into "pick up", but not that of "pickup truck"."""
+    library = load_library()
+    is_modifier = normalize_phrase(f"{word} {next_word}") in library.nouns["verb_initial_compound"]
+    return word if is_modifier else library.abbreviations.get(word.lower(), word)
 
 
 def _normalize_case(words: Sequence[str]) -> list[str]:
@@ -97,16 +103,19 @@ def _lower_unlisted_first_word(words: Sequence[str]) -> list[str]:
 
 
 def _capitalize_names(words: Sequence[str]) -> list[str]:
-    """Capitalize a surname, and an unlisted word after a title such as "aunt" or "dr"."""
-    titles = load_library().grammar["personal_titles"]
     return [
-        word.capitalize()
-        if word.islower()
-        and not _is_common_word(word)
-        and (is_surname(word) or (previous.lower() in titles and not is_unlisted_common_word(word)))
-        else word
+        word.capitalize() if word.islower() and _is_name(word, previous.lower()) else word
         for previous, word in pairwise(["", *words])
     ]
+
+
+def _is_name(word: str, previous: str) -> bool:
+    """Recognize a surname, and a name by the word before it: "dr okafor", "grandma jean"."""
+    grammar = load_library().grammar
+    if word.capitalize() in grammar["common_word_names"]:
+        return previous in grammar["words_before_name"] or previous in grammar["personal_titles"]
+    is_after_title = previous in grammar["personal_titles"] and not is_unlisted_common_word(word)
+    return not _is_common_word(word) and (is_surname(word) or is_after_title)
 
 
 def _is_typed_acronym(word: str) -> bool:

@@ -40,7 +40,8 @@ def has_separate_object(tokens: Sequence[Token]) -> bool:
     """Tell "chip fallen branches" and "quiz Eli" from "chip clips" and "net income report"."""
     library = load_library()
     first, second = tokens[:2]
-    if second.lower in library.nouns["named_person"] or second.lower in library.grammar["pronouns"]:
+    is_name = second.text.istitle() or second.lower in library.nouns["named_person"]
+    if is_name or second.lower in library.grammar["pronouns"]:
         return True
     if _is_compound(first, second) or is_common_pair(first.lower, second.lower):
         return False

@@ -126,3 +126,11 @@ def test_a_hyphenated_verb_starts_a_command():
 
 def test_a_new_furnishing_is_bought():
     assert build_step_texts("New curtains") == ["Buy new curtains"]
+
+
+def test_a_verb_that_acts_on_few_things_is_a_modifier_before_any_other_noun():
+    assert build_step_texts("Grill brush") == ["Buy a grill brush"]
+
+
+def test_a_closed_spelling_that_starts_a_compound_is_not_split_into_a_verb():
+    assert build_step_texts("Wash the pickup truck") == ["Wash the pickup truck"]
