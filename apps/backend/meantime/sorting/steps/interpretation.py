@@ -114,7 +114,7 @@ def _is_single_noun(as_noun: Interpretation, as_command: Interpretation) -> bool
     if not tail_tokens:
         return True
     if word.lower in load_library().verbs_by_gerund:
-        return tail_tokens[0].key in ("for", "with", "about", "at", "on")
+        return tail_tokens[0].key in ("for", "with", "about", "at", "on", "out")
     if " " in as_command.clause.verb:
         return False
     is_product = word.key in load_library().nouns["product"]

@@ -141,3 +141,9 @@ def test_the_estimate_is_the_stated_duration():
     assert (
         build_breakdown(StepsInput("Stretch", "task", 5, estimated_minutes=45)).total_minutes == 45
     )
+
+
+def test_clothes_are_hung_without_fixings():
+    assert build_step_texts("Hang clothes", gap_minutes=5) == [
+        "Hang the clothes, a few things at a time"
+    ]

@@ -115,7 +115,7 @@ def test_a_noun_without_a_recipe_gets_the_action_for_its_topic(title, expected_t
 def test_an_appliance_named_alone_is_looked_over_and_then_fixed():
     assert build_step_texts("Snowblower") == [
         "Look over the snowblower and note what needs doing",
-        "Clean or fix the snowblower, or book someone to do it",
+        "Clean, fix or replace the snowblower",
     ]
 
 
@@ -191,7 +191,7 @@ def test_picking_up_clothing_is_not_shopping():
 
 def test_an_ambiguous_head_after_an_unrelated_modifier_stays_in_the_words_of_the_title():
     assert build_step_texts("Office pool") == [
-        "Look into the office pool and decide what to do next"
+        "Decide the next action for the office pool and do it"
     ]
 
 
@@ -200,7 +200,7 @@ def test_an_ambiguous_head_after_an_unrelated_modifier_takes_the_recipe_of_its_s
 
 
 def test_the_topic_of_a_modifier_does_not_outrank_the_head_noun():
-    assert build_step_texts("Museum trustees") == ["Call or message the museum trustees"]
+    assert build_step_texts("Museum trustees") == ["Call or message museum trustees"]
 
 
 def test_an_unlisted_head_noun_gets_the_steps_for_the_domain_of_its_modifier():
