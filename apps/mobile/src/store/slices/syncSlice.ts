@@ -13,6 +13,8 @@ export interface SyncState {
   isSyncing: boolean;
   /** How the latest sync ended. Null where the conditions have changed since. */
   lastOutcome: 'succeeded' | 'failed' | null;
+  /** The conditions have changed since the latest sync began, so its outcome does not count. */
+  isSyncOutdated: boolean;
 }
 
 const initialState: SyncState = {
@@ -21,6 +23,7 @@ const initialState: SyncState = {
   lastSyncedAt: null,
   isSyncing: false,
   lastOutcome: null,
+  isSyncOutdated: false,
 };
 
 const isOutcomeOutdated = isAnyOf(
@@ -36,15 +39,16 @@ export const syncSlice = createSlice({
   reducers: {
     syncStarted(state) {
       state.isSyncing = true;
+      state.isSyncOutdated = false;
     },
     syncSucceeded(state, { payload }: PayloadAction<number>) {
       state.isSyncing = false;
-      state.lastOutcome = 'succeeded';
+      if (!state.isSyncOutdated) state.lastOutcome = 'succeeded';
       state.lastSyncedAt = payload;
     },
     syncFailed(state) {
       state.isSyncing = false;
-      state.lastOutcome = 'failed';
+      if (!state.isSyncOutdated) state.lastOutcome = 'failed';
     },
     cursorAdvanced(state, { payload }: PayloadAction<string>) {
       state.cursor = payload;
@@ -56,7 +60,11 @@ export const syncSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(ownerChanged, (state) => ({ ...state, cursor: null, lastSyncedAt: null }))
-      .addMatcher(isOutcomeOutdated, (state) => ({ ...state, lastOutcome: null })),
+      .addMatcher(isOutcomeOutdated, (state) => ({
+        ...state,
+        lastOutcome: null,
+        isSyncOutdated: true,
+      })),
 });
 
 export const { syncStarted, syncSucceeded, syncFailed, cursorAdvanced, clockOffsetMeasured } =

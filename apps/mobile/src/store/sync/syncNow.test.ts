@@ -232,6 +232,18 @@ describe('status', () => {
     expect(selectSyncStatus(store.getState())).toBe('offline');
   });
 
+  test('stays offline when a sync that began before the connection was lost succeeds', async () => {
+    const { store, services } = await createTestStore();
+    interruptRequest(services.api, 'pullRecords', () => {
+      services.connectivity.setConnected(false);
+      jest.spyOn(services.api, 'pullRecords').mockReturnValue(new Promise(() => {}));
+    });
+
+    await store.dispatch(syncNow());
+
+    expect(selectSyncStatus(store.getState())).toBe('offline');
+  });
+
   test('is failed when a connected device cannot reach the server', async () => {
     const { store, services } = await createTestStore();
     jest.spyOn(services.api, 'pullRecords').mockRejectedValue(new ApiError('unreachable'));
