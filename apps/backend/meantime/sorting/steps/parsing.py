@@ -154,6 +154,9 @@ def _distribute_object(tokens: Sequence[Token]) -> list[Sequence[Token]]:
     words = [token.lower for token in tokens]
     if not first or not first.has_coordinated_verb or first.object_tokens[0].lower != "and":
         return []
+    # Nobody plans "select" and "order" separately in "select and order the rings".
+    if first.verb in load_library().grammar["selection_verbs"]:
+        return []
     conjunction_index = words.index("and")
     second_tokens = tokens[conjunction_index + 1 :]
     second = parse_verb_clause(second_tokens)

@@ -162,6 +162,8 @@ def _add_article(tokens: Sequence[Token]) -> Sequence[Token]:
         or (len(tokens) == 1 and not first.text.islower() and first.key not in library.common_words)
         or (len(tokens) > 1 and (last.text[0].isdigit() or tokens[1].text.isdigit()))
     )
+    if first.key in library.nouns["vehicle"] and not is_determined:
+        return [_THE, *tokens]
     if is_determined or is_name or join_keys(tokens) in library.nouns["zero_article"]:
         return tokens
     if len(tokens) == 1 and first.key in library.nouns["personal_noun"]:
@@ -202,7 +204,8 @@ def _add_article_to_known_noun(tokens: Sequence[Token]) -> Sequence[Token]:
     library = load_library()
     if not tokens or tokens[-1].key not in library.known_nouns:
         return tokens
-    starts_with_gerund = len(tokens) > 1 and tokens[0].lower in library.verbs_by_gerund
+    is_compound = len(tokens) == 1 or join_keys(tokens) in library.known_nouns
+    starts_with_gerund = not is_compound and tokens[0].lower in library.verbs_by_gerund
     is_idiom = join_keys(tokens) in library.nouns["zero_article_after_preposition"]
     return tokens if starts_with_gerund or is_idiom else _add_article(tokens)
 

@@ -134,3 +134,7 @@ def test_a_verb_that_acts_on_few_things_is_a_modifier_before_any_other_noun():
 
 def test_a_closed_spelling_that_starts_a_compound_is_not_split_into_a_verb():
     assert build_step_texts("Wash the pickup truck") == ["Wash the pickup truck"]
+
+
+def test_choosing_and_ordering_one_thing_is_one_action():
+    assert build_step_texts("Select and order the rings") == ["Select and order the rings"]

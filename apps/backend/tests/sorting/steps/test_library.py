@@ -74,3 +74,7 @@ def test_no_two_recipes_have_the_same_conditions_and_slots():
 
 def test_every_recipe_has_a_verb():
     assert all(recipe.verbs for recipe in LIBRARY.recipes)
+
+
+def test_every_domain_has_a_fallback():
+    assert {f"task_{domain}" for domain in LIBRARY.words_by_domain} <= LIBRARY.fallbacks.keys()

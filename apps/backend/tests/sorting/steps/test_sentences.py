@@ -63,3 +63,11 @@ def test_a_part_of_the_body_takes_your():
 
 def test_an_action_noun_after_a_determiner_is_not_turned_into_a_verb():
     assert build_step_texts("The download") != ["Download the"]
+
+
+def test_a_make_of_car_takes_a_capital_and_an_article():
+    assert build_step_texts("wash subaru") == ["Wash the Subaru"]
+
+
+def test_a_compound_that_starts_with_a_gerund_takes_an_article():
+    assert build_step_texts("Call moving company") == ["Call the moving company"]
