@@ -59,9 +59,9 @@ def read_deadline(
 
 
 def only_states_date(clause: Clause) -> bool:
-    """Return whether `clause` is like "Friday" or "actually it's on Friday"."""
+    """Return whether `clause` is like "Friday", "due Friday" or "actually it's on Friday"."""
     is_bare_correction = _corrects_date(clause) and not get_noun_stems(clause.tokens)
-    return clause.words == [DATE] or (DATE in clause.words and is_bare_correction)
+    return clause.words in ([DATE], ["due", DATE]) or (DATE in clause.words and is_bare_correction)
 
 
 def _find_opening_days(thought: Thought, now: datetime, locale: str | None) -> list[DatePhrase]:

@@ -114,7 +114,8 @@ def _refine_word_class(
     if previous.word == INTENT and lexeme.word_class == "unknown":
         return "verb"
     follows_determiner = previous.word_class in ("article", "possessive") and not separator
-    return "noun" if follows_determiner and lexeme.word_class in VERB_CLASSES else lexeme.word_class
+    is_verb = lexeme.word_class in VERB_CLASSES or lexeme.word in ("can", "will")
+    return "noun" if follows_determiner and is_verb else lexeme.word_class
 
 
 def is_english(tokens: Sequence[Token]) -> bool:

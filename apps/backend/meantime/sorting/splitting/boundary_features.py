@@ -9,6 +9,7 @@ from meantime.sorting.language.tokens import DATE, INTENT, MODAL, MODIFIER_CLASS
 from meantime.sorting.language.word_classes import (
     DETERMINER_CLASSES,
     NOUN_CLASSES,
+    PERSON_CLASSES,
     VERB_CLASSES,
     generalize_word_class,
     is_goods_word,
@@ -62,6 +63,7 @@ class ClauseState:
     has_date: bool = False
     has_comma: bool = False
     has_goods: bool = False
+    has_person: bool = False
     prepositions: set[str] = field(default_factory=set)
 
     def add_token(self, token: Token) -> None:
@@ -85,6 +87,7 @@ class ClauseState:
         self.has_date |= token.word == DATE
         self.has_comma |= self.length > 1 and "comma" in token.separator
         self.has_goods |= is_goods_word(token.word)
+        self.has_person |= token.word_class in (*PERSON_CLASSES, "unknown", "genitive", "pronoun")
         if token.word_class == "preposition":
             self.prepositions.add(token.word)
 

@@ -34,7 +34,9 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
         previous, token, following
     ):
         return -2 * PRIOR_LOGIT
-    if _follows_completion(tokens[index - 2], previous, token):
+    if _follows_completion(tokens[index - 2], previous, token) or _brings_new_person(
+        token, following, third, state
+    ):
         return 2 * PRIOR_LOGIT
     if _starts_action(previous, token, object_start, state):
         return PRIOR_LOGIT
@@ -55,6 +57,13 @@ def _starts_action(previous: Token, token: Token, following: Token, state: Claus
             or (token.word_class == "verb" and following.word_class in ("genitive", "name"))
         )
     )
+
+
+def _brings_new_person(token: Token, following: Token, third: Token, state: ClauseState) -> bool:
+    """Recognize "wash the car | and call her about it", where "her" is nobody in the clause."""
+    is_action = token.separator == {"and"} and token.word_class in VERB_CLASSES
+    has_pronoun = following.word in ("him", "her") and third.word_class not in NOUN_CLASSES
+    return is_action and has_pronoun and not (state.has_person or state.head_word in CONTACT_VERBS)
 
 
 def _continues_compound(previous: Token, token: Token, following: Token) -> bool:

@@ -5,13 +5,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from meantime.sorting.language.tokens import LEAD_INS, Token, is_english, is_only_dates
+from meantime.sorting.language.word_classes import NOUN_CLASSES, PERSON_CLASSES
 from meantime.sorting.splitting.boundaries import BoundaryModel
 from meantime.sorting.splitting.fragments import (
     is_noun_phrase,
     join_bare_verbs,
     join_enumerations,
-    join_object_pair,
     join_opening_dates,
+    join_second_objects,
     move_opening_adverbs,
 )
 from meantime.sorting.splitting.headings import (
@@ -92,7 +93,7 @@ class ClauseReader:
         if not heading_tokens or is_label(heading_tokens):
             return heading_tokens, groups
         lists_things = is_collection_heading(heading_tokens) or is_item_heading(heading_tokens)
-        if len(groups) == 1 or (lists_things and all(map(is_noun_phrase, groups))):
+        if len(groups) == 1 or (lists_things and all(map(_may_name_thing, groups))):
             return [], [sentence]
         if is_noun_phrase(heading_tokens) or is_item_heading(heading_tokens):
             return heading_tokens, groups
@@ -112,7 +113,7 @@ class ClauseReader:
             min_unmarked_logit = 2 * min_logit
         groups = self._boundary_model.split_sentence(tokens, min_logit, min_unmarked_logit)
         groups = join_bare_verbs(join_opening_dates(move_opening_adverbs(groups)))
-        return join_object_pair(join_enumerations(groups))
+        return join_second_objects(join_enumerations(groups))
 
     def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
         if is_only_dates(tokens) and not is_exclamation(tokens):
@@ -139,6 +140,13 @@ def build_clause(text: str, tokens: Sequence[Token], role: Role) -> Clause:
 def _is_spelled_out(tokens: Sequence[Token]) -> bool:
     """Return whether `tokens` are mostly single characters, which form no clauses."""
     return sum(len(token.word) == 1 for token in tokens) > MAX_SINGLE_CHARACTER_SHARE * len(tokens)
+
+
+def _may_name_thing(tokens: Sequence[Token]) -> bool:
+    """Accept a noun phrase, also one whose first word can be a verb: "stock cubes"."""
+    return is_noun_phrase(tokens) or all(
+        token.word_class in NOUN_CLASSES - PERSON_CLASSES for token in tokens
+    )
 
 
 def _is_marked_as_new(tokens: Sequence[Token]) -> bool:

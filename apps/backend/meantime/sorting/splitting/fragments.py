@@ -89,16 +89,26 @@ def join_enumerations(groups: Sequence[list[Token]]) -> list[list[Token]]:
     return joined_groups + pending_groups
 
 
-def join_object_pair(groups: Sequence[list[Token]]) -> list[list[Token]]:
-    """Join the two objects of a sentence's only action: "buy bubble wrap and wardrobe boxes"."""
-    if len(groups) != 2:
-        return list(groups)
-    action, phrase = groups
-    takes_second_object = action[0].word_class in VERB_CLASSES and not (
-        action[0].word in CONTACT_VERBS or has_word_class(action, DATE, "preposition")
-    )
-    is_object = phrase[0].separator == {"and"} and is_noun_phrase(phrase)
-    return [action + phrase] if takes_second_object and is_object else [action, phrase]
+def join_second_objects(groups: Sequence[list[Token]]) -> list[list[Token]]:
+    """Join a second object to its action: "cancel lawn service and pest control".
+
+    In a longer run-on the phrase is more often an entry of its own, unless the action is to buy.
+    """
+    joined_groups: list[list[Token]] = []
+    for group in groups:
+        action = joined_groups[-1] if joined_groups else []
+        is_object = group[0].separator == {"and"} and is_noun_phrase(group)
+        if is_object and _takes_second_object(action, is_only_action=len(groups) == 2):
+            action += group
+        else:
+            joined_groups.append(list(group))
+    return joined_groups
+
+
+def _takes_second_object(action: Sequence[Token], is_only_action: bool) -> bool:
+    if not has_word_class(action[:1], *VERB_CLASSES) or has_word_class(action, DATE, "preposition"):
+        return False
+    return action[0].word not in CONTACT_VERBS if is_only_action else action[0].word == "buy"
 
 
 def is_noun_phrase(tokens: Sequence[Token]) -> bool:

@@ -45,7 +45,7 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
         return False
     if clause.role is not Role.ITEM:
         is_own_plan = statement.tokens[0].word_class == "first_person_verb"
-        return _admits_delay(clause) and DATE in statement.words and not is_own_plan
+        return _admits_delay(clause, statement) and DATE in statement.words and not is_own_plan
     if _is_consequence(clause) or is_vague_action(clause) or _refers_back(clause):
         return True
     if statement.role is Role.FINISHED:
@@ -150,13 +150,12 @@ def _changes_subject(clause: Clause) -> bool:
     return is_further_item or follows_interjection or "also" in clause.separator
 
 
-def _admits_delay(clause: Clause) -> bool:
-    """Return whether `clause` is like "and I still haven't picked a plan"."""
-    return (
-        clause.role is Role.SITUATION
-        and "haven't" in clause.words
-        and "stop" not in clause.separator
-    )
+def _admits_delay(clause: Clause, statement: Clause) -> bool:
+    """Accept "and I still haven't picked a plan", but not "and I haven't called Mum"."""
+    is_admission = clause.role is Role.SITUATION and "haven't" in clause.words
+    has_name = has_word_class(clause.tokens, *PERSON_CLASSES)
+    is_unrelated = has_name and not _shares_subject(clause.tokens, statement.tokens)
+    return is_admission and "stop" not in clause.separator and not is_unrelated
 
 
 def _is_whole_sentence(thought: Thought, clause: Clause, next_clause: Clause | None) -> bool:

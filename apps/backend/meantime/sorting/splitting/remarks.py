@@ -1,12 +1,13 @@
 """Corrects clause roles that depend on the neighbouring clauses of a sentence."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from meantime.sorting.language.tokens import INTENT, LEAD_INS, MODAL, has_word_class
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import PERSON_CLASSES, VERB_CLASSES
-from meantime.sorting.splitting.cues import GREETINGS, SIGN_OFFS
+from meantime.sorting.splitting.cues import COMPLETION_PHRASES, GREETINGS, SIGN_OFFS
 from meantime.sorting.splitting.links import BACK_REFERENCES
 from meantime.sorting.splitting.retractions import is_explained_retraction
 from meantime.sorting.splitting.thought import Clause, Role
@@ -15,6 +16,7 @@ WEAK_SEPARATORS = frozenset({"comma", "dash", "colon", "but", "hesitation"})
 OPENING_SEPARATORS = frozenset({"stop", "semicolon", "and", "also", "oh", "then"})
 SALUTATIONS = GREETINGS | SIGN_OFFS
 MAX_NAME_TOKEN_COUNT = 3
+NEGATION = re.compile(r"n'?t\b|\b(?:not|never|nobody)\b", re.IGNORECASE)
 ADVERBIAL_OPENERS = frozenset({"following", "after", "given", "regarding", "besides"})
 PRONOUN_SUBJECT_CLASSES = ("subject", "subject_verb", "pronoun", "demonstrative", "first_person")
 
@@ -28,6 +30,8 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
             previous = resolved[0] = replace(previous, role=Role.DETAIL)
         if previous and is_explained_retraction(previous.words, clause.tokens):
             resolved[-1] = replace(previous, role=Role.RETRACTION)
+        elif previous and _reports_completion(previous, clause):
+            resolved.append(replace(clause, role=Role.RETRACTION))
         elif previous and _introduces_item(previous, clause, is_first=len(resolved) == 1):
             first_token = clause.tokens[0]._replace(separator=previous.separator)
             resolved.insert(-1, replace(clause, tokens=[first_token, *clause.tokens[1:]]))
@@ -94,7 +98,8 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
     if clause.role is Role.SITUATION and not get_noun_stems(clause.tokens):
         return True
     is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or "due" in clause.words
-    return is_list_row and is_statement and previous.tokens[0].word_class in VERB_CLASSES
+    is_reason = is_list_row or not {"was", "were"}.isdisjoint(clause.words)
+    return is_reason and is_statement and previous.tokens[0].word_class in VERB_CLASSES
 
 
 def _cannot_stand_alone(clause: Clause) -> bool:
@@ -104,6 +109,13 @@ def _cannot_stand_alone(clause: Clause) -> bool:
         clause.tokens, INTENT, MODAL, "verb", "verb_or_noun"
     )
     return clause.words[0] in ("which", "who") or is_appraisal or is_prepositional
+
+
+def _reports_completion(previous: Clause, clause: Clause) -> bool:
+    """Return whether `clause` is like the end of "I was going to iron but Bo's done it"."""
+    was_planned = previous.text.lower().startswith(("i was going to ", "i was gonna "))
+    is_done = COMPLETION_PHRASES.occurs_in(clause.words) and not NEGATION.search(clause.text)
+    return was_planned and is_done and "but" in clause.separator
 
 
 def _gives_reason(remark: Clause, clause: Clause) -> bool:
@@ -141,7 +153,7 @@ def _is_addressee(clause: Clause, previous: Clause | None) -> bool:
     )
     is_short = 0 < len(name_tokens) <= MAX_NAME_TOKEN_COUNT
     is_capitalized = clause.text.istitle() and not has_word_class(name_tokens, "verb")
-    return is_short and (is_name or is_capitalized)
+    return is_short and (is_name or is_capitalized or clause.words[0] == "dear")
 
 
 def _has_own_subject(clause: Clause) -> bool:

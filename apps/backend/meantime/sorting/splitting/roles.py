@@ -41,9 +41,11 @@ ROLES = list(Role)
 INVERSE_REGULARIZATION = 8.0
 OPAQUE_CLASSES = NOUN_CLASSES | {"genitive", LINK, QUOTATION, ASIDE}
 PREDICATE_CLASSES = frozenset({"gerund", "participle", "feeling", "adverb", "article", "negation"})
+ACTION_CLASSES = VERB_CLASSES | {"gerund", "noun", "bare_noun", "article"}
+"""After a lead-in, these start an action: "ski again", "running a marathon", "the will"."""
 CHATTER_VERBS = frozenset({"let", "hang", "hold", "wait", "thank", "think", "work", "be"})
 BOOKING_WORDS = frozenset({"booked", "rebooked", "scheduled", "rescheduled"})
-STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see"})
+STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see", "cry", "scream", "weep"})
 MAX_DISCARDED_TOKEN_COUNT = 16
 MAX_PLEASANTRY_TOKEN_COUNT = 10
 MIN_DISCARD_MARGIN = 1.0
@@ -110,7 +112,7 @@ def _find_fixed_role(tokens: Sequence[Token]) -> Role | None:
     if all(token.word_class in NOUN_CLASSES for token in tokens) or words[:2] == ["how", "to"]:
         return Role.ITEM
     is_availability = AVAILABILITY_PHRASES.occurs_in(words) and (
-        _is_statement(tokens) or tokens[0].word_class == "first_person_verb"
+        _is_statement(tokens) or tokens[0].word_class == "first_person_verb" or words[0] == "fyi"
     )
     return Role.BACKGROUND if is_availability else None
 
@@ -144,7 +146,9 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
             _states_intention(opening) or _is_imperative(tokens) or _reports_request(tokens)
         )
     if role is Role.CHATTER:
-        is_vague = has_word_class(tokens, "feeling", "abstraction")
+        is_vague = has_word_class(tokens, "feeling", "abstraction") and not (
+            _states_intention(opening) and get_noun_stems(tokens[2:])
+        )
         is_command = tokens[0].word_class in VERB_CLASSES and tokens[0].word not in CHATTER_VERBS
         return is_vague or not (
             is_command or _states_intention(opening) or _reports_request(tokens)
@@ -153,11 +157,11 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
 
 
 def _states_intention(tokens: Sequence[Token]) -> bool:
-    """Return whether a lead-in that no negation precedes introduces an action verb."""
+    """Return whether a lead-in that no negation precedes introduces an action."""
     for token, next_token in pairwise(tokens):
         if token.word in ("no", "not", "don't"):
             return False
-        is_action = next_token.word_class in VERB_CLASSES and next_token.word not in STATE_VERBS
+        is_action = next_token.word_class in ACTION_CLASSES and next_token.word not in STATE_VERBS
         if token.word in LEAD_INS and is_action:
             return True
     return False

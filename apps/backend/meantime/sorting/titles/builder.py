@@ -35,7 +35,7 @@ def build_title(clause: str, preceding_statement: str | None = None) -> Title:
         remove_lead_in(move_opening_adverbial(remove_lead_in(text)))
     )
     text = remove_trailing_phrases(text.strip(EDGE_PUNCTUATION))
-    if rewrite := rewrite_statement(text):
+    if rewrite := rewrite_statement(convert_to_sentence_case(text) if text.isupper() else text):
         rewritten_text, keeps_original = rewrite
         if keeps_original:
             notes.insert(0, text)

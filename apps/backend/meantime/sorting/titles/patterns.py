@@ -114,6 +114,6 @@ def _is_noun_phrase(phrase: str) -> bool:
     return not (
         starts_with_action
         or has_second_phrase
-        or words in (["that"], ["this"])
+        or words in (["that"], ["this"], ["someone"], ["somebody"])
         or not CLAUSE_CLASSES.isdisjoint(classes)
     )

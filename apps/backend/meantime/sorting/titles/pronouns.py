@@ -12,7 +12,7 @@ PERSON_PRONOUNS = frozenset({"him", "her"})
 QUANTITY_WORDS = frozenset({"more", "some", "another"})
 OBJECT_TAKING_VERBS = frozenset(
     {"cancel", "chase", "collect", "fix", "pay", "pick up", "refill", "renew", "reorder"}
-    | {"replace", "return"}
+    | {"mail", "post", "replace", "return", "send"}
 )
 NAME_CLASSES = frozenset({"name", "unknown", "genitive", "bare_noun", "plural"})
 MAX_BARE_ANTECEDENT_TOKEN_COUNT = 4
@@ -55,6 +55,7 @@ def _find_thing(statement: str) -> str | None:
     tokens = tokenize(statement)
     is_bare_phrase = 0 < len(tokens) <= MAX_BARE_ANTECEDENT_TOKEN_COUNT and all(
         token.word_class in NOUN_CLASSES | {"article", "possessive", "adjective", "genitive"}
+        or token.word == "for"
         for token in tokens
     )
     return find_subject(statement) or (lowercase_first_word(statement) if is_bare_phrase else None)

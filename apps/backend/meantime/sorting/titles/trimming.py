@@ -7,7 +7,13 @@ from pathlib import Path
 from meantime.sorting.data_files import read_toml
 from meantime.sorting.language.lexicon import VERBS
 from meantime.sorting.language.phrases import PhraseSet
-from meantime.sorting.language.tokens import INTENT, LEAD_INS, Token, tokenize_with_cache
+from meantime.sorting.language.tokens import (
+    INTENT,
+    LEAD_INS,
+    Token,
+    has_word_class,
+    tokenize_with_cache,
+)
 from meantime.sorting.language.word_classes import VERB_CLASSES, get_base_verb
 
 _phrases = read_toml(Path(__file__).parent / "data" / "trimming.toml")
@@ -15,12 +21,14 @@ LEADING_PHRASES = PhraseSet(_phrases["leading"])
 LABELS = PhraseSet(_phrases["labels"] + _phrases["priority_labels"])
 TRAILING_LABEL = re.compile(rf"(?:,| -) (?:{'|'.join(_phrases['priority_labels'])})$", re.I)
 REVERSED_TRAILING_PHRASES = PhraseSet(" ".join(p.split()[::-1]) for p in _phrases["trailing"])
+MODIFYING_LABELS = frozenset(_phrases["modifying_labels"].split())
 EXPLANATIONS = PhraseSet(_phrases["explanations"])
 QUALIFIERS = PhraseSet(_phrases["qualifiers"])
 FILLER = re.compile(rf",? (?:{'|'.join(_phrases['fillers'])}),?(?= )")
 FILLER_LIKE = re.compile(r"(?:(?<=\bto)|(?<=\bthe)|(?<=\ba)|,) like,?(?= )")
 STUTTER = re.compile(r"\b(the|a|to|my|and|for|i|of|with|about)(?:,? \1\b)+", re.IGNORECASE)
 WORD = re.compile(r"[\w']+")
+SUBJECT_OPENING_CLASSES = frozenset({"article", "possessive", "first_person", "first_person_verb"})
 LONG_TITLE_LENGTH = 60
 MIN_ACTION_TOKEN_COUNT = 2
 
@@ -99,7 +107,16 @@ def _count_leading_tokens(tokens: Sequence[Token], words: Sequence[str], index: 
     if not length or index + length >= len(tokens):
         return 0
     following = tokens[index + length]
-    action_classes = VERB_CLASSES if words[index] == "urgent" else VERB_CLASSES - {"noun_or_verb"}
-    starts_action = following.word_class in action_classes | LEAD_INS
+    starts_clause = _starts_clause(words[index], tokens[index + length :])
     starts_opener = LEADING_PHRASES.match_at(words, index + length) > 1
-    return length if following.separator or starts_action or starts_opener else 0
+    return length if following.separator or starts_clause or starts_opener else 0
+
+
+def _starts_clause(label: str, tokens: Sequence[Token]) -> bool:
+    """Return whether `tokens`, which follow `label`, open a clause."""
+    if label in MODIFYING_LABELS and tokens[0].word_class == "verb_or_noun":
+        return has_word_class(tokens[1:2], "article", "possessive", "person", "name", "particle")
+    if label == "well" and tokens[0].word_class in SUBJECT_OPENING_CLASSES:
+        return True
+    action_classes = VERB_CLASSES if label == "urgent" else VERB_CLASSES - {"noun_or_verb"}
+    return tokens[0].word_class in action_classes | LEAD_INS

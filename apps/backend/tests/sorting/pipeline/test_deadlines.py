@@ -177,3 +177,9 @@ def test_appointment_does_not_date_the_next_sentence(action):
 
 def test_idea_takes_no_date_from_its_heading():
     assert sort_one("Tomorrow:\n- idea: a podcast about bees").deadline is None
+
+
+def test_deadline_does_not_pass_to_an_unrelated_admission():
+    items = sort_text("Rent is due Friday and I haven't called Mum in ages")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 15), None]

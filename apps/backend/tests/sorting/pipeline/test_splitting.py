@@ -49,6 +49,9 @@ def test_comma_separated_nouns_are_separate_items():
         "Thank everyone who came to help load the van",
         "Sort out Ah Ma's pillbox",
         "clean up branches / tags",
+        "buy a socket and a can of oil",
+        "Supermarket: leeks, potatoes, stock cubes",
+        "dentist, make appointment",
         "cancel lawn service and pest control",
     ],
 )
@@ -301,3 +304,29 @@ def test_headings_in_capitals_need_no_blank_line_after_the_first():
 
 def test_action_directly_after_a_retraction_is_kept():
     assert "Feed the cat" in get_titles("email the bank wait no I did that feed the cat")
+
+
+@pytest.mark.parametrize(
+    ("commitment", "expected_title"),
+    [
+        ("I'm determined to ski again", "Ski again"),
+        ("I'm in charge of organizing the gala", "Organize the gala"),
+        ("I've been meaning to go through Bo's things", "Go through Bo's things"),
+    ],
+)
+def test_commitment_is_an_item(commitment, expected_title):
+    assert get_titles(f"{commitment}. Pay the gardener.") == [expected_title, "Pay the gardener"]
+
+
+def test_action_for_a_person_not_yet_named_is_another_item():
+    titles = get_titles("order more formula and add her to the insurance")
+
+    assert titles == ["Order more formula", "Add her to the insurance"]
+
+
+def test_plan_that_someone_else_carried_out_is_dropped():
+    assert sort_text("I was going to do the ironing but Dave's done it") == []
+
+
+def test_plan_that_nobody_carried_out_is_kept():
+    assert get_titles("I was going to do the ironing but I haven't done it") == ["Do the ironing"]

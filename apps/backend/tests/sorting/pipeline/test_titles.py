@@ -108,3 +108,12 @@ def test_priority_label_leaves_the_title(text):
 
 def test_label_before_a_colon_is_no_subject_of_a_rewrite():
     assert build_title("Bug: login expires too early").text == "Bug: login expires too early"
+
+
+@pytest.mark.parametrize("text", ["Second dress fitting", "Well pump", "Year end review"])
+def test_opening_word_that_modifies_a_noun_stays_in_the_title(text):
+    assert sort_one(text).title == text
+
+
+def test_rewritten_statement_in_capitals_gets_sentence_case():
+    assert sort_one("PROPERTY TAX DUE AUG 2").title == "Pay property tax"

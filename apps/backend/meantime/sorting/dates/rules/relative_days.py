@@ -173,9 +173,15 @@ def read_numbered_quarter_end(context: Context, quarter: Token) -> Reading | Non
     return Reading(get_month_end(get_month_start(context.today, month_offset)), is_period=True)
 
 
-@rules.define("relative_day", "the? end -? of? -? the? year", "the? eoy", "year 's|-? end")
+@rules.define("relative_day", "the? end -? of? -? the? year", "the? eoy")
 def read_current_year_end(context: Context) -> Reading:
     return replace(read_year_end(context, context.today.year), evidence=Evidence.BOUNDARY)
+
+
+@rules.define("relative_day", "year 's|-? end")
+def read_year_end_noun(context: Context) -> Reading:
+    """Read "by year end", but not "year end review"."""
+    return replace(read_current_year_end(context), evidence=Evidence.ISOLATION)
 
 
 @rules.define("relative_day", "the? end of {year}")
