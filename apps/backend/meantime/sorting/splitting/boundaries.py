@@ -20,7 +20,9 @@ INCOMPLETE_CLASSES = frozenset({"article", "possessive", "of", "or", INTENT, MOD
 CONTINUING_CLASSES = frozenset({"to", "of", "particle", "preposition"})
 """No clause starts with a word of these classes, except after a separator."""
 RELATIVE_PRONOUNS = frozenset({"where", "who", "whose"})
-DETERMINED_CLASSES = frozenset({"noun", "plural", "goods", "gerund", "adjective", "person"})
+DETERMINED_CLASSES = frozenset(
+    {"noun", "plural", "goods", "gerund", "adjective", "person", "bare_noun"}
+)
 DESTINATION_WORDS = frozenset({"work", "shop", "store", "park", "practice", "study", "sleep"})
 AUXILIARIES = frozenset({"can", "can't", "will", "won't", "would", "did"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
@@ -99,7 +101,10 @@ def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -
         and previous.word_class in NOUN_CLASSES
         and (token.word_class in NOUN_CLASSES or token.word == "still")
     )
-    is_determined_noun = token.word_class in DETERMINED_CLASSES and previous.word in ("her", "this")
+    follows_determiner = previous.word in ("her", "this") or (
+        previous.word == "that" and tokens[index - 2].word_class == "preposition"
+    )
+    is_determined_noun = follows_determiner and token.word_class in DETERMINED_CLASSES
     return not (
         token.word_class in CONTINUING_CLASSES
         or token.word in RELATIVE_PRONOUNS

@@ -21,6 +21,7 @@ from meantime.sorting.splitting.headings import (
     is_idea_heading,
     is_item_heading,
     is_label,
+    is_source_heading,
 )
 from meantime.sorting.splitting.remarks import resolve_remarks
 from meantime.sorting.splitting.roles import RoleModel
@@ -90,7 +91,7 @@ class ClauseReader:
         ]
         if heading_tokens and is_idea_heading(heading_tokens):
             return heading_tokens, groups if any(map(_is_marked_as_new, groups[1:])) else [body]
-        if not heading_tokens or is_label(heading_tokens):
+        if not heading_tokens or is_label(heading_tokens) or is_source_heading(heading_tokens):
             return heading_tokens, groups
         lists_things = is_collection_heading(heading_tokens) or is_item_heading(heading_tokens)
         if len(groups) == 1 or (lists_things and all(map(_may_name_thing, groups))):

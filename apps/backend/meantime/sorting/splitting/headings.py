@@ -4,7 +4,12 @@ from collections.abc import Sequence
 
 from meantime.sorting.language.tokens import DATE, INTENT, LEAD_INS, MODAL, Token
 from meantime.sorting.language.word_classes import VERB_CLASSES
-from meantime.sorting.splitting.cues import COLLECTION_WORDS, GENERIC_HEADING_WORDS, LABEL_WORDS
+from meantime.sorting.splitting.cues import (
+    COLLECTION_WORDS,
+    GENERIC_HEADING_WORDS,
+    LABEL_WORDS,
+    MESSAGE_NOUNS,
+)
 
 LIST_NOUNS = ("things", "stuff", "jobs", "tasks")
 PROJECT_LABELS = ("project", "goal")
@@ -21,13 +26,21 @@ def is_label(tokens: Sequence[Token]) -> bool:
 
 
 def announces_list(tokens: Sequence[Token]) -> bool:
-    """Return whether a spoken clause is like "things for today"."""
-    return any(token.word in LIST_NOUNS for token in tokens) and is_generic_heading(tokens)
+    """Return whether a spoken clause is like "things for today" or "three jobs for the shop"."""
+    words = [token.word for token in tokens]
+    if tokens[0].word_class == "number" and words[2:3] == ["for"]:
+        return words[1] in LIST_NOUNS
+    return any(word in LIST_NOUNS for word in words) and is_generic_heading(tokens)
 
 
 def is_idea_heading(tokens: Sequence[Token]) -> bool:
     """Return whether the heading announces one idea, as "Business idea" does."""
     return tokens[-1].word in ("idea", "thought")
+
+
+def is_source_heading(tokens: Sequence[Token]) -> bool:
+    """Return whether the heading introduces a quoted message, as "Email from the school" does."""
+    return len(tokens) > 2 and tokens[0].word in MESSAGE_NOUNS and tokens[1].word == "from"
 
 
 def is_collection_heading(tokens: Sequence[Token]) -> bool:

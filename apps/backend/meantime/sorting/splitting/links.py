@@ -21,6 +21,7 @@ from meantime.sorting.splitting.cues import (
     COMPLETE_VERBS,
     REMEDY_OBJECTS,
     REMEDY_VERBS,
+    TRANSFER_VERBS,
     VAGUE_ACTION_WORDS,
 )
 from meantime.sorting.splitting.thought import Clause, Role, Thought
@@ -213,6 +214,8 @@ def _refers_back(clause: Clause) -> bool:
 def _is_bare_remedy(clause: Clause) -> bool:
     """Return whether `clause` is like "need to renew", "buy more" or "get someone out"."""
     verb = _get_predicate(clause)[0].word
+    if verb in TRANSFER_VERBS and len(_remove_modifiers(clause.tokens)) == 1:
+        return True
     if verb not in REMEDY_VERBS and verb != "need":
         return False
     asks_for_help = not {"someone", "somebody"}.isdisjoint(clause.words)

@@ -30,7 +30,7 @@ def resolve_remarks(clauses: Sequence[Clause], is_list_row: bool) -> list[Clause
             previous = resolved[0] = replace(previous, role=Role.DETAIL)
         if previous and is_explained_retraction(previous.words, clause.tokens):
             resolved[-1] = replace(previous, role=Role.RETRACTION)
-        elif previous and _reports_completion(previous, clause):
+        elif previous and _withdraws_item(previous, clause):
             resolved.append(replace(clause, role=Role.RETRACTION))
         elif previous and _introduces_item(previous, clause, is_first=len(resolved) == 1):
             first_token = clause.tokens[0]._replace(separator=previous.separator)
@@ -111,9 +111,13 @@ def _cannot_stand_alone(clause: Clause) -> bool:
     return clause.words[0] in ("which", "who") or is_appraisal or is_prepositional
 
 
-def _reports_completion(previous: Clause, clause: Clause) -> bool:
-    """Return whether `clause` is like the end of "I was going to iron but Bo's done it"."""
-    was_planned = previous.text.lower().startswith(("i was going to ", "i was gonna "))
+def _withdraws_item(item: Clause, clause: Clause) -> bool:
+    """Recognize "buy stamps, | no forget the stamps" and "I was going to iron | but Bo did it"."""
+    if "forget" in clause.words[:3] and not NEGATION.search(clause.text):
+        nouns = get_noun_stems(clause.tokens[clause.words.index("forget") + 1 :])
+        is_order = not has_word_class(clause.tokens, "first_person", "to")
+        return is_order and bool(nouns) and nouns <= get_noun_stems(item.tokens)
+    was_planned = item.text.lower().startswith(("i was going to ", "i was gonna "))
     is_done = COMPLETION_PHRASES.occurs_in(clause.words) and not NEGATION.search(clause.text)
     return was_planned and is_done and "but" in clause.separator
 

@@ -20,10 +20,13 @@ from meantime.sorting.language.word_classes import NOUN_CLASSES, VERB_CLASSES, g
 from meantime.sorting.language.words import stem_word
 from meantime.sorting.splitting.cues import (
     AVAILABILITY_PHRASES,
+    BOOKING_WORDS,
+    CHATTER_VERBS,
     COMPLETION_WORDS,
     PLEASANTRIES,
     PRIORITY_WORDS,
     RETRACTION_WORDS,
+    STATE_VERBS,
     TROUBLE_STEMS,
 )
 from meantime.sorting.splitting.examples import (
@@ -43,9 +46,6 @@ OPAQUE_CLASSES = NOUN_CLASSES | {"genitive", LINK, QUOTATION, ASIDE}
 PREDICATE_CLASSES = frozenset({"gerund", "participle", "feeling", "adverb", "article", "negation"})
 ACTION_CLASSES = VERB_CLASSES | {"gerund", "noun", "bare_noun", "article"}
 """After a lead-in, these start an action: "ski again", "running a marathon", "the will"."""
-CHATTER_VERBS = frozenset({"let", "hang", "hold", "wait", "thank", "think", "work", "be"})
-BOOKING_WORDS = frozenset({"booked", "rebooked", "scheduled", "rescheduled"})
-STATE_VERBS = frozenset({"be", "take", "make", "need", "have", "see", "cry", "scream", "weep"})
 MAX_DISCARDED_TOKEN_COUNT = 16
 MAX_PLEASANTRY_TOKEN_COUNT = 10
 MIN_DISCARD_MARGIN = 1.0

@@ -6,6 +6,7 @@ from itertools import groupby
 
 from meantime.sorting.language.tokens import (
     ASIDE,
+    DATE,
     LINK,
     Span,
     Token,
@@ -13,10 +14,21 @@ from meantime.sorting.language.tokens import (
     is_only_dates,
     tokenize,
 )
-from meantime.sorting.language.word_classes import VERB_CLASSES, is_goods_word
+from meantime.sorting.language.word_classes import (
+    NOUN_CLASSES,
+    PERSON_CLASSES,
+    VERB_CLASSES,
+    is_goods_word,
+)
 from meantime.sorting.splitting.clauses import ClauseReader, Passage, build_clause
 from meantime.sorting.splitting.corrections import apply_corrections
-from meantime.sorting.splitting.cues import CONTACT_VERBS, FINISHED_HEADINGS, SPEECH_VERBS
+from meantime.sorting.splitting.cues import (
+    CONTACT_VERBS,
+    FINISHED_HEADINGS,
+    REMEDY_VERBS,
+    SPEECH_VERBS,
+    TRANSFER_VERBS,
+)
 from meantime.sorting.splitting.grouping import fold_background, group_clauses, promote_background
 from meantime.sorting.splitting.headings import is_collection_heading, is_item_heading, is_label
 from meantime.sorting.splitting.links import is_vague_action
@@ -106,11 +118,15 @@ class RowReader:
 
     def _read_parent_row(self, row: Row, clause: Clause, scope: _Scope) -> None:
         open_rows = [child for child in row.children if not child.is_finished]
-        is_collection = is_collection_heading(clause.tokens) and not all(map(_is_action, open_rows))
+        is_collection = is_collection_heading(clause.tokens) and any(
+            map(self._is_collection_entry, open_rows)
+        )
         is_nested_item = not row.is_heading and not is_label(clause.tokens)
         if clause.words[0] in CONTACT_VERBS and len(clause.words) > 1:
             entry_rows = [child for child in open_rows if _is_talking_point(child)]
-        elif is_collection or is_nested_item:
+        elif is_collection:
+            entry_rows = list(filter(self._is_collection_entry, open_rows))
+        elif is_nested_item:
             entry_rows = [child for child in open_rows if not _is_action(child)]
         else:
             self._read_rows(row.children, self._open_heading(clause, scope))
@@ -119,6 +135,20 @@ class RowReader:
         thought.list_entries = [text for child in entry_rows for text in _flatten_row(child)]
         item_rows = [child for child in open_rows if child not in entry_rows]
         self._read_rows(item_rows, scope if is_collection else replace(scope, parent=thought))
+
+    def _is_collection_entry(self, row: Row) -> bool:
+        """Accept "floss" and "contact solution", but not "return the drill" or "tax due Friday"."""
+        tokens = self._tokenize(row.text)
+        is_compound = (
+            len(tokens) == 2
+            and tokens[0].word_class != "verb"
+            and tokens[0].word not in REMEDY_VERBS | TRANSFER_VERBS
+            and tokens[1].word_class in NOUN_CLASSES - PERSON_CLASSES
+        )
+        has_deadline = has_word_class(tokens, DATE) and not {"by", "due"}.isdisjoint(
+            row.text.split()
+        )
+        return (is_compound or not _is_action(row)) and not has_deadline
 
     def _open_heading(self, heading: Clause, scope: _Scope) -> _Scope:
         if is_item_heading(heading.tokens):

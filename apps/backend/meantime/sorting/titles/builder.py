@@ -30,6 +30,9 @@ def build_title(clause: str, preceding_statement: str | None = None) -> Title:
 
     A pronoun in `clause` may refer to something that `preceding_statement` names.
     """
+    # A long quotation is split like other text, which leaves its opening mark in the first clause.
+    if clause.count('"') == 1:
+        clause = clause.removeprefix('"')
     text, notes = extract_details(remove_fillers(clause))
     text, explanation = split_explanation(
         remove_lead_in(move_opening_adverbial(remove_lead_in(text)))

@@ -239,6 +239,7 @@ def test_time_of_a_routine_is_no_deadline(clause):
         "sign Bo up for Saturday swimming lessons",
         "dispute the 3 March charge",
         "Monday meeting notes",
+        "year end review",
     ],
 )
 def test_date_that_describes_a_noun_is_no_deadline(clause):

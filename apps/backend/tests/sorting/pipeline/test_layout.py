@@ -114,3 +114,11 @@ def test_quantities_that_count_up_are_no_row_numbers():
 
 def test_order_with_an_object_is_no_shopping_heading():
     assert get_titles("order contacts\nlightbulbs") == ["Order contacts", "Lightbulbs"]
+
+
+def test_row_with_a_deadline_is_no_entry_of_a_shopping_list():
+    assert get_titles("Shop:\n- milk\n- sales tax due the 20th")[1] == "Pay sales tax"
+
+
+def test_compound_noun_is_an_entry_of_a_shopping_list():
+    assert sort_one("Pharmacy:\n- floss\n- contact solution").notes == "- floss\n- contact solution"

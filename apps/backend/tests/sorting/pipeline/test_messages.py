@@ -77,3 +77,9 @@ def test_task_that_starts_like_a_courtesy_is_kept(text):
 
 def test_capitalized_list_after_a_sentence_is_no_signature():
     assert "Dentist" in get_titles("Subject: jobs\nI have a few things to do.\nDentist\nCar Tax")
+
+
+def test_source_of_a_quoted_message_is_no_item():
+    assert get_titles("Message from Budi: please check the customs codes") == [
+        "Check the customs codes"
+    ]

@@ -52,6 +52,9 @@ def test_comma_separated_nouns_are_separate_items():
         "buy a socket and a can of oil",
         "Supermarket: leeks, potatoes, stock cubes",
         "dentist, make appointment",
+        "lease renewal, send by April 30",
+        "I need to call the orthodontist about that loose bracket",
+        "Three things for the shop. Change the window display.",
         "cancel lawn service and pest control",
     ],
 )
@@ -330,3 +333,13 @@ def test_plan_that_someone_else_carried_out_is_dropped():
 
 def test_plan_that_nobody_carried_out_is_kept():
     assert get_titles("I was going to do the ironing but I haven't done it") == ["Do the ironing"]
+
+
+def test_retraction_that_names_the_item_withdraws_it():
+    text = "pick up stamps actually no forget the stamps and pay the gardener"
+
+    assert get_titles(text) == ["Pay the gardener"]
+
+
+def test_reminder_that_names_the_item_does_not_withdraw_it():
+    assert "Pack the tent and pegs" in get_titles("pack the tent and pegs, don't forget the pegs")
