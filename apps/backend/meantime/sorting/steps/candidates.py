@@ -27,8 +27,8 @@ def generate_candidates(steps_input: StepsInput) -> Iterator[list[RecipeStep]]:
     if not tokens or _is_foreign(tokens):
         yield from fill_fallbacks("foreign", {"title": title.strip() or "…"})
         return
-    if how_to_tokens := _strip_how_to(title_tokens):
-        yield from _generate_how_to_candidates(how_to_tokens)
+    if len(title_tokens) > 2 and join_keys(title_tokens[:2]) == "how to":
+        yield from _generate_how_to_candidates(title_tokens[2:])
         return
     heading, entries = extract_list(title, steps_input.notes)
     if entries and all(interpret_title(entry).clause.verb for entry in entries):
@@ -46,11 +46,6 @@ def generate_candidates(steps_input: StepsInput) -> Iterator[list[RecipeStep]]:
 
 def fill_fallbacks(name: str, slots: dict[str, str]) -> list[list[RecipeStep]]:
     return [fill_templates(templates, slots) for templates in load_library().fallbacks[name]]
-
-
-def _strip_how_to(tokens: Sequence[Token]) -> Sequence[Token]:
-    """Return the words after a leading "how to", or none if the title starts otherwise."""
-    return tokens[2:] if join_keys(tokens[:2]) == "how to" else []
 
 
 def _generate_how_to_candidates(tokens: Sequence[Token]) -> Iterator[list[RecipeStep]]:

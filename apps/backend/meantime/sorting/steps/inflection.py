@@ -25,6 +25,7 @@ def normalize_word(word: str) -> str:
     return key[:-2] + "y" if key.endswith("ie") else key
 
 
+@lru_cache(maxsize=50_000)
 def normalize_phrase(phrase: str) -> str:
     return " ".join(normalize_word(word) for word in phrase.split())
 

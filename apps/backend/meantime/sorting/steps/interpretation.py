@@ -64,16 +64,19 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
         return False
     if len(tokens) == 1:
         return _is_single_noun(as_noun, as_command)
-    if tokens[0].lower in load_library().grammar["attributive_gerunds"]:
+    library, first_pair = load_library(), join_keys(tokens[:2])
+    if tokens[0].lower in library.grammar["attributive_gerunds"]:
         return not as_command.object_word_count
-    if _starts_with_compound_noun(tokens) and not as_command.object_word_count:
+    # "Post" is only the first half of a compound in "post office run".
+    is_listed_compound = first_pair in library.known_nouns and first_pair not in library.verbs
+    if is_listed_compound and not as_command.object_word_count:
         return True
     if as_noun.object_word_count == len(tokens) or _modifies_head(tokens):
         return True
     if starts_with_leading_verb(tokens):
         return False
     if not as_command.matches and _is_likely_noun(as_command.clause.verb):
-        is_command_verb = as_command.clause.verb in load_library().grammar["command_verbs"]
+        is_command_verb = as_command.clause.verb in library.grammar["command_verbs"]
         return not (is_command_verb or has_separate_object(tokens))
     if len(tokens) == 2:
         return _is_noun_pair(as_noun, as_command)
@@ -142,10 +145,3 @@ def _is_noun_pair(as_noun: Interpretation, as_command: Interpretation) -> bool:
         default_verb in grammar["compound_noun_verbs"]
         and as_noun.object_word_count > as_command.object_word_count
     )
-
-
-def _starts_with_compound_noun(tokens: Sequence[Token]) -> bool:
-    """Whether a verb is only the first half of a compound: "post office run"."""
-    library = load_library()
-    key = join_keys(tokens[:2])
-    return key in library.known_nouns and key not in library.verbs

@@ -192,12 +192,7 @@ def _expand_classes(entries: Iterable[str], classes: Mapping[str, Iterable[str]]
 
 
 def _expand_nouns(entries: Iterable[str], classes: Mapping[str, Iterable[str]]) -> frozenset[str]:
-    return frozenset(map(_normalize_noun, _expand_classes(entries, classes)))
-
-
-@cache
-def _normalize_noun(noun: str) -> str:
-    return normalize_phrase(noun)
+    return frozenset(map(normalize_phrase, _expand_classes(entries, classes)))
 
 
 def _build_steps(rows: Iterable[_StepRow]) -> list[RecipeStep]:

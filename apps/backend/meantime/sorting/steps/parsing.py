@@ -151,13 +151,11 @@ def _is_attributive(tokens: Sequence[Token], index: int) -> bool:
 def _distribute_object(tokens: Sequence[Token]) -> list[Sequence[Token]]:
     """Turn "update and print resume" into "update resume" and "print resume"."""
     first = parse_verb_clause(tokens)
-    words = [token.lower for token in tokens]
-    if not first or not first.has_coordinated_verb or first.object_tokens[0].lower != "and":
+    if not first or first.verb in load_library().grammar["selection_verbs"]:
         return []
-    # Nobody plans "select" and "order" separately in "select and order the rings".
-    if first.verb in load_library().grammar["selection_verbs"]:
+    if not first.has_coordinated_verb or first.object_tokens[0].lower != "and":
         return []
-    conjunction_index = words.index("and")
+    conjunction_index = tokens.index(first.object_tokens[0])
     second_tokens = tokens[conjunction_index + 1 :]
     second = parse_verb_clause(second_tokens)
     if not second or not second.object_tokens or second.has_coordinated_verb:
