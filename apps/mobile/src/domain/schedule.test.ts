@@ -29,11 +29,20 @@ test.each([
   ['tomorrow’s appointment', '2027-01-11', '15:00'],
   ['today’s appointment', '2027-01-10', '15:00'],
   ['a missed appointment', '2027-01-08', '15:00'],
-  ['a task that is set for tomorrow', '2027-01-11', null],
+  ['a task that is set for a later day', '2027-01-12', null],
 ])('moves the not-before date of %s with its deadline', (_name, day, clockTime) => {
   const item = buildItem({ ...buildDeadlineFields(day, clockTime), postponedUntil: day });
 
   expect(setDeadline(item, '2027-02-01', clockTime, now).postponedUntil).toBe('2027-02-01');
+});
+
+test('does not hide an item postponed to tomorrow until a later deadline', () => {
+  const item = buildItem({
+    ...buildDeadlineFields('2027-01-11', null),
+    postponedUntil: '2027-01-11',
+  });
+
+  expect(setDeadline(item, '2027-02-01', null, now).postponedUntil).toBe('2027-01-11');
 });
 
 test('does not renew the expired not-before date of a task with no clock time', () => {

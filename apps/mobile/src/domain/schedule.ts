@@ -1,4 +1,6 @@
 /** Edits of a deadline that keep the reminder and the "not before" date consistent with it. */
+import { addDays } from 'date-fns/addDays';
+
 import { type DayKey, toDayKey } from './calendar';
 import { buildDeadlineFields, resolveDeadline } from './deadlines';
 import type { Item } from './records';
@@ -11,14 +13,12 @@ function isPostponedUntilDeadline(schedule: Schedule): boolean {
 }
 
 /**
- * Once the day has come, only a clock time marks an appointment. Postponing in Today leaves the same
- * two dates on an ordinary task, which a later deadline must not take out of Pick again.
+ * Up to tomorrow, only a clock time marks an appointment: postponing in Today leaves the same two
+ * dates on an ordinary task, which a later deadline must not take out of Pick.
  */
 function isAppointment(schedule: Schedule, now: Date): boolean {
-  return (
-    isPostponedUntilDeadline(schedule) &&
-    (getActivePostponement(schedule, now) !== null || schedule.deadlineDate === null)
-  );
+  const isAfterTomorrow = getActivePostponement(schedule, addDays(now, 1)) !== null;
+  return isPostponedUntilDeadline(schedule) && (isAfterTomorrow || schedule.deadlineDate === null);
 }
 
 /** An appointment's "not before" date moves with its deadline. Any other stays, but never after it. */
