@@ -16,7 +16,7 @@ from meantime.sorting.classification.contract import Classification, ItemText
 from meantime.sorting.classification.cues import find_cues
 from meantime.sorting.classification.duplicates import find_duplicate_ids
 from meantime.sorting.classification.evidence import Evidence, ScoredText
-from meantime.sorting.classification.examples import load_term_examples, load_title_examples
+from meantime.sorting.classification.examples import load_examples
 from meantime.sorting.classification.habits import HabitIndex
 from meantime.sorting.classification.lexicon import parse_title
 from meantime.sorting.classification.model import TitleModel
@@ -28,7 +28,7 @@ class ItemClassifier:
     """Trains on construction, and is immutable and thread-safe afterwards."""
 
     def __init__(self) -> None:
-        self._model = TitleModel(load_title_examples() + load_term_examples())
+        self._model = TitleModel(load_examples())
 
     def classify_items(
         self, items: Sequence[ItemText], sort_input: SortInput

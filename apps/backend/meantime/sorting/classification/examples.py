@@ -22,7 +22,11 @@ class Example:
     weight: float = 1.0
 
 
-def load_title_examples() -> list[Example]:
+def load_examples() -> list[Example]:
+    return _load_title_examples() + _load_term_examples() + _load_place_examples()
+
+
+def _load_title_examples() -> list[Example]:
     return [
         Example(title, _drop_missing_labels(dict(zip(FIELDS, header, strict=True))))
         for header, body in read_sections("examples/*.txt")
@@ -30,7 +34,15 @@ def load_title_examples() -> list[Example]:
     ]
 
 
-def load_term_examples() -> list[Example]:
+def _load_place_examples() -> list[Example]:
+    return [
+        Example(title, {"place": place})
+        for (place,), body in read_sections("place_examples/*.txt")
+        for title in split_entries(body)
+    ]
+
+
+def _load_term_examples() -> list[Example]:
     """Return a sample of the lexicon terms as titles: a bare noun on a list is a task."""
     examples = []
     for topic in load_topics().values():

@@ -11,6 +11,7 @@ _WORD_WEIGHT = 1.25
 _BIGRAM_WEIGHT = 0.9
 _TOPIC_WEIGHT = 0.8
 _ACTION_WEIGHT = 0.8
+_HEAD_WEIGHT = 0.8
 _MINOR_WEIGHT = 0.4
 
 
@@ -23,6 +24,7 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
     places = [topics[topic].place for topic in title.topics]
     object_topics = [topics[topic] for topic in title.object_topics]
     topic_names = [*title.topics, *(["first_name"] if title.has_unknown_name else [])]
+    abbreviation_names = ["abbreviation", f"abbreviation:{action}"]
     feature_groups = [
         (_WORD_WEIGHT, [f"word:{stem}" for stem in stems]),
         (_BIGRAM_WEIGHT, [f"bigram:{left} {right}" for left, right in pairwise(["^", *stems])]),
@@ -36,6 +38,8 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
         (_MINOR_WEIGHT, [f"place:{place}" for place in places]),
         (_MINOR_WEIGHT, [f"action energy:{action} {energy}" for energy in energies]),
         (_ACTION_WEIGHT, [f"action:{action}"]),
+        (_HEAD_WEIGHT, [f"head:{title.head_stem}"] if title.head_stem else []),
+        (_TOPIC_WEIGHT, abbreviation_names if title.has_abbreviation else []),
         (_MINOR_WEIGHT, [f"action topic:{action} {topic}" for topic in topic_names or ["none"]]),
         (_MINOR_WEIGHT, [f"action domain:{action} {domain}" for domain in domains]),
         (_MINOR_WEIGHT, [f"later action:{later_action}" for later_action in title.later_actions]),

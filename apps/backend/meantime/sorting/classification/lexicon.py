@@ -52,8 +52,12 @@ class ParsedTitle:
     """The topics of the words after the leading verb, in order of appearance."""
     object_topics: Sequence[str]
     """The topics of the object's last noun: "cake" in "order a birthday cake for Mum"."""
+    head_stem: str | None
+    """The last word of the object in a title with no verb: "soap" in "dish soap for the cabin"."""
     has_unknown_name: bool
     """Whether a capitalized word after the first is missing from the vocabulary."""
+    has_abbreviation: bool
+    """Whether a short word is neither English nor in the vocabulary, as in "update the wbs"."""
 
 
 @cache
@@ -124,7 +128,11 @@ def parse_title(title: str) -> ParsedTitle:
         (index for index, word in enumerate(words) if index and word in _OBJECT_TERMINATORS),
         len(words),
     )
+    head_index = object_end_index - 1
     object_nouns = [noun for noun in nouns if noun.start_index < object_end_index]
+    if not leading_verb and head_index not in known_indexes:
+        # The known noun only modifies an unknown one: a "garden gala" is no part of a garden.
+        object_nouns = []
 
     return ParsedTitle(
         words=words,
@@ -133,5 +141,11 @@ def parse_title(title: str) -> ParsedTitle:
         later_actions=[verb.labels[0] for verb in verbs if verb.start_index > 0],
         topics=[topic for noun in nouns for topic in noun.labels],
         object_topics=object_nouns[-1].labels if object_nouns else [],
+        head_stem=stems[head_index] if stems and not leading_verb else None,
         has_unknown_name=not unknown_words.isdisjoint(names),
+        has_abbreviation=any(map(_is_abbreviation, unknown_words)),
     )
+
+
+def _is_abbreviation(word: str) -> bool:
+    return len(word) < _MIN_MISSPELLED_WORD_LENGTH and word.isalpha() and not is_english_word(word)

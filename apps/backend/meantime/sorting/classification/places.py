@@ -16,18 +16,16 @@ from meantime.sorting.language.words import Words, split_singulars
 
 _ANYWHERE_LABEL = "anywhere"
 _MIN_PLACE_PROBABILITY = 0.5
-# The probability of the category Work for a call or message, which can be made anywhere.
-_MIN_REMOTE_WORK_PROBABILITY = 0.8
-# The probability that the item needs a different place, which is the costlier mistake.
-_MAX_RIVAL_PROBABILITY = 0.25
+# Private plans, lists and forms are worded like office work, so Work needs more evidence.
+_MIN_WORK_PLACE_PROBABILITY = 0.7
+# Bounds on the probability of the category Work, which includes the heading and the neighbors.
+_MAX_HOME_JOB_PROBABILITY = 0.5
+_MIN_JOB_PROBABILITY = 0.25
+_MIN_REMOTE_JOB_PROBABILITY = 0.8
 
 # The labels of the places where the user lives and works. Their names are common words, and
 # "bring the charger to work" is done elsewhere, so fewer phrases count as a mention of them.
 _BASE_LABELS = frozenset({"home", "work"})
-_WORKPLACE_CATEGORIES = ("Work", "Learning")
-# Home is doubtful for an item that may well be an errand or part of a job.
-_AWAY_CATEGORIES = ("Work", "Errands")
-_MAX_AWAY_PROBABILITY = 0.35
 _PRESENCE_WORDS = frozenset({"at", "in", "inside", "around"})
 _TRIP_WORDS = frozenset({"to", "from", "by"})
 _DETERMINERS = frozenset({"the", "my", "our"})
@@ -76,30 +74,23 @@ def _interpret_place(record: NamedRecord) -> _Place:
 
 def _infer_place_label(title: ScoredText, category_scores: Scores) -> str | None:
     """Return the type of place that the item needs, or None if any doubt remains."""
-    categories = compute_probabilities(category_scores)
     probabilities = compute_probabilities(title.scores["place"])
     del probabilities[_ANYWHERE_LABEL]
     label = get_best_label(probabilities)
-    probability = probabilities.pop(label)
-    is_private = sum(categories[name] for name in _AWAY_CATEGORIES) <= _MAX_AWAY_PROBABILITY
-    is_coursework = get_best_label(categories) == "Learning"
-    if title.parsed.action == "compose" and is_private and not is_coursework:
-        return "home"
-    if probability < _MIN_PLACE_PROBABILITY or sum(probabilities.values()) > _MAX_RIVAL_PROBABILITY:
-        return None
+    job_probability = compute_probabilities(category_scores)["Work"]
     if label == "work":
-        return label if _is_office_work(title.parsed, categories) else None
-    if title.parsed.action in _REMOTE_ACTIONS or (label == "home" and not is_private):
+        is_certain = probabilities[label] >= _MIN_WORK_PLACE_PROBABILITY
+        return label if is_certain and _is_office_work(title.parsed, job_probability) else None
+    if probabilities[label] < _MIN_PLACE_PROBABILITY or title.parsed.action in _REMOTE_ACTIONS:
         return None
-    return label
+    return None if label == "home" and job_probability > _MAX_HOME_JOB_PROBABILITY else label
 
 
-def _is_office_work(title: ParsedTitle, categories: Scores) -> bool:
+def _is_office_work(title: ParsedTitle, job_probability: float) -> bool:
     if "job_search" in title.topics:
         return False
-    if title.action in _REMOTE_ACTIONS:
-        return categories["Work"] >= _MIN_REMOTE_WORK_PROBABILITY
-    return get_best_label(categories) in _WORKPLACE_CATEGORIES
+    is_remote = title.action in _REMOTE_ACTIONS
+    return job_probability >= (_MIN_REMOTE_JOB_PROBABILITY if is_remote else _MIN_JOB_PROBABILITY)
 
 
 class PlaceChooser:

@@ -3,7 +3,7 @@ from typing import get_args
 import pytest
 
 from meantime.fields import Energy, ItemKind
-from meantime.sorting.classification.examples import load_term_examples, load_title_examples
+from meantime.sorting.classification.examples import load_examples
 from meantime.sorting.classification.lexicon import load_topics
 from meantime.sorting.classification.meanings import MeaningIndex
 from tests.sorting.classification.builders import CATEGORY_IDS
@@ -20,7 +20,7 @@ from tests.sorting.classification.builders import CATEGORY_IDS
     ],
 )
 def test_examples_use_exactly_the_documented_labels(field, expected_labels):
-    examples = load_title_examples() + load_term_examples()
+    examples = load_examples()
 
     labels = {example.labels[field] for example in examples if field in example.labels}
 

@@ -60,6 +60,25 @@ def test_item_that_needs_none_of_the_places_has_no_place(title):
     assert classify_title(title, places=PLACES).place_id is None
 
 
+@pytest.mark.parametrize(
+    "title", ["Thaw the lamb", "Darn the mittens", "Inflate the paddling pool"]
+)
+def test_manual_work_on_belongings_is_done_at_home(title):
+    assert classify_title(title, places=PLACES).place_id == PLACE_IDS["Home"]
+
+
+def test_office_verb_with_an_unknown_abbreviation_is_done_at_work():
+    assert classify_title("Review the qrx", places=PLACES).place_id == PLACE_IDS["The Office"]
+
+
+def test_unknown_abbreviation_alone_has_no_place():
+    assert classify_title("Qrx", places=PLACES).place_id is None
+
+
+def test_household_word_before_an_unknown_noun_has_no_place():
+    assert classify_title("Garden gala", places=PLACES).place_id is None
+
+
 def test_another_persons_house_is_not_the_users_home():
     assert classify_title("Clean the oven", places=[build_record("Mum's house")]).place_id is None
 
