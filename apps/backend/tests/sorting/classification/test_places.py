@@ -79,6 +79,20 @@ def test_household_word_before_an_unknown_noun_has_no_place():
     assert classify_title("Garden gala", places=PLACES).place_id is None
 
 
+@pytest.mark.parametrize("title", ["Tidy my desk", "Sort the folders", "Fix the computer"])
+def test_thing_that_is_both_at_home_and_at_work_has_no_place(title):
+    assert classify_title(title, places=PLACES).place_id is None
+
+
+@pytest.mark.parametrize("title", ["Duvet", "Juicer", "Bedside table"])
+def test_bare_name_of_a_household_thing_is_not_tied_to_home(title):
+    assert classify_title(title, places=PLACES).place_id != PLACE_IDS["Home"]
+
+
+def test_chore_for_a_neighbor_is_not_tied_to_home():
+    assert classify_title("Feed the neighbor's rabbit", places=PLACES).place_id is None
+
+
 def test_another_persons_house_is_not_the_users_home():
     assert classify_title("Clean the oven", places=[build_record("Mum's house")]).place_id is None
 
