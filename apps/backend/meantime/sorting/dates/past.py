@@ -22,13 +22,11 @@ def is_in_past(candidate: Candidate, today: date) -> bool:
     keys = candidate.preceding_keys
     if candidate.reading.lead_in is LeadIn.HISTORY or _is_origin(candidate):
         return True
-    if _is_acknowledged(candidate):
-        return True
-    if candidate.first_key == "in" and includes_word(keys, "perfect_negations"):
+    is_elapsed = candidate.first_key == "in" and includes_word(keys, "perfect_negations")
+    if is_elapsed or _is_acknowledged(candidate):
         return True
     return _can_be_past(candidate) and (
         _precedes_past_copula(candidate)
-        or _follows_past_clause(keys)
         or _follows_past_verb(keys)
         or _is_recalled(candidate)
         or _dates_record(candidate, today)
@@ -57,27 +55,19 @@ def _precedes_past_copula(candidate: Candidate) -> bool:
     return includes_word(keys, "past_copulas")
 
 
-def _follows_past_clause(keys: Sequence[str]) -> bool:
-    """Recognize "the boiler packed in" and "I couldn't park". `keys` are in reverse order."""
+def _follows_past_verb(keys: Sequence[str]) -> bool:
+    """Recognize "the boiler packed in" and "Mum fell". `keys` are in reverse order."""
     opens_with_subject = includes_word(keys[-1:], "determiners")
-    for key, previous_key in pairwise([*keys, ""][: MAX_VERB_DISTANCE + 2]):
+    for index, (key, previous_key) in enumerate(pairwise([*keys, ""][: MAX_VERB_DISTANCE + 2])):
         if key in WORD_SETS["intent_words"] or key in WORD_SETS["arranging_verbs"]:
             return False
         if key in WORD_SETS["past_auxiliaries"]:
             return not includes_word(keys, "backshifting_verbs")
+        if key in WORD_SETS["past_verbs"] and index < MAX_VERB_DISTANCE:
+            return previous_key not in WORD_SETS["participle_markers"]
         if get_word_class(key) == "participle":
             follows_noun = opens_with_subject and get_word_class(previous_key) in NOUN_CLASSES
             return follows_noun or previous_key in WORD_SETS["subject_pronouns"]
-    return False
-
-
-def _follows_past_verb(keys: Sequence[str]) -> bool:
-    """Recognize "the parcel came" and "Mum fell". `keys` are in reverse order."""
-    for key, previous_key in pairwise([*keys, ""][: MAX_VERB_DISTANCE + 1]):
-        if key in WORD_SETS["intent_words"]:
-            return False
-        if key in WORD_SETS["past_verbs"]:
-            return previous_key not in WORD_SETS["participle_markers"]
     return False
 
 

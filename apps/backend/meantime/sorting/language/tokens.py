@@ -75,7 +75,7 @@ class Token(NamedTuple):
 
 def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
     """Return the tokens of the single line `text`. Each of `date_spans` becomes one `DATE`."""
-    lexemes = _merge_lead_ins(_read_lone_slash(text, list(_scan_line(text, date_spans))))
+    lexemes = _read_lone_slash(text, list(_merge_lead_ins(list(_scan_line(text, date_spans)))))
     has_meaningful_capitals = not _is_title_case(text)
     tokens: list[Token] = []
     separator: set[str] = set()
@@ -131,6 +131,12 @@ def is_english(tokens: Sequence[Token]) -> bool:
 
 def has_word_class(tokens: Iterable[Token], *word_classes: str) -> bool:
     return any(token.word_class in word_classes for token in tokens)
+
+
+def get_opening_verb(tokens: Sequence[Token]) -> str | None:
+    """Return the verb with which `tokens` start, after any lead-in, date or adverb."""
+    head = next((token for token in tokens if token.word_class not in MODIFIER_CLASSES), None)
+    return head.word if head and head.word_class in VERB_CLASSES else None
 
 
 def is_only_dates(tokens: Iterable[Token]) -> bool:
@@ -190,13 +196,14 @@ def _is_abbreviation(word: str, following_text: str) -> bool:
 def _read_lone_slash(text: str, lexemes: list[Token]) -> list[Token]:
     """Read the only slash of "delete old branches / tags" as "or". Several slashes make a list."""
     indexes = [index for index, lexeme in enumerate(lexemes) if text[lexeme.start] == "/"]
-    if len(indexes) != 1 or lexemes[0].word_class not in VERB_CLASSES:
+    if len(indexes) != 1 or not get_opening_verb(lexemes):
         return lexemes
     [index] = indexes
     following = lexemes[index + 1 :]
     if not following or has_word_class(following[:1], *VERB_CLASSES):
         return lexemes
-    if has_word_class(following, DATE, "finite", "separator", "to"):
+    follows_person = lexemes[index - 1].word_class == "person"
+    if follows_person or has_word_class(following, DATE, "finite", "separator", "to"):
         return lexemes
     return [*lexemes[:index], lexemes[index]._replace(word="or", word_class="or"), *following]
 

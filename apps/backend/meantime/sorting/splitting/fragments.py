@@ -7,6 +7,7 @@ from meantime.sorting.language.tokens import (
     DATE,
     MODIFIER_CLASSES,
     Token,
+    get_opening_verb,
     has_word_class,
     is_only_dates,
 )
@@ -106,9 +107,10 @@ def join_second_objects(groups: Sequence[list[Token]]) -> list[list[Token]]:
 
 
 def _takes_second_object(action: Sequence[Token], is_only_action: bool) -> bool:
-    if not has_word_class(action[:1], *VERB_CLASSES) or has_word_class(action, DATE, "preposition"):
+    verb = get_opening_verb(action)
+    if verb is None or has_word_class(action, DATE, "preposition"):
         return False
-    return action[0].word not in CONTACT_VERBS if is_only_action else action[0].word == "buy"
+    return verb not in CONTACT_VERBS if is_only_action else verb == "buy"
 
 
 def is_noun_phrase(tokens: Sequence[Token]) -> bool:

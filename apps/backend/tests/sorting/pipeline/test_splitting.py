@@ -49,6 +49,7 @@ def test_comma_separated_nouns_are_separate_items():
         "Thank everyone who came to help load the van",
         "Sort out Ah Ma's pillbox",
         "clean up branches / tags",
+        "I need to clean up branches / tags",
         "buy a socket and a can of oil",
         "Supermarket: leeks, potatoes, stock cubes",
         "dentist, make appointment",
