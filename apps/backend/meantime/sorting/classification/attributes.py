@@ -4,7 +4,7 @@ from datetime import date
 
 from meantime.fields import HIGHEST_PRIORITY, LOWEST_PRIORITY, Energy, ItemKind
 from meantime.sorting.classification.evidence import Evidence
-from meantime.sorting.classification.lexicon import ParsedTitle, parse_title
+from meantime.sorting.classification.lexicon import parse_title
 from meantime.sorting.classification.model import compute_probabilities
 
 _HIGH_PRIORITY = 2
@@ -27,7 +27,7 @@ _DEADLINE_PENALTIES: dict[ItemKind, float] = {"idea": 3.0, "goal": 0.7}
 
 _MIN_LOW_ENERGY_PROBABILITY = 0.42
 _MIN_HIGH_ENERGY_PROBABILITIES: dict[ItemKind, float] = {
-    "task": 0.55,
+    "task": 0.45,
     "project": 0.2,
     "goal": 0.1,
     "idea": 0.3,
@@ -38,8 +38,6 @@ _MIN_LOWEST_PRIORITY_PROBABILITY = 0.55
 _HIGH_STAKES_TOPICS = frozenset(
     {"baby_goods", "banking", "care", "clinician", "housing", "trade_work", "tradesperson"}
 )
-_DELIVERY_ACTIONS = frozenset({"message", "send", "submit"})
-_SUBSTANTIAL_TOPICS = frozenset({"coursework", "deliverable"})
 
 _IMMINENT_DEADLINE_DAYS = 3
 _NEAR_DEADLINE_DAYS = 31
@@ -133,15 +131,9 @@ def estimate_energy(evidence: Evidence, kind: ItemKind) -> Energy:
     probabilities = compute_probabilities(evidence.title.scores["energy"])
     if probabilities["high"] >= _MIN_HIGH_ENERGY_PROBABILITIES[kind]:
         return "high"
-    if kind in ("project", "idea") or _is_delivery_of_work(evidence.title.parsed):
+    if kind in ("project", "idea"):
         return "medium"
     return "low" if probabilities["low"] >= _MIN_LOW_ENERGY_PROBABILITY else "medium"
-
-
-def _is_delivery_of_work(title: ParsedTitle) -> bool:
-    """Return True for a title such as "send the report", which includes finishing the report."""
-    is_substantial = not _SUBSTANTIAL_TOPICS.isdisjoint(title.object_topics)
-    return is_substantial and title.action in _DELIVERY_ACTIONS
 
 
 def is_fixed_to_day(evidence: Evidence, kind: ItemKind) -> bool:

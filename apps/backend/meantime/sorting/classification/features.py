@@ -41,6 +41,7 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
         (_HEAD_WEIGHT, [f"head:{title.head_stem}"] if title.head_stem else []),
         (_TOPIC_WEIGHT, abbreviation_names if title.has_abbreviation else []),
         (_MINOR_WEIGHT, [f"action topic:{action} {topic}" for topic in topic_names or ["none"]]),
+        (_MINOR_WEIGHT, [f"first word topic:{stems[0]} {topic}" for topic in title.topics]),
         (_MINOR_WEIGHT, [f"action domain:{action} {domain}" for domain in domains]),
         (_MINOR_WEIGHT, [f"later action:{later_action}" for later_action in title.later_actions]),
         # The ending tells "get the car washed" from "get fit".

@@ -5,7 +5,9 @@ from itertools import chain
 from math import exp
 
 import numpy as np
+from numpy.typing import NDArray
 from scipy.sparse import csr_matrix
+from sklearn.naive_bayes import MultinomialNB
 from sklearn.svm import LinearSVC
 
 from meantime.sorting.classification.examples import FIELDS, Example
@@ -16,9 +18,14 @@ from meantime.sorting.feature_index import FeatureIndex
 Scores = dict[str, float]
 """Unnormalized log-probabilities by label, so further evidence is simply added."""
 
-_REGULARIZATION_C = 0.4
+_REGULARIZATION_C = 0.7
 # Converts a support vector margin to a log-probability.
 _MARGIN_SCALE = 2.5
+# A support vector model learns nothing about a rare word from an example that its other words
+# already explain. Naive Bayes counts every word, so a share of its coefficients is added.
+_BLENDED_FIELDS = ("category", "energy")
+_NAIVE_BAYES_WEIGHT = 0.05
+_NAIVE_BAYES_SMOOTHING = 0.4
 
 
 class TitleModel:
@@ -30,11 +37,9 @@ class TitleModel:
         estimators = {}
         for field in FIELDS:
             rows = [index for index, example in enumerate(examples) if field in example.labels]
-            estimators[field] = LinearSVC(C=_REGULARIZATION_C, tol=0.1, random_state=0).fit(
-                features[rows],
-                [examples[row].labels[field] for row in rows],
-                sample_weight=[examples[row].weight for row in rows],
-            )
+            labels = [examples[row].labels[field] for row in rows]
+            weights = [examples[row].weight for row in rows]
+            estimators[field] = _fit_estimator(features[rows], labels, weights, field)
 
         # The models are stacked so that one matrix product scores every field of every title.
         self._columns = [
@@ -59,6 +64,27 @@ class TitleModel:
         for (field, label), score in zip(self._columns, row, strict=True):
             scores[field][label] = score
         return scores
+
+
+def _fit_estimator(
+    features: csr_matrix, labels: Sequence[str], weights: Sequence[float], field: str
+) -> LinearSVC:
+    estimator = LinearSVC(C=_REGULARIZATION_C, tol=0.1, random_state=0)
+    estimator.fit(features, labels, sample_weight=weights)
+    if field in _BLENDED_FIELDS:
+        estimator.coef_ += _NAIVE_BAYES_WEIGHT * _compute_log_ratios(features, labels)
+    return estimator
+
+
+def _compute_log_ratios(features: csr_matrix, labels: Sequence[str]) -> NDArray[np.float64]:
+    """Return the naive Bayes coefficients by label and feature, which are 0 for an unseen one."""
+    counts = MultinomialNB().fit(features, labels).feature_count_
+    label_shares = counts.sum(axis=1, keepdims=True) / counts.sum()
+    expected_counts = label_shares * (counts.sum(axis=0) + _NAIVE_BAYES_SMOOTHING)
+    log_ratios: NDArray[np.float64] = np.log(
+        (counts + label_shares * _NAIVE_BAYES_SMOOTHING) / expected_counts
+    )
+    return log_ratios
 
 
 def compute_probabilities(scores: Mapping[str, float]) -> dict[str, float]:
