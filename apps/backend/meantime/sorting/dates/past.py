@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, timedelta
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from meantime.sorting.dates.candidate import (
     MAX_VERB_DISTANCE,
@@ -12,7 +12,12 @@ from meantime.sorting.dates.candidate import (
 )
 from meantime.sorting.dates.reading import LeadIn
 from meantime.sorting.dates.vocabulary import WORD_SETS
-from meantime.sorting.language.word_classes import NOUN_CLASSES, get_word_class
+from meantime.sorting.language.word_classes import (
+    NOUN_CLASSES,
+    PERSON_CLASSES,
+    VERB_CLASSES,
+    get_word_class,
+)
 
 MAX_RECORD_AGE = timedelta(days=60)
 
@@ -64,11 +69,20 @@ def _follows_past_verb(keys: Sequence[str]) -> bool:
         if key in WORD_SETS["past_auxiliaries"]:
             return not includes_word(keys, "backshifting_verbs")
         if key in WORD_SETS["past_verbs"] and index < MAX_VERB_DISTANCE:
-            return previous_key not in WORD_SETS["participle_markers"]
+            return not _is_participle(keys, index, previous_key)
         if get_word_class(key) == "participle":
             follows_noun = opens_with_subject and get_word_class(previous_key) in NOUN_CLASSES
             return follows_noun or previous_key in WORD_SETS["subject_pronouns"]
     return False
+
+
+def _is_participle(keys: Sequence[str], index: int, previous_key: str) -> bool:
+    """Whether the past form `keys[index]` narrates nothing: "get paid", "ship sold items"."""
+    previous_class = get_word_class(previous_key)
+    follows_command = previous_class in VERB_CLASSES and index == len(keys) - 2
+    opens_object = follows_command or previous_class in ("preposition", "particle")
+    precedes_noun = index > 0 and get_word_class(keys[index - 1]) in NOUN_CLASSES - PERSON_CLASSES
+    return previous_key in WORD_SETS["participle_markers"] or (opens_object and precedes_noun)
 
 
 def _is_acknowledged(candidate: Candidate) -> bool:
@@ -91,6 +105,10 @@ def _is_recalled(candidate: Candidate) -> bool:
     return is_reviewed or ("was" in keys and includes_word(keys, "missed_plan_words"))
 
 
+def _continues_noun_phrase(key: str) -> bool:
+    return get_word_class(key) not in ("preposition", "to", "of")
+
+
 def _dates_record(candidate: Candidate, today: date) -> bool:
     """Recognize "Monday's receipts", "Monday meeting notes" and "the charge on 3 January"."""
     reading, following_keys = candidate.reading, candidate.following_keys
@@ -101,7 +119,9 @@ def _dates_record(candidate: Candidate, today: date) -> bool:
             following_keys[1:3], "written_records"
         )
     if reading.lead_in is None and not is_at_boundary(candidate):
-        return includes_word(following_keys[:2], "written_records")
+        # The record must end the phrase, as it does not in "Saturday dump run".
+        nouns = list(takewhile(_continues_noun_phrase, following_keys))
+        return len(nouns) <= 2 and includes_word(nouns[-1:], "written_records")
     if reading.previous_day is None or reading.day is None:
         return False
     has_just_passed = today - reading.previous_day <= MAX_RECORD_AGE < reading.day - today

@@ -34,9 +34,12 @@ def is_about_another_time(candidate: Candidate, today: date) -> bool:
 
 
 def _is_rescheduled(candidate: Candidate) -> bool:
-    """Recognize both days of "move the dentist from Tuesday to Thursday"."""
+    """Recognize both days of "move it from Tuesday to Thursday", and "set the timer to 6am"."""
+    keys = candidate.preceding_keys
+    if candidate.previous_key == "to" and "set" in keys:
+        return True
     is_endpoint = candidate.first_key == "from" or candidate.previous_key == "to"
-    return is_endpoint and includes_word(candidate.preceding_keys, "rescheduling_verbs")
+    return is_endpoint and includes_word(keys, "rescheduling_verbs")
 
 
 def _is_reported(candidate: Candidate) -> bool:
@@ -82,17 +85,24 @@ def _describes_routine(candidate: Candidate) -> bool:
     reading, keys = candidate.reading, candidate.preceding_keys
     if len(keys) < 2:
         return False
-    if includes_word(keys, "frequency_adverbs") or (keys[0] == "open" and "that" in keys):
+    if _follows_frequency_adverb(keys) or (keys[0] == "open" and "that" in keys):
         return True
     if reading.is_recurring or reading.has_several_days:
         is_qualifier = reading.lead_in is LeadIn.TOPIC or includes_word(keys, "qualifier_openers")
         is_plural = any(token.key in TERMS["plural_weekday"] for token in candidate.own_tokens)
-        return includes_word(keys[:2], "opening_words") or (is_plural and is_qualifier)
+        # The clause's first word is its verb: "open the shop every Monday".
+        return includes_word(keys[:-1][:2], "opening_words") or (is_plural and is_qualifier)
     is_in_subclause = ("why" in keys or keys[1] in ("that", "which")) and keys[0].endswith("s")
-    is_habit = any(
+    is_habit = not includes_word(keys, "task_gerunds") and any(
         key.endswith("ing") and verb in WORD_SETS["habit_verbs"] for key, verb in pairwise(keys)
     )
     return reading.day is None and (keys[0] == "open" or is_habit or is_in_subclause)
+
+
+def _follows_frequency_adverb(keys: Sequence[str]) -> bool:
+    """Accept "I usually go", but not "pay Always Fresh". `keys` are in reverse order."""
+    is_command = get_word_class(keys[-1]) == "verb" and not includes_word(keys, "subject_pronouns")
+    return includes_word(keys, "frequency_adverbs") and not is_command
 
 
 def _is_label(candidate: Candidate) -> bool:
@@ -103,13 +113,14 @@ def _is_label(candidate: Candidate) -> bool:
     if includes_word(nouns, "deadline_nouns"):
         return False
     if candidate.reading.lead_in is LeadIn.TOPIC:
-        return includes_word(nouns, "series_nouns") and not includes_word(keys, "preparation_words")
+        return includes_word(nouns, "series_nouns") and includes_word(keys, "enrolling_verbs")
     if candidate.first_key in TERMS["weekday"]:
         # "The Friday quiz" recurs, so "for" alone does not make the next one a deadline.
         keys = [key for key in keys if key != "for"]
     is_destination = keys[1:2] in (["to"], ["into"]) and includes_word(keys[:1], "determiners")
     is_attended = is_destination or includes_word(keys, "attending_verbs")
-    return not (is_attended or includes_word(keys, "preparation_words"))
+    is_delivered = includes_word(keys[:1], "delivering_verbs")
+    return not (is_attended or is_delivered or includes_word(keys, "preparation_words"))
 
 
 def _is_attributive(candidate: Candidate) -> bool:

@@ -11,10 +11,12 @@ _words = read_toml(DATA_DIRECTORY / "words.toml")
 _verbs = read_toml(DATA_DIRECTORY / "verbs.toml")
 
 ABBREVIATIONS = frozenset(_words["abbreviations"].split())
+LOWERCASE_ABBREVIATIONS = frozenset(_words["lowercase_abbreviations"].split())
 ACRONYMS = frozenset(_words["acronyms"].split())
 SPELLINGS: dict[str, str] = _words["spellings"]
 TRANSITIONS = PhraseSet(_words["transitions"])
 CONNECTORS = invert_word_lists(_words["connectors"])
+CONNECTOR_ACRONYMS = frozenset(_words["connector_acronyms"].split())
 COMPLAINTS = frozenset(_words["complaints"].split())
 COPULAS = frozenset(_words["copulas"]["words"].split())
 CLOSED_CLASSES = invert_word_lists(_words["classes"])

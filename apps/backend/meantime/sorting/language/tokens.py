@@ -9,8 +9,10 @@ from meantime.sorting.language.lead_ins import match_lead_in
 from meantime.sorting.language.lexicon import (
     ABBREVIATIONS,
     COMPLAINTS,
+    CONNECTOR_ACRONYMS,
     CONNECTORS,
     COPULAS,
+    LOWERCASE_ABBREVIATIONS,
     SPELLINGS,
     TRANSITIONS,
 )
@@ -48,7 +50,7 @@ LEXEME = re.compile(
     """,
     re.VERBOSE,
 )
-DATE_VERB = re.compile(r"(?:(?:is|are|was|were|due|deadline|expires|closes) )+", re.IGNORECASE)
+DATE_VERB = re.compile(r"(?:(?:'s|is|are|was|were|due|deadline|expires|closes) )+", re.IGNORECASE)
 MARK_NAMES = {
     **dict.fromkeys(".!?。", "stop"),
     **dict.fromkeys(";|•·", "semicolon"),
@@ -75,7 +77,8 @@ class Token(NamedTuple):
 
 def tokenize(text: str, date_spans: Sequence[Span] = ()) -> list[Token]:
     """Return the tokens of the single line `text`. Each of `date_spans` becomes one `DATE`."""
-    lexemes = _read_lone_slash(text, list(_merge_lead_ins(list(_scan_line(text, date_spans)))))
+    lexemes = list(_merge_lead_ins(text, list(_scan_line(text, date_spans))))
+    lexemes = _read_lone_slash(text, lexemes)
     has_meaningful_capitals = not _is_title_case(text)
     tokens: list[Token] = []
     separator: set[str] = set()
@@ -190,7 +193,8 @@ def _is_abbreviation(word: str, following_text: str) -> bool:
         return not following_text.strip().isupper()
     if word.lower() == "no":
         return following_text.strip()[:1].isdigit()
-    return word.lower() in ABBREVIATIONS or (len(word) == 1 and word.isupper() and word != "I")
+    is_initial = len(word) == 1 and word.isupper() and word != "I"
+    return word.lower() in ABBREVIATIONS or word in LOWERCASE_ABBREVIATIONS or is_initial
 
 
 def _read_lone_slash(text: str, lexemes: list[Token]) -> list[Token]:
@@ -208,7 +212,7 @@ def _read_lone_slash(text: str, lexemes: list[Token]) -> list[Token]:
     return [*lexemes[:index], lexemes[index]._replace(word="or", word_class="or"), *following]
 
 
-def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
+def _merge_lead_ins(text: str, lexemes: Sequence[Token]) -> Iterator[Token]:
     """Yield `lexemes` with each lead-in merged into one and connectors marked as separators."""
     words = ["" if lexeme.word_class == "separator" else lexeme.word for lexeme in lexemes]
     index = 0
@@ -223,7 +227,8 @@ def _merge_lead_ins(lexemes: Sequence[Token]) -> Iterator[Token]:
             yield Token(word, word, lexeme.start, lexemes[lead_in.end_index - 1].end)
             index = lead_in.end_index
             continue
-        if words[index] in CONNECTORS and not _is_ordinary_word(words, index):
+        is_acronym = text[lexeme.start : lexeme.end] in CONNECTOR_ACRONYMS and not text.isupper()
+        if words[index] in CONNECTORS and not (is_acronym or _is_ordinary_word(words, index)):
             yield Token(CONNECTORS[lexeme.word], "separator", lexeme.start, lexeme.end)
             if lexeme.word in COMPLAINTS:
                 yield Token(COMPLAINT, "separator", lexeme.start, lexeme.end)

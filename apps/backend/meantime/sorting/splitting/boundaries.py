@@ -11,6 +11,10 @@ from meantime.sorting.splitting.boundary_features import (
     get_joined_token,
 )
 from meantime.sorting.splitting.boundary_priors import get_prior_logit
+from meantime.sorting.splitting.dated_statements import (
+    find_subject_starts,
+    joins_chore_to_obligation,
+)
 from meantime.sorting.splitting.examples import ExampleCapture, StockPhrases
 from meantime.sorting.splitting.logistic_model import LogisticModel
 from meantime.sorting.splitting.retractions import find_retraction_boundaries
@@ -27,6 +31,8 @@ DESTINATION_WORDS = frozenset({"work", "shop", "store", "park", "practice", "stu
 AUXILIARIES = frozenset({"can", "can't", "will", "won't", "would", "did"})
 OPEN_CLASSES = NOUN_CLASSES | VERB_CLASSES
 INVERSE_REGULARIZATION = 1.0
+MIN_STATEMENT_LOGIT = -2.0
+"""A command and a dated statement are rarely one clause, so a weak boundary separates them."""
 
 
 class BoundaryModel:
@@ -64,16 +70,33 @@ class BoundaryModel:
                 and clauses[-1] in self._stock_phrases
             )
             if not is_boundary and _can_start_clause(tokens, index, state):
-                features = extract_boundary_features(tokens, index, state)
                 min_logit = min_marked_logit if token.separator else min_unmarked_logit
-                logit = self._model.compute_scores(features)[0]
+                logit = self._compute_logit(tokens, index, state)
                 is_boundary = logit + get_prior_logit(tokens, index, state) > min_logit
             if is_boundary:
                 clauses.append([])
                 state = ClauseState()
             clauses[-1].append(token)
             state.add_token(token)
-        return clauses
+        return [part for clause in clauses for part in self._split_off_statement(clause)]
+
+    def _split_off_statement(self, clause: list[Token]) -> list[list[Token]]:
+        """Split "call the vet rent is due Friday" at the likeliest start of its subject."""
+        subject_starts = find_subject_starts(clause)
+        if not subject_starts:
+            return [clause]
+        logits: dict[int, float] = {}
+        state = ClauseState()
+        for index, token in enumerate(clause):
+            if index in subject_starts:
+                logits[index] = self._compute_logit(clause, index, state)
+            state.add_token(token)
+        start = max(logits, key=logits.__getitem__)
+        is_boundary = logits[start] > MIN_STATEMENT_LOGIT or joins_chore_to_obligation(clause)
+        return [clause[:start], clause[start:]] if is_boundary else [clause]
+
+    def _compute_logit(self, tokens: Sequence[Token], index: int, state: ClauseState) -> float:
+        return self._model.compute_scores(extract_boundary_features(tokens, index, state))[0]
 
 
 def _can_start_clause(tokens: Sequence[Token], index: int, state: ClauseState) -> bool:

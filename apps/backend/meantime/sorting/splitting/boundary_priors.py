@@ -14,6 +14,7 @@ from meantime.sorting.splitting.cues import (
     COMPLETION_PHRASES,
     CONTACT_VERBS,
     ERRAND_DESTINATIONS,
+    MESSAGE_VERBS,
     MOTION_VERBS,
     OBJECTLESS_WORDS,
     TRANSFER_VERBS,
@@ -38,6 +39,8 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
         token, following, third, state
     ):
         return 2 * PRIOR_LOGIT
+    if _starts_commitment(token, following, third, state):
+        return 2 * PRIOR_LOGIT
     if _starts_action(previous, token, object_start, state):
         return PRIOR_LOGIT
     if _continues_compound(previous, token, following) or _pairs_names(previous, token, following):
@@ -57,6 +60,13 @@ def _starts_action(previous: Token, token: Token, following: Token, state: Claus
             or (token.word_class == "verb" and following.word_class in ("genitive", "name"))
         )
     )
+
+
+def _starts_commitment(token: Token, following: Token, third: Token, state: ClauseState) -> bool:
+    """Recognize "call the bank | I have the dentist", whose own object rules out a relative."""
+    is_statement = (token.word, following.word, third.word_class) == ("i", "have", "article")
+    is_reported = state.awaits_subclause or state.head_word in MESSAGE_VERBS
+    return is_statement and state.head_class in VERB_CLASSES and not is_reported
 
 
 def _brings_new_person(token: Token, following: Token, third: Token, state: ClauseState) -> bool:

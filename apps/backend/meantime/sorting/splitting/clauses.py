@@ -12,6 +12,7 @@ from meantime.sorting.splitting.fragments import (
     join_bare_verbs,
     join_enumerations,
     join_opening_dates,
+    join_opening_verb,
     join_second_objects,
     move_opening_adverbs,
 )
@@ -26,7 +27,7 @@ from meantime.sorting.splitting.headings import (
 from meantime.sorting.splitting.remarks import resolve_remarks
 from meantime.sorting.splitting.roles import RoleModel
 from meantime.sorting.splitting.thought import Clause, Role
-from meantime.sorting.splitting.venting import is_exclamation
+from meantime.sorting.splitting.venting import is_complaint_about_day
 
 # A short row is usually one to-do, so splitting it or discarding it takes more evidence.
 MAX_SHORT_ROW_TOKEN_COUNT = 7
@@ -114,10 +115,12 @@ class ClauseReader:
             min_unmarked_logit = 2 * min_logit
         groups = self._boundary_model.split_sentence(tokens, min_logit, min_unmarked_logit)
         groups = join_bare_verbs(join_opening_dates(move_opening_adverbs(groups)))
-        return join_second_objects(join_enumerations(groups))
+        return join_second_objects(join_enumerations(join_opening_verb(groups)))
 
     def _read_clause(self, text: str, tokens: list[Token], is_likely_item: bool) -> Clause:
-        if is_only_dates(tokens) and not is_exclamation(tokens):
+        if is_complaint_about_day(text, tokens):
+            return build_clause(text, tokens, Role.CHATTER)
+        if is_only_dates(tokens):
             return build_clause(text, tokens, Role.DETAIL)
         if announces_list(tokens) and not is_likely_item:
             return build_clause(text, tokens, Role.CHATTER)

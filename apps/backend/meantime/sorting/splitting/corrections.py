@@ -17,7 +17,7 @@ def apply_corrections(text: str, tokens: Sequence[Token]) -> str:
     kept_start = 0
     earliest_index = 0
     for index in range(1, len(tokens)):
-        denial_length, repeated_count = _match_denial(words, index)
+        denial_length, repeated_count = _match_denial(tokens, words, index)
         replacement_index = index + (denial_length or CORRECTION_MARKERS.match_at(words, index))
         if index <= earliest_index or replacement_index in (index, len(tokens)):
             continue
@@ -39,13 +39,20 @@ def apply_corrections(text: str, tokens: Sequence[Token]) -> str:
     return "".join([*kept_parts, text[kept_start:]])
 
 
-def _match_denial(words: Sequence[str], index: int) -> tuple[int, int]:
+def _match_denial(tokens: Sequence[Token], words: Sequence[str], index: int) -> tuple[int, int]:
     """Return the word count of a denial such as "no not Nick", and of the words that it repeats."""
     marker_length = DENIAL_MARKERS.match_at(words, index)
     start_index = index + marker_length
     for count in range(min(index, MAX_CORRECTED_TOKEN_COUNT), 0, -1) if marker_length else ():
-        is_repeated = words[start_index : start_index + count] == words[index - count : index]
-        if is_repeated and words[index - 1] != DATE:
+        end_index = start_index + count
+        if words[start_index:end_index] != words[index - count : index] or words[index - 1] == DATE:
+            continue
+        # In "buy milk not milk powder" the repeated word only starts the thing that is denied.
+        is_contrast = marker_length == 1 and any(
+            token.word_class in NOUN_CLASSES and not token.separator
+            for token in tokens[end_index : end_index + 1]
+        )
+        if not is_contrast:
             return marker_length + count, count
     return 0, 0
 

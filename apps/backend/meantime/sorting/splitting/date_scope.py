@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from meantime.sorting.language.tokens import DATE, LEAD_INS
+from meantime.sorting.language.tokens import COMPLAINT, DATE, LEAD_INS
 from meantime.sorting.splitting.headings import is_label
 from meantime.sorting.splitting.thought import Clause, Role
 from meantime.sorting.splitting.venting import is_exclamation
@@ -29,7 +29,8 @@ def find_governing_dates(clauses: Sequence[Clause]) -> list[str | None]:
 def _introduces_list(clause: Clause) -> bool:
     """Return whether `clause` is like "a few things for tomorrow"."""
     is_dated_label = DATE in clause.words and is_label(clause.tokens)
-    return clause.role is Role.CHATTER and is_dated_label and not is_exclamation(clause.tokens)
+    is_venting = COMPLAINT in clause.separator or is_exclamation(clause.tokens)
+    return clause.role is Role.CHATTER and is_dated_label and not is_venting
 
 
 def _continues_sentence(clause: Clause) -> bool:

@@ -13,7 +13,12 @@ from meantime.sorting.language.tokens import (
 )
 from meantime.sorting.language.word_classes import VERB_CLASSES
 from meantime.sorting.splitting.boundary_features import FINITE_CLASSES, NOUN_PHRASE_CLASSES
-from meantime.sorting.splitting.cues import COMPLETE_VERBS, CONTACT_VERBS, TRANSFER_VERBS
+from meantime.sorting.splitting.cues import (
+    COMPLETE_VERBS,
+    CONTACT_VERBS,
+    SELECTION_VERBS,
+    TRANSFER_VERBS,
+)
 
 ENUMERATION_SEPARATORS = frozenset({"comma", "and", "hesitation"})
 
@@ -59,6 +64,15 @@ def join_bare_verbs(groups: Sequence[list[Token]]) -> list[list[Token]]:
         else:
             joined_groups.append([first, *rest])
     return joined_groups
+
+
+def join_opening_verb(groups: list[list[Token]]) -> list[list[Token]]:
+    """Join a lone verb to the action whose object it shares: "interview and hire a nanny"."""
+    if len(groups) < 2:
+        return groups
+    first, second, *rest = groups
+    is_pair = len(first) == 1 and {first[0].word, second[0].word} <= SELECTION_VERBS
+    return [first + second, *rest] if is_pair and second[0].separator == {"and"} else groups
 
 
 def _are_all_modifiers(tokens: Sequence[Token]) -> bool:

@@ -24,6 +24,7 @@ from meantime.sorting.splitting.cues import (
     TRANSFER_VERBS,
     VAGUE_ACTION_WORDS,
 )
+from meantime.sorting.splitting.dated_statements import states_obligation
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", "those", "they"})
@@ -117,10 +118,11 @@ def _only_dates_thought(clause: Clause, thought: Thought) -> bool:
     """Return whether `clause` is like "needs to happen today" or "enrolment closes on Friday"."""
     if DATE not in clause.words or DATE in thought.clause.words or "and" in clause.separator:
         return False
+    is_unrelated = not _shares_subject(clause.tokens, thought.tokens)
+    if is_unrelated and states_obligation(clause.tokens):
+        return False
     has_own_subject = (
-        "stop" in clause.separator
-        and len(get_noun_stems(clause.tokens)) > 1
-        and not _shares_subject(clause.tokens, thought.tokens)
+        is_unrelated and "stop" in clause.separator and len(get_noun_stems(clause.tokens)) > 1
     )
     is_closing = not (has_own_subject or CLOSING_WORDS.isdisjoint(clause.words[1:]))
     names_nothing = COMPLETE_VERBS.isdisjoint(clause.words) and DATING_WORDS.issuperset(

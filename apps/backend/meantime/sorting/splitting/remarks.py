@@ -8,6 +8,7 @@ from meantime.sorting.language.tokens import INTENT, LEAD_INS, MODAL, has_word_c
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.language.word_classes import PERSON_CLASSES, VERB_CLASSES
 from meantime.sorting.splitting.cues import COMPLETION_PHRASES, GREETINGS, SIGN_OFFS
+from meantime.sorting.splitting.dated_statements import states_obligation
 from meantime.sorting.splitting.links import BACK_REFERENCES
 from meantime.sorting.splitting.retractions import is_explained_retraction
 from meantime.sorting.splitting.thought import Clause, Role
@@ -95,7 +96,8 @@ def _comments_on_item(clause: Clause, previous: Clause, is_list_row: bool) -> bo
     if clause.role is Role.CHATTER:
         has_feeling = has_word_class(clause.tokens, "feeling")
         return clause.tokens[0].word_class == "first_person" and not has_feeling
-    if clause.role is Role.SITUATION and not get_noun_stems(clause.tokens):
+    names_something = get_noun_stems(clause.tokens) or states_obligation(clause.tokens)
+    if clause.role is Role.SITUATION and not names_something:
         return True
     is_statement = clause.role in (Role.SITUATION, Role.BACKGROUND) or "due" in clause.words
     is_reason = is_list_row or not {"was", "were"}.isdisjoint(clause.words)
@@ -157,7 +159,8 @@ def _is_addressee(clause: Clause, previous: Clause | None) -> bool:
     )
     is_short = 0 < len(name_tokens) <= MAX_NAME_TOKEN_COUNT
     is_capitalized = clause.text.istitle() and not has_word_class(name_tokens, "verb")
-    return is_short and (is_name or is_capitalized or clause.words[0] == "dear")
+    is_group = clause.words[0] == "dear" and clause.tokens[-1].word_class in ("plural", "person")
+    return is_short and (is_name or is_capitalized or is_group)
 
 
 def _has_own_subject(clause: Clause) -> bool:

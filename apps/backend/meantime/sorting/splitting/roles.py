@@ -29,6 +29,7 @@ from meantime.sorting.splitting.cues import (
     STATE_VERBS,
     TROUBLE_STEMS,
 )
+from meantime.sorting.splitting.dated_statements import states_obligation
 from meantime.sorting.splitting.examples import (
     RANDOM_SEED,
     ExampleClause,
@@ -68,7 +69,7 @@ class RoleModel:
         """Return the likeliest role, after adding `item_bias` to the logit of `Role.ITEM`."""
         if tokens in self._stock_phrases or is_exclamation(tokens):
             return Role.CHATTER
-        if item_bias and tokens[0].word_class in NOUN_CLASSES and tokens[-1].word == "stuff":
+        if item_bias and _is_bare_entry(tokens):
             return Role.ITEM
         if fixed_role := _find_fixed_role(tokens):
             return fixed_role
@@ -86,7 +87,7 @@ class RoleModel:
             if _has_required_words(role, tokens)
         )
         role = next(ranking)
-        if role in (Role.ITEM, Role.SITUATION) and is_appraisal(tokens):
+        if role in (Role.ITEM, Role.SITUATION) and not item_bias and is_appraisal(tokens):
             return Role.BACKGROUND
         if role in (Role.ITEM, Role.SITUATION, Role.DETAIL):
             return role
@@ -100,6 +101,13 @@ class RoleModel:
         return Role.BACKGROUND if is_doubtful or has_substance else role
 
 
+def _is_bare_entry(tokens: Sequence[Token]) -> bool:
+    """Accept "tax stuff", and a lone word that needs a subject to be a verb: "leaves", "will"."""
+    if len(tokens) == 1 and tokens[0].word_class == "finite":
+        return True
+    return tokens[0].word_class in NOUN_CLASSES and tokens[-1].word == "stuff"
+
+
 def _find_fixed_role(tokens: Sequence[Token]) -> Role | None:
     """Return the role of a clause whose words leave no doubt."""
     words = [token.word for token in tokens]
@@ -111,6 +119,8 @@ def _find_fixed_role(tokens: Sequence[Token]) -> Role | None:
         return Role.CHATTER
     if all(token.word_class in NOUN_CLASSES for token in tokens) or words[:2] == ["how", "to"]:
         return Role.ITEM
+    if states_obligation(tokens):
+        return Role.SITUATION
     is_availability = AVAILABILITY_PHRASES.occurs_in(words) and (
         _is_statement(tokens) or tokens[0].word_class == "first_person_verb" or words[0] == "fyi"
     )

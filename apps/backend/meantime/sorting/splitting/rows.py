@@ -36,7 +36,7 @@ from meantime.sorting.splitting.messages import split_message
 from meantime.sorting.splitting.outline import EMOJI, Row, parse_outline
 from meantime.sorting.splitting.roles import is_announcement
 from meantime.sorting.splitting.thought import Clause, Role, Thought
-from meantime.sorting.splitting.venting import is_exclamation
+from meantime.sorting.splitting.venting import is_complaint_about_day, is_exclamation
 
 DateSpanFinder = Callable[[str], Sequence[Span]]
 MAX_LIST_ROW_TOKEN_COUNT = 12
@@ -108,7 +108,7 @@ class RowReader:
         text = row.text.rstrip(": ")
         tokens = self._tokenize(text)
         is_empty_heading = row.is_heading and not row.children and is_label(tokens)
-        if row.is_finished or not tokens or is_empty_heading or is_exclamation(tokens):
+        if row.is_finished or not tokens or is_empty_heading or _is_venting(row, tokens):
             self._read_rows(row.children, scope)
         elif row.children and _is_short_phrase(tokens):
             self._read_parent_row(row, build_clause(text, tokens, Role.ITEM), scope)
@@ -145,9 +145,8 @@ class RowReader:
             and tokens[0].word not in REMEDY_VERBS | TRANSFER_VERBS
             and tokens[1].word_class in NOUN_CLASSES - PERSON_CLASSES
         )
-        has_deadline = has_word_class(tokens, DATE) and not {"by", "due"}.isdisjoint(
-            row.text.split()
-        )
+        has_deadline_word = not {"by", "due"}.isdisjoint(row.text.lower().split())
+        has_deadline = has_deadline_word and has_word_class(tokens, DATE)
         return (is_compound or not _is_action(row)) and not has_deadline
 
     def _open_heading(self, heading: Clause, scope: _Scope) -> _Scope:
@@ -215,6 +214,12 @@ def _is_report(thought: Thought) -> bool:
 
 def _build_verbatim_thought(text: str, role: Role) -> Thought:
     return Thought(build_clause(text, [Token(text, "unknown", 0, len(text))], role))
+
+
+def _is_venting(row: Row, tokens: Sequence[Token]) -> bool:
+    """Accept "ugh this week", unless a colon makes it the heading of the rows under it."""
+    is_complaint = is_complaint_about_day(row.text, tokens) and not row.text.endswith(":")
+    return is_complaint or is_exclamation(tokens)
 
 
 def _is_short_phrase(tokens: Sequence[Token]) -> bool:

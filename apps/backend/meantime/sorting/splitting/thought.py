@@ -5,8 +5,11 @@ from enum import StrEnum
 from functools import cached_property
 
 from meantime.sorting.language.tokens import Token
+from meantime.sorting.language.word_classes import get_word_class
 from meantime.sorting.language.words import split_words
 from meantime.sorting.splitting.cues import UNDATED_PHRASES
+
+MODIFIED_CLASSES = frozenset({"noun", "plural", "bare_noun", "gerund"})
 
 
 class Role(StrEnum):
@@ -43,8 +46,12 @@ class Clause:
 
     @cached_property
     def is_undated(self) -> bool:
-        """Whether the clause says "someday" or the like, also inside its lead-in."""
-        return UNDATED_PHRASES.occurs_in(split_words(self.text))
+        """Whether the clause says "someday" or the like, but not as in "long term parking"."""
+        words = split_words(self.text)
+        return any(
+            MODIFIED_CLASSES.isdisjoint(map(get_word_class, words[end : end + 1]))
+            for _, end in UNDATED_PHRASES.find_ranges(words)
+        )
 
 
 @dataclass(eq=False)

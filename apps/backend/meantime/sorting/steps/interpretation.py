@@ -65,6 +65,9 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
     if len(tokens) == 1:
         return _is_single_noun(as_noun, as_command)
     library, first_pair = load_library(), join_keys(tokens[:2])
+    command = as_command.clause
+    if command.has_coordinated_verb and command.verb in library.grammar["selection_verbs"]:
+        return False
     if tokens[0].lower in library.grammar["attributive_gerunds"]:
         return not as_command.object_word_count
     # "Post" is only the first half of a compound in "post office run".
@@ -75,8 +78,8 @@ def _is_noun_phrase(as_noun: Interpretation, as_command: Interpretation) -> bool
         return True
     if starts_with_leading_verb(tokens):
         return False
-    if not as_command.matches and _is_likely_noun(as_command.clause.verb):
-        is_command_verb = as_command.clause.verb in library.grammar["command_verbs"]
+    if not as_command.matches and _is_likely_noun(command.verb):
+        is_command_verb = command.verb in library.grammar["command_verbs"]
         return not (is_command_verb or has_separate_object(tokens))
     if len(tokens) == 2:
         return _is_noun_pair(as_noun, as_command)

@@ -80,7 +80,8 @@ def _ends_with_qualifier(phrase: Sequence[Token]) -> bool:
     if first.lower in load_library().grammar["bound_determiners"]:
         return _is_in(last, "strong_qualifier")
     is_unknown = not (is_english_word(last.lower) or last.key in load_library().known_nouns)
-    return _is_in(last, "qualifier") or (is_unknown and not last.key.isdigit())
+    is_name = last.text.isupper() or (is_unknown and not last.key.isdigit())
+    return is_name or _is_in(last, "qualifier")
 
 
 def _ends_with_head_noun(tokens: Sequence[Token], next_token: Token) -> bool:

@@ -183,3 +183,44 @@ def test_deadline_does_not_pass_to_an_unrelated_admission():
     items = sort_text("Rent is due Friday and I haven't called Mum in ages")
 
     assert [item.deadline_date for item in items] == [date(2027, 1, 15), None]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "call the vet rent is due Friday",
+        "call the vet, rent is due Friday",
+        "call mum report due Friday",
+        "call the vet my essay's due Friday",
+        "call the bank I have the dentist on Friday",
+        "wash the car gas bill is due Friday",
+        "mow the lawn Jo's party is Friday",
+    ],
+)
+def test_command_takes_no_deadline_from_an_unrelated_statement(text):
+    assert [item.deadline_date for item in sort_text(text)] == [None, date(2027, 1, 15)]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "pay the electric bill due Friday",
+        "pay the gas bill is due Friday",
+        "buy school uniform due Friday",
+        "book club meeting is on Friday",
+        "pick up mum, flight lands on Friday",
+    ],
+)
+def test_statement_about_the_object_dates_the_item(text):
+    assert sort_one(text).deadline_date == date(2027, 1, 15)
+
+
+@pytest.mark.parametrize(
+    "text", ["dentist ugh Friday", "Tax return. Ugh, Friday", "ugh Friday:\n- call the bank"]
+)
+def test_date_after_an_interjection_is_a_deadline(text):
+    assert sort_one(text).deadline_date == date(2027, 1, 15)
+
+
+def test_long_term_before_a_noun_keeps_the_date_of_the_heading():
+    assert sort_one("Friday:\n- book long term parking").deadline_date == date(2027, 1, 15)

@@ -344,3 +344,17 @@ def test_retraction_that_names_the_item_withdraws_it():
 
 def test_reminder_that_names_the_item_does_not_withdraw_it():
     assert "Pack the tent and pegs" in get_titles("pack the tent and pegs, don't forget the pegs")
+
+
+def test_two_verbs_with_one_object_are_one_item():
+    assert get_titles("Interview and book a makeup artist") == [
+        "Interview and book a makeup artist"
+    ]
+
+
+def test_denial_of_a_longer_phrase_is_no_correction():
+    assert get_titles("buy milk not milk powder") == ["Buy milk not milk powder"]
+
+
+def test_name_that_resembles_an_abbreviation_ends_its_sentence():
+    assert get_titles("call Al. pay rent") == ["Call Al", "Pay rent"]

@@ -121,3 +121,8 @@ def test_rewritten_statement_in_capitals_gets_sentence_case():
 
 def test_unclosed_quotation_mark_is_removed():
     assert build_title('"sign the waiver').text == "Sign the waiver"
+
+
+@pytest.mark.parametrize("text", ["Long term care forms", "I'm down to two nappies"])
+def test_opening_phrase_that_is_no_lead_in_stays_in_the_title(text):
+    assert build_title(text).text == text

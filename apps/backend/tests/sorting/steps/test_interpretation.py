@@ -138,3 +138,7 @@ def test_a_closed_spelling_that_starts_a_compound_is_not_split_into_a_verb():
 
 def test_choosing_and_ordering_one_thing_is_one_action():
     assert build_step_texts("Select and order the rings") == ["Select and order the rings"]
+
+
+def test_a_selection_verb_before_a_second_verb_is_a_command():
+    assert build_step_texts("Interview and book florist")[0].startswith("Interview and book")

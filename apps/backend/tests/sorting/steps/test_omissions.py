@@ -54,3 +54,11 @@ def test_a_two_word_modifier_after_the_verb_is_hyphenated():
 )
 def test_a_common_word_where_a_name_is_expected_is_a_name(title, expected_text):
     assert build_step_texts(title) == [expected_text]
+
+
+def test_a_final_acronym_is_not_the_head_noun():
+    assert build_step_texts("kb article vpn") == ["Update the KB article (VPN)"]
+
+
+def test_photos_with_a_person_are_sent():
+    assert build_step_texts("photos grandma") == ["Send the photos (Grandma)"]
