@@ -252,7 +252,7 @@ def _is_ordinary_word(words: Sequence[str], index: int) -> bool:
         case "so":
             is_graded = get_word_class(next_word) in ("adjective", "feeling")
             return previous_word in COPULAS or next_word in ("much", "many") or is_graded
-        case "ok" | "okay" | "alright":
+        case "ok" | "okay" | "alright" | "meh":
             return (
                 previous_word in COPULAS or previous_word == "went" or previous_word.endswith("'s")
             )

@@ -17,6 +17,7 @@ from meantime.sorting.splitting.cues import (
     COMPLETE_VERBS,
     CONTACT_VERBS,
     SELECTION_VERBS,
+    SUMMARY_PHRASES,
     TRANSFER_VERBS,
 )
 
@@ -144,9 +145,15 @@ def _takes_objects(tokens: Sequence[Token]) -> bool:
 
 def _is_enumerated_phrase(tokens: Sequence[Token]) -> bool:
     separator = tokens[0].separator
-    return bool(separator) and separator <= ENUMERATION_SEPARATORS and is_noun_phrase(tokens)
+    is_object = is_noun_phrase(tokens) or _is_summary(tokens)
+    return bool(separator) and separator <= ENUMERATION_SEPARATORS and is_object
+
+
+def _is_summary(tokens: Sequence[Token]) -> bool:
+    return " ".join(token.word for token in tokens) in SUMMARY_PHRASES
 
 
 def _closes_enumeration(groups: Sequence[Sequence[Token]]) -> bool:
-    """Return whether `groups` start after a comma alone and the last one brings the "and"."""
-    return "and" not in groups[0][0].separator and any("and" in t.separator for t in groups[-1])
+    """Return whether `groups` start after a comma alone and end with "and …" or "the lot"."""
+    is_closed = any("and" in token.separator for token in groups[-1]) or _is_summary(groups[-1])
+    return is_closed and "and" not in groups[0][0].separator

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import zip_longest
 
-from meantime.sorting.language.tokens import DATE
+from meantime.sorting.language.tokens import DATE, has_word_class
 from meantime.sorting.language.topics import get_noun_stems
 from meantime.sorting.splitting.date_scope import find_governing_dates
 from meantime.sorting.splitting.ellipsis import find_omitted_verb
@@ -71,6 +71,12 @@ def _is_background(thought: Thought) -> bool:
     has_deadline = any(DATE in clause.words for clause in thought.following_context)
     has_deadline |= thought.clause.role is Role.DETAIL and DATE in thought.clause.words
     has_situation = any(clause.role is Role.SITUATION for clause in thought.clauses)
-    has_action = any(clause.role is Role.ITEM for clause in thought.following_context)
+    has_action = any(map(_asks_for_action, thought.following_context))
     is_remark = thought.clause.role in (Role.BACKGROUND, Role.DETAIL)
     return is_remark and not (has_deadline or has_situation or has_action)
+
+
+def _asks_for_action(clause: Clause) -> bool:
+    """Accept an item, and a detail such as "needs replacing"."""
+    states_need = clause.words[0] == "needs" and has_word_class(clause.tokens[1:2], "gerund")
+    return clause.role is Role.ITEM or states_need

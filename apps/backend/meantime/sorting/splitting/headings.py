@@ -11,7 +11,7 @@ from meantime.sorting.splitting.cues import (
     MESSAGE_NOUNS,
 )
 
-LIST_NOUNS = ("things", "stuff", "jobs", "tasks")
+LIST_NOUNS = ("things", "stuff", "jobs", "tasks", "reminder")
 PROJECT_LABELS = ("project", "goal")
 
 

@@ -18,6 +18,7 @@ OPENING_SEPARATORS = frozenset({"stop", "semicolon", "and", "also", "oh", "then"
 SALUTATIONS = GREETINGS | SIGN_OFFS
 MAX_NAME_TOKEN_COUNT = 3
 NEGATION = re.compile(r"n'?t\b|\b(?:not|never|nobody)\b", re.IGNORECASE)
+ADVERBIAL_PHRASE = re.compile(r"(in the )?(long|longer|short)[ -]term|\w+[ -]wise", re.IGNORECASE)
 ADVERBIAL_OPENERS = frozenset({"following", "after", "given", "regarding", "besides"})
 PRONOUN_SUBJECT_CLASSES = ("subject", "subject_verb", "pronoun", "demonstrative", "first_person")
 
@@ -65,12 +66,14 @@ def _has_pronoun_subject(clause: Clause) -> bool:
 
 def _is_opening_adverbial(opening: Clause, clause: Clause) -> bool:
     """Return whether `opening` is like the first words of "After the audit, we should hire"."""
-    is_fragment = opening.words[0] in ADVERBIAL_OPENERS or opening.words[-1] == "term"
-    has_intention = clause.role is Role.ITEM and clause.words[0] in LEAD_INS
-    is_condition = opening.tokens[0].word_class == "subordinator" and clause.role is Role.ITEM
-    if is_condition and not has_word_class(opening.tokens, *LEAD_INS, "verb"):
+    if clause.role is not Role.ITEM:
+        return False
+    is_condition = opening.tokens[0].word_class == "subordinator"
+    is_adverbial = ADVERBIAL_PHRASE.fullmatch(opening.text)
+    if (is_condition or is_adverbial) and not has_word_class(opening.tokens, *LEAD_INS, "verb"):
         return clause.separator <= {"comma"}
-    return is_fragment and has_intention and clause.separator == {"comma"}
+    is_fragment = opening.words[0] in ADVERBIAL_OPENERS
+    return is_fragment and clause.words[0] in LEAD_INS and clause.separator == {"comma"}
 
 
 def _introduces_item(remark: Clause, clause: Clause, is_first: bool) -> bool:

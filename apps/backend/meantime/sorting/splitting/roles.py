@@ -12,6 +12,7 @@ from meantime.sorting.language.tokens import (
     MODIFIER_CLASSES,
     QUOTATION,
     Token,
+    get_opening_verb,
     has_word_class,
     is_english,
 )
@@ -28,6 +29,7 @@ from meantime.sorting.splitting.cues import (
     RETRACTION_WORDS,
     STATE_VERBS,
     TROUBLE_STEMS,
+    WAIVER_PHRASES,
 )
 from meantime.sorting.splitting.dated_statements import states_obligation
 from meantime.sorting.splitting.examples import (
@@ -114,7 +116,8 @@ def _find_fixed_role(tokens: Sequence[Token]) -> Role | None:
     if PRIORITY_WORDS.issuperset(words):
         return Role.DETAIL
     if has_word_class(tokens, *LEAD_INS):
-        return None
+        is_waiver = WAIVER_PHRASES.occurs_in(words) and not get_opening_verb(tokens)
+        return Role.BACKGROUND if is_waiver else None
     if PLEASANTRIES.match_at(words, 0) and len(tokens) <= MAX_PLEASANTRY_TOKEN_COUNT:
         return Role.CHATTER
     if all(token.word_class in NOUN_CLASSES for token in tokens) or words[:2] == ["how", "to"]:

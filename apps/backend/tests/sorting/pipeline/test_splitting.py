@@ -358,3 +358,24 @@ def test_denial_of_a_longer_phrase_is_no_correction():
 
 def test_name_that_resembles_an_abbreviation_ends_its_sentence():
     assert get_titles("call Al. pay rent") == ["Call Al", "Pay rent"]
+
+
+@pytest.mark.parametrize(
+    "opening", ["garden wise I need to", "long term,", "Reminder,", "and then ähm"]
+)
+def test_opening_remark_is_no_item(opening):
+    assert get_titles(f"{opening} sell the mower") == ["Sell the mower"]
+
+
+def test_list_that_ends_with_a_summary_is_one_item():
+    assert len(sort_text("Restore the van, engine, bodywork, the lot")) == 1
+
+
+def test_statement_that_nothing_is_needed_is_no_item():
+    assert get_titles("Ring the insurer. They said there's no need to make a report.") == [
+        "Ring the insurer"
+    ]
+
+
+def test_thing_that_needs_work_is_an_item():
+    assert len(sort_text("The microphone is crackling and needs replacing. Pay the gardener.")) == 2

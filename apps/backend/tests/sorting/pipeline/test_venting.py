@@ -14,6 +14,7 @@ def test_sign_off_or_exclamation_in_a_list_is_dropped(row):
     "remark",
     [
         "Skint again",
+        "Investor call went meh",
         "Rough service tonight",
         "Had such a nice lunch with the cousins",
         "The site inspection was a mess",
