@@ -79,14 +79,14 @@ def _describe_thought(
         for clause in thought.following_context
         if clause.role is Role.DETAIL
     )
+    is_text_unchanged = dated.undated_text == thought.clause.text
     return Description(
         title=title.text,
         notes=_write_notes(thought, title, headings),
         heading=" ".join(heading.text for heading in headings if not heading.is_generic) or None,
         schedule=dated.schedule,
         is_date_from_context=dated.is_date_from_context,
-        is_date_incidental=dated.undated_text == thought.clause.text
-        and not dated.is_date_from_context,
+        is_date_incidental=is_text_unchanged and not dated.is_date_from_context,
         is_occasion=_names_occasion(thought.clause),
         stated_minutes=timed_clause.minutes or next(filter(None, context_minutes), None),
     )

@@ -11,12 +11,12 @@ from meantime.sorting.splitting.boundary_features import (
     name_verb_pair,
 )
 from meantime.sorting.splitting.cues import (
+    ADJUNCT_OPENERS,
     COMPLETION_PHRASES,
     CONTACT_VERBS,
     ERRAND_DESTINATIONS,
     MESSAGE_VERBS,
     MOTION_VERBS,
-    OBJECTLESS_WORDS,
     TRANSFER_VERBS,
 )
 
@@ -35,11 +35,11 @@ def get_prior_logit(tokens: Sequence[Token], index: int, state: ClauseState) -> 
         previous, token, following
     ):
         return -2 * PRIOR_LOGIT
-    if _follows_completion(tokens[index - 2], previous, token) or _brings_new_person(
-        token, following, third, state
+    if (
+        _follows_completion(tokens[index - 2], previous, token)
+        or _refers_to_new_person(token, following, third, state)
+        or _starts_commitment(token, following, third, state)
     ):
-        return 2 * PRIOR_LOGIT
-    if _starts_commitment(token, following, third, state):
         return 2 * PRIOR_LOGIT
     if _starts_action(previous, token, object_start, state):
         return PRIOR_LOGIT
@@ -69,7 +69,7 @@ def _starts_commitment(token: Token, following: Token, third: Token, state: Clau
     return is_statement and state.head_class in VERB_CLASSES and not is_reported
 
 
-def _brings_new_person(token: Token, following: Token, third: Token, state: ClauseState) -> bool:
+def _refers_to_new_person(token: Token, following: Token, third: Token, state: ClauseState) -> bool:
     """Recognize "wash the car | and call her about it", where "her" is nobody in the clause."""
     is_action = token.separator == {"and"} and token.word_class in VERB_CLASSES
     has_pronoun = following.word in ("him", "her") and third.word_class not in NOUN_CLASSES
@@ -78,7 +78,7 @@ def _brings_new_person(token: Token, following: Token, third: Token, state: Clau
 
 def _continues_compound(previous: Token, token: Token, following: Token) -> bool:
     """Recognize "leftover | wedding food" and "the sales | report before lunch"."""
-    lacks_object = following.word in OBJECTLESS_WORDS
+    lacks_object = following.word in ADJUNCT_OPENERS
     is_noun = token.word_class in (NOUN_CLASSES - {"noun_or_verb"}) | {"gerund"} or (
         token.word_class in VERB_CLASSES - {"verb"} and lacks_object
     )

@@ -43,7 +43,7 @@ def answers_thought(clause: Clause, thought: Thought, next_clause: Clause | None
         return False
     if "stop" in clause.separator and any(map(_is_consequence, thought.following_context)):
         return False
-    if DATE in statement.words and _leaves_event(clause, statement):
+    if DATE in statement.words and _is_separate_from_event(clause, statement):
         return False
     if clause.role is not Role.ITEM:
         is_own_plan = statement.tokens[0].word_class == "first_person_verb"
@@ -135,7 +135,7 @@ def _only_dates_thought(clause: Clause, thought: Thought) -> bool:
     return is_closing or is_demand or (names_nothing and not _has_action(clause))
 
 
-def _leaves_event(clause: Clause, event: Clause) -> bool:
+def _is_separate_from_event(clause: Clause, event: Clause) -> bool:
     """Return whether `clause` is a task of its own after a sentence that dates `event`."""
     shares_noun = bool(get_noun_stems(clause.tokens) & get_noun_stems(event.tokens))
     follows_appointment = CLOCK_TIME.search(event.text) and _get_objects(clause) and not shares_noun
