@@ -32,7 +32,6 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
         (_MINOR_WEIGHT, [f"last word:{stem}" for stem in stems[-1:]]),
         (_MINOR_WEIGHT, [f"first topic:{topic}" for topic in title.topics[:1]]),
         (_MINOR_WEIGHT, [f"object topic:{topic.name}" for topic in object_topics]),
-        (_MINOR_WEIGHT, [f"object domain:{topic.category}" for topic in object_topics]),
         (_MINOR_WEIGHT, [f"object energy:{topic.energy}" for topic in object_topics]),
         (_MINOR_WEIGHT, [f"domain:{domain}" for domain in domains]),
         (_MINOR_WEIGHT, [f"place:{place}" for place in places]),
@@ -42,7 +41,6 @@ def extract_features(title: ParsedTitle) -> dict[str, float]:
         (_TOPIC_WEIGHT, abbreviation_names if title.has_abbreviation else []),
         (_MINOR_WEIGHT, [f"action topic:{action} {topic}" for topic in topic_names or ["none"]]),
         (_MINOR_WEIGHT, [f"first word topic:{stems[0]} {topic}" for topic in title.topics]),
-        (_MINOR_WEIGHT, [f"action domain:{action} {domain}" for domain in domains]),
         (_MINOR_WEIGHT, [f"later action:{later_action}" for later_action in title.later_actions]),
         # The ending tells "get the car washed" from "get fit".
         (_MINOR_WEIGHT, [f"action ending:{action} {word[-2:]}" for word in title.words[-1:]]),
