@@ -94,6 +94,9 @@ class ClauseReader:
             return heading_tokens, groups if any(map(_is_marked_as_new, groups[1:])) else [body]
         if not heading_tokens or is_label(heading_tokens) or is_source_heading(heading_tokens):
             return heading_tokens, groups
+        # "From the school: sign the form" names a sender, and "From the shop: milk" a list.
+        if heading_tokens[0].word == "from" and not all(map(_may_name_thing, groups)):
+            return heading_tokens, groups
         lists_things = is_collection_heading(heading_tokens) or is_item_heading(heading_tokens)
         if len(groups) == 1 or (lists_things and all(map(_may_name_thing, groups))):
             return [], [sentence]

@@ -25,6 +25,7 @@ from meantime.sorting.splitting.cues import (
     VAGUE_ACTION_WORDS,
 )
 from meantime.sorting.splitting.dated_statements import states_obligation
+from meantime.sorting.splitting.roles import reports_request
 from meantime.sorting.splitting.thought import Clause, Role, Thought
 
 BACK_REFERENCES = frozenset({"it", "them", "him", "her", "one", "ones", "that", "those", "they"})
@@ -84,7 +85,10 @@ def continues_thought(clause: Clause, thought: Thought, next_clause: Clause | No
         lacks_subject = clause.words[0] in ("need", "needs") and not get_noun_stems(clause.tokens)
         is_dependent = _refers_back(clause) or ("dash" in clause.separator and _has_action(clause))
         # In "read it and then reply to him by Friday" the date belongs to the reply alone.
-        is_later_action = "then" in clause.separator and DATE in clause.words
+        follows_dated_sentence = "stop" in clause.separator and DATE in thought.clause.words
+        is_later_action = DATE in clause.words and (
+            "then" in clause.separator or follows_dated_sentence
+        )
         return (
             is_vague_action(clause)
             or (lacks_subject and "and" in clause.separator)
@@ -138,8 +142,11 @@ def _only_dates_thought(clause: Clause, thought: Thought) -> bool:
 def _is_separate_from_event(clause: Clause, event: Clause) -> bool:
     """Return whether `clause` is a task of its own after a sentence that dates `event`."""
     shares_noun = bool(get_noun_stems(clause.tokens) & get_noun_stems(event.tokens))
+    has_own_day = DATE in clause.words and reports_request(event.tokens)
     follows_appointment = CLOCK_TIME.search(event.text) and _get_objects(clause) and not shares_noun
-    return "stop" in clause.separator and bool(clause.is_undated or follows_appointment)
+    return "stop" in clause.separator and bool(
+        clause.is_undated or has_own_day or follows_appointment
+    )
 
 
 def _is_consequence(clause: Clause) -> bool:
@@ -155,7 +162,8 @@ def _changes_subject(clause: Clause) -> bool:
 
 def _admits_delay(clause: Clause, statement: Clause) -> bool:
     """Accept "and I still haven't picked a plan", but not "and I haven't called Mum"."""
-    is_admission = clause.role is Role.SITUATION and "haven't" in clause.words
+    is_own = clause.words[0] in ("i", "we", "still", "haven't")
+    is_admission = clause.role is Role.SITUATION and is_own and "haven't" in clause.words
     has_name = has_word_class(clause.tokens, *PERSON_CLASSES)
     is_unrelated = has_name and not _shares_subject(clause.tokens, statement.tokens)
     return is_admission and "stop" not in clause.separator and not is_unrelated

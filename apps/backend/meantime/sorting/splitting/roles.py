@@ -122,12 +122,20 @@ def _find_fixed_role(tokens: Sequence[Token]) -> Role | None:
         return Role.CHATTER
     if all(token.word_class in NOUN_CLASSES for token in tokens) or words[:2] == ["how", "to"]:
         return Role.ITEM
+    if _names_move(tokens):
+        return Role.ITEM
     if states_obligation(tokens):
         return Role.SITUATION
     is_availability = AVAILABILITY_PHRASES.occurs_in(words) and (
         _is_statement(tokens) or tokens[0].word_class == "first_person_verb" or words[0] == "fyi"
     )
     return Role.BACKGROUND if is_availability else None
+
+
+def _names_move(tokens: Sequence[Token]) -> bool:
+    """Return whether the clause is like "tree down from loft", which omits its verb."""
+    classes = [generalize_word_class(token.word_class) for token in tokens]
+    return classes == ["any_noun", "particle", "preposition", "any_noun"]
 
 
 def is_announcement(tokens: Sequence[Token]) -> bool:
@@ -151,21 +159,17 @@ def _has_required_words(role: Role, tokens: Sequence[Token]) -> bool:
         has_participle = has_word_class(tokens, "participle")
         has_completion = has_participle or not COMPLETION_WORDS.isdisjoint(words)
         has_exception = any("but" in token.separator for token in tokens[1:])
-        is_open = has_exception or _states_intention(tokens) or _reports_request(tokens)
+        is_open = has_exception or _states_intention(tokens) or reports_request(tokens)
         is_booking = DATE in words and not is_done and not words.isdisjoint(BOOKING_WORDS)
         return has_completion and not (is_open or is_booking)
     if role in (Role.DETAIL, Role.BACKGROUND):
-        return not (
-            _states_intention(opening) or _is_imperative(tokens) or _reports_request(tokens)
-        )
+        return not (_states_intention(opening) or _is_imperative(tokens) or reports_request(tokens))
     if role is Role.CHATTER:
         is_vague = has_word_class(tokens, "feeling", "abstraction") and not (
             _states_intention(opening) and get_noun_stems(tokens[2:])
         )
         is_command = tokens[0].word_class in VERB_CLASSES and tokens[0].word not in CHATTER_VERBS
-        return is_vague or not (
-            is_command or _states_intention(opening) or _reports_request(tokens)
-        )
+        return is_vague or not (is_command or _states_intention(opening) or reports_request(tokens))
     return True
 
 
@@ -182,12 +186,14 @@ def _states_intention(tokens: Sequence[Token]) -> bool:
 
 def _is_imperative(tokens: Sequence[Token]) -> bool:
     """Return whether the clause is a verb with an object of its own: "roll over my pension"."""
+    if len(tokens) > 2 and (tokens[0].word, tokens[1].word) == ("i", "can"):
+        tokens = tokens[2:]
     classes = [token.word_class for token in tokens]
     has_object = any(word_class in ("article", "possessive") for word_class in classes[1:3])
     return classes[0] in VERB_CLASSES and has_object and tokens[0].word not in STATE_VERBS
 
 
-def _reports_request(tokens: Sequence[Token]) -> bool:
+def reports_request(tokens: Sequence[Token]) -> bool:
     """Return whether the clause is like "she wants me to call" or "they need the form signed"."""
     text = " ".join(token.word for token in tokens)
     is_needed = (

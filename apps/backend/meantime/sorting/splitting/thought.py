@@ -1,5 +1,6 @@
 """The units that the splitting stages produce."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from enum import StrEnum
 from functools import cached_property
@@ -49,8 +50,8 @@ class Clause:
         """Whether the clause says "someday" or the like, but not as in "long term parking"."""
         words = split_words(self.text)
         return any(
-            MODIFIED_CLASSES.isdisjoint(map(get_word_class, words[end : end + 1]))
-            for _, end in UNDATED_PHRASES.find_ranges(words)
+            not _modifies_noun(words, start, end)
+            for start, end in UNDATED_PHRASES.find_ranges(words)
         )
 
 
@@ -86,3 +87,12 @@ class Thought:
     def full_text(self) -> str:
         clause_texts = (clause.full_text for clause in (*self.background, *self.clauses))
         return ", ".join([*clause_texts, *self.list_entries])
+
+
+def _modifies_noun(words: Sequence[str], start: int, end: int) -> bool:
+    """Return whether `words[start:end]` stand before a noun, as in "the long term plan"."""
+    if end == len(words):
+        return False
+    next_class = get_word_class(words[end])
+    follows_article = start > 0 and get_word_class(words[start - 1]) == "article"
+    return next_class in MODIFIED_CLASSES or (follows_article and next_class == "noun_or_verb")

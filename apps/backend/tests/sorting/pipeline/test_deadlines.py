@@ -224,3 +224,19 @@ def test_date_after_an_interjection_is_a_deadline(text):
 
 def test_long_term_before_a_noun_keeps_the_date_of_the_heading():
     assert sort_one("Friday:\n- book long term parking").deadline_date == date(2027, 1, 15)
+
+
+def test_deadline_does_not_pass_to_an_unpaid_bill():
+    items = sort_text("The library books are due Friday, and the rugby subs haven't been paid")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 15), None]
+
+
+def test_request_keeps_its_day_before_a_dated_action():
+    items = sort_text("Jo asked me to do the reading on Friday. I need to practise it tomorrow.")
+
+    assert [item.deadline_date for item in items] == [date(2027, 1, 15), date(2027, 1, 11)]
+
+
+def test_long_term_after_an_article_keeps_the_date_of_the_heading():
+    assert sort_one("Friday:\n- finish the long term plan").deadline_date == date(2027, 1, 15)

@@ -122,3 +122,7 @@ def test_row_with_a_deadline_is_no_entry_of_a_shopping_list():
 
 def test_compound_noun_is_an_entry_of_a_shopping_list():
     assert sort_one("Pharmacy:\n- floss\n- contact solution").notes == "- floss\n- contact solution"
+
+
+def test_struck_through_row_marked_as_done_is_dropped():
+    assert get_titles("- ~~get tape~~ done\n- book the hotel") == ["Book the hotel"]

@@ -83,3 +83,7 @@ def test_source_of_a_quoted_message_is_no_item():
     assert get_titles("Message from Budi: please check the customs codes") == [
         "Check the customs codes"
     ]
+
+
+def test_sender_after_from_is_no_item():
+    assert get_titles("From the school: Dear parents, please sign the form") == ["Sign the form"]

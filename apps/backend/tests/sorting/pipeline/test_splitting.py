@@ -379,3 +379,14 @@ def test_statement_that_nothing_is_needed_is_no_item():
 
 def test_thing_that_needs_work_is_an_item():
     assert len(sort_text("The microphone is crackling and needs replacing. Pay the gardener.")) == 2
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "tree down from loft, post the parcel",
+        "Take the cardboard down. I can put the shelves up whenever.",
+    ],
+)
+def test_task_without_a_command_is_an_item(text):
+    assert len(sort_text(text)) == 2
