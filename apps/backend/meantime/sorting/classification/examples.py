@@ -11,7 +11,7 @@ FIELDS = ("kind", "category", "energy", "priority", "place")
 # A lexicon term counts for less than a whole title: its labels are those of its topic.
 _TERM_WEIGHT = 0.5
 # The terms of a topic share its features, so a sample teaches as much and trains faster.
-_TERM_STRIDE = 10
+_TERM_STRIDE = 12
 
 
 @dataclass(frozen=True)

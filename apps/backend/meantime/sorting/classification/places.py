@@ -15,7 +15,7 @@ from meantime.sorting.language.phrases import PhraseIndex
 from meantime.sorting.language.words import Words, split_singulars
 
 _ANYWHERE_LABEL = "anywhere"
-_MIN_PLACE_PROBABILITY = 0.45
+_MIN_PLACE_PROBABILITY = 0.43
 # Private plans, lists and forms are worded like office work, so Work needs more evidence.
 _MIN_WORK_PLACE_PROBABILITY = 0.7
 # Bounds on the probability of the category Work, which includes the heading and the neighbors.
