@@ -22,6 +22,9 @@ def rename_category(old_name, new_name):
     ("title", "expected_name"),
     [
         ("Send the forecast to the CFO", "Work"),
+        ("Clean the glasswasher", "Work"),
+        ("Email the consignee", "Work"),
+        ("Cancel my phone contract", "Money"),
         ("Descale the shower head", "Home"),
         ("Buy halloumi", "Errands"),
         ("Book the osteopath", "Health"),
