@@ -142,7 +142,7 @@ def _is_introduced_amount(candidate: Candidate) -> bool:
 
 
 def _is_ordinary_word(candidate: Candidate) -> bool:
-    """Recognize "sun cream", "the SAT", "I may 2" and "these 2 may help"."""
+    """Recognize "sun cream", "the SAT", "corn on the cob", "I may 2" and "these 2 may help"."""
     tokens = candidate.own_tokens
     last_word = tokens[-1].text.lower()
     if last_word in WORD_SETS["ambiguous_weekdays"] and len(tokens) <= 2:
@@ -157,6 +157,8 @@ def _is_ordinary_word(candidate: Candidate) -> bool:
         is_verb = candidate.previous_key in ("i", "we", "he", "she", "they", "have", "has")
         is_acronym = tokens[-1].text == "SAT" and candidate.next_key != ":"
         return is_noun or is_verb or is_acronym or not is_at_boundary(candidate)
+    if last_word == "cob":
+        return candidate.previous_key in WORD_SETS["determiners"] and len(tokens) == 1
     if last_word == "may" and tokens[-1].text.islower() and candidate.reading.lead_in is None:
         is_cardinal = len(tokens) == 2 and tokens[0].key == NUMBER
         return is_cardinal and (candidate.next_key in ("be", "have", "need", "not"))

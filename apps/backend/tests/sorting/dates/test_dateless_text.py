@@ -11,6 +11,7 @@ from tests.sorting.dates.clauses import NOW
         "check money",
         "buy sun cream",
         "get some sun",
+        "grill corn on the cob",
         "study for the SAT",
         "SAT prep",
         "fix the sat nav",
