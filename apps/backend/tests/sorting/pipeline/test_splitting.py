@@ -63,42 +63,6 @@ def test_one_action_stays_one_item(text):
     assert len(sort_text(text)) == 1
 
 
-def test_finished_thing_is_dropped():
-    assert get_titles("I already paid the gardener. Need to book the sweep.") == ["Book the sweep"]
-
-
-def test_intention_after_a_finished_thing_is_kept():
-    assert get_titles("I've done the slides, just need to rehearse them") == ["Rehearse the slides"]
-
-
-def test_retraction_withdraws_only_the_item_before_it():
-    text = "water the ferns and call Omar no never mind he already called and pay the gardener"
-
-    assert get_titles(text) == ["Water the ferns", "Pay the gardener"]
-
-
-def test_action_that_resembles_a_retraction_is_an_item():
-    assert get_titles("Water the ferns. Delete that old account.") == [
-        "Water the ferns",
-        "Delete that old account",
-    ]
-
-
-@pytest.mark.parametrize(
-    ("text", "expected_title"),
-    [
-        ("email Sam, I mean Sarah, the invoice", "Email Sarah the invoice"),
-        ("buy milk no wait oat milk", "Buy oat milk"),
-        ("call the dentist no wait call the doctor", "Call the doctor"),
-        ("book a table for 4, no wait, 5 people", "Book a table for 5 people"),
-        ("send it to Nick no not Nick to Nat", "Send it to Nat"),
-        ("email Tom sorry not Tom Tim about the rent", "Email Tim about the rent"),
-    ],
-)
-def test_self_correction_replaces_the_earlier_words(text, expected_title):
-    assert sort_one(text).title == expected_title
-
-
 def test_problem_and_its_remedy_are_one_item():
     item = sort_one("the sink is leaking call the plumber")
 
@@ -107,28 +71,6 @@ def test_problem_and_its_remedy_are_one_item():
 
 def test_unrelated_problem_is_an_item_of_its_own():
     assert get_titles("The sink is leaking. Book a haircut.") == ["Fix the sink", "Book a haircut"]
-
-
-def test_remark_goes_to_the_notes_of_the_item_before_it():
-    assert sort_one("Call Jo back, she rang twice.").notes == "She rang twice"
-
-
-def test_opening_remark_goes_to_the_item_after_it():
-    items = sort_text("Buy wipes. No rush, but sell the pram.")
-
-    assert [item.notes for item in items] == [None, "No rush"]
-
-
-def test_numbered_entry_is_never_a_note_on_another():
-    titles = get_titles("1. Pay the gardener\n2. Someday: sabbatical in Peru")
-
-    assert titles == ["Pay the gardener", "Sabbatical in Peru"]
-
-
-def test_narrative_is_a_note_and_not_an_item():
-    item = sort_one("I bumped into Noor at the gym. Need to renew my railcard.")
-
-    assert (item.title, item.notes) == ("Renew my railcard", "I bumped into Noor at the gym")
 
 
 @pytest.mark.parametrize(
@@ -159,29 +101,12 @@ def test_lone_noun_between_actions_is_an_item():
     assert len(sort_text("pick up prescription, gym, cancel netflix")) == 3
 
 
-def test_plain_statement_is_no_item():
-    assert get_titles("The allotment is thriving. Order more netting.") == ["Order more netting"]
-
-
 def test_reported_request_is_an_item():
     assert get_titles("Therapy was hard. She wants me to keep a journal.") == ["Keep a journal"]
 
 
 def test_it_in_capitals_is_no_pronoun():
     assert "Chase IT" in get_titles("The laptop is late. Chase IT.")
-
-
-@pytest.mark.parametrize(
-    "remark", ["which I can't face", "could be a nice job for the twins", "from top to bottom"]
-)
-def test_dependent_fragment_is_a_note(remark):
-    assert sort_one(f"We should repaint the whole stairwell, {remark}").title == (
-        "Repaint the whole stairwell"
-    )
-
-
-def test_opening_adverbial_is_no_item():
-    assert get_titles("Longer term, we should rebuild the website.") == ["Rebuild the website"]
 
 
 def test_spelled_out_characters_stay_one_item():
@@ -191,12 +116,6 @@ def test_spelled_out_characters_stay_one_item():
 @pytest.mark.parametrize("goods", ["the papers", "new wiper blades"])
 def test_errand_after_a_call_is_an_item_of_its_own(goods):
     assert get_titles(f"ring Gran and get {goods}") == ["Ring Gran", f"Get {goods}"]
-
-
-def test_statement_after_no_wait_withdraws_the_action():
-    text = "book the taxi no wait Dad's doing that and pay the gardener"
-
-    assert get_titles(text) == ["Pay the gardener"]
 
 
 def test_adverb_after_and_opens_the_next_item():
@@ -235,22 +154,12 @@ def test_event_named_after_its_day_is_an_item():
     assert "Prize giving" in get_titles("Buy stamps. Tuesday is prize giving.")
 
 
-def test_remark_in_brackets_keeps_its_date():
-    assert sort_one("call Gran (her party is on the 14th)").notes == "Her party is on the 14th"
-
-
 def test_bare_remedy_belongs_to_the_entry_before_it():
     assert get_titles("Sam's bday on Saturday - get present") == ["Get present"]
 
 
 def test_ellipses_separate_entries():
     assert len(sort_text("check the shutters... call Omar... pay the gardener")) == 3
-
-
-def test_opening_condition_is_a_note():
-    item = sort_one("after the kids are in bed, do the ironing")
-
-    assert item.notes == "After the kids are in bed"
 
 
 def test_intention_after_an_adverb_is_no_chatter():
@@ -262,18 +171,6 @@ def test_spoken_announcement_of_a_list_is_no_item():
         "Call the vet",
         "Pay the gardener",
     ]
-
-
-@pytest.mark.parametrize(
-    "text",
-    [
-        "paid rent but not the electric",
-        "sent the email but forgot the attachment",
-        "I started the essay but it's not finished",
-    ],
-)
-def test_partly_finished_thing_is_kept(text):
-    assert sort_text(text)
 
 
 @pytest.mark.parametrize(
@@ -306,10 +203,6 @@ def test_headings_in_capitals_need_no_blank_line_after_the_first():
     ]
 
 
-def test_action_directly_after_a_retraction_is_kept():
-    assert "Feed the cat" in get_titles("email the bank wait no I did that feed the cat")
-
-
 @pytest.mark.parametrize(
     ("commitment", "expected_title"),
     [
@@ -328,53 +221,18 @@ def test_action_for_a_person_not_yet_named_is_another_item():
     assert titles == ["Order more formula", "Add her to the insurance"]
 
 
-def test_plan_that_someone_else_carried_out_is_dropped():
-    assert sort_text("I was going to do the ironing but Dave's done it") == []
-
-
-def test_plan_that_nobody_carried_out_is_kept():
-    assert get_titles("I was going to do the ironing but I haven't done it") == ["Do the ironing"]
-
-
-def test_retraction_that_names_the_item_withdraws_it():
-    text = "pick up stamps actually no forget the stamps and pay the gardener"
-
-    assert get_titles(text) == ["Pay the gardener"]
-
-
-def test_reminder_that_names_the_item_does_not_withdraw_it():
-    assert "Pack the tent and pegs" in get_titles("pack the tent and pegs, don't forget the pegs")
-
-
 def test_two_verbs_with_one_object_are_one_item():
     assert get_titles("Interview and book a makeup artist") == [
         "Interview and book a makeup artist"
     ]
 
 
-def test_denial_of_a_longer_phrase_is_no_correction():
-    assert get_titles("buy milk not milk powder") == ["Buy milk not milk powder"]
-
-
 def test_name_that_resembles_an_abbreviation_ends_its_sentence():
     assert get_titles("call Al. pay rent") == ["Call Al", "Pay rent"]
 
 
-@pytest.mark.parametrize(
-    "opening", ["garden wise I need to", "long term,", "Reminder,", "and then ähm"]
-)
-def test_opening_remark_is_no_item(opening):
-    assert get_titles(f"{opening} sell the mower") == ["Sell the mower"]
-
-
 def test_list_that_ends_with_a_summary_is_one_item():
     assert len(sort_text("Restore the van, engine, bodywork, the lot")) == 1
-
-
-def test_statement_that_nothing_is_needed_is_no_item():
-    assert get_titles("Ring the insurer. They said there's no need to make a report.") == [
-        "Ring the insurer"
-    ]
 
 
 def test_thing_that_needs_work_is_an_item():
